@@ -1,0 +1,43 @@
+import type { ChildTableName, ListedTableName, Row, RowFields, TableName } from "@cloverleaf/core/schema";
+import type { ShotSummary } from "@cloverleaf/core/statistics";
+import type { Observable } from "../observable";
+
+/** Synchronous reads. Each result keeps its identity until its content changes. */
+export type LogbookReader = {
+  /** Returns the visible row, or the archived row of a table in `ARCHIVED_TABLES`. */
+  getRow<Table extends ListedTableName>(table: Table, rowId: string | null | undefined): Row<Table> | undefined;
+  isDeleted(table: ListedTableName, rowId: string): boolean;
+  /** Returns the rows that are neither deleted nor under a deleted parent, in no particular order. */
+  listRows<Table extends ListedTableName>(table: Table): readonly Row<Table>[];
+  listArchivedRows<Table extends ListedTableName>(table: Table): readonly Row<Table>[];
+  /** Returns the visible children of `parentId`. Shots are ordered by `firedAt`; null selects the unassigned shots. */
+  listChildRows<Table extends ChildTableName>(table: Table, parentId: string | null): readonly Row<Table>[];
+  /** Returns the statistics of a string without loading its shots. */
+  getShotSummary(stringId: string): ShotSummary;
+};
+
+/** Collects the changes of one user action. Readers see them after the commit. */
+export type Transaction = {
+  /** Creates the row. When `rowId` is already stored, merges `fields` into it and restores it. */
+  insertRow<Table extends TableName>(table: Table, fields: RowFields<Table>, rowId?: string): Row<Table>;
+  /** Merges `fields` into the latest version of `row`. */
+  updateRow<Table extends TableName>(table: Table, row: Row<Table>, fields: Partial<RowFields<Table>>): Row<Table>;
+  /** Deletes `row` and its descendants. */
+  deleteRow<Table extends TableName>(table: Table, row: Row<Table>): void;
+};
+
+export type Commit<Result> = {
+  result: Result;
+  /** Commits the inverse changes. */
+  undo(): void;
+};
+
+export type LogbookStore = LogbookReader & {
+  /** A counter for each table, incremented when its visible rows change. */
+  versions: Observable<Record<TableName, number>>;
+  /**
+   * Stores the changes of `write` as one queue entry, listed to the user as `description`.
+   * Throws, and changes nothing, when a row is invalid or the storage fails.
+   */
+  commit<Result>(description: string, write: (transaction: Transaction) => Result): Commit<Result>;
+};

@@ -1,0 +1,69 @@
+import { z } from "zod";
+import {
+  ballisticCoefficientSchema,
+  baseRowSchema,
+  bulletGrSchema,
+  chargeGrSchema,
+  createRangeSchema,
+  dragModelSchema,
+  idSchema,
+  nameSchema,
+  notesSchema,
+  priceSchema,
+  shortTextSchema,
+  timestampSchema,
+} from "./fields";
+
+/** Grains for powder, otherwise a count. */
+const stockQuantitySchema = createRangeSchema(0, 5_000_000);
+const cartridgeLengthInSchema = createRangeSchema(0.3, 8);
+
+export const componentSchema = baseRowSchema.extend({
+  kind: z.enum(["powder", "primer", "brass", "bullet"]),
+  name: nameSchema,
+  /** Unit of display and input. Powder quantities are stored in grains. */
+  unit: z.enum(["gr", "lb", "g", "kg", "count"]),
+  lot: shortTextSchema.nullish(),
+  lowStockQuantity: stockQuantitySchema.nullish(),
+  notes: notesSchema.nullish(),
+});
+
+/** A count sets the quantity and a purchase adds to it. `itemId` is a component or factory ammo. */
+export const stockEntrySchema = baseRowSchema.extend({
+  itemId: idSchema,
+  kind: z.enum(["count", "purchase"]),
+  quantity: stockQuantitySchema,
+  totalPrice: priceSchema.nullish(),
+  lot: shortTextSchema.nullish(),
+  recordedAt: timestampSchema,
+});
+
+export const recipeSchema = baseRowSchema.extend({
+  name: nameSchema,
+  caliber: shortTextSchema.nullish(),
+  powderId: idSchema.nullish(),
+  primerId: idSchema.nullish(),
+  brassId: idSchema.nullish(),
+  bulletId: idSchema.nullish(),
+  bulletGr: bulletGrSchema.nullish(),
+  chargeGr: chargeGrSchema.nullish(),
+  coalIn: cartridgeLengthInSchema.nullish(),
+  baseToOgiveIn: cartridgeLengthInSchema.nullish(),
+  bc: ballisticCoefficientSchema.nullish(),
+  bcModel: dragModelSchema.nullish(),
+  notes: notesSchema.nullish(),
+});
+
+export const ladderTestSchema = baseRowSchema.extend({
+  name: nameSchema,
+  recipeId: idSchema,
+  gunId: idSchema.nullish(),
+  notes: notesSchema.nullish(),
+});
+
+export const ladderStepSchema = baseRowSchema.extend({
+  ladderTestId: idSchema,
+  chargeGr: chargeGrSchema,
+  stringId: idSchema.nullish(),
+  groupId: idSchema.nullish(),
+});

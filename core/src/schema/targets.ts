@@ -1,0 +1,68 @@
+import { z } from "zod";
+import {
+  angularUnitSchema,
+  baseRowSchema,
+  bulletDiameterInSchema,
+  clickValueSchema,
+  createRangeSchema,
+  distanceYdSchema,
+  idSchema,
+  timestampSchema,
+} from "./fields";
+
+/** Fraction of the image's width or height from its top-left corner. A point may lie outside the image. */
+const imageFractionSchema = createRangeSchema(-10, 10);
+const imagePointSchema = z.object({ x: imageFractionSchema, y: imageFractionSchema });
+const pixelCountSchema = createRangeSchema(1, 20_000).int();
+const targetLengthInSchema = createRangeSchema(0.1, 240);
+const targetCoordinateInSchema = createRangeSchema(-500, 500);
+
+/** Fields of a row that displays an image. `fileRef` is the media id, a UUID made by the client. */
+export const imageRowSchema = baseRowSchema.extend({
+  fileRef: idSchema,
+  widthPx: pixelCountSchema,
+  heightPx: pixelCountSchema,
+});
+
+export const targetPhotoSchema = imageRowSchema.extend({
+  tripId: idSchema,
+  takenAt: timestampSchema,
+  distanceYd: distanceYdSchema.nullish(),
+  bulletDiameterIn: bulletDiameterInSchema.nullish(),
+  scale: z.object({ start: imagePointSchema, end: imagePointSchema, lengthIn: targetLengthInSchema }).nullish(),
+  /** Corners of a sheet of known size, clockwise from the top left. Takes precedence over `scale`. */
+  sheet: z
+    .object({
+      corners: z.tuple([imagePointSchema, imagePointSchema, imagePointSchema, imagePointSchema]),
+      widthIn: targetLengthInSchema,
+      heightIn: targetLengthInSchema,
+    })
+    .nullish(),
+});
+
+export const groupSchema = baseRowSchema.extend({
+  photoId: idSchema,
+  /** Display order within the photo. */
+  index: createRangeSchema(0, 10_000).int(),
+  aimPoint: imagePointSchema.nullish(),
+  stringId: idSchema.nullish(),
+  /** Snapshot of the optic's adjustment. */
+  clickValue: clickValueSchema.nullish(),
+  clickUnit: angularUnitSchema.nullish(),
+});
+
+/** A hole or camera hit: `photoId`, `x` and `y` on a photo, or `stringId`, `xIn` and `yIn` without one. */
+export const impactSchema = baseRowSchema.extend({
+  photoId: idSchema.nullish(),
+  x: imageFractionSchema.nullish(),
+  y: imageFractionSchema.nullish(),
+  stringId: idSchema.nullish(),
+  xIn: targetCoordinateInSchema.nullish(),
+  yIn: targetCoordinateInSchema.nullish(),
+  source: z.enum(["manual", "camera", "photo"]),
+  groupId: idSchema.nullish(),
+  shotId: idSchema.nullish(),
+  detectedAt: timestampSchema.nullish(),
+});
+
+export type ImagePoint = z.infer<typeof imagePointSchema>;

@@ -1,0 +1,17 @@
+import { median } from "simple-statistics";
+
+/** Returns the median wall-clock duration of `runCount` calls of `action`, in milliseconds. */
+export const measureMedianMs = async (action: (runIndex: number) => unknown, runCount = 15): Promise<number> => {
+  const durationsMs: number[] = [];
+  for (let runIndex = 0; runIndex < runCount; runIndex++) {
+    const startTime = performance.now();
+    await action(runIndex);
+    durationsMs.push(performance.now() - startTime);
+  }
+  return median(durationsMs);
+};
+
+export const printTiming = (label: string, durationMs: number, budgetMs?: number): void => {
+  const verdict = budgetMs === undefined ? "" : `  ${durationMs <= budgetMs ? "within" : "OVER"} ${budgetMs} ms`;
+  console.log(`${label.padEnd(64)}${durationMs.toFixed(2).padStart(10)} ms${verdict}`);
+};
