@@ -16,13 +16,21 @@ const OUTSIDE_APP = [...DEV, ...SERVER, "node:*"];
 const matchLayers = (...directories) =>
   directories.flatMap((directory) => [1, 2, 3, 4, 5].map((depth) => `${"../".repeat(depth)}${directory}`));
 
-const forbidImports = (files, group) => ({
+const LAYER_MESSAGE = "This import runs against the layer order in docs/architecture.md.";
+
+/** Forbids `group` in `files`. From `typeOnlyGroup`, they may import types alone. */
+const forbidImports = (files, group, typeOnlyGroup) => ({
   files,
   ignores: TEST_FILES,
   rules: {
     "no-restricted-imports": [
       "error",
-      { patterns: [{ group, message: "This import runs against the layer order in docs/architecture.md." }] },
+      {
+        patterns: [
+          { group, message: LAYER_MESSAGE },
+          ...(typeOnlyGroup ? [{ group: typeOnlyGroup, message: LAYER_MESSAGE, allowTypeImports: true }] : []),
+        ],
+      },
     ],
   },
 });
@@ -63,6 +71,7 @@ export default defineConfig(
   ),
   forbidImports(
     ["app/src/services/**"],
-    [...OUTSIDE_APP, ...UI_RUNTIME, ...matchLayers("devices", "app", "screens", "components", "hooks")],
+    [...OUTSIDE_APP, ...matchLayers("devices", "app", "screens", "components", "hooks")],
+    UI_RUNTIME,
   ),
 );

@@ -1,0 +1,6 @@
+export type Biometrics = {
+  /** True when the phone has an enrolled face or fingerprint. */
+  isAvailable(): Promise<boolean>;
+  /** Shows the system prompt, which also accepts the phone's passcode. False on failure or cancellation. */
+  authenticateUser(promptMessage: string): Promise<boolean>;
+};

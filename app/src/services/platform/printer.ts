@@ -1,0 +1,11 @@
+export type PaperSize = "letter" | "a4";
+
+/** `html` must be self-contained: iOS loads no local file while printing, so images are `data:` URIs. */
+export type PrintJob = { html: string; paperSize: PaperSize };
+
+/** Both calls resolve when the user cancels and reject on any other failure. */
+export type Printer = {
+  printHtml(job: PrintJob): Promise<void>;
+  /** `fileName` includes `.pdf`. Characters that a file system refuses are replaced. */
+  sharePdf(job: PrintJob & { fileName: string }): Promise<void>;
+};
