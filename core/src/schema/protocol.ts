@@ -6,6 +6,8 @@ export const PROTOCOL_VERSION = 1;
 
 export const MAX_PUSH_CHANGE_COUNT = 1_000;
 export const MAX_JSON_BODY_BYTES = 4 * 1024 * 1024;
+/** Size of one change as JSON. The longest notes fit even when every character is escaped. */
+export const MAX_CHANGE_BYTES = 128 * 1024;
 export const MAX_MEDIA_BYTES = 15 * 1024 * 1024;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 1_024;
@@ -52,6 +54,9 @@ export const pullResponseSchema = z.object({
   /** Upper bound of the rows after this page, for progress. */
   remainingRowCount: z.number().int().optional(),
 });
+
+/** Body of `POST /sync`. Each change is validated separately, so that an invalid one does not fail its batch. */
+export const pushRequestSchema = z.object({ cursor: z.string().nullish(), changes: z.array(z.unknown()) });
 
 export const pushResultSchema = z.object({
   id: z.string(),

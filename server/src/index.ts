@@ -1,0 +1,8 @@
+export { createUser, findUser } from "./accounts/users";
+export { DEFAULT_CONFIG, type ServerConfig } from "./config";
+export { getSampleId } from "./demo/sample-builder";
+export { copySampleLogbook, loadSampleLogbook } from "./demo/sample-logbook";
+export { startHttpListener } from "./http-listener";
+export { createServerApp } from "./server-app";
+export * from "./store/server-store";
+export { formatRowKey } from "./sync/conflict-resolution";

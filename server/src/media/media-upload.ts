@@ -1,0 +1,42 @@
+import sharp from "sharp";
+import { ApiError, createUnauthorizedError } from "../api-error";
+import type { DataStore, MediaFile } from "../store/server-store";
+
+const IMAGE_FORMATS: ReadonlySet<string> = new Set(["jpeg", "png", "webp"]);
+
+/** Reads the content type from the image header in `bytes`, or raises `unsupported_media`. */
+export const identifyImage = async (bytes: Buffer): Promise<MediaFile> => {
+  const readFormat = async (): Promise<string> => (await sharp(bytes).metadata()).format;
+  const format = await readFormat().catch(() => "unknown");
+  if (!IMAGE_FORMATS.has(format)) throw new ApiError("unsupported_media", "The file is not a JPEG, PNG or WebP image.");
+  return { contentType: `image/${format}`, bytes };
+};
+
+/** Stores `file` under `mediaId`. A repeat keeps the first bytes and restarts the grace period of a released file. */
+export const saveMedia = async (
+  store: DataStore,
+  userId: string,
+  { mediaId, file }: { mediaId: string; file: MediaFile },
+  maxStorageBytes: number,
+): Promise<void> => {
+  const isStored = await store.runTransaction(userId, async (transaction) => {
+    // A file with no row is retained, because an upload can precede its row.
+    const hasOnlyTombstones = (await transaction.findMediaReferences([mediaId])).get(mediaId) === false;
+    const releasedAt = hasOnlyTombstones ? new Date() : null;
+    if ((await transaction.setMediaReleasedAt([mediaId], releasedAt)) > 0) return true;
+
+    // Released files have an allowance of their own, so that a deletion makes room at once and disk use stays bounded.
+    const { activeByteCount, releasedByteCount } = await transaction.measureMediaUsage();
+    const usedByteCount = activeByteCount + Math.max(0, releasedByteCount - maxStorageBytes);
+    if (usedByteCount + file.bytes.length > maxStorageBytes) return false;
+    await transaction.insertMedia(mediaId, file, releasedAt);
+    return true;
+  });
+  if (isStored === undefined) throw createUnauthorizedError();
+  if (!isStored) {
+    throw new ApiError(
+      "quota_exceeded",
+      "Your photo storage is full. Delete photos or ask the server's owner for more.",
+    );
+  }
+};

@@ -1,0 +1,82 @@
+import { randomBytes } from "node:crypto";
+import { ApiError, createUnauthorizedError } from "../api-error";
+import { updateMediaRetention } from "../media/media-retention";
+import type { DataStore, StoredRow, UserTransaction, WriteMarker } from "../store/server-store";
+import type { CheckedChange } from "./change-validation";
+import { formatRowKey, resolveBatch, type BatchResolution, type ChangeOutcome } from "./conflict-resolution";
+import { assertCursorKnown, type Cursor } from "./cursor";
+
+/** Approximate size of a receipt and its index entry. */
+const RECEIPT_BYTE_COUNT = 100;
+
+export type PushOutcome = { cursor: Cursor; outcomes: ChangeOutcome[] };
+
+const measureGrowthBytes = ({ replacements, newReceipts }: BatchResolution): number => {
+  let byteCount = newReceipts.length * RECEIPT_BYTE_COUNT;
+  for (const { losingChangeJson } of newReceipts) byteCount += Buffer.byteLength(losingChangeJson ?? "");
+  for (const { row, previousRow } of replacements) {
+    byteCount += Buffer.byteLength(row.changeJson) - Buffer.byteLength(previousRow?.changeJson ?? "");
+  }
+  return byteCount;
+};
+
+/** Returns every change of each stored row whose last change is a deletion; omitting one would cause a conflict. */
+const selectDeletions = (changes: readonly CheckedChange[], storedRows: readonly StoredRow[]): CheckedChange[] => {
+  const validChanges = changes.filter((change) => change.isValid);
+  const lastRows = new Map(validChanges.map(({ row }) => [formatRowKey(row), row]));
+  const deletedKeys = new Set(storedRows.map(formatRowKey).filter((key) => lastRows.get(key)?.isDeleted));
+  return validChanges.filter(({ row }) => deletedKeys.has(formatRowKey(row)));
+};
+
+const saveResolution = async (transaction: UserTransaction, resolution: BatchResolution): Promise<WriteMarker> => {
+  const { latestMarker, rowByteCount } = transaction;
+  const { replacements, newReceipts } = resolution;
+  if (newReceipts.length === 0) return latestMarker;
+  const marker = {
+    number: latestMarker.number + Math.max(1, replacements.length),
+    token: randomBytes(12).toString("base64url"),
+  };
+  await transaction.saveWrite({
+    marker,
+    rows: replacements.map(({ row }, index) => ({ ...row, sequence: latestMarker.number + index + 1 })),
+    receipts: newReceipts,
+    rowByteCount: rowByteCount + measureGrowthBytes(resolution),
+  });
+  const mediaIds = replacements.flatMap(({ row, previousRow }) => [row.mediaId, previousRow?.mediaId]);
+  await updateMediaRetention(transaction, [...new Set(mediaIds.filter((mediaId) => mediaId != null))]);
+  return marker;
+};
+
+/**
+ * Applies `changes` in one transaction. Over `maxStorageBytes` only the deletions are applied, and any other new
+ * change raises `quota_exceeded`, so that the client keeps the batch and repeats it later.
+ */
+export const pushChanges = async (
+  store: DataStore,
+  userId: string,
+  { cursor, changes }: { cursor: Cursor; changes: readonly CheckedChange[] },
+  maxStorageBytes: number,
+): Promise<PushOutcome> => {
+  const result = await store.runTransaction(userId, async (transaction) => {
+    const context = await transaction.readPushContext({
+      marker: cursor.marker,
+      rowKeys: changes.flatMap((change) => (change.isValid ? change.row : (change.rowKey ?? []))),
+      changeIds: changes.flatMap((change) => (change.isValid ? change.changeId : [])),
+    });
+    assertCursorKnown(cursor, context.hasMarker);
+    const requested = resolveBatch(changes, context);
+    const growthBytes = measureGrowthBytes(requested);
+    const isOverQuota = growthBytes > 0 && transaction.rowByteCount + growthBytes > maxStorageBytes;
+    const accepted = isOverQuota ? resolveBatch(selectDeletions(changes, context.rows), context) : requested;
+    return {
+      marker: await saveResolution(transaction, accepted),
+      outcomes: requested.outcomes,
+      isComplete: accepted.newReceipts.length === requested.newReceipts.length,
+    };
+  });
+  if (!result) throw createUnauthorizedError();
+  if (!result.isComplete) {
+    throw new ApiError("quota_exceeded", "Your storage for records is full. Ask the server's owner for more.");
+  }
+  return { cursor: { position: cursor.position, marker: result.marker }, outcomes: result.outcomes };
+};
