@@ -1,0 +1,18 @@
+export {
+  computeDensityAltitudeFt,
+  computeDensityRatio,
+  computeSpeedOfSoundFps,
+  estimateStationPressureInHg,
+  STANDARD_ATMOSPHERE,
+} from "./atmosphere";
+export * from "./errors";
+export * from "./holds";
+export { inclineDegSchema, MAX_RANGE_YD, type Atmosphere, type TrajectoryInputs } from "./inputs";
+export { MIN_DOWNRANGE_SPEED_FPS, type EarlyEnd, type TrajectoryRow } from "./integrator";
+export * from "./point-blank";
+export * from "./resolve-inputs";
+export { computeStabilityFactor, estimateBulletLengthIn } from "./spin";
+export * from "./trajectory";
+export * from "./truing";
+export { removeWindAndIncline, replaceZero } from "./zero";
+export * from "./zero-correction";
