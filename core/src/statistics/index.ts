@@ -1,1 +1,5 @@
+export * from "./dispersion";
+export * from "./intervals";
+export * from "./outliers";
 export * from "./shot-summary";
+export * from "./temperature-regression";

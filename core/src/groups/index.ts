@@ -1,0 +1,7 @@
+export type { Point } from "../statistics";
+export { computeDistance } from "./geometry";
+export * from "./lasso";
+export * from "./measure-group";
+export * from "./propose-groups";
+export * from "./stored-groups";
+export * from "./target-mapping";
