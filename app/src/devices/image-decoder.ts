@@ -3,7 +3,8 @@ import type { PhotoService } from "../services/platform";
 
 /** Frees the image at once, since the garbage collector is too slow for a stream of camera frames. */
 const readEncodedImage = <Value>(bytes: Uint8Array, read: (image: SkImage) => Value): Value | null => {
-  const data = Skia.Data.fromBytes(bytes);
+  // The native `fromBytes` reads the whole underlying buffer, ignoring the offset and length of a view.
+  const data = Skia.Data.fromBytes(bytes.byteLength === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes));
   const image = Skia.Image.MakeImageFromEncoded(data);
   try {
     return image && read(image);
@@ -25,9 +26,9 @@ export const decodeJpeg: PhotoService["decodeJpeg"] = async (bytes, options = {}
     if (!surface) throw new RangeError(`Cannot allocate a surface of ${width}×${height} pixels`);
     try {
       const canvas = surface.getCanvas();
-      const sourceRect = Skia.XYWHRect(crop.x, crop.y, crop.width, crop.height);
-      const targetRect = Skia.XYWHRect(0, 0, width, height);
-      canvas.drawImageRectOptions(image, sourceRect, targetRect, FilterMode.Linear, MipmapMode.Linear);
+      // The native `drawImageRectOptions` uses a strict source rectangle, which disables mipmaps and so aliases.
+      canvas.scale(width / crop.width, height / crop.height);
+      canvas.drawImageOptions(image, -crop.x, -crop.y, FilterMode.Linear, MipmapMode.Linear);
       const format = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
       const data = canvas.readPixels(0, 0, format);
       return data instanceof Uint8Array ? { data, width, height } : null;

@@ -1,6 +1,9 @@
 export type PaperSize = "letter" | "a4";
 
-/** `html` must be self-contained: iOS loads no local file while printing, so images are `data:` URIs. */
+/**
+ * `html` must be self-contained: iOS loads no local file while printing, so images are `data:` URIs.
+ * iOS prints with half-inch margins; `@page { margin: 0.5in }` gives Android the same.
+ */
 export type PrintJob = { html: string; paperSize: PaperSize };
 
 /** Both calls resolve when the user cancels and reject on any other failure. */
