@@ -40,4 +40,9 @@ export type LogbookStore = LogbookReader & {
    * Throws, and changes nothing, when a row is invalid or the storage fails.
    */
   commit<Result>(description: string, write: (transaction: Transaction) => Result): Commit<Result>;
+  /**
+   * Returns the media ids of the live rows, hidden ones included, and of the versions held by the queue or a notice.
+   * An id leaves the set once its deletion has synced, although `undo` can still bring it back.
+   */
+  listReferencedFileRefs(): ReadonlySet<string>;
 };

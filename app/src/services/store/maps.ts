@@ -1,0 +1,16 @@
+/** Returns the value of `key`, inserting the result of `createValue` when `map` has none. */
+export const getOrInsert = <Key, Value>(
+  map: Map<Key, Value>,
+  key: Key,
+  createValue: (key: Key) => NoInfer<Value>,
+): Value => {
+  let value = map.get(key);
+  if (value === undefined) map.set(key, (value = createValue(key)));
+  return value;
+};
+
+export const groupValues = <Key, Value>(values: Iterable<Value>, getKey: (value: Value) => Key): Map<Key, Value[]> => {
+  const groups = new Map<Key, Value[]>();
+  for (const value of values) getOrInsert(groups, getKey(value), () => []).push(value);
+  return groups;
+};

@@ -1,0 +1,142 @@
+import type { PartitionedTableName, Row } from "@cloverleaf/core/schema";
+import { type ShotSummary, summarizeShots } from "@cloverleaf/core/statistics";
+import { groupValues } from "./maps";
+import { loadPagedCollection, type PagedCollection } from "./paged-collection";
+import { attemptWrite, type RecordStorage } from "./record-storage";
+import { getSortedRows } from "./row-order";
+import { getParentId } from "./row-relations";
+import { isRowVersion, type RowVersion } from "./row-version";
+
+const NO_PARENT = "none";
+/** Bounds the memory of a first pull, which passes through every partition. */
+const MAX_CACHED_PARTITION_COUNT = 1_000;
+
+type Partition = ReadonlyMap<string, RowVersion>;
+
+/** Derived from one partition, so that lists and lookups by id need not load it. */
+export type PartitionSummary = { partitionId: string; rowIds: string[]; shotSummary?: ShotSummary };
+
+/** The server versions of a table that is stored as one value for each parent. */
+export type PartitionedTable = {
+  getRow(rowId: string): RowVersion | undefined;
+  listChildren(parentId: string | null): RowVersion[];
+  getSummary(parentId: string): PartitionSummary | undefined;
+  listAllRows(): RowVersion[];
+  saveRows(versions: readonly RowVersion[]): void;
+};
+
+const getPartitionId = (version: RowVersion): string => getParentId(version) ?? NO_PARENT;
+
+export const openPartitionedTable = (
+  storage: RecordStorage,
+  table: PartitionedTableName,
+  onCorruption: () => void,
+): PartitionedTable => {
+  const keyPrefix = `partitions/${table}/`;
+  /** Names the partitions being written. After a crash, their summaries are rebuilt. */
+  const dirtyKey = `dirty-partitions/${table}`;
+  const cachedPartitions = new Map<string, Partition>();
+  const unsavedSummaries = new Map<string, PartitionSummary>();
+  let savedSummaries: PagedCollection<PartitionSummary> | undefined;
+  let partitionIdsByRowId: Map<string, string> | undefined;
+
+  const rebuildSummary = (partitionId: string, partition: Partition): void => {
+    const shotSummary =
+      table === "shots" ? summarizeShots(getSortedRows(table, [...partition.values()]) as Row<"shots">[]) : undefined;
+    unsavedSummaries.set(partitionId, { partitionId, rowIds: [...partition.keys()], shotSummary });
+  };
+
+  const listDirtyIds = (): string[] => storage.getString(dirtyKey)?.split("\n") ?? [];
+
+  const markDirty = (partitionIds: readonly string[]): void =>
+    storage.set(dirtyKey, [...new Set([...listDirtyIds(), ...partitionIds])].join("\n"));
+
+  const loadPartition = (partitionId: string): Partition => {
+    const cachedPartition = cachedPartitions.get(partitionId);
+    if (cachedPartition) return cachedPartition;
+
+    const { records, isCorrupt } = storage.readRecords(keyPrefix + partitionId, isRowVersion);
+    const partition = new Map(records.map((version) => [version.rowId, version]));
+    if (isCorrupt) {
+      rebuildSummary(partitionId, partition);
+      attemptWrite(() => {
+        onCorruption();
+        markDirty([partitionId]);
+        storage.writeRecords(keyPrefix + partitionId, records);
+      });
+    }
+    if (cachedPartitions.size >= MAX_CACHED_PARTITION_COUNT) cachedPartitions.clear();
+    cachedPartitions.set(partitionId, partition);
+    return partition;
+  };
+
+  const loadSummaries = (): PagedCollection<PartitionSummary> => {
+    if (savedSummaries) return savedSummaries;
+    const summaries = loadPagedCollection<PartitionSummary>(storage, {
+      keyPrefix: `summaries/${table}/`,
+      getId: ({ partitionId }) => partitionId,
+      isRecord: ({ partitionId, rowIds }) => typeof partitionId === "string" && Array.isArray(rowIds),
+    });
+    const missingIds = storage.listInitialKeySuffixes(keyPrefix).filter((id) => !summaries.records.has(id));
+    for (const id of [...missingIds, ...listDirtyIds()]) rebuildSummary(id, loadPartition(id));
+    return (savedSummaries = summaries);
+  };
+
+  const listSummaries = (): PartitionSummary[] => [
+    ...new Map([...loadSummaries().records, ...unsavedSummaries]).values(),
+  ];
+
+  const loadLocations = (): Map<string, string> => {
+    if (partitionIdsByRowId) return partitionIdsByRowId;
+    const locations = new Map<string, string>();
+    for (const { partitionId, rowIds } of listSummaries()) rowIds.forEach((id) => locations.set(id, partitionId));
+    return (partitionIdsByRowId = locations);
+  };
+
+  const updatePartition = (partitionId: string, update: (partition: Map<string, RowVersion>) => void): void => {
+    const partition = new Map(loadPartition(partitionId));
+    update(partition);
+    storage.writeRecords(keyPrefix + partitionId, partition.values());
+    cachedPartitions.set(partitionId, partition);
+    rebuildSummary(partitionId, partition);
+  };
+
+  const saveRows = (versions: readonly RowVersion[]): void => {
+    const locations = loadLocations();
+    const getSourceId = (version: RowVersion): string => locations.get(version.rowId) ?? NO_PARENT;
+    const hasMoved = (version: RowVersion): boolean =>
+      locations.has(version.rowId) && getSourceId(version) !== getPartitionId(version);
+    const removals = groupValues(versions.filter(hasMoved), getSourceId);
+    const insertions = groupValues(versions, getPartitionId);
+
+    markDirty([...removals.keys(), ...insertions.keys()]);
+    // Removals come first, so that a crash never leaves a row in two partitions. The next sync repeats the insertion.
+    for (const [partitionId, group] of removals) {
+      updatePartition(partitionId, (partition) => group.forEach(({ rowId }) => partition.delete(rowId)));
+      group.forEach(({ rowId }) => locations.delete(rowId));
+    }
+    for (const [partitionId, group] of insertions) {
+      updatePartition(partitionId, (partition) => group.forEach((version) => partition.set(version.rowId, version)));
+      group.forEach(({ rowId }) => locations.set(rowId, partitionId));
+    }
+    loadSummaries().saveRecords(unsavedSummaries.values());
+    unsavedSummaries.clear();
+    storage.remove(dirtyKey);
+  };
+
+  const listChildren = (parentId: string | null): RowVersion[] => [...loadPartition(parentId ?? NO_PARENT).values()];
+
+  return {
+    getRow: (rowId) => {
+      const partitionId = loadLocations().get(rowId);
+      return partitionId === undefined ? undefined : loadPartition(partitionId).get(rowId);
+    },
+    listChildren,
+    getSummary: (parentId) => {
+      const { records } = loadSummaries();
+      return unsavedSummaries.get(parentId) ?? records.get(parentId);
+    },
+    listAllRows: () => listSummaries().flatMap(({ partitionId }) => listChildren(partitionId)),
+    saveRows,
+  };
+};

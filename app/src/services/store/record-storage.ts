@@ -1,0 +1,64 @@
+import type { KeyValueStorage } from "../platform/storage";
+
+export const FORMAT_VERSION = 1;
+const FORMAT_VERSION_KEY = "format-version";
+
+/** Thrown, before any write, for storage that a later release wrote. `message` is user-facing text. */
+export class UnsupportedFormatError extends Error {
+  override readonly name = "UnsupportedFormatError";
+
+  constructor(readonly formatVersion: string) {
+    super("This logbook was saved by a newer version of Cloverleaf. Update the app to open it.");
+  }
+}
+
+/** Checks the shape of a parsed line. It runs for every loaded record, so it must not validate a whole row. */
+export type RecordGuard<Value> = (candidate: Partial<Value>) => boolean;
+
+/** Storage whose values are JSON Lines, so that a corrupt record leaves the others of its value readable. */
+export type RecordStorage = Omit<KeyValueStorage, "getAllKeys"> & {
+  /** Returns the remainder of each key that started with `prefix` when the storage was opened. */
+  listInitialKeySuffixes(prefix: string): string[];
+  readRecords<Value>(key: string, isRecord: RecordGuard<Value>): { records: Value[]; isCorrupt: boolean };
+  writeRecords(key: string, records: Iterable<unknown>): void;
+};
+
+const parseLine = (line: string): unknown => {
+  try {
+    return JSON.parse(line);
+  } catch {
+    return null;
+  }
+};
+
+/** Runs a write on behalf of a read, which must succeed on a full device. */
+export const attemptWrite = (write: () => void): void => {
+  try {
+    write();
+  } catch {
+    // The value stays as it is, so the next launch repeats the write.
+  }
+};
+
+export const openRecordStorage = (storage: KeyValueStorage): RecordStorage => {
+  const formatVersion = storage.getString(FORMAT_VERSION_KEY);
+  if (formatVersion === undefined) storage.set(FORMAT_VERSION_KEY, String(FORMAT_VERSION));
+  else if (Number(formatVersion) > FORMAT_VERSION) throw new UnsupportedFormatError(formatVersion);
+
+  const initialKeys = storage.getAllKeys();
+  return {
+    getString: (key) => storage.getString(key),
+    set: (key, value) => storage.set(key, value),
+    remove: (key) => storage.remove(key),
+    listInitialKeySuffixes: (prefix) =>
+      initialKeys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length)),
+    readRecords: <Value>(key: string, isRecord: RecordGuard<Value>) => {
+      const text = storage.getString(key);
+      const candidates = text ? text.split("\n").map(parseLine) : [];
+      const records = candidates.filter((candidate) => candidate != null && isRecord(candidate)) as Value[];
+      return { records, isCorrupt: records.length < candidates.length };
+    },
+    writeRecords: (key, records) =>
+      storage.set(key, Array.from(records, (record) => JSON.stringify(record)).join("\n")),
+  };
+};

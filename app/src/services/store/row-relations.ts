@@ -1,0 +1,33 @@
+import {
+  type Change,
+  type ChildTableName,
+  PARENT_REFERENCES,
+  type ParentReference,
+  type PartitionedTableName,
+  type TableName,
+} from "@cloverleaf/core/schema";
+import { getOrInsert } from "./maps";
+
+const referencesByTable = new Map<string, readonly ParentReference[]>(Object.entries(PARENT_REFERENCES));
+
+const childTablesByTable = new Map<string, ChildTableName[]>();
+for (const [childTable, references] of referencesByTable) {
+  for (const { table } of references) {
+    getOrInsert(childTablesByTable, table, () => []).push(childTable as ChildTableName);
+  }
+}
+
+export const PARENT_TABLES = [...childTablesByTable.keys()] as readonly TableName[];
+
+export const getChildTables = (table: string): readonly ChildTableName[] => childTablesByTable.get(table) ?? [];
+
+export const isPartitionedTable = (table: string): table is PartitionedTableName =>
+  table === "shots" || table === "impacts";
+
+export const getParentReference = ({ table, payload }: Change): ParentReference | undefined =>
+  referencesByTable.get(table)?.find(({ field }) => typeof payload[field] === "string");
+
+export const getParentId = (change: Change): string | null => {
+  const reference = getParentReference(change);
+  return reference ? (change.payload[reference.field] as string) : null;
+};

@@ -1,0 +1,60 @@
+import { type PartitionedTableName, TABLE_NAMES } from "@cloverleaf/core/schema";
+import { getOrInsert, groupValues } from "./maps";
+import { loadPagedCollection, type PagedCollection } from "./paged-collection";
+import { openPartitionedTable, type PartitionedTable } from "./partitioned-table";
+import type { RecordStorage } from "./record-storage";
+import { isPartitionedTable } from "./row-relations";
+import { isRowVersion, type RowVersion } from "./row-version";
+
+const KEY_PREFIX = "rows/";
+
+/** The latest version of each row that the server has confirmed. A table loads on first use. */
+export type ServerRows = {
+  partitionedTables: Record<PartitionedTableName, PartitionedTable>;
+  /** `table` must not be partitioned. */
+  getTableRows(table: string): ReadonlyMap<string, RowVersion>;
+  getRow(table: string, rowId: string): RowVersion | undefined;
+  /** Returns every row and tombstone, those of unknown tables included, parents first. */
+  listAllRows(): RowVersion[];
+  /** Of several versions of one row, the last is kept. */
+  saveRows(versions: readonly RowVersion[]): void;
+};
+
+export const openServerRows = (storage: RecordStorage, onCorruption: () => void): ServerRows => {
+  const partitionedTables = {
+    shots: openPartitionedTable(storage, "shots", onCorruption),
+    impacts: openPartitionedTable(storage, "impacts", onCorruption),
+  };
+  const pagedTables = new Map<string, PagedCollection<RowVersion>>();
+
+  const loadTable = (table: string): PagedCollection<RowVersion> =>
+    loadPagedCollection(storage, {
+      keyPrefix: `${KEY_PREFIX}${encodeURIComponent(table)}/`,
+      getId: ({ rowId }) => rowId,
+      isRecord: isRowVersion,
+      onCorruption,
+    });
+
+  const getTable = (table: string): PagedCollection<RowVersion> => getOrInsert(pagedTables, table, loadTable);
+
+  const listStoredTables = (): string[] =>
+    storage.listInitialKeySuffixes(KEY_PREFIX).map((suffix) => decodeURIComponent(suffix.replace(/\/.*/, "")));
+
+  return {
+    partitionedTables,
+    getTableRows: (table) => getTable(table).records,
+    getRow: (table, rowId) =>
+      isPartitionedTable(table) ? partitionedTables[table].getRow(rowId) : getTable(table).records.get(rowId),
+    listAllRows: () =>
+      [...new Set([...TABLE_NAMES, ...listStoredTables(), ...pagedTables.keys()])].flatMap((table) =>
+        isPartitionedTable(table) ? partitionedTables[table].listAllRows() : [...getTable(table).records.values()],
+      ),
+    saveRows: (versions) => {
+      for (const [table, group] of groupValues(versions, (version) => version.table)) {
+        const latestVersions = [...new Map(group.map((version) => [version.rowId, version])).values()];
+        if (isPartitionedTable(table)) partitionedTables[table].saveRows(latestVersions);
+        else getTable(table).saveRecords(latestVersions);
+      }
+    },
+  };
+};

@@ -1,0 +1,2 @@
+export { createReplica } from "./replica";
+export type * from "./sync-engine";

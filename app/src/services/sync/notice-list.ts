@@ -1,0 +1,47 @@
+import { loadPagedCollection } from "../store/paged-collection";
+import type { RecordStorage } from "../store/record-storage";
+import type { SyncNotice } from "./sync-engine";
+
+/** A record without `notice` is closed. One that the user dismissed is never raised again. */
+type NoticeRecord = { id: string; notice?: SyncNotice; isDismissed?: true };
+
+export type NoticeDraft = Omit<SyncNotice, "createdAt">;
+
+export type NoticeList = {
+  listNotices(): readonly SyncNotice[];
+  /** Ignores a draft whose id is open or dismissed, so that a repeated response raises nothing new. */
+  raiseNotices(drafts: readonly NoticeDraft[]): void;
+  /** Closes notices that no longer apply. */
+  withdrawNotices(noticeIds: readonly string[]): void;
+  dismissNotice(noticeId: string): void;
+};
+
+export const loadNoticeList = (storage: RecordStorage, getCurrentTime: () => number): NoticeList => {
+  const { records, saveRecords } = loadPagedCollection<NoticeRecord>(storage, {
+    keyPrefix: "notices/",
+    getId: ({ id }) => id,
+    isRecord: ({ id, notice }) => typeof id === "string" && (!notice || notice.change?.payload != null),
+  });
+  let notices: readonly SyncNotice[] | undefined;
+
+  const updateRecords = (updates: readonly NoticeRecord[]): void => {
+    if (updates.length === 0) return;
+    notices = undefined;
+    saveRecords(new Map(updates.map((record) => [record.id, record])).values());
+  };
+
+  const isNew = ({ id }: NoticeDraft): boolean => !records.get(id)?.notice && !records.get(id)?.isDismissed;
+
+  return {
+    listNotices: () =>
+      (notices ??= [...records.values()]
+        .flatMap(({ notice }) => notice ?? [])
+        .sort((left, right) => right.createdAt - left.createdAt)),
+    raiseNotices: (drafts) =>
+      updateRecords(
+        drafts.filter(isNew).map((draft) => ({ id: draft.id, notice: { ...draft, createdAt: getCurrentTime() } })),
+      ),
+    withdrawNotices: (noticeIds) => updateRecords(noticeIds.map((id) => ({ id }))),
+    dismissNotice: (id) => updateRecords(records.get(id)?.notice ? [{ id, isDismissed: true }] : []),
+  };
+};

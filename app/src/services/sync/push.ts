@@ -1,0 +1,74 @@
+import { type Change, MAX_PUSH_CHANGE_COUNT, type PushResponse, type PushResult } from "@cloverleaf/core/schema";
+import type { ApiFailure } from "../api/api-result";
+import type { ChangeQueue } from "../store/change-queue";
+import { getOriginalChange } from "../store/row-version";
+import { haveSameContent } from "../store/transaction";
+import type { NoticeDraft } from "./notice-list";
+import { selectNewVersions, type SyncContext } from "./sync-context";
+
+/** Below 2, so that most batches stay under a size that has just failed. */
+const BATCH_GROWTH_FACTOR = 1.25;
+
+export const isTooLarge = (failure: ApiFailure): boolean => failure.kind !== "unreachable" && failure.status === 413;
+
+const draftNotice = (queue: ChangeQueue, change: Change, result: PushResult): NoticeDraft | undefined => {
+  if (result.status === "applied") return undefined;
+  if (result.status === "rejected") return { id: change.id, kind: "rejected", change, message: result.message };
+
+  const { currentRow, losingRow = change } = result;
+  // The successor carries the losing content, and its own result decides whether that content is lost.
+  if (queue.hasSuccessor(losingRow.id)) return undefined;
+  const isPreserved =
+    currentRow && (currentRow.baseChangeId === losingRow.id || haveSameContent(currentRow, losingRow));
+  return isPreserved ? undefined : { id: losingRow.id, kind: "conflict", change: losingRow };
+};
+
+/** The queue shrinks last, so that after a crash at any earlier write the batch is sent again. */
+const acknowledgeBatch = (context: SyncContext, batch: readonly Change[], { cursor, results }: PushResponse): void => {
+  const { database, notices, state } = context;
+  database.view.applyWrite(batch, () => {
+    database.serverRows.saveRows(
+      selectNewVersions(
+        database,
+        results.flatMap(({ currentRow }) => currentRow ?? []),
+      ),
+    );
+    notices.raiseNotices(results.flatMap((result, index) => draftNotice(database.queue, batch[index]!, result) ?? []));
+    state.saveCursor(cursor);
+    database.queue.removeChanges(batch.length);
+  });
+};
+
+const answersBatch = ({ results }: PushResponse, batch: readonly Change[]): boolean =>
+  results.length === batch.length && results.every(({ id }, index) => id === batch[index]?.id);
+
+/** Returns a function that sends the queue in order, and resolves with the failure that interrupted it or null. */
+export const createQueuePusher = (context: SyncContext): (() => Promise<ApiFailure | null>) => {
+  const { api, database, state } = context;
+  let batchSize = MAX_PUSH_CHANGE_COUNT;
+
+  return async () => {
+    for (;;) {
+      const batch = database.queue.peekChanges(batchSize).map(getOriginalChange);
+      if (batch.length === 0) {
+        // Discards any entry that has no readable change.
+        database.queue.removeChanges(0);
+        batchSize = MAX_PUSH_CHANGE_COUNT;
+        return null;
+      }
+
+      const result = await context.awaitUnlessStopped(api.pushChanges({ cursor: state.getCursor(), changes: batch }));
+      if (result.kind === "ok") {
+        if (!answersBatch(result.value, batch)) return { kind: "unexpected-response", status: 200 };
+        acknowledgeBatch(context, batch, result.value);
+        context.publishStatus({ failure: null });
+        batchSize = Math.min(MAX_PUSH_CHANGE_COUNT, Math.ceil(batchSize * BATCH_GROWTH_FACTOR));
+        continue;
+      }
+
+      // On a slow connection a full batch would time out on every attempt.
+      if (isTooLarge(result) || result.kind === "unreachable") batchSize = Math.ceil(batch.length / 2);
+      if (!isTooLarge(result) || batch.length === 1) return result;
+    }
+  };
+};

@@ -1,0 +1,121 @@
+import { CancellationError } from "@cloverleaf/core/scheduling";
+import { createStore } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
+import { openLocalDatabase } from "../store/local-database";
+import { openRecordStorage } from "../store/record-storage";
+import { listReferencedFileRefs } from "./file-references";
+import { loadNoticeList } from "./notice-list";
+import { createSyncCycle, hasErrorCode } from "./sync-cycle";
+import type { Replica, ReplicaOptions, SyncStatus } from "./sync-engine";
+import { createSyncScheduler, type SyncOutcome } from "./sync-scheduler";
+import { loadSyncState } from "./sync-state";
+
+/** Opens the logbook in `options.storage`. Throws `UnsupportedFormatError` when a later release wrote it. */
+export const createReplica = (options: ReplicaOptions): Replica => {
+  const { api, isGuest, network, lifecycle, getCurrentTime = () => Date.now() } = options;
+  const storage = openRecordStorage(options.storage);
+  const state = loadSyncState(storage);
+  const notices = loadNoticeList(storage, getCurrentTime);
+  const database = openLocalDatabase(storage, {
+    isGuest,
+    getCurrentTime,
+    onCommit: () => {
+      publishStatus();
+      if (!isGuest) scheduler.requestSync();
+    },
+    onCorruption: () => {
+      scheduler.requestSync();
+      state.requestRepair();
+    },
+  });
+
+  const getStoredStatus = (): Pick<SyncStatus, "pendingEntryCount" | "notices"> => ({
+    pendingEntryCount: database.queue.listEntries().length,
+    notices: notices.listNotices(),
+  });
+
+  const status = createStore<SyncStatus>(() => ({
+    ...getStoredStatus(),
+    failure: null,
+    isSyncing: false,
+    lastSyncedAt: state.getLastSyncedAt(),
+    pullProgress: null,
+  }));
+
+  const publishStatus = (update?: Partial<SyncStatus>): void => {
+    const nextStatus = { ...status.getState(), ...getStoredStatus(), ...update };
+    if (!shallow(nextStatus, status.getState())) status.setState(nextStatus);
+  };
+
+  const awaitUnlessStopped = async <Value>(promise: Promise<Value>): Promise<Value> => {
+    const value = await promise;
+    if (scheduler.isStopped()) throw new CancellationError("the sync engine was stopped");
+    return value;
+  };
+
+  const runCycle = createSyncCycle({ api, database, state, notices, publishStatus, awaitUnlessStopped }, options);
+
+  const runSync = async (): Promise<SyncOutcome> => {
+    let { failure } = status.getState();
+    publishStatus({ isSyncing: true });
+    try {
+      failure = await awaitUnlessStopped(runCycle());
+      if (!failure) state.saveLastSyncedAt(getCurrentTime());
+    } catch (error) {
+      if (!(error instanceof CancellationError)) failure = { kind: "storage-error" };
+    }
+    if (scheduler.isStopped()) {
+      publishStatus({ isSyncing: false, pullProgress: null });
+      return "finished";
+    }
+
+    publishStatus({ failure, isSyncing: false, pullProgress: null, lastSyncedAt: state.getLastSyncedAt() });
+    if (hasErrorCode(failure, "unauthorized")) options.onUnauthorized();
+    else if (failure) return "status" in failure && failure.status === 429 ? "throttled" : "failed";
+    return "finished";
+  };
+
+  const scheduler = createSyncScheduler({
+    network,
+    lifecycle,
+    runSync,
+    onDisconnect: () => publishStatus({ failure: { kind: "unreachable" } }),
+  });
+
+  const dismissNotice = (noticeId: string): void => {
+    notices.dismissNotice(noticeId);
+    publishStatus();
+  };
+
+  const restoreNotice = (noticeId: string): void => {
+    const notice = notices.listNotices().find(({ id }) => id === noticeId);
+    if (!notice) return;
+    database.commit("Restore record", (transaction) =>
+      notice.kind === "orphan"
+        ? transaction.restoreAncestors(notice.change)
+        : transaction.restoreVersion(notice.change),
+    );
+    dismissNotice(noticeId);
+  };
+
+  return {
+    store: {
+      ...database.view.reader,
+      versions: database.view.versions,
+      commit: database.commit,
+      listReferencedFileRefs: () => listReferencedFileRefs(database, notices.listNotices()),
+    },
+    syncEngine: {
+      status,
+      start: scheduler.start,
+      stop: scheduler.stop,
+      syncNow: scheduler.syncNow,
+      listPendingEntries: () =>
+        database.queue
+          .listEntries()
+          .map(({ sequence, changes, ...header }) => ({ ...header, changeCount: changes.length })),
+      restoreNotice,
+      dismissNotice,
+    },
+  };
+};

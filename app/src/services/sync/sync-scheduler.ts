@@ -1,0 +1,94 @@
+import type { Unsubscribe } from "../observable";
+import type { ReplicaOptions, SyncEngine } from "./sync-engine";
+
+/** Lets the screen render first, and merges a burst of commits into one request. */
+const COMMIT_DELAY_MS = 200;
+const INITIAL_BACKOFF_MS = 2_000;
+const MAX_BACKOFF_MS = 60_000;
+
+/** After `throttled`, commits wait for the backoff too. */
+export type SyncOutcome = "finished" | "failed" | "throttled";
+
+type SchedulerOptions = Pick<ReplicaOptions, "network" | "lifecycle"> & {
+  runSync(): Promise<SyncOutcome>;
+  onDisconnect(): void;
+};
+
+export type SyncScheduler = Pick<SyncEngine, "start" | "stop" | "syncNow"> & {
+  isStopped(): boolean;
+  /** Syncs shortly, when the scheduler is started. */
+  requestSync(): void;
+};
+
+export const createSyncScheduler = ({ network, lifecycle, runSync, onDisconnect }: SchedulerOptions): SyncScheduler => {
+  let phase: "created" | "started" | "stopped" = "created";
+  let subscriptions: Unsubscribe[] = [];
+  let commitTimer: ReturnType<typeof setTimeout> | undefined;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let backoffMs = INITIAL_BACKOFF_MS;
+  let lastOutcome: SyncOutcome = "finished";
+  /** Runs are chained, so that one request is in flight at a time. At most one run waits. */
+  let lastRun = Promise.resolve();
+  let isRunWaiting = false;
+
+  const clearTimers = (): void => {
+    clearTimeout(commitTimer);
+    clearTimeout(retryTimer);
+    commitTimer = retryTimer = undefined;
+  };
+
+  const scheduleRetry = (): void => {
+    if (phase !== "started" || retryTimer !== undefined) return;
+    // The jitter spreads the retries of a club's devices after an outage.
+    retryTimer = setTimeout(syncNow, backoffMs * (0.75 + Math.random() / 4));
+    backoffMs = Math.min(MAX_BACKOFF_MS, backoffMs * 2);
+  };
+
+  const executeRun = async (): Promise<void> => {
+    isRunWaiting = false;
+    if (phase === "stopped") return;
+    clearTimers();
+    lastOutcome = await runSync().catch(() => "failed" as const);
+    if (lastOutcome === "finished") backoffMs = INITIAL_BACKOFF_MS;
+    else scheduleRetry();
+  };
+
+  const syncNow = (): Promise<void> => {
+    if (!isRunWaiting) lastRun = lastRun.then(executeRun);
+    isRunWaiting = true;
+    return lastRun;
+  };
+
+  const syncWithoutBackoff = (): void => {
+    backoffMs = INITIAL_BACKOFF_MS;
+    void syncNow();
+  };
+
+  const handleConnectionChange = (isConnected: boolean): void => {
+    if (isConnected) return syncWithoutBackoff();
+    onDisconnect();
+    scheduleRetry();
+  };
+
+  return {
+    syncNow,
+    isStopped: () => phase === "stopped",
+    requestSync: () => {
+      if (phase === "started" && lastOutcome !== "throttled") commitTimer ??= setTimeout(syncNow, COMMIT_DELAY_MS);
+    },
+    start: () => {
+      if (phase === "started") return;
+      phase = "started";
+      subscriptions = [
+        network.onConnectionChange(handleConnectionChange),
+        lifecycle.onStateChange((state) => state === "active" && syncWithoutBackoff()),
+      ];
+      syncWithoutBackoff();
+    },
+    stop: () => {
+      phase = "stopped";
+      clearTimers();
+      for (const unsubscribe of subscriptions.splice(0)) unsubscribe();
+    },
+  };
+};
