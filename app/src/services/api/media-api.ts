@@ -4,6 +4,8 @@ import type { MediaApi } from "./api-result";
 import { classifyFailure, classifyResponse } from "./classify-response";
 import { hasJpegSignature } from "./jpeg-signature";
 
+const getMediaPath = (mediaId: string): string => `/media/${encodeURIComponent(mediaId)}`;
+
 const parseJsonBytes = (bytes: Uint8Array): unknown => {
   try {
     return JSON.parse(new TextDecoder().decode(bytes));
@@ -55,13 +57,18 @@ export const createMediaApi = (httpClient: AxiosInstance, stallTimeoutMs: number
     },
 
     downloadMedia: async (mediaId) => {
-      const url = `/media/${encodeURIComponent(mediaId)}`;
-      const response = await sendTransfer<ArrayBuffer>({ url, responseType: "arraybuffer" });
+      const response = await sendTransfer<ArrayBuffer>({ url: getMediaPath(mediaId), responseType: "arraybuffer" });
       if (!response) return { kind: "unreachable" };
       const bytes = new Uint8Array(response.data);
       return response.status === 200 && hasJpegSignature(bytes)
         ? { kind: "ok", value: bytes }
         : classifyFailure(response.status, parseJsonBytes(bytes));
+    },
+
+    hasMedia: async (mediaId) => {
+      const response = await sendTransfer({ method: "head", url: getMediaPath(mediaId) });
+      if (!response) return { kind: "unreachable" };
+      return { kind: "ok", value: response.status === 200 && response.headers["content-type"] === "image/jpeg" };
     },
   };
 };

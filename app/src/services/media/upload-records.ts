@@ -1,0 +1,40 @@
+import type { KeyValueStorage } from "../platform/storage";
+
+const KEY_PREFIX = "media/uploaded/";
+const REQUEUED = "requeued";
+
+/**
+ * What is known about the server's copy of a local file:
+ * - `new`: it was never stored there. This is the absence of a record, so writing a file also queues it, atomically.
+ * - `requeued`: the server was restored from a backup, which may lack it.
+ * - a number: the server had it at that row version.
+ */
+export type UploadState = "new" | typeof REQUEUED | number;
+
+/** Matches no row version, so the server's copy is checked again. */
+export const UNKNOWN_ROW_VERSION = -1;
+
+export type UploadRecords = {
+  getState(fileRef: string): UploadState;
+  /** Throws when the device is full. */
+  setState(fileRef: string, state: UploadState): void;
+};
+
+const parseState = (text: string | undefined): UploadState =>
+  text === REQUEUED ? REQUEUED : text && Number.isInteger(Number(text)) ? Number(text) : "new";
+
+export const createUploadRecords = (storage: KeyValueStorage): UploadRecords => {
+  const cachedStates = new Map<string, UploadState>();
+  return {
+    getState: (fileRef) => {
+      const state = cachedStates.get(fileRef) ?? parseState(storage.getString(KEY_PREFIX + fileRef));
+      cachedStates.set(fileRef, state);
+      return state;
+    },
+    setState: (fileRef, state) => {
+      if (state === "new") storage.remove(KEY_PREFIX + fileRef);
+      else storage.set(KEY_PREFIX + fileRef, String(state));
+      cachedStates.set(fileRef, state);
+    },
+  };
+};
