@@ -23,18 +23,21 @@ export const createGarbageCollector = (context: MediaContext): GarbageCollector 
   let expiryTimer: ReturnType<typeof setTimeout> | undefined;
   signal.addEventListener("abort", () => clearTimeout(expiryTimer));
 
-  /** Restoring a group or a hole restores its deleted photo, whose `fileRef` the notice does not name. */
-  const isRestorable = (fileRef: string): boolean =>
+  /** Restoring a group or an impact restores its deleted photo, whose `fileRef` the notice does not name. */
+  const canNoticeRestoreParentPhoto = (): boolean =>
     syncEngine.status
       .getState()
-      .notices.some(
-        ({ change: { payload } }) =>
-          payload.fileRef === fileRef ||
-          (typeof payload.photoId === "string" && !store.getRow("targetPhotos", payload.photoId)),
-      );
+      .notices.map(({ change }) => change.payload.photoId)
+      .some((photoId) => typeof photoId === "string" && store.isDeleted("targetPhotos", photoId));
 
-  const isCollectable = (fileRef: string): boolean =>
-    (expiryTimes.get(fileRef) ?? Infinity) <= Date.now() && !getReferences().has(fileRef) && !isRestorable(fileRef);
+  const isExpired = (fileRef: string): boolean => (expiryTimes.get(fileRef) ?? Infinity) <= Date.now();
+
+  const listCollectableFiles = (): string[] => {
+    const expiredFiles = [...expiryTimes.keys()].filter(isExpired);
+    if (expiredFiles.length === 0 || canNoticeRestoreParentPhoto()) return [];
+    const retainedFiles = store.listReferencedFileRefs();
+    return expiredFiles.filter((fileRef) => !retainedFiles.has(fileRef));
+  };
 
   return {
     markUncommitted: (fileRef) => {
@@ -53,10 +56,10 @@ export const createGarbageCollector = (context: MediaContext): GarbageCollector 
     },
 
     collectFiles: async () => {
-      for (const fileRef of [...expiryTimes.keys()].filter(isCollectable)) {
+      for (const fileRef of listCollectableFiles()) {
         try {
-          if (!(await localFiles.deleteFileIf(fileRef, () => isCollectable(fileRef))) || signal.aborted) continue;
-          if (isCollectable(fileRef)) expiryTimes.delete(fileRef);
+          if (!(await localFiles.deleteFileIf(fileRef, () => isExpired(fileRef))) || signal.aborted) continue;
+          if (isExpired(fileRef)) expiryTimes.delete(fileRef);
           uploadRecords.setState(fileRef, "new");
         } catch {
           // The file stays expired, so the next sync repeats the deletion.
