@@ -1,6 +1,6 @@
 import type { AngularUnit } from "../schema";
 import { convertAngleToInches, convertInchesToAngle } from "../units";
-import type { TrajectoryRow } from "./integrator";
+import type { TrajectoryRow } from "./trajectory-row";
 
 /** An optic's adjustment. An `optics` row satisfies this type. */
 export type ClickSize = { clickValue: number; clickUnit: AngularUnit };

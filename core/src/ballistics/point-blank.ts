@@ -1,7 +1,8 @@
 import { BallisticsError } from "./errors";
 import { assertInRange, assertValidInputs, MAX_RANGE_YD, type TrajectoryInputs } from "./inputs";
-import { GRAVITY_FPS2, integrateTrajectory, type TrajectoryRow } from "./integrator";
+import { GRAVITY_FPS2, integrateTrajectory } from "./integrator";
 import { listRangesYd } from "./trajectory";
+import type { TrajectoryRow } from "./trajectory-row";
 import { removeWindAndIncline } from "./zero";
 
 export const MIN_TARGET_DIAMETER_IN = 0.25;

@@ -1,5 +1,10 @@
 import type { TrajectoryInputs } from "./inputs";
 
+const TIME_EXPONENT = 1.83;
+const SERIES_COEFFICIENT = (TIME_EXPONENT * (TIME_EXPONENT - 1)) / 2;
+/** Bounds the relative error of the series at 3e-6. */
+const MAX_SERIES_CHANGE = 0.04;
+
 /** Estimates the length of a rifle bullet. The formula does not hold for pistol bullets or slugs. */
 export const estimateBulletLengthIn = (bulletGr: number, bulletDiameterIn: number): number =>
   0.62 * bulletDiameterIn + bulletGr / (1630 * bulletDiameterIn ** 2);
@@ -21,5 +26,17 @@ export const createSpinDriftFunction = (inputs: TrajectoryInputs): ((timeS: numb
   const stabilityFactor = computeStabilityFactor(inputs);
   if (stabilityFactor === null) return () => 0;
   const coefficient = (inputs.twistDir === "L" ? -1.25 : 1.25) * (stabilityFactor + 1.2);
-  return (timeS) => (timeS === 0 ? 0 : coefficient * timeS ** 1.83);
+  let baseTimeS = 0;
+  let baseDriftIn = 0;
+  return (timeS) => {
+    if (timeS === 0) return 0;
+    // A power for each row would be a quarter of a 1-yard table's cost, so nearby times use its binomial series.
+    const change = timeS / baseTimeS - 1;
+    if (change >= 0 && change < MAX_SERIES_CHANGE) {
+      return baseDriftIn * (1 + change * (TIME_EXPONENT + change * SERIES_COEFFICIENT));
+    }
+    baseTimeS = timeS;
+    baseDriftIn = coefficient * timeS ** TIME_EXPONENT;
+    return baseDriftIn;
+  };
 };

@@ -1,7 +1,8 @@
 import { BallisticsError } from "./errors";
 import { assertInRange, assertValidInputs, MAX_RANGE_YD, type TrajectoryInputs } from "./inputs";
-import { integrateTrajectory, type IntegrationResult, type TrajectoryRow } from "./integrator";
+import { integrateTrajectory } from "./integrator";
 import { computeStabilityFactor } from "./spin";
+import type { IntegrationResult, TrajectoryRow } from "./trajectory-row";
 import { solveBoreAngleRad } from "./zero";
 
 const MIN_ROW_STEP_YD = 0.1;
