@@ -2,13 +2,17 @@ import sharp from "sharp";
 import { ApiError, createUnauthorizedError } from "../api-error";
 import type { DataStore, MediaFile } from "../store/server-store";
 
-const IMAGE_FORMATS: ReadonlySet<string> = new Set(["jpeg", "png", "webp"]);
+/** JPEG, PNG and WebP. Tested first, so that an upload never reaches sharp's other decoders. */
+const IMAGE_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
+
+const refuseFile = (): never => {
+  throw new ApiError("unsupported_media", "The file is not a JPEG, PNG or WebP image.");
+};
 
 /** Reads the content type from the image header in `bytes`, or raises `unsupported_media`. */
 export const identifyImage = async (bytes: Buffer): Promise<MediaFile> => {
-  const readFormat = async (): Promise<string> => (await sharp(bytes).metadata()).format;
-  const format = await readFormat().catch(() => "unknown");
-  if (!IMAGE_FORMATS.has(format)) throw new ApiError("unsupported_media", "The file is not a JPEG, PNG or WebP image.");
+  if (!IMAGE_SIGNATURE.test(bytes.toString("latin1", 0, 12))) refuseFile();
+  const { format } = await sharp(bytes).metadata().catch(refuseFile);
   return { contentType: `image/${format}`, bytes };
 };
 

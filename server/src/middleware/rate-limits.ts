@@ -6,8 +6,8 @@ import { ApiError } from "../api-error";
 import { getMember } from "./authentication";
 
 const WINDOW_MINUTES = 15;
-/** The members of a club can share one address. */
-const ADDRESS_LIMIT_FACTOR = 5;
+/** A club can share one address, and no single address should be able to lock an email out. */
+const SHARED_KEY_FACTOR = 5;
 
 const createFailureLimit = (limit: number, getKey: (request: Request, response: Response) => string): RequestHandler =>
   rateLimit({
@@ -15,6 +15,7 @@ const createFailureLimit = (limit: number, getKey: (request: Request, response: 
     limit,
     keyGenerator: getKey,
     skipSuccessfulRequests: true,
+    requestWasSuccessful: (_request, { statusCode }) => statusCode !== 401 && statusCode !== 403,
     standardHeaders: true,
     legacyHeaders: false,
     handler: (_request, _response, next) =>
@@ -22,14 +23,13 @@ const createFailureLimit = (limit: number, getKey: (request: Request, response: 
   });
 
 const getAddressKey = (request: Request): string => ipKeyGenerator(request.ip ?? "");
+const getEmailKey = (request: Request): string => normalizeEmail(loginRequestSchema.parse(request.body).email);
 
-/** No limit is keyed by the email alone, because it would let a stranger lock a member out. */
+/** An attempt that one limit refuses does not count against the later ones. */
 export const createLoginLimits = (maxFailureCount: number): RequestHandler[] => [
-  createFailureLimit(maxFailureCount * ADDRESS_LIMIT_FACTOR, getAddressKey),
-  createFailureLimit(
-    maxFailureCount,
-    (request) => `${getAddressKey(request)} ${normalizeEmail(loginRequestSchema.parse(request.body).email)}`,
-  ),
+  createFailureLimit(maxFailureCount * SHARED_KEY_FACTOR, getAddressKey),
+  createFailureLimit(maxFailureCount, (request) => `${getAddressKey(request)} ${getEmailKey(request)}`),
+  createFailureLimit(maxFailureCount * SHARED_KEY_FACTOR, getEmailKey),
 ];
 
 /** Limits the password guesses of someone who holds a member's token. */

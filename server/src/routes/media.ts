@@ -5,13 +5,14 @@ import { ApiError } from "../api-error";
 import { identifyImage } from "../media/media-upload";
 import { getPrincipal } from "../middleware/authentication";
 import { parseMediaUpload } from "../middleware/body-parsing";
+import { createBufferLimit } from "../middleware/buffer-limit";
 
 const mediaFieldsSchema = z.object({ id: idSchema });
 
 const createNotFoundError = (): ApiError => new ApiError("not_found", "The photo is not on the server.");
 
 export const addMediaRoutes = (router: IRouter, authenticate: RequestHandler): void => {
-  router.post("/media", authenticate, parseMediaUpload, async (request, response) => {
+  router.post("/media", authenticate, createBufferLimit(), parseMediaUpload, async (request, response) => {
     if (!request.file) throw new ApiError("invalid_request", "The multipart field file is missing.");
     const { id } = mediaFieldsSchema.parse(request.body);
     await getPrincipal(response).logbook.saveMedia(id.toLowerCase(), await identifyImage(request.file.buffer));

@@ -4,11 +4,13 @@ import { z } from "zod";
 import { ApiError } from "../api-error";
 import { getPrincipal } from "../middleware/authentication";
 import { createJsonParser } from "../middleware/body-parsing";
+import { createBufferLimit } from "../middleware/buffer-limit";
 import { checkChange } from "../sync/change-validation";
 import { decodeCursor } from "../sync/cursor";
 import { serializePullResponse, serializePushResponse } from "../sync/response-serialization";
 
 const pullQuerySchema = z.object({ since: z.string().optional() });
+const parseBody = createJsonParser(MAX_JSON_BODY_BYTES);
 
 export const addSyncRoutes = (router: IRouter, authenticate: RequestHandler): void => {
   router.get("/sync", authenticate, async (request, response) => {
@@ -17,7 +19,7 @@ export const addSyncRoutes = (router: IRouter, authenticate: RequestHandler): vo
     response.type("json").send(serializePullResponse(outcome));
   });
 
-  router.post("/sync", authenticate, createJsonParser(MAX_JSON_BODY_BYTES), async (request, response) => {
+  router.post("/sync", authenticate, createBufferLimit(), parseBody, async (request, response) => {
     const { cursor, changes } = pushRequestSchema.parse(request.body);
     if (changes.length > MAX_PUSH_CHANGE_COUNT) {
       throw new ApiError(

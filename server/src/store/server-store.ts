@@ -34,6 +34,7 @@ export type Write = {
 export type PushQuery = { marker: WriteMarker; rowKeys: readonly RowKey[]; changeIds: readonly string[] };
 export type PushContext = { hasMarker: boolean; rows: StoredRow[]; receipts: ChangeReceipt[] };
 
+/** `maxByteCount` is at least `MAX_CHANGE_BYTES`, so that every row fits a page. */
 export type PageQuery = { marker: WriteMarker; position: number; maxRowCount: number; maxByteCount: number };
 export type Page = {
   hasMarker: boolean;

@@ -1,6 +1,10 @@
-import type { Change, PushResult } from "@cloverleaf/core/schema";
+import { MAX_JSON_BODY_BYTES, type Change, type PushResult } from "@cloverleaf/core/schema";
+import { ApiError } from "../api-error";
 import type { ChangeReceipt, PushContext, RowKey, StoredRow } from "../store/server-store";
 import type { CheckedChange, ValidChange } from "./change-validation";
+
+/** Small changes to large rows would otherwise produce a response of hundreds of megabytes. */
+const MAX_RESULTS_LENGTH = 4 * MAX_JSON_BODY_BYTES;
 
 /** A `PushResult` whose rows are still JSON text. */
 export type ChangeOutcome = Pick<PushResult, "id" | "status" | "message"> & {
@@ -27,6 +31,13 @@ const resolveChange = (
   const isWinner = change.updatedAt > storedChange.updatedAt;
   if (change.deviceId === storedChange.deviceId) return { isWinner, losingChangeJson: null };
   return { isWinner, losingChangeJson: (isWinner ? storedRow : row).changeJson };
+};
+
+const assertResultsFit = (outcomes: readonly ChangeOutcome[]): void => {
+  const rowJsons = outcomes.flatMap((outcome) => [outcome.currentChangeJson, outcome.losingChangeJson]);
+  if (rowJsons.reduce((length, json) => length + (json?.length ?? 0), 0) > MAX_RESULTS_LENGTH) {
+    throw new ApiError("payload_too_large", "The response would be too large. Send fewer changes.");
+  }
 };
 
 /** Resolves `changes` in order against `stored`, with the outcomes that one request for each change would have. */
@@ -67,6 +78,7 @@ export const resolveBatch = (
       losingChangeJson,
     };
   });
+  assertResultsFit(outcomes);
 
   const replacements = [...winningRows].map(([key, row]) => ({ row, previousRow: storedRows.get(key) }));
   return { outcomes, replacements, newReceipts };

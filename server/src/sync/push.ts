@@ -57,10 +57,11 @@ export const pushChanges = async (
   { cursor, changes }: { cursor: Cursor; changes: readonly CheckedChange[] },
   maxStorageBytes: number,
 ): Promise<PushOutcome> => {
+  const rowKeys = changes.flatMap((change) => (change.isValid ? change.row : (change.rowKey ?? [])));
   const result = await store.runTransaction(userId, async (transaction) => {
     const context = await transaction.readPushContext({
       marker: cursor.marker,
-      rowKeys: changes.flatMap((change) => (change.isValid ? change.row : (change.rowKey ?? []))),
+      rowKeys: [...new Map(rowKeys.map((rowKey) => [formatRowKey(rowKey), rowKey])).values()],
       changeIds: changes.flatMap((change) => (change.isValid ? change.changeId : [])),
     });
     assertCursorKnown(cursor, context.hasMarker);

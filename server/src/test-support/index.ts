@@ -1,1 +1,3 @@
+export * from "./changes";
+export * from "./server-process";
 export * from "./test-database";

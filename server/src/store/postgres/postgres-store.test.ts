@@ -1,0 +1,74 @@
+import { execFileSync } from "node:child_process";
+import { randomUUID } from "node:crypto";
+import {
+  createChange,
+  createChanges,
+  createEdit,
+  createPhotoChange,
+  createTestDatabase,
+  runStatement,
+} from "../../test-support";
+import { createApiClient, createImage, PASSWORD } from "../../test-support/api-client";
+import { setUpServer } from "../../test-support/store-contract";
+import { openPostgresStore } from "./postgres-store";
+
+const context = setUpServer("PostgreSQL");
+
+const createEmptyDatabase = async () => {
+  const database = await createTestDatabase();
+  context.addCleanup(database.drop);
+  return database.url;
+};
+
+const openStore = async (databaseUrl) => {
+  const store = await openPostgresStore(databaseUrl);
+  context.addCleanup(store.close);
+  return store;
+};
+
+test("a restore keeps rows, photos and tokens, and a client that is ahead of it is told to push again", async () => {
+  const [member, mediaId, bytes] = [await context.createMember(), randomUUID(), await createImage()];
+  const [photo, note] = [createPhotoChange(mediaId), createChange("notes", { title: "nul\0 \ud800 🎯" })];
+  await member.pushChanges(photo, note);
+  await member.uploadMedia(mediaId, bytes);
+  const beforeBackup = await member.pullAll();
+  const backup = execFileSync("pg_dump", ["--format=custom", context.databaseUrl]);
+  await member.pushChanges(createEdit(note, { title: "After the backup" }), createChange());
+  const afterBackup = await member.pullAll();
+
+  const restoredUrl = await createEmptyDatabase();
+  execFileSync("pg_restore", ["--no-owner", "--single-transaction", "--dbname", restoredUrl], { input: backup });
+  const restored = createApiClient(await context.startServer({}, await openStore(restoredUrl)), member.token);
+  expect(await restored.pullAll()).toEqual(beforeBackup);
+  await restored.downloadMedia(mediaId).expect(200, bytes);
+
+  // Another device brings the sequence to the same value, so only the token reveals the restore.
+  const foreignChanges = createChanges(2);
+  await restored.sendPush(foreignChanges, beforeBackup.cursor).expect(200);
+  await restored.sendPull(afterBackup.cursor).expect(409);
+  await restored.sendPush([], afterBackup.cursor).expect(409);
+
+  const results = await restored.pushChanges(...afterBackup.rows);
+  expect(results.map((result) => result.status)).toEqual(["applied", "applied", "applied"]);
+  expect(new Set((await restored.pullAll()).rows)).toEqual(new Set([...afterBackup.rows, ...foreignChanges]));
+});
+
+test("a dump holds neither a token nor a password", async () => {
+  const member = await context.createMember();
+  const dump = execFileSync("pg_dump", [context.databaseUrl], { encoding: "utf8" });
+  expect([member.email, member.token, PASSWORD].filter((text) => dump.includes(text))).toEqual([member.email]);
+});
+
+test("stores that open an empty database together all succeed", async () => {
+  const databaseUrl = await createEmptyDatabase();
+  const stores = await Promise.all([1, 2, 3].map(() => openStore(databaseUrl)));
+  expect(await Promise.all(stores.map((store) => store.listUsers()))).toEqual([[], [], []]);
+});
+
+test("the database of a later release is refused", async () => {
+  await runStatement(context.databaseUrl, "INSERT INTO kysely_migration VALUES ('9999-later', '2999-01-01')");
+  await expect(openStore(context.databaseUrl)).rejects.toHaveProperty(
+    "cause.message",
+    expect.stringContaining("9999-later"),
+  );
+});
