@@ -1,14 +1,8 @@
 import { sanitizeFileName } from "@cloverleaf/app/devices/file-name";
-import type { TemporaryFiles } from "@cloverleaf/app/devices/normalize-photo";
 import type { FileExchange } from "@cloverleaf/app/services/platform";
 import { getDocumentAsync } from "expo-document-picker";
 
-const readBody = async (body: Blob | Response): Promise<Uint8Array> => new Uint8Array(await body.arrayBuffer());
-
-export const browserTemporaryFiles: TemporaryFiles = {
-  readFile: async (uri) => readBody(await fetch(uri)),
-  deleteFile: (uri) => URL.revokeObjectURL(uri),
-};
+const readBlob = async (blob: Blob): Promise<Uint8Array> => new Uint8Array(await blob.arrayBuffer());
 
 /** Sharing a file downloads it. */
 export const browserFiles: FileExchange = {
@@ -17,8 +11,8 @@ export const browserFiles: FileExchange = {
     return Array.from(output ?? [], (file) => ({
       name: file.name,
       sizeBytes: file.size,
-      readBytes: () => readBody(file),
-      readChunk: (offset, byteCount) => readBody(file.slice(offset, offset + byteCount)),
+      readBytes: () => readBlob(file),
+      readChunk: (offset, byteCount) => readBlob(file.slice(offset, offset + byteCount)),
     }));
   },
   shareFile: async ({ fileName, mimeType, writeContent }) => {

@@ -1,36 +1,47 @@
 import type { KeyValueDatabase, KeyValueStorage, SecretStore } from "@cloverleaf/app/services/platform";
-import { createStore, entries } from "idb-keyval";
+import { createStore, entries, promisifyRequest } from "idb-keyval";
 
-/** Reads from memory and writes through to IndexedDB, since `localStorage` holds only 5 MB. Not encrypted. */
+/** A null value removes the key. */
+type Write = [key: string, value: string | null];
+
+/**
+ * Reads from memory and writes through to IndexedDB, without encryption. A reload aborts unfinished transactions, so
+ * their writes go to a journal in `localStorage`. If they exceed its 5 MB, the storage reopens as it was before them.
+ */
 const loadStorage = async (storageId: string): Promise<KeyValueStorage> => {
   const runTransaction = createStore(`storage.${storageId}`, "values");
+  const journalKey = `journal.${storageId}`;
   const values = new Map(await entries<string, string>(runTransaction));
-  const dirtyKeys = new Set<string>();
+  const uncommittedWrites: Write[] = [];
 
-  const flushWrites = (objectStore: IDBObjectStore): void => {
-    for (const key of dirtyKeys) {
-      if (values.has(key)) objectStore.put(values.get(key), key);
-      else objectStore.delete(key);
+  const storeWrites = async (objectStore: IDBObjectStore): Promise<number> => {
+    const writeCount = uncommittedWrites.length;
+    for (const [key, value] of new Map(uncommittedWrites)) {
+      if (value === null) objectStore.delete(key);
+      else objectStore.put(value, key);
     }
-    dirtyKeys.clear();
-    // An automatic commit waits for this page to handle each result, so a reload would abort it.
-    objectStore.transaction.commit();
+    await promisifyRequest(objectStore.transaction);
+    return writeCount;
   };
-  const markDirty = (key: string): void => {
-    if (dirtyKeys.size === 0) void runTransaction("readwrite", flushWrites);
-    dirtyKeys.add(key);
+  const commitWrites = async (): Promise<void> => {
+    while (uncommittedWrites.length > 0) {
+      uncommittedWrites.splice(0, await runTransaction("readwrite", storeWrites));
+      localStorage.removeItem(journalKey);
+    }
   };
+  const applyWrite = ([key, value]: Write): void => {
+    if (value === null) values.delete(key);
+    else values.set(key, value);
+    if (uncommittedWrites.push([key, value]) === 1) void commitWrites();
+  };
+
+  (JSON.parse(localStorage.getItem(journalKey) ?? "[]") as Write[]).forEach(applyWrite);
+  window.addEventListener("pagehide", () => localStorage.setItem(journalKey, JSON.stringify(uncommittedWrites)));
 
   return {
     getString: (key) => values.get(key),
-    set: (key, value) => {
-      values.set(key, value);
-      markDirty(key);
-    },
-    remove: (key) => {
-      values.delete(key);
-      markDirty(key);
-    },
+    set: (key, value) => applyWrite([key, value]),
+    remove: (key) => applyWrite([key, null]),
     getAllKeys: () => [...values.keys()],
   };
 };

@@ -1,10 +1,10 @@
 import { lifecycle, network } from "@cloverleaf/app/devices/lifecycle";
 import { readDeviceLocale } from "@cloverleaf/app/devices/locale";
 import { location } from "@cloverleaf/app/devices/location";
-import { createPhotoService } from "@cloverleaf/app/devices/photos";
 import type { PlatformServices } from "@cloverleaf/app/services/platform";
-import { browserFiles, browserTemporaryFiles } from "./browser-files";
+import { browserFiles } from "./browser-files";
 import { browserMediaFileSystem } from "./browser-media";
+import { browserPhotos } from "./browser-photos";
 import { browserPrinter } from "./browser-printer";
 import { browserSecretStore, createBrowserDatabase } from "./browser-storage";
 import { BrowserDatePicker } from "./BrowserDatePicker";
@@ -29,7 +29,7 @@ export const createDevelopmentServices = (): PlatformServices => {
     location,
     printer: browserPrinter,
     files: browserFiles,
-    photos: createPhotoService(browserTemporaryFiles),
+    photos: browserPhotos,
     fetchStream: (url, options) => fetch(url, { ...options, cache: "no-store" }),
   };
 };
