@@ -66,13 +66,9 @@ const config: ExpoConfig = {
         barcodeScannerEnabled: false,
       },
     ],
-    [
-      "expo-font",
-      {
-        ios: { fonts: [FONT_PATH] },
-        android: { fonts: [{ fontFamily: "VT323", fontDefinitions: [{ path: FONT_PATH, weight: 400 }] }] },
-      },
-    ],
+    // Android names an embedded font after its file, as the theme does. iOS uses the PostScript name, so there the
+    // app registers the font at launch.
+    ["expo-font", { android: { fonts: [FONT_PATH] } }],
     ["expo-image-picker", { photosPermission: PERMISSION_TEXTS.photos, microphonePermission: false }],
     ["expo-local-authentication", { faceIDPermission: PERMISSION_TEXTS.faceId }],
     "expo-localization",
