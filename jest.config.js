@@ -1,3 +1,5 @@
+const appConfig = require("./app/jest.config");
+
 /** `*.test.ts` runs in Node; `*.test.tsx` runs under the iOS and Android presets of `app/jest.config.js`. */
 const logicProject = {
   displayName: "logic",
@@ -9,4 +11,4 @@ const logicProject = {
   sandboxInjectedGlobals: ["Math"],
 };
 
-module.exports = { projects: [logicProject], testTimeout: 60_000 };
+module.exports = { projects: [logicProject, ...appConfig.projects], testTimeout: 60_000 };

@@ -1,0 +1,2 @@
+// Metro compiles the Tailwind stylesheet; Jest maps it to this module.
+module.exports = {};
