@@ -34,22 +34,24 @@ const isRegularGrid = (holes: readonly Point[], edges: readonly TreeEdge[]): boo
 const computeMinSpacing = (points: readonly Point[]): number =>
   Math.min(...buildSpanningTree(points).map((edge) => edge.length));
 
-/** Returns the centroids of the finest single-linkage partition whose clusters are too far apart to be chance. */
-const findClusterCenters = (holes: readonly Point[], edges: readonly TreeEdge[]): Point[] | null => {
+/** Returns the centroids of the single-linkage partition with the most clusters that are too far apart to be chance. */
+const findClusterCenters = (holes: readonly Point[], edges: readonly TreeEdge[]): Point[] => {
   const cutLengths = edges.map((edge) => edge.length).sort((first, second) => first - second);
+  let bestCenters = [computeCentroid(holes)];
   for (const cutLength of cutLengths.slice(-MAX_CUT_COUNT)) {
     const components = cutSpanningTree(holes, edges, cutLength);
     // A pair of flyers beside a large group is not a group.
     const minHoleCount = Math.max(...components.map((component) => component.length)) > 5 ? 3 : 2;
     const clusters = components.filter((component) => component.length >= minHoleCount);
-    if (clusters.length < 2 || clusters.flat().length < (1 - MAX_ISOLATED_FRACTION) * holes.length) continue;
+    if (clusters.length < Math.max(2, bestCenters.length)) continue;
+    if (clusters.flat().length < (1 - MAX_ISOLATED_FRACTION) * holes.length) continue;
     const { value, degreesOfFreedom } = estimateAxisDeviation(clusters)!;
     const centers = clusters.map(computeCentroid);
     // A few holes often fall into tight subsets by chance, so fewer degrees of freedom need a wider gap.
     const requiredSpacingIn = Math.max(MIN_AIM_SPACING_IN, value * (4.5 + 36 / degreesOfFreedom));
-    if (computeMinSpacing(centers) >= requiredSpacingIn) return centers;
+    if (computeMinSpacing(centers) >= requiredSpacingIn) bestCenters = centers;
   }
-  return null;
+  return bestCenters;
 };
 
 /** Sorts `points` into rows from the top, and each row from the left. */
@@ -73,7 +75,7 @@ export const proposeGroups = <Hole extends Point>(holes: readonly Hole[]): Group
     return { layout: "one-shot-per-bull", groups: sortedHoles.map((hole) => [hole]) };
   }
   const centers = findClusterCenters(holes, edges);
-  if (centers === null) return { layout: "single-group", groups: [[...holes]] };
+  if (centers.length === 1) return { layout: "single-group", groups: [[...holes]] };
 
   const sortedCenters = sortRowMajor(centers, computeMinSpacing(centers));
   const groups = sortedCenters.map((): Hole[] => []);
