@@ -3,8 +3,8 @@ import { createUser, findUser } from "../accounts/users";
 import type { AccountStore, UserRecord } from "../store/server-store";
 import { confirmAction, readNewPassword } from "./prompts";
 
-/** `run` resolves to the line to print. */
-type UserCommand = { name: string; description: string; run(store: AccountStore, email: string): Promise<string> };
+/** Resolves to the line to print. */
+type UserAction = (store: AccountStore, email: string) => Promise<string>;
 
 const getUser = async (store: AccountStore, email: string): Promise<UserRecord> => {
   const user = await findUser(store, email);
@@ -12,47 +12,40 @@ const getUser = async (store: AccountStore, email: string): Promise<UserRecord> 
   return user;
 };
 
-export const USER_COMMANDS: readonly UserCommand[] = [
-  {
-    name: "create-user",
-    description: "create an account",
-    run: async (store, email) => `Created ${(await createUser(store, email, await readNewPassword())).email}.`,
-  },
-  {
-    name: "reset-password",
-    description: "set a new password and sign out every device",
-    run: async (store, email) => {
-      const user = await getUser(store, email);
-      await store.setPasswordHash(user.id, await hashPassword(await readNewPassword()));
-      return `Changed the password of ${user.email} and signed out every device.`;
-    },
-  },
-  {
-    name: "disable-user",
-    description: "sign out every device and refuse logins; the records stay",
-    run: async (store, email) => {
-      const user = await getUser(store, email);
-      await store.setUserDisabled(user.id, true);
-      return `Disabled ${user.email} and signed out every device.`;
-    },
-  },
-  {
-    name: "enable-user",
-    description: "let a disabled account sign in again",
-    run: async (store, email) => {
-      const user = await getUser(store, email);
-      await store.setUserDisabled(user.id, false);
-      return `Enabled ${user.email}.`;
-    },
-  },
-  {
-    name: "delete-user",
-    description: "permanently delete an account with its records and photos",
-    run: async (store, email) => {
-      const user = await getUser(store, email);
-      if (!(await confirmAction(`Delete ${user.email} with all records and photos?`))) return "Nothing was deleted.";
-      await store.deleteUser(user.id);
-      return `Deleted ${user.email}.`;
-    },
-  },
+const addUser: UserAction = async (store, email) => {
+  const user = await createUser(store, email, await readNewPassword());
+  return `Created ${user.email}.`;
+};
+
+const resetPassword: UserAction = async (store, email) => {
+  const user = await getUser(store, email);
+  await store.setPasswordHash(user.id, await hashPassword(await readNewPassword()));
+  return `Changed the password of ${user.email} and signed out every device.`;
+};
+
+const disableUser: UserAction = async (store, email) => {
+  const user = await getUser(store, email);
+  await store.setUserDisabled(user.id, true);
+  return `Disabled ${user.email} and signed out every device.`;
+};
+
+const enableUser: UserAction = async (store, email) => {
+  const user = await getUser(store, email);
+  await store.setUserDisabled(user.id, false);
+  return `Enabled ${user.email}.`;
+};
+
+const deleteUser: UserAction = async (store, email) => {
+  const user = await getUser(store, email);
+  if (!(await confirmAction(`Delete ${user.email} with all records and photos?`))) return "Nothing was deleted.";
+  await store.deleteUser(user.id);
+  return `Deleted ${user.email}.`;
+};
+
+export const USER_COMMANDS: readonly { name: string; description: string; run: UserAction }[] = [
+  { name: "create-user", description: "create an account", run: addUser },
+  { name: "reset-password", description: "set a new password and sign out every device", run: resetPassword },
+  { name: "disable-user", description: "sign out every device and refuse logins; the records stay", run: disableUser },
+  { name: "enable-user", description: "let a disabled account sign in again", run: enableUser },
+  { name: "delete-user", description: "permanently delete an account with its records and photos", run: deleteUser },
 ];
