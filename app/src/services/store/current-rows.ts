@@ -1,6 +1,7 @@
-import type { ShotSummary } from "@cloverleaf/core/statistics";
+import type { PartitionedTableName } from "@cloverleaf/core/schema";
 import type { ChangeQueue } from "./change-queue";
 import { getOrInsert } from "./maps";
+import type { PartitionSummary } from "./partition-summary";
 import { createRowIndex, overlayChildren, type RowIndex } from "./row-index";
 import { getParentReference, isPartitionedTable } from "./row-relations";
 import type { RowVersion } from "./row-version";
@@ -13,8 +14,8 @@ export type CurrentRows = {
   /** `table` must not be partitioned. */
   listVersions(table: string): RowVersion[];
   listChildren(table: string, parentId: string | null): RowVersion[];
-  /** Returns the stored summary, or undefined when there is none or the queue outdates it. */
-  getStoredShotSummary(stringId: string): ShotSummary | undefined;
+  /** Returns the stored summary, or undefined when the queue outdates it. */
+  getStoredSummary(table: PartitionedTableName, parentId: string): PartitionSummary | undefined;
   /** Reads a row again after a write to the queue or the server's rows, and returns its version. */
   refreshVersion(table: string, rowId: string): RowVersion | undefined;
 };
@@ -47,12 +48,12 @@ export const createCurrentRows = (serverRows: ServerRows, queue: ChangeQueue): C
       isPartitionedTable(table)
         ? overlayChildren(serverRows.partitionedTables[table].listChildren(parentId), queue.getOverlay(table), parentId)
         : getIndex(table).listChildren(parentId),
-    getStoredShotSummary: (stringId) => {
-      const overlay = queue.getOverlay("shots");
-      const hasQueuedShots = overlay.rows.size > 0;
-      if (hasQueuedShots && overlay.listChildren(stringId).length > 0) return undefined;
-      const summary = serverRows.partitionedTables.shots.getSummary(stringId);
-      return hasQueuedShots && summary?.rowIds.some((id) => overlay.rows.has(id)) ? undefined : summary?.shotSummary;
+    getStoredSummary: (table, parentId) => {
+      const overlay = queue.getOverlay(table);
+      const hasQueuedRows = overlay.rows.size > 0;
+      if (hasQueuedRows && overlay.listChildren(parentId).length > 0) return undefined;
+      const summary = serverRows.partitionedTables[table].getSummary(parentId);
+      return hasQueuedRows && summary.rowIds.some((rowId) => overlay.rows.has(rowId)) ? undefined : summary;
     },
     refreshVersion: (table, rowId) => {
       const version = readVersion(table, rowId);

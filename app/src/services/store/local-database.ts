@@ -1,13 +1,12 @@
-import { createId } from "@cloverleaf/core/schema";
+import { runInTimeSlices } from "@cloverleaf/core/scheduling";
 import { type ChangeQueue, loadChangeQueue } from "./change-queue";
 import { createCurrentRows, type CurrentRows } from "./current-rows";
-import type { Commit } from "./logbook-store";
+import { loadDeviceIdentity } from "./device-identity";
+import type { Commit, LogbookStore } from "./logbook-store";
 import { createLogbookView, type LogbookView } from "./logbook-view";
 import type { RecordStorage } from "./record-storage";
 import { openServerRows, type ServerRows } from "./server-rows";
-import { createTransaction, type TransactionBuilder } from "./transaction";
-
-const DEVICE_ID_KEY = "device-id";
+import { createTransaction, type RowEdit, type TransactionBuilder } from "./transaction";
 
 export type LocalDatabase = {
   serverRows: ServerRows;
@@ -15,6 +14,7 @@ export type LocalDatabase = {
   currentRows: CurrentRows;
   view: LogbookView;
   commit<Result>(description: string, write: (transaction: TransactionBuilder) => Result): Commit<Result>;
+  commitInSlices: LogbookStore["commitInSlices"];
 };
 
 type LocalDatabaseOptions = {
@@ -26,40 +26,55 @@ type LocalDatabaseOptions = {
   onCorruption(): void;
 };
 
-const loadDeviceId = (storage: RecordStorage): string => {
-  let deviceId = storage.getString(DEVICE_ID_KEY);
-  // Every stored row repeats the id, and 48 random bits are enough to tell one user's devices apart.
-  if (!deviceId) storage.set(DEVICE_ID_KEY, (deviceId = createId().slice(-12)));
-  return deviceId;
-};
-
 export const openLocalDatabase = (
   storage: RecordStorage,
   { isGuest, getCurrentTime, onCommit, onCorruption }: LocalDatabaseOptions,
 ): LocalDatabase => {
-  const deviceId = loadDeviceId(storage);
-  const serverRows = openServerRows(storage, onCorruption);
+  const { getDeviceId, renewDeviceId } = loadDeviceIdentity(storage);
+  const serverRows = openServerRows(storage, () => {
+    try {
+      renewDeviceId();
+    } finally {
+      onCorruption();
+    }
+  });
   const queue = loadChangeQueue(storage, getCurrentTime);
   const currentRows = createCurrentRows(serverRows, queue);
   const view = createLogbookView(currentRows);
 
-  const commit: LocalDatabase["commit"] = (description, write) => {
-    const transaction = createTransaction(currentRows, deviceId, Math.floor(getCurrentTime()));
-    const result = write(transaction);
-    const edits = transaction.listEdits();
+  const beginTransaction = (): TransactionBuilder =>
+    createTransaction(currentRows, getDeviceId, Math.floor(getCurrentTime()));
+
+  /** Returns the function that undoes `edits`. */
+  const saveEdits = (
+    description: string,
+    edits: readonly RowEdit[],
+    currentVersions?: RowEdit["previous"][],
+  ): (() => void) => {
     if (edits.length > 0) {
       const changes = edits.map(({ change }) => change);
-      view.applyWrite(
-        changes,
-        () => (isGuest ? serverRows.saveRows(changes) : queue.appendEntry(description, changes)),
-        edits.map(({ previous }) => previous),
-      );
+      const writeChanges = (): void =>
+        isGuest ? serverRows.saveRows(changes) : queue.appendEntry(description, changes);
+      view.applyWrite(changes, writeChanges, currentVersions);
       onCommit();
     }
-    const undo = (): void =>
-      void commit(`Undo: ${description}`, ({ revertEdit }) => [...edits].reverse().forEach(revertEdit));
-    return { result, undo };
+    return () => void commit(`Undo: ${description}`, ({ revertEdit }) => [...edits].reverse().forEach(revertEdit));
   };
 
-  return { serverRows, queue, currentRows, view, commit };
+  const commit: LocalDatabase["commit"] = (description, write) => {
+    const transaction = beginTransaction();
+    const result = write(transaction);
+    const edits = transaction.listEdits();
+    const currentVersions = edits.map(({ previous }) => previous);
+    return { result, undo: saveEdits(description, edits, currentVersions) };
+  };
+
+  const commitInSlices: LocalDatabase["commitInSlices"] = async (description, write, options) => {
+    const transaction = beginTransaction();
+    const result = await runInTimeSlices(write(transaction), options);
+    // A pull may have replaced a row between two slices, so the view looks up the current versions itself.
+    return { result, undo: saveEdits(description, transaction.listEdits()) };
+  };
+
+  return { serverRows, queue, currentRows, view, commit, commitInSlices };
 };

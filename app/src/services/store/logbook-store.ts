@@ -1,3 +1,4 @@
+import type { SlicedTask, SliceOptions } from "@cloverleaf/core/scheduling";
 import type { ChildTableName, ListedTableName, Row, RowFields, TableName } from "@cloverleaf/core/schema";
 import type { ShotSummary } from "@cloverleaf/core/statistics";
 import type { Observable } from "../observable";
@@ -20,7 +21,7 @@ export type LogbookReader = {
 export type Transaction = {
   /** Creates the row. When `rowId` is already stored, merges `fields` into it and restores it. */
   insertRow<Table extends TableName>(table: Table, fields: RowFields<Table>, rowId?: string): Row<Table>;
-  /** Merges `fields` into the latest version of `row`. */
+  /** Merges `fields` into the latest version of `row`. A deleted row is restored, unless it is archived. */
   updateRow<Table extends TableName>(table: Table, row: Row<Table>, fields: Partial<RowFields<Table>>): Row<Table>;
   /** Deletes `row` and its descendants. */
   deleteRow<Table extends TableName>(table: Table, row: Row<Table>): void;
@@ -37,9 +38,16 @@ export type LogbookStore = LogbookReader & {
   versions: Observable<Record<TableName, number>>;
   /**
    * Stores the changes of `write` as one queue entry, listed to the user as `description`.
+   * A row whose content stays the same is left out.
    * Throws, and changes nothing, when a row is invalid or the storage fails.
    */
   commit<Result>(description: string, write: (transaction: Transaction) => Result): Commit<Result>;
+  /** Like `commit`, for thousands of rows: `write` yields between rows, and nothing is stored until it returns. */
+  commitInSlices<Result>(
+    description: string,
+    write: (transaction: Transaction) => SlicedTask<Result>,
+    options?: SliceOptions,
+  ): Promise<Commit<Result>>;
   /**
    * Returns the media ids of the live rows, hidden ones included, and of the versions held by the queue or a notice.
    * An id leaves the set once its deletion has synced, although `undo` can still bring it back.

@@ -81,8 +81,10 @@ export const createLogbookView = (currentRows: CurrentRows): LogbookView => {
     getOrInsert(childCaches, table, createChildCache).getValue(parentId);
 
   const shotSummaries = createResultCache((stringId: string) => {
-    const storedSummary = isParentHidden("shots", stringId) ? undefined : currentRows.getStoredShotSummary(stringId);
-    return storedSummary ?? summarizeShots(listChildRows("shots", stringId) as readonly Row<"shots">[]);
+    const storedSummary = isParentHidden("shots", stringId)
+      ? undefined
+      : currentRows.getStoredSummary("shots", stringId);
+    return storedSummary?.shotSummary ?? summarizeShots(listChildRows("shots", stringId) as readonly Row<"shots">[]);
   }, isDeepEqual);
 
   const invalidateChildren = (table: TableName, parentId: string | null): void => {

@@ -1,9 +1,8 @@
-import type { PartitionedTableName, Row } from "@cloverleaf/core/schema";
-import { type ShotSummary, summarizeShots } from "@cloverleaf/core/statistics";
+import type { PartitionedTableName } from "@cloverleaf/core/schema";
 import { groupValues } from "./maps";
 import { loadPagedCollection, type PagedCollection } from "./paged-collection";
+import { isPartitionSummary, type PartitionSummary, summarizePartition } from "./partition-summary";
 import { attemptWrite, type RecordStorage } from "./record-storage";
-import { getSortedRows } from "./row-order";
 import { getParentId } from "./row-relations";
 import { isRowVersion, type RowVersion } from "./row-version";
 
@@ -13,14 +12,11 @@ const MAX_CACHED_PARTITION_COUNT = 1_000;
 
 type Partition = ReadonlyMap<string, RowVersion>;
 
-/** Derived from one partition, so that lists and lookups by id need not load it. */
-export type PartitionSummary = { partitionId: string; rowIds: string[]; shotSummary?: ShotSummary };
-
 /** The server versions of a table that is stored as one value for each parent. */
 export type PartitionedTable = {
   getRow(rowId: string): RowVersion | undefined;
   listChildren(parentId: string | null): RowVersion[];
-  getSummary(parentId: string): PartitionSummary | undefined;
+  getSummary(parentId: string): PartitionSummary;
   listAllRows(): RowVersion[];
   saveRows(versions: readonly RowVersion[]): void;
 };
@@ -41,9 +37,7 @@ export const openPartitionedTable = (
   let partitionIdsByRowId: Map<string, string> | undefined;
 
   const rebuildSummary = (partitionId: string, partition: Partition): void => {
-    const shotSummary =
-      table === "shots" ? summarizeShots(getSortedRows(table, [...partition.values()]) as Row<"shots">[]) : undefined;
-    unsavedSummaries.set(partitionId, { partitionId, rowIds: [...partition.keys()], shotSummary });
+    unsavedSummaries.set(partitionId, summarizePartition(table, partitionId, [...partition.values()]));
   };
 
   const listDirtyIds = (): string[] => storage.getString(dirtyKey)?.split("\n") ?? [];
@@ -75,7 +69,7 @@ export const openPartitionedTable = (
     const summaries = loadPagedCollection<PartitionSummary>(storage, {
       keyPrefix: `summaries/${table}/`,
       getId: ({ partitionId }) => partitionId,
-      isRecord: ({ partitionId, rowIds }) => typeof partitionId === "string" && Array.isArray(rowIds),
+      isRecord: isPartitionSummary,
     });
     const missingIds = storage.listInitialKeySuffixes(keyPrefix).filter((id) => !summaries.records.has(id));
     for (const id of [...missingIds, ...listDirtyIds()]) rebuildSummary(id, loadPartition(id));
@@ -134,7 +128,10 @@ export const openPartitionedTable = (
     listChildren,
     getSummary: (parentId) => {
       const { records } = loadSummaries();
-      return unsavedSummaries.get(parentId) ?? records.get(parentId);
+      return (
+        unsavedSummaries.get(parentId) ??
+        records.get(parentId) ?? { partitionId: parentId, rowIds: [], hasLiveRows: false }
+      );
     },
     listAllRows: () => listSummaries().flatMap(({ partitionId }) => listChildren(partitionId)),
     saveRows,

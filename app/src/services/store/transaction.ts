@@ -40,9 +40,16 @@ export const haveSameContent = (left: Change, right: Change): boolean =>
   (left.op === "delete") === (right.op === "delete") &&
   isDeepEqual({ ...left.payload, updatedAt: 0 }, { ...right.payload, updatedAt: 0 });
 
+const isJsonPrimitive = (value: unknown): boolean =>
+  value === null || (value !== undefined && typeof value !== "object");
+
+/** Returns `row` as a restart reads it, sharing no nested object with the caller. */
+const normalizeRow = (row: Payload): Payload =>
+  Object.values(row).every(isJsonPrimitive) ? row : (JSON.parse(JSON.stringify(row)) as Payload);
+
 export const createTransaction = (
   currentRows: CurrentRows,
-  deviceId: string,
+  getDeviceId: () => string,
   currentTime: number,
 ): TransactionBuilder => {
   const getWrittenRows = createTableIndexes();
@@ -67,12 +74,11 @@ export const createTransaction = (
 
     const change: Change = {
       id: earlierEdit?.change.id ?? createId(),
-      deviceId,
+      deviceId: getDeviceId(),
       table,
       rowId,
       op: isDeleted ? "delete" : previous ? "update" : "insert",
-      // The copy equals what a restart reads, and shares no object with the caller.
-      payload: JSON.parse(JSON.stringify(row)) as Payload,
+      payload: normalizeRow(row),
       updatedAt,
       baseChangeId: previous?.id ?? null,
     };

@@ -1,12 +1,16 @@
 import { deriveId } from "@cloverleaf/core/schema";
 import type { CurrentRows } from "../store/current-rows";
-import { getChildTables, PARENT_TABLES } from "../store/row-relations";
+import { getChildTables, isPartitionedTable, PARENT_TABLES } from "../store/row-relations";
 import { getOriginalChange, isLive, type RowVersion } from "../store/row-version";
 import type { NoticeDraft, NoticeList } from "./notice-list";
 
 /** The id depends on the hidden versions, so that a further orphan raises a dismissed notice again. */
 const draftOrphanNotice = (currentRows: CurrentRows, tombstone: RowVersion): NoticeDraft | undefined => {
   const orphans = getChildTables(tombstone.table)
+    .filter(
+      (table) =>
+        !isPartitionedTable(table) || currentRows.getStoredSummary(table, tombstone.rowId)?.hasLiveRows !== false,
+    )
     .flatMap((childTable) => currentRows.listChildren(childTable, tombstone.rowId))
     .filter(isLive);
   if (!orphans[0]) return undefined;

@@ -1,7 +1,6 @@
-import type { Change } from "@cloverleaf/core/schema";
-import type { ApiFailure } from "../api/api-result";
+import type { Change, PullResponse } from "@cloverleaf/core/schema";
+import type { ApiFailure, ApiResult } from "../api/api-result";
 import type { LocalDatabase } from "../store/local-database";
-import { updateOrphanNotices } from "./orphans";
 import { selectNewVersions, type SyncContext } from "./sync-context";
 
 const savePulledRows = (database: LocalDatabase, rows: readonly Change[]): void => {
@@ -11,7 +10,7 @@ const savePulledRows = (database: LocalDatabase, rows: readonly Change[]): void 
 
 /** Pulls every page after the stored cursor, and resolves with the failure that interrupted it or null. */
 export const pullRows = async (context: SyncContext): Promise<ApiFailure | null> => {
-  const { api, database, notices, state } = context;
+  const { api, database, state } = context;
   let receivedRowCount = 0;
   for (;;) {
     const result = await context.awaitUnlessStopped(api.pullChanges(state.getCursor()));
@@ -20,8 +19,6 @@ export const pullRows = async (context: SyncContext): Promise<ApiFailure | null>
     const { rows, cursor, hasMore, remainingRowCount = 0 } = result.value;
     receivedRowCount += rows.length;
     savePulledRows(database, rows);
-    // Before the last page, a row may only seem orphaned because its tombstone is still to come.
-    if (!hasMore && receivedRowCount > 0) updateOrphanNotices(database.currentRows, notices);
     state.saveCursor(cursor);
     if (!hasMore) return null;
 
@@ -35,14 +32,12 @@ export const pullRows = async (context: SyncContext): Promise<ApiFailure | null>
  * are, because they are what detects and repairs a restore of the server.
  */
 export const pullMissingRows = async (context: SyncContext): Promise<ApiFailure | null> => {
-  const { api, database, notices, state } = context;
+  const { api, database, state } = context;
   const requestCount = state.getRepairRequestCount();
   if (requestCount === 0) return null;
 
   for (let cursor: string | null = null; ;) {
-    const result: Awaited<ReturnType<typeof api.pullChanges>> = await context.awaitUnlessStopped(
-      api.pullChanges(cursor),
-    );
+    const result: ApiResult<PullResponse> = await context.awaitUnlessStopped(api.pullChanges(cursor));
     if (result.kind !== "ok") return result;
     savePulledRows(
       database,
@@ -51,7 +46,6 @@ export const pullMissingRows = async (context: SyncContext): Promise<ApiFailure 
     if (!result.value.hasMore) break;
     cursor = result.value.cursor;
   }
-  updateOrphanNotices(database.currentRows, notices);
   state.completeRepair(requestCount);
   return null;
 };

@@ -1,11 +1,12 @@
 import { CancellationError } from "@cloverleaf/core/scheduling";
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
+import { hasErrorCode } from "../api/classify-response";
 import { openLocalDatabase } from "../store/local-database";
 import { openRecordStorage } from "../store/record-storage";
 import { listReferencedFileRefs } from "./file-references";
 import { loadNoticeList } from "./notice-list";
-import { createSyncCycle, hasErrorCode } from "./sync-cycle";
+import { createSyncCycle } from "./sync-cycle";
 import type { Replica, ReplicaOptions, SyncStatus } from "./sync-engine";
 import { createSyncScheduler, type SyncOutcome } from "./sync-scheduler";
 import { loadSyncState } from "./sync-state";
@@ -70,8 +71,10 @@ export const createReplica = (options: ReplicaOptions): Replica => {
     }
 
     publishStatus({ failure, isSyncing: false, pullProgress: null, lastSyncedAt: state.getLastSyncedAt() });
-    if (hasErrorCode(failure, "unauthorized")) options.onUnauthorized();
-    else if (failure) return "status" in failure && failure.status === 429 ? "throttled" : "failed";
+    if (!failure) return "finished";
+    if (!("status" in failure)) return "failed";
+    if (!hasErrorCode(failure, "unauthorized")) return failure.status === 429 ? "throttled" : "failed";
+    options.onUnauthorized();
     return "finished";
   };
 
@@ -95,6 +98,8 @@ export const createReplica = (options: ReplicaOptions): Replica => {
         ? transaction.restoreAncestors(notice.change)
         : transaction.restoreVersion(notice.change),
     );
+    // An orphan's notice must be able to return, because the server may reject the restored parent.
+    if (notice.kind === "orphan") notices.withdrawNotices([noticeId]);
     dismissNotice(noticeId);
   };
 
@@ -103,6 +108,7 @@ export const createReplica = (options: ReplicaOptions): Replica => {
       ...database.view.reader,
       versions: database.view.versions,
       commit: database.commit,
+      commitInSlices: database.commitInSlices,
       listReferencedFileRefs: () => listReferencedFileRefs(database, notices.listNotices()),
     },
     syncEngine: {
