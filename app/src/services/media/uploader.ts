@@ -39,7 +39,8 @@ export const createUploader = (context: MediaContext): Uploader => {
 
   /** Returns null when the local file is gone. */
   const ensureServerCopy = async (fileRef: string): Promise<ApiResult<unknown> | null> => {
-    if (uploadRecords.getState(fileRef) !== "new") {
+    // After a failure only the response may have been lost, and a check is far cheaper than an upload.
+    if (uploadRecords.getState(fileRef) !== "new" || failureCounts.has(fileRef)) {
       const check = await api.hasMedia(fileRef);
       if (check.kind !== "ok" || check.value || signal.aborted) return check;
       uploadRecords.setState(fileRef, "new");
