@@ -1,21 +1,12 @@
-import {
-  acknowledgementSchema,
-  healthResponseSchema,
-  loginResponseSchema,
-  pullResponseSchema,
-  pushResponseSchema,
-} from "@cloverleaf/core/schema";
+import { acknowledgementSchema, healthResponseSchema, loginResponseSchema } from "@cloverleaf/core/schema";
 import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from "axios";
-import { z } from "zod";
+import type { z } from "zod";
 import type { ApiClient, ApiResult } from "./api-result";
 import { classifyResponse } from "./classify-response";
+import { compiledPullSchema, compiledPushSchema } from "./compiled-schemas";
 import { createMediaApi } from "./media-api";
 
 export const REQUEST_TIMEOUT_MS = 15_000;
-
-// Without a JIT, compiled schemas validate a page of rows about five times as fast.
-const compiledPullSchema = z.compile(pullResponseSchema);
-const compiledPushSchema = z.compile(pushResponseSchema);
 
 export type TransportOptions = {
   /** Replaces the platform's HTTP stack. */
