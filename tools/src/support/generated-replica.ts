@@ -1,8 +1,8 @@
 import type { Change } from "@cloverleaf/core/schema";
-import type { SyncApi } from "../../../app/src/services/api/api-result";
-import type { KeyValueStorage } from "../../../app/src/services/platform/storage";
-import { createInMemoryKeyValueStorage, type LogbookStore } from "../../../app/src/services/store";
-import { createReplica, type Replica } from "../../../app/src/services/sync";
+import type { SyncApi } from "@cloverleaf/app/services/api";
+import type { KeyValueStorage } from "@cloverleaf/app/services/platform";
+import { createInMemoryKeyValueStorage, type LogbookStore } from "@cloverleaf/app/services/store";
+import { createReplica, type Replica } from "@cloverleaf/app/services/sync";
 import { generateLogbook, type LogbookSize } from "./generated-logbook";
 
 const PAGE_ROW_COUNT = 2_000;

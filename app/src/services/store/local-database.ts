@@ -45,35 +45,37 @@ export const openLocalDatabase = (
   const beginTransaction = (): TransactionBuilder =>
     createTransaction(currentRows, getDeviceId, Math.floor(getCurrentTime()));
 
-  /** Returns the function that undoes `edits`. */
-  const saveEdits = (
-    description: string,
-    edits: readonly RowEdit[],
-    currentVersions?: RowEdit["previous"][],
-  ): (() => void) => {
+  const saveEdits = <Result>(description: string, edits: readonly RowEdit[], result: Result): Commit<Result> => {
     if (edits.length > 0) {
       const changes = edits.map(({ change }) => change);
-      const writeChanges = (): void =>
-        isGuest ? serverRows.saveRows(changes) : queue.appendEntry(description, changes);
-      view.applyWrite(changes, writeChanges, currentVersions);
+      view.applyWrite(
+        changes,
+        () => (isGuest ? serverRows.saveRows(changes) : queue.appendEntry(description, changes)),
+        edits.map(({ previous }) => previous),
+      );
       onCommit();
     }
-    return () => void commit(`Undo: ${description}`, ({ revertEdit }) => [...edits].reverse().forEach(revertEdit));
+    const undo = (): void =>
+      void commit(`Undo: ${description}`, ({ revertEdit }) => [...edits].reverse().forEach(revertEdit));
+    return { result, undo };
   };
 
   const commit: LocalDatabase["commit"] = (description, write) => {
     const transaction = beginTransaction();
     const result = write(transaction);
-    const edits = transaction.listEdits();
-    const currentVersions = edits.map(({ previous }) => previous);
-    return { result, undo: saveEdits(description, edits, currentVersions) };
+    return saveEdits(description, transaction.listEdits(), result);
   };
+
+  const hasCurrentBase = ({ change, previous }: RowEdit): boolean =>
+    currentRows.getVersion(change.table, change.rowId)?.id === previous?.id;
 
   const commitInSlices: LocalDatabase["commitInSlices"] = async (description, write, options) => {
     const transaction = beginTransaction();
     const result = await runInTimeSlices(write(transaction), options);
-    // A pull may have replaced a row between two slices, so the view looks up the current versions itself.
-    return { result, undo: saveEdits(description, transaction.listEdits()) };
+    const edits = transaction.listEdits();
+    return edits.every(hasCurrentBase)
+      ? saveEdits(description, edits, result)
+      : commitInSlices(description, write, options);
   };
 
   return { serverRows, queue, currentRows, view, commit, commitInSlices };

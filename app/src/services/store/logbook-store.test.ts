@@ -1,5 +1,5 @@
 import { createId } from "@cloverleaf/core/schema";
-import { createInMemoryKeyValueStorage, InvalidRowError } from ".";
+import { createInMemoryKeyValueStorage, InvalidRowError, type Transaction } from ".";
 import { createTestReplica, createTestStore } from "./test-support";
 import { addGun, addShot, addTrip, listVelocities, renameGun } from "./test-support/sample-rows";
 
@@ -144,5 +144,44 @@ describe("commit", () => {
     expect(listVelocities(store, null)).toEqual([2700]);
     undo();
     expect(listVelocities(store, shotString.id)).toEqual([2700, 2710, 2690]);
+  });
+});
+
+describe("commitInSlices", () => {
+  function* insertNotes(transaction: Transaction) {
+    for (const title of ["First", "Second"]) {
+      transaction.insertRow("notes", { title });
+      yield;
+    }
+  }
+
+  it("stores every row as one entry", async () => {
+    const { store, syncEngine } = createTestReplica();
+    const { undo } = await store.commitInSlices("Import", insertNotes);
+    expect(store.listRows("notes")).toHaveLength(2);
+    expect(syncEngine.listPendingEntries()).toMatchObject([{ description: "Import", changeCount: 2 }]);
+    undo();
+    expect(store.listRows("notes")).toEqual([]);
+  });
+
+  it("keeps an edit that is committed between two slices", async () => {
+    const store = createTestStore();
+    const gun = addGun(store);
+    await store.commitInSlices("Import", function* (transaction) {
+      transaction.updateRow("guns", gun, { zeroYd: 100 });
+      yield;
+      renameGun(store, gun.id, "Renamed");
+    });
+    expect(store.getRow("guns", gun.id)).toMatchObject({ name: "Renamed", zeroYd: 100 });
+  });
+
+  it("stores nothing when a later row is invalid", async () => {
+    const store = createTestStore();
+    const commit = store.commitInSlices("Import", function* (transaction) {
+      yield* insertNotes(transaction);
+      transaction.insertRow("notes", { title: "" });
+    });
+    await expect(commit).rejects.toThrow(InvalidRowError);
+    expect(store.listRows("notes")).toEqual([]);
   });
 });

@@ -42,7 +42,10 @@ export type LogbookStore = LogbookReader & {
    * Throws, and changes nothing, when a row is invalid or the storage fails.
    */
   commit<Result>(description: string, write: (transaction: Transaction) => Result): Commit<Result>;
-  /** Like `commit`, for thousands of rows: `write` yields between rows, and nothing is stored until it returns. */
+  /**
+   * Like `commit`, for thousands of rows: `write` yields between rows, and nothing is stored until it returns.
+   * `write` runs again when a pull or another commit has changed one of its rows in the meantime.
+   */
   commitInSlices<Result>(
     description: string,
     write: (transaction: Transaction) => SlicedTask<Result>,

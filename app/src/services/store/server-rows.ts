@@ -16,7 +16,7 @@ export type ServerRows = {
   getRow(table: string, rowId: string): RowVersion | undefined;
   /** Returns every row and tombstone, those of unknown tables included, parents first. */
   listAllRows(): RowVersion[];
-  /** Of several versions of one row, the last is kept. */
+  /** `versions` has at most one version of each row. */
   saveRows(versions: readonly RowVersion[]): void;
 };
 
@@ -51,9 +51,8 @@ export const openServerRows = (storage: RecordStorage, onCorruption: () => void)
       ),
     saveRows: (versions) => {
       for (const [table, group] of groupValues(versions, (version) => version.table)) {
-        const latestVersions = [...new Map(group.map((version) => [version.rowId, version])).values()];
-        if (isPartitionedTable(table)) partitionedTables[table].saveRows(latestVersions);
-        else getTable(table).saveRecords(latestVersions);
+        if (isPartitionedTable(table)) partitionedTables[table].saveRows(group);
+        else getTable(table).saveRecords(group);
       }
     },
   };

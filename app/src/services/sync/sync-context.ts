@@ -17,9 +17,9 @@ export type SyncContext = {
   awaitUnlessStopped<Value>(promise: Promise<Value>): Promise<Value>;
 };
 
-/** Returns those of the server's `rows` that are not stored yet, validated unless they are this device's own. */
+/** Returns the last version of each row in `rows` unless it is stored already, validated unless it was queued here. */
 export const selectNewVersions = ({ serverRows, queue }: LocalDatabase, rows: readonly Change[]): RowVersion[] =>
-  rows
+  [...new Map(rows.map((row) => [row.rowId + row.table, row])).values()]
     .filter(({ id, table, rowId }) => serverRows.getRow(table, rowId)?.id !== id)
     .map((row) => {
       const queuedVersion = queue.getOverlay(row.table).rows.get(row.rowId);
