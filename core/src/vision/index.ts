@@ -1,2 +1,3 @@
 export * from "./image";
 export * from "./holes/detect-holes";
+export * from "./hits/hit-detector";

@@ -1,0 +1,73 @@
+import type { SlicedTask } from "../../scheduling";
+import type { PixelPoint } from "../image";
+import type { ChangeMap } from "./change-map";
+import type { Bounds } from "./plane";
+
+/** A connected set of changed cells. */
+export type Blob = Bounds & { cells: number[] };
+
+export const getCenter = ({ left, top, right, bottom }: Bounds): PixelPoint => ({
+  x: (left + right - 1) / 2,
+  y: (top + bottom - 1) / 2,
+});
+
+export const getExtent = ({ left, top, right, bottom }: Bounds): number => Math.max(right - left, bottom - top);
+
+export const findBlobs = function* ({ changedCells, significance, frame: { width } }: ChangeMap): SlicedTask<Blob[]> {
+  const pending = significance.slice();
+  const blobs: Blob[] = [];
+  for (const seed of changedCells) {
+    if (!pending[seed]) continue;
+    const cells: number[] = [];
+    const addCell = (cell: number): void => {
+      pending[cell] = 0;
+      cells.push(cell);
+    };
+    let [minX, maxX, firstCell, lastCell] = [width, 0, seed, seed];
+    addCell(seed);
+    for (let index = 0; index < cells.length; index++) {
+      const cell = cells[index]!;
+      const x = cell % width;
+      if (x < minX) minX = x;
+      if (x > maxX) maxX = x;
+      if (cell < firstCell) firstCell = cell;
+      if (cell > lastCell) lastCell = cell;
+      if (pending[cell - 1]) addCell(cell - 1);
+      if (pending[cell + 1]) addCell(cell + 1);
+      if (pending[cell - width]) addCell(cell - width);
+      if (pending[cell + width]) addCell(cell + width);
+      if ((index & 1023) === 0) yield;
+    }
+    const [top, bottom] = [Math.floor(firstCell / width), Math.floor(lastCell / width) + 1];
+    blobs.push({ cells, left: minX, right: maxX + 1, top, bottom });
+  }
+  return blobs;
+};
+
+const uniteBounds = (first: Bounds, second: Bounds): Bounds => ({
+  left: Math.min(first.left, second.left),
+  top: Math.min(first.top, second.top),
+  right: Math.max(first.right, second.right),
+  bottom: Math.max(first.bottom, second.bottom),
+});
+
+/** Joins blobs that together fit within `maxExtent`: a printed line or a torn rim splits one hole into fragments. */
+export const mergeFragments = function* (fragments: Blob[], maxExtent: number): SlicedTask<Blob[]> {
+  const blobs: Blob[] = [];
+  const blobsByRow: Blob[][] = [];
+  for (const fragment of [...fragments].sort((first, second) => second.cells.length - first.cells.length)) {
+    const row = Math.floor(fragment.top / maxExtent);
+    const canMerge = (blob: Blob) =>
+      Math.abs(blob.left - fragment.left) < maxExtent && getExtent(uniteBounds(blob, fragment)) <= maxExtent;
+    const blob =
+      blobsByRow[row]?.find(canMerge) ?? blobsByRow[row - 1]?.find(canMerge) ?? blobsByRow[row + 1]?.find(canMerge);
+    if (blob) {
+      Object.assign(blob, uniteBounds(blob, fragment)).cells.push(...fragment.cells);
+    } else {
+      blobs.push(fragment);
+      (blobsByRow[row] ??= []).push(fragment);
+    }
+    yield;
+  }
+  return blobs;
+};

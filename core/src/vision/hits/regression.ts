@@ -1,0 +1,51 @@
+import { GRAY_LEVEL } from "./plane";
+
+/** The least-squares line from expected to actual brightness. `deviation` is the SD of the expected values. */
+export type BrightnessFit = {
+  gain: number;
+  bias: number;
+  correlation: number;
+  deviation: number;
+  actualDeviation: number;
+};
+
+/** A patch with a lower SD has no print by which to recognise it. */
+export const MIN_TEXTURE_DEVIATION = 4 * GRAY_LEVEL;
+export const MIN_MATCH_CORRELATION = 0.8;
+
+export const readCells = (data: Int16Array, cells: readonly number[]): Int16Array => {
+  const count = cells.length;
+  const values = new Int16Array(count);
+  for (let index = 0; index < count; index++) values[index] = data[cells[index]!]!;
+  return values;
+};
+
+export const fitBrightness = (expectedValues: Int16Array, actualValues: Int16Array): BrightnessFit => {
+  const count = expectedValues.length;
+  let expectedSum = 0;
+  let actualSum = 0;
+  let expectedSquares = 0;
+  let actualSquares = 0;
+  let products = 0;
+  for (let index = 0; index < count; index++) {
+    const expected = expectedValues[index]!;
+    const actual = actualValues[index]!;
+    expectedSum += expected;
+    actualSum += actual;
+    expectedSquares += expected * expected;
+    actualSquares += actual * actual;
+    products += expected * actual;
+  }
+  // The added 1 keeps the quotients finite for a uniform patch.
+  const expectedSpread = expectedSquares - (expectedSum * expectedSum) / count + 1;
+  const actualSpread = actualSquares - (actualSum * actualSum) / count + 1;
+  const covariance = products - (expectedSum * actualSum) / count;
+  const gain = covariance / expectedSpread;
+  return {
+    gain,
+    bias: (actualSum - gain * expectedSum) / count,
+    correlation: covariance / Math.sqrt(expectedSpread * actualSpread),
+    deviation: Math.sqrt(expectedSpread / count),
+    actualDeviation: Math.sqrt(actualSpread / count),
+  };
+};

@@ -1,0 +1,106 @@
+import type { SlicedTask } from "../../scheduling";
+import type { PixelPoint } from "../image";
+import { alignFrame, buildPyramid, createKeyframe, hasEdges, type Keyframe, NO_MOTION } from "./alignment";
+import { compareFrames, type Comparison } from "./compare-frames";
+import type { Plane } from "./plane";
+import { estimateTileOffsets, getRigidOffsets } from "./tile-flow";
+import { createTileGrid } from "./tiles";
+import { updateReference } from "./update-reference";
+import { type AlignedFrame, type PartialAlignment, warpTiles } from "./warp";
+
+/** Positions are cells of the first frame. */
+export type SceneTracker = {
+  findNewHoles(frame: Plane): SlicedTask<PixelPoint[]>;
+  /** Returns the displacement of `point` in the latest frame. */
+  getOffsetAt(point: PixelPoint): PixelPoint;
+};
+
+const MIN_TILE_SIZE = 16;
+/** Keeps a hole to a small part of a tile, so that the tile's medians ignore it. */
+const TILE_SIZE_IN_HOLES = 2.5;
+const MIN_ALIGNMENT_SCORE = 0.35;
+const MAX_PROVISIONAL_HOLES = 3;
+/** An obstruction that is still for this many frames becomes part of the reference. */
+const MAX_STILL_FRAME_COUNT = 240;
+
+const getPartialAlignment = (main: Comparison | null): PartialAlignment | null =>
+  main && { tileIndices: main.obstructedTiles, base: main.map.frame };
+
+/**
+ * Compares each frame with a reference that obstructions never enter, so a hole made behind one is found when it
+ * leaves. An obstruction may also be a fresh target, so the obstructed tiles are compared with the previous frame too.
+ */
+export const createSceneTracker = function* (firstFrame: Plane, holeDiameter: number): SlicedTask<SceneTracker> {
+  const tileSize = Math.max(MIN_TILE_SIZE, TILE_SIZE_IN_HOLES * holeDiameter);
+  const grid = createTileGrid(firstFrame.width, firstFrame.height, tileSize);
+  yield;
+  let motion = NO_MOTION;
+  let offsets = getRigidOffsets(grid.tiles, firstFrame, motion);
+  let reference = yield* warpTiles(firstFrame, grid.tiles, offsets);
+  let keyframe = yield* createKeyframe(reference);
+  /** The previous frame, kept only while part of the reference is obstructed. */
+  let provisionalReference: AlignedFrame | null = null;
+  let stillFrameCount = 0;
+
+  /** With `main`, only the tiles that it found obstructed are aligned again. */
+  const compareWith = function* (plane: Plane, frame: Plane, main: Comparison | null = null): SlicedTask<Comparison> {
+    offsets = yield* estimateTileOffsets(grid.tiles, plane, frame, motion, main?.obstructedTiles);
+    const aligned = yield* warpTiles(frame, grid.tiles, offsets, getPartialAlignment(main));
+    return yield* compareFrames(grid, plane, aligned, holeDiameter);
+  };
+
+  /** Updates `motion` and returns true when the frame shows the scene of `candidate`. */
+  const trackMotion = function* (candidate: Keyframe, pyramid: Plane[]): SlicedTask<boolean> {
+    const alignment = yield* alignFrame(candidate, pyramid, motion);
+    if (alignment.score >= MIN_ALIGNMENT_SCORE) motion = alignment.motion;
+    return alignment.score >= MIN_ALIGNMENT_SCORE;
+  };
+
+  /** A hole in a still obstruction proves that it is a target, and so makes the frame the new reference. */
+  const findProvisionalHoles = function* (
+    plane: Plane,
+    frame: Plane,
+    main: Comparison | null,
+  ): SlicedTask<PixelPoint[]> {
+    const { holes, obstructedTiles, map } = yield* compareWith(plane, frame, main);
+    const isHidden = (index: number) => !main || main.obstructedTiles.has(index);
+    const hiddenCount = main?.obstructedTiles.size ?? grid.tiles.length;
+    const isStill =
+      holes.length <= MAX_PROVISIONAL_HOLES && [...obstructedTiles].filter(isHidden).length <= hiddenCount / 8;
+    stillFrameCount = isStill ? stillFrameCount + 1 : 0;
+    const isReported = (hole: PixelPoint) =>
+      main?.holes.some(({ x, y }) => Math.hypot(hole.x - x, hole.y - y) < holeDiameter);
+    const newHoles = holes.filter((hole) => isStill && isHidden(grid.getTileAt(hole).index) && !isReported(hole));
+    if (newHoles.length > 0 || stillFrameCount >= MAX_STILL_FRAME_COUNT) {
+      stillFrameCount = 0;
+      const nextKeyframe = yield* createKeyframe(map.frame);
+      // A covered lens is no target, however long it stays.
+      if (newHoles.length > 0 || hasEdges(nextKeyframe)) [keyframe, reference] = [nextKeyframe, map.frame];
+    }
+    return newHoles;
+  };
+
+  const findNewHoles = function* (frame: Plane): SlicedTask<PixelPoint[]> {
+    const pyramid = yield* buildPyramid(frame);
+    const main = (yield* trackMotion(keyframe, pyramid)) ? yield* compareWith(reference, frame) : null;
+    if (main) yield* updateReference(main);
+    const holes = [...(main?.holes ?? [])];
+    if (main?.obstructedTiles.size === 0) {
+      provisionalReference = null;
+      stillFrameCount = 0;
+      return holes;
+    }
+    if (provisionalReference && (main || (yield* trackMotion(yield* createKeyframe(provisionalReference), pyramid)))) {
+      holes.push(...(yield* findProvisionalHoles(provisionalReference, frame, main)));
+    }
+    provisionalReference = yield* warpTiles(
+      frame,
+      grid.tiles,
+      getRigidOffsets(grid.tiles, frame, motion),
+      getPartialAlignment(main),
+    );
+    return holes;
+  };
+
+  return { findNewHoles, getOffsetAt: (point) => offsets[grid.getTileAt(point).index]! };
+};

@@ -1,0 +1,96 @@
+import type { SlicedTask } from "../../scheduling";
+import type { PixelPoint } from "../image";
+import { type Bounds, clamp, createPlane, type Plane } from "./plane";
+import type { Tile } from "./tiles";
+
+/** A frame resampled to the reference's geometry, with the offset at which each tile was read. */
+export type AlignedFrame = Plane & { offsets: PixelPoint[] };
+
+/**
+ * Returns four weights that sum to 256, and the offset of the first one. A quadratic B-spline, unlike bilinear weights,
+ * blurs equally at every subcell offset; its convolution with [1, 1] removes the aliasing of lines thinner than a cell.
+ */
+const createKernel = (offset: number) => {
+  const fraction = offset - Math.floor(offset);
+  const first = Math.round(64 * (1 - fraction) ** 2) | 0;
+  const fourth = Math.round(64 * fraction ** 2) | 0;
+  return { shift: (Math.floor(offset) - 1) | 0, first, second: 128 - fourth, third: 128 - first, fourth };
+};
+
+/** Writes the tile's rows, and the three more that the vertical pass reads, to `rows`. */
+const filterRows = ({ data, width, height }: Plane, tile: Tile, offset: PixelPoint, rows: Int32Array): void => {
+  const { shift, first, second, third, fourth } = createKernel(offset.x);
+  const left = tile.left + shift;
+  const right = tile.right + shift + 3;
+  const shiftY = createKernel(offset.y).shift;
+  const lastX = width - 1;
+  const [x1, x2, x3] = [clamp(left, 0, lastX), clamp(left + 1, 0, lastX), clamp(left + 2, 0, lastX)];
+  for (let y = tile.top, index = 0; y < tile.bottom + 3; y++) {
+    const rowStart = clamp(y + shiftY, 0, height - 1) * width;
+    let value1 = data[rowStart + x1]!;
+    let value2 = data[rowStart + x2]!;
+    let value3 = data[rowStart + x3]!;
+    for (let x = left + 3; x < right; x++) {
+      const value4 = x > 0 && x < width ? data[rowStart + x]! : value3;
+      rows[index++] = first * value1 + second * value2 + third * value3 + fourth * value4;
+      value1 = value2;
+      value2 = value3;
+      value3 = value4;
+    }
+  }
+};
+
+const filterColumns = (rows: Int32Array, tile: Tile, offsetY: number, { data, width }: Plane): void => {
+  const { first, second, third, fourth } = createKernel(offsetY);
+  const tileWidth = tile.right - tile.left;
+  const endCell = tile.bottom * width;
+  for (let column = 0; column < tileWidth; column++) {
+    let index = column;
+    let value1 = rows[index]!;
+    let value2 = rows[(index += tileWidth)]!;
+    let value3 = rows[(index += tileWidth)]!;
+    for (let cell = tile.top * width + tile.left + column; cell < endCell; cell += width) {
+      const value4 = rows[(index += tileWidth)]!;
+      data[cell] = (first * value1 + second * value2 + third * value3 + fourth * value4) >> 16;
+      value1 = value2;
+      value2 = value3;
+      value3 = value4;
+    }
+  }
+};
+
+/** The tiles to align anew, and an alignment of the same frame that supplies all the others. */
+export type PartialAlignment = { tileIndices: Set<number>; base: AlignedFrame };
+
+/** Resamples each tile of `frame` at its entry in `offsets`. Cells outside the frame repeat its border. */
+export const warpTiles = function* (
+  frame: Plane,
+  tiles: Tile[],
+  offsets: PixelPoint[],
+  partial: PartialAlignment | null = null,
+): SlicedTask<AlignedFrame> {
+  const aligned = { ...createPlane(frame.width, frame.height), offsets };
+  if (partial) aligned.data.set(partial.base.data);
+  // The first tile is the largest.
+  const rows = new Int32Array(tiles[0]!.right * (tiles[0]!.bottom + 3));
+  for (const tile of tiles) {
+    if (partial && !partial.tileIndices.has(tile.index)) continue;
+    const offset = offsets[tile.index]!;
+    filterRows(frame, tile, offset, rows);
+    filterColumns(rows, tile, offset.y, aligned);
+    yield;
+  }
+  return aligned;
+};
+
+/** Returns the part of `bounds` that both the reference and `frame` show, given the offset of `tile`. */
+export const clipToView = (bounds: Bounds, tile: Tile, { offsets, width, height }: AlignedFrame): Bounds => {
+  const marginX = 2 + (Math.abs(offsets[tile.index]!.x) | 0);
+  const marginY = 2 + (Math.abs(offsets[tile.index]!.y) | 0);
+  return {
+    left: Math.max(bounds.left, marginX),
+    top: Math.max(bounds.top, marginY),
+    right: Math.min(bounds.right, width - marginX),
+    bottom: Math.min(bounds.bottom, height - marginY),
+  };
+};
