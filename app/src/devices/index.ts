@@ -1,12 +1,14 @@
 import Constants from "expo-constants";
 import { hide as hideSplashScreen, preventAutoHideAsync } from "expo-splash-screen";
 import { fetch as fetchStream } from "expo/fetch";
+import { createHttpCamera } from "../services/camera";
 import type { PlatformServices } from "../services/platform";
 import { barometer } from "./barometer";
 import { biometrics } from "./biometrics";
 import { haptics, keepAwake, speech } from "./feedback";
 import { temporaryFiles } from "./file-system";
 import { deleteExchangedFiles, files } from "./files";
+import * as imageDecoder from "./image-decoder";
 import { createKeyValueDatabase } from "./key-value-database";
 import { lifecycle, network } from "./lifecycle";
 import { readDeviceLocale } from "./locale";
@@ -42,5 +44,6 @@ export const createDeviceServices = (): PlatformServices => {
     keepAwake,
     biometrics,
     fetchStream,
+    createTargetCamera: (source) => createHttpCamera({ fetchStream, photos: imageDecoder }, source),
   };
 };

@@ -2,6 +2,7 @@ import { lifecycle, network } from "@cloverleaf/app/devices/lifecycle";
 import { readDeviceLocale } from "@cloverleaf/app/devices/locale";
 import { location } from "@cloverleaf/app/devices/location";
 import type { PlatformServices } from "@cloverleaf/app/services/platform";
+import { createDevelopmentCamera } from "../camera/development-camera";
 import { browserFiles } from "./browser-files";
 import { browserMediaFileSystem } from "./browser-media";
 import { browserPhotos } from "./browser-photos";
@@ -31,5 +32,6 @@ export const createDevelopmentServices = (): PlatformServices => {
     files: browserFiles,
     photos: browserPhotos,
     fetchStream: (url, options) => fetch(url, { ...options, cache: "no-store" }),
+    createTargetCamera: createDevelopmentCamera,
   };
 };

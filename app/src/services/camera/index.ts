@@ -1,4 +1,5 @@
 export * from "./camera-address";
 export * from "./camera-messages";
+export * from "./http-camera";
 export * from "./saved-camera";
 export * from "./target-camera";

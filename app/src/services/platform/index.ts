@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import type { TargetCameraFactory } from "../camera/target-camera";
 import type { Biometrics } from "./biometrics";
 import type { DatePickerProps } from "./date-picker";
 import type { Haptics, KeepAwake, Speech } from "./feedback";
@@ -47,4 +48,5 @@ export type PlatformServices = {
   keepAwake: KeepAwake;
   biometrics: Biometrics;
   fetchStream: FetchStream;
+  createTargetCamera: TargetCameraFactory;
 };

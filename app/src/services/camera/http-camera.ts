@@ -1,0 +1,119 @@
+import { createStore } from "zustand/vanilla";
+import type { FetchStream } from "../platform/fetch-stream";
+import type { PhotoService } from "../platform/photos";
+import { createFrameAnalyzer } from "./frame-analyzer";
+import { createNewestValueQueue } from "./newest-value-queue";
+import { requestFrames, type RequestTimeouts } from "./request-frames";
+import { type CameraFrame, type CameraSource, INITIAL_CAMERA_STATE, type TargetCamera } from "./target-camera";
+
+export type CameraPlatform = { fetchStream: FetchStream; photos: Pick<PhotoService, "getImageSize" | "decodeJpeg"> };
+
+export type CameraTiming = RequestTimeouts & {
+  /** The least time between two snapshot requests, and between two frames taken from a stream. */
+  frameIntervalMs: number;
+  initialRetryDelayMs: number;
+  maxRetryDelayMs: number;
+};
+
+const DEFAULT_TIMING: CameraTiming = {
+  connectionTimeoutMs: 6_000,
+  stallTimeoutMs: 6_000,
+  frameTimeoutMs: 20_000,
+  frameIntervalMs: 400,
+  initialRetryDelayMs: 500,
+  maxRetryDelayMs: 5_000,
+};
+
+/** Decoded, a frame of this size takes 80 MB. */
+const MAX_FRAME_PIXELS = 20_000_000;
+
+/** Resolves after `delayMs`, or as soon as `signal` aborts. */
+const waitForDelay = (delayMs: number, signal: AbortSignal): Promise<void> =>
+  new Promise((resolve) => {
+    const finishWaiting = () => {
+      clearTimeout(timer);
+      signal.removeEventListener("abort", finishWaiting);
+      resolve();
+    };
+    const timer = setTimeout(finishWaiting, signal.aborted ? 0 : delayMs);
+    signal.addEventListener("abort", finishWaiting);
+  });
+
+/** A snapshot is read as a stream that ends after one frame, so one loop serves both kinds of address. */
+export const createHttpCamera = (
+  { fetchStream, photos }: CameraPlatform,
+  source: CameraSource,
+  timingOverrides: Partial<CameraTiming> = {},
+): TargetCamera => {
+  const timing = { ...DEFAULT_TIMING, ...timingOverrides };
+  const state = createStore(() => INITIAL_CAMERA_STATE);
+  const hitListeners = new Set<Parameters<TargetCamera["onHit"]>[0]>();
+  let link: AbortController | null = null;
+  let analyzeFrame: ((frame: CameraFrame) => void) | null = null;
+
+  const runLink = async (signal: AbortSignal): Promise<void> => {
+    let retryDelayMs = timing.initialRetryDelayMs;
+    const publishFrame = createNewestValueQueue(async (frame: CameraFrame) => {
+      if (signal.aborted) return;
+      analyzeFrame?.(frame);
+      state.setState({ frame });
+      await waitForDelay(timing.frameIntervalMs, signal);
+    });
+    const acceptFrame = (bytes: Uint8Array): boolean => {
+      const size = photos.getImageSize(bytes);
+      if (!size || size.width * size.height > MAX_FRAME_PIXELS) return false;
+      retryDelayMs = timing.initialRetryDelayMs;
+      publishFrame({ bytes, width: size.width, height: size.height, receivedAt: Date.now() });
+      const isNewConnection = !signal.aborted && state.getState().connection.status !== "connected";
+      if (isNewConnection) state.setState({ connection: { status: "connected" } });
+      return true;
+    };
+
+    while (!signal.aborted) {
+      const pollInterval = waitForDelay(timing.frameIntervalMs, signal);
+      const failure = await requestFrames({ fetchStream, source, timeouts: timing, signal, acceptFrame });
+      if (signal.aborted) return;
+      if (failure) {
+        // Another network's sign-in page may answer for a camera that worked. Retried passwords lock some cameras.
+        const canRetry = failure === "unreachable" || (failure === "not-a-camera" && state.getState().frame !== null);
+        state.setState({ connection: { status: canRetry ? "reconnecting" : "failed", failure } });
+        if (!canRetry) return;
+        await waitForDelay(retryDelayMs, signal);
+        retryDelayMs = Math.min(2 * retryDelayMs, timing.maxRetryDelayMs);
+      }
+      await pollInterval;
+    }
+  };
+
+  return {
+    state,
+    connect: () => {
+      const { status } = state.getState().connection;
+      if (status === "connecting" || status === "connected") return;
+      link?.abort();
+      link = new AbortController();
+      void runLink(link.signal);
+      state.setState({ connection: { status: "connecting" } });
+    },
+    disconnect: () => {
+      link?.abort();
+      state.setState({ connection: { status: "disconnected" } });
+    },
+    startDetection: (options) => {
+      const analyzer = createFrameAnalyzer(photos, options, ({ hits, viewOffset }) => {
+        if (analyzeFrame !== analyzer) return;
+        state.setState({ viewOffset });
+        for (const hit of hits) hitListeners.forEach((listener) => listener(hit));
+      });
+      analyzeFrame = analyzer;
+      state.setState({ viewOffset: INITIAL_CAMERA_STATE.viewOffset });
+    },
+    stopDetection: () => {
+      analyzeFrame = null;
+    },
+    onHit: (listener) => {
+      hitListeners.add(listener);
+      return () => hitListeners.delete(listener);
+    },
+  };
+};

@@ -1,0 +1,78 @@
+import { createFrameExtractor } from "@cloverleaf/core/mjpeg";
+import { fromByteArray } from "base64-js";
+import type { FetchStream, StreamResponse } from "../platform/fetch-stream";
+import type { CameraFailure, CameraSource } from "./target-camera";
+
+export type RequestTimeouts = {
+  /** Until the response headers arrive. */
+  connectionTimeoutMs: number;
+  /** Between two chunks of the body. */
+  stallTimeoutMs: number;
+  /** Between two complete frames. */
+  frameTimeoutMs: number;
+};
+
+type FrameRequest = {
+  fetchStream: FetchStream;
+  source: CameraSource;
+  timeouts: RequestTimeouts;
+  signal: AbortSignal;
+  /** Returns false when `bytes` is not a readable image. */
+  acceptFrame(bytes: Uint8Array): boolean;
+};
+
+const createHeaders = ({ credentials }: CameraSource): Record<string, string> => {
+  const headers = { "Cache-Control": "no-cache" };
+  if (!credentials) return headers;
+  // `expo/fetch` answers no authentication challenge, so the header goes with the first request.
+  const token = fromByteArray(new TextEncoder().encode(`${credentials.username}:${credentials.password}`));
+  return { ...headers, Authorization: `Basic ${token}` };
+};
+
+const classifyRefusal = ({ status, headers }: StreamResponse): CameraFailure => {
+  const challenge = headers.get("www-authenticate") ?? "";
+  if (/\bdigest\s/i.test(challenge) && !/\bbasic\s/i.test(challenge)) return "digest-unsupported";
+  if (status === 401 || status === 403) return "wrong-password";
+  return status >= 500 || status === 408 || status === 429 ? "unreachable" : "not-a-camera";
+};
+
+/** Makes one request and reads its frames. Returns null when the response ends normally after at least one frame. */
+export const requestFrames = async (request: FrameRequest): Promise<CameraFailure | null> => {
+  const { fetchStream, source, timeouts, signal, acceptFrame } = request;
+  const controller = new AbortController();
+  const abortRequest = () => controller.abort();
+  signal.addEventListener("abort", abortRequest);
+  let progressTimer = setTimeout(abortRequest, timeouts.connectionTimeoutMs);
+  let frameTimer = setTimeout(abortRequest, timeouts.frameTimeoutMs);
+  let failure: CameraFailure = "unreachable";
+  try {
+    const response = await fetchStream(source.url, { headers: createHeaders(source), signal: controller.signal });
+    if (response.status !== 200) return classifyRefusal(response);
+    // Cameras mislabel their responses, so the type counts only until a frame arrives.
+    if (!/jpe?g|multipart/i.test(response.headers.get("content-type") ?? "")) failure = "not-a-camera";
+    if (!response.body) return failure;
+
+    const reader = response.body.getReader();
+    // A pending read must end on abort even where the platform only cancels the connection.
+    controller.signal.addEventListener("abort", () => void reader.cancel().catch(() => {}));
+    const extractor = createFrameExtractor();
+    let hasFrame = false;
+    for (let chunk = await reader.read(); !chunk.done && !controller.signal.aborted; chunk = await reader.read()) {
+      clearTimeout(progressTimer);
+      progressTimer = setTimeout(abortRequest, timeouts.stallTimeoutMs);
+      if (!extractor.appendChunk(chunk.value).reverse().some(acceptFrame)) continue;
+      hasFrame = true;
+      failure = "unreachable";
+      clearTimeout(frameTimer);
+      frameTimer = setTimeout(abortRequest, timeouts.frameTimeoutMs);
+    }
+    return hasFrame && !controller.signal.aborted ? null : failure;
+  } catch {
+    return failure;
+  } finally {
+    clearTimeout(progressTimer);
+    clearTimeout(frameTimer);
+    signal.removeEventListener("abort", abortRequest);
+    abortRequest();
+  }
+};
