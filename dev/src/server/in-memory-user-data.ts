@@ -46,22 +46,24 @@ export const measureMediaUsage = (data: UserData): MediaUsage => {
 export const readPage = (data: UserData, { marker, position, maxRowCount, maxByteCount }: PageQuery): Page => {
   const allRows = [...data.rows.values()];
   let byteCount = 0;
+  const rows = allRows
+    .filter((row) => row.sequence > position)
+    .slice(0, maxRowCount)
+    .filter((row) => (byteCount += Buffer.byteLength(row.changeJson)) <= maxByteCount);
   return {
     hasMarker: hasMarker(data, marker),
     latestMarker: data.latestMarker,
     lastSequence: allRows.at(-1)?.sequence ?? 0,
-    rows: allRows
-      .filter((row) => row.sequence > position)
-      .slice(0, maxRowCount)
-      .filter((row) => (byteCount += Buffer.byteLength(row.changeJson)) <= maxByteCount),
+    changeJsons: rows.map((row) => row.changeJson),
+    position: rows.at(-1)?.sequence ?? position,
   };
 };
 
 export const createTransaction = (data: UserData): UserTransaction => ({
-  latestMarker: data.latestMarker,
-  rowByteCount: data.rowByteCount,
   readPushContext: async ({ marker, rowKeys, changeIds }) => ({
     hasMarker: hasMarker(data, marker),
+    latestMarker: data.latestMarker,
+    rowByteCount: data.rowByteCount,
     rows: rowKeys.flatMap((rowKey) => data.rows.get(formatRowKey(rowKey)) ?? []),
     receipts: changeIds.flatMap((changeId) => data.receipts.get(changeId) ?? []),
   }),

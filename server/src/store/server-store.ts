@@ -24,6 +24,8 @@ export type ChangeReceipt = {
 };
 
 export type Write = {
+  /** The number of the latest marker when the changes were resolved. */
+  baseNumber: number;
   marker: WriteMarker;
   rows: readonly (StoredRow & { sequence: number })[];
   receipts: readonly ChangeReceipt[];
@@ -32,7 +34,13 @@ export type Write = {
 };
 
 export type PushQuery = { marker: WriteMarker; rowKeys: readonly RowKey[]; changeIds: readonly string[] };
-export type PushContext = { hasMarker: boolean; rows: StoredRow[]; receipts: ChangeReceipt[] };
+export type PushContext = {
+  hasMarker: boolean;
+  latestMarker: WriteMarker;
+  rowByteCount: number;
+  rows: StoredRow[];
+  receipts: ChangeReceipt[];
+};
 
 /** `maxByteCount` is at least `MAX_CHANGE_BYTES`, so that every row fits a page. */
 export type PageQuery = { marker: WriteMarker; position: number; maxRowCount: number; maxByteCount: number };
@@ -41,7 +49,9 @@ export type Page = {
   latestMarker: WriteMarker;
   /** The greatest sequence value of the user's rows, or 0. */
   lastSequence: number;
-  rows: { sequence: number; changeJson: string }[];
+  changeJsons: string[];
+  /** The sequence value of the last of `changeJsons`, or the position of the query when there are none. */
+  position: number;
 };
 
 export type MediaFile = { contentType: string; bytes: Buffer };
@@ -53,10 +63,8 @@ export type MediaInfo = {
 };
 export type MediaUsage = { activeByteCount: number; releasedByteCount: number };
 
-/** Exclusive access to one user's data. A caller raises its refusals before its first write. */
+/** Isolated access to one user's data. A caller raises its refusals before its first write. */
 export type UserTransaction = {
-  readonly latestMarker: WriteMarker;
-  readonly rowByteCount: number;
   readPushContext(query: PushQuery): Promise<PushContext>;
   saveWrite(write: Write): Promise<void>;
   /** Maps each of `mediaIds` that a row references to whether one of those rows is live. */
@@ -86,10 +94,14 @@ export type AccountStore = {
 };
 
 export type DataStore = {
-  /** Transactions of one user run in series. Resolves to undefined when the user does not exist. */
+  /**
+   * Transactions of one user take effect in series. Resolves to undefined when the user does not exist.
+   * `isSingleWrite` promises that `action` is repeatable and calls only `readPushContext` and then `saveWrite`.
+   */
   runTransaction<Result>(
     userId: string,
     action: (transaction: UserTransaction) => Promise<Result>,
+    hints?: { isSingleWrite: boolean },
   ): Promise<Result | undefined>;
   /** Reads the rows after `query.position` in sequence order, from one snapshot. */
   readPage(userId: string, query: PageQuery): Promise<Page | undefined>;

@@ -12,10 +12,10 @@ export const pullChanges = async (store: DataStore, userId: string, cursor: Curs
   const page = await store.readPage(userId, { ...cursor, ...PAGE_LIMITS });
   if (!page) throw createUnauthorizedError();
   assertCursorKnown(cursor, page.hasMarker);
-  const position = page.rows.at(-1)?.sequence ?? cursor.position;
+  const { position, latestMarker, changeJsons, lastSequence } = page;
   return {
-    remainingRowCount: Math.max(0, page.lastSequence - position),
-    cursor: { position, marker: page.latestMarker },
-    changeJsons: page.rows.map((row) => row.changeJson),
+    cursor: { position, marker: latestMarker },
+    changeJsons,
+    remainingRowCount: Math.max(0, lastSequence - position),
   };
 };

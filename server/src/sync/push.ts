@@ -1,7 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { ApiError, createUnauthorizedError } from "../api-error";
 import { updateMediaRetention } from "../media/media-retention";
-import type { DataStore, StoredRow, UserTransaction, WriteMarker } from "../store/server-store";
+import type { DataStore, PushContext, StoredRow, UserTransaction, WriteMarker } from "../store/server-store";
 import type { CheckedChange } from "./change-validation";
 import { formatRowKey, resolveBatch, type BatchResolution, type ChangeOutcome } from "./conflict-resolution";
 import { assertCursorKnown, type Cursor } from "./cursor";
@@ -9,6 +9,7 @@ import { assertCursorKnown, type Cursor } from "./cursor";
 /** Approximate size of a receipt and its index entry. */
 const RECEIPT_BYTE_COUNT = 100;
 
+type Push = { cursor: Cursor; changes: readonly CheckedChange[] };
 export type PushOutcome = { cursor: Cursor; outcomes: ChangeOutcome[] };
 
 const measureGrowthBytes = ({ replacements, newReceipts }: BatchResolution): number => {
@@ -28,8 +29,11 @@ const selectDeletions = (changes: readonly CheckedChange[], storedRows: readonly
   return validChanges.filter(({ row }) => deletedKeys.has(formatRowKey(row)));
 };
 
-const saveResolution = async (transaction: UserTransaction, resolution: BatchResolution): Promise<WriteMarker> => {
-  const { latestMarker, rowByteCount } = transaction;
+const saveResolution = async (
+  transaction: UserTransaction,
+  { latestMarker, rowByteCount }: PushContext,
+  resolution: BatchResolution,
+): Promise<WriteMarker> => {
   const { replacements, newReceipts } = resolution;
   if (newReceipts.length === 0) return latestMarker;
   const marker = {
@@ -37,6 +41,7 @@ const saveResolution = async (transaction: UserTransaction, resolution: BatchRes
     token: randomBytes(12).toString("base64url"),
   };
   await transaction.saveWrite({
+    baseNumber: latestMarker.number,
     marker,
     rows: replacements.map(({ row }, index) => ({ ...row, sequence: latestMarker.number + index + 1 })),
     receipts: newReceipts,
@@ -47,37 +52,49 @@ const saveResolution = async (transaction: UserTransaction, resolution: BatchRes
   return marker;
 };
 
+const applyPush = async (
+  transaction: UserTransaction,
+  { cursor, changes }: Push,
+  maxStorageBytes: number,
+): Promise<PushOutcome & { isComplete: boolean }> => {
+  const rowKeys = changes.flatMap((change) => (change.isValid ? change.row : (change.rowKey ?? [])));
+  const context = await transaction.readPushContext({
+    marker: cursor.marker,
+    rowKeys: [...new Map(rowKeys.map((rowKey) => [formatRowKey(rowKey), rowKey])).values()],
+    changeIds: [...new Set(changes.flatMap((change) => (change.isValid ? change.changeId : [])))],
+  });
+  assertCursorKnown(cursor, context.hasMarker);
+  const requested = resolveBatch(changes, context);
+  const growthBytes = measureGrowthBytes(requested);
+  const isOverQuota = growthBytes > 0 && context.rowByteCount + growthBytes > maxStorageBytes;
+  const accepted = isOverQuota ? resolveBatch(selectDeletions(changes, context.rows), context) : requested;
+  return {
+    cursor: { position: cursor.position, marker: await saveResolution(transaction, context, accepted) },
+    outcomes: requested.outcomes,
+    isComplete: accepted.newReceipts.length === requested.newReceipts.length,
+  };
+};
+
 /**
- * Applies `changes` in one transaction. Over `maxStorageBytes` only the deletions are applied, and any other new
- * change raises `quota_exceeded`, so that the client keeps the batch and repeats it later.
+ * Applies `push` atomically. Over `maxStorageBytes` only the deletions are applied, and any other new change raises
+ * `quota_exceeded`, so that the client keeps the batch and repeats it later.
  */
 export const pushChanges = async (
   store: DataStore,
   userId: string,
-  { cursor, changes }: { cursor: Cursor; changes: readonly CheckedChange[] },
+  push: Push,
   maxStorageBytes: number,
 ): Promise<PushOutcome> => {
-  const rowKeys = changes.flatMap((change) => (change.isValid ? change.row : (change.rowKey ?? [])));
-  const result = await store.runTransaction(userId, async (transaction) => {
-    const context = await transaction.readPushContext({
-      marker: cursor.marker,
-      rowKeys: [...new Map(rowKeys.map((rowKey) => [formatRowKey(rowKey), rowKey])).values()],
-      changeIds: changes.flatMap((change) => (change.isValid ? change.changeId : [])),
-    });
-    assertCursorKnown(cursor, context.hasMarker);
-    const requested = resolveBatch(changes, context);
-    const growthBytes = measureGrowthBytes(requested);
-    const isOverQuota = growthBytes > 0 && transaction.rowByteCount + growthBytes > maxStorageBytes;
-    const accepted = isOverQuota ? resolveBatch(selectDeletions(changes, context.rows), context) : requested;
-    return {
-      marker: await saveResolution(transaction, accepted),
-      outcomes: requested.outcomes,
-      isComplete: accepted.newReceipts.length === requested.newReceipts.length,
-    };
-  });
+  const hasMediaRows = push.changes.some((change) => change.isValid && change.row.mediaId !== null);
+  const hints = { isSingleWrite: !hasMediaRows };
+  const result = await store.runTransaction(
+    userId,
+    (transaction) => applyPush(transaction, push, maxStorageBytes),
+    hints,
+  );
   if (!result) throw createUnauthorizedError();
   if (!result.isComplete) {
     throw new ApiError("quota_exceeded", "Your storage for records is full. Ask the server's owner for more.");
   }
-  return { cursor: { position: cursor.position, marker: result.marker }, outcomes: result.outcomes };
+  return result;
 };

@@ -1,8 +1,24 @@
+import DataLoader from "dataloader";
 import { sql } from "kysely";
 import type { AccountStore } from "../server-store";
 import type { Database } from "./database";
 
 const USER_COLUMNS = ["id", "email", "passwordHash", "isDisabled"] as const;
+
+/** Requests that arrive together share one query. Nothing is cached, so a revocation takes effect at once. */
+const createSessionLookup = (database: Database): AccountStore["findUserBySession"] => {
+  const sessions = database
+    .selectFrom("sessions")
+    .innerJoin("users", "id", "userId")
+    .select([...USER_COLUMNS, "tokenHash"]);
+  const findUsers = async (tokenHashes: readonly string[]) => {
+    const records = await sessions.where("tokenHash", "=", sql<string>`ANY (${tokenHashes})`).execute();
+    const users = new Map(records.map(({ tokenHash, ...user }) => [tokenHash, user]));
+    return tokenHashes.map((tokenHash) => users.get(tokenHash));
+  };
+  const loader = new DataLoader(findUsers, { cache: false, batchScheduleFn: setImmediate });
+  return (tokenHash) => loader.load(tokenHash);
+};
 
 export const createAccountQueries = (database: Database): AccountStore => ({
   insertUser: async (user) => {
@@ -16,13 +32,7 @@ export const createAccountQueries = (database: Database): AccountStore => ({
   findUserByEmail: (email) =>
     database.selectFrom("users").select(USER_COLUMNS).where("email", "=", email).executeTakeFirst(),
 
-  findUserBySession: (tokenHash) =>
-    database
-      .selectFrom("sessions")
-      .innerJoin("users", "id", "userId")
-      .select(USER_COLUMNS)
-      .where("tokenHash", "=", tokenHash)
-      .executeTakeFirst(),
+  findUserBySession: createSessionLookup(database),
 
   listUsers: () =>
     database

@@ -3,6 +3,7 @@ import { userInfo } from "node:os";
 import { Client, defaults, Pool, TypeOverrides, types } from "pg";
 import type { Logger } from "pino";
 import { summarizeError } from "../../error-summary";
+import { createPreparingPool, PLANNER_OPTIONS } from "./prepared-statements";
 
 type Tables = {
   users: {
@@ -41,6 +42,7 @@ export const connectDatabase = (connectionString: string, logger: Logger): Datab
     connectionString,
     types: typeParsers,
     application_name: "cloverleaf",
+    options: PLANNER_OPTIONS,
     max: 10,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
@@ -54,5 +56,8 @@ export const connectDatabase = (connectionString: string, logger: Logger): Datab
     client.on("error", (error) => logger.warn({ error: summarizeError(error) }, "database connection lost"));
   });
   pool.on("error", () => {});
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
+    plugins: [new CamelCasePlugin()],
+  });
 };

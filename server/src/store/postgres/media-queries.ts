@@ -31,7 +31,7 @@ export const createUserMediaQueries = (database: Database, userId: string): User
       .selectFrom("logbookRows")
       .select(["mediaId", sql<boolean>`bool_or(NOT is_deleted)`.as("hasLiveRow")])
       .where("userId", "=", userId)
-      .where("mediaId", "in", mediaIds)
+      .where("mediaId", "=", sql<string>`ANY (${mediaIds})`)
       .groupBy("mediaId")
       .$narrowType<{ mediaId: string }>()
       .execute();
@@ -43,7 +43,7 @@ export const createUserMediaQueries = (database: Database, userId: string): User
       .updateTable("media")
       .set({ releasedAt })
       .where("userId", "=", userId)
-      .where("id", "in", mediaIds);
+      .where("id", "=", sql<string>`ANY (${mediaIds})`);
     return Number((await query.executeTakeFirst()).numUpdatedRows);
   },
 

@@ -53,6 +53,24 @@ test("a restore keeps rows, photos and tokens, and a client that is ahead of it 
   expect(new Set((await restored.pullAll()).rows)).toEqual(new Set([...afterBackup.rows, ...foreignChanges]));
 });
 
+test("a push that another write overtakes is resolved again, against that write", async () => {
+  const member = await context.createMember();
+  const original = createChange();
+  const overtaken = createEdit(original);
+  const overtaking = createEdit(original, {}, { deviceId: "second-device", updatedAt: original.updatedAt + 9 });
+  const beforeSave = jest.fn(async () => {}).mockImplementationOnce(() => member.pushChanges(overtaking));
+  const interceptSave = (transaction) => ({
+    ...transaction,
+    saveWrite: (write) => beforeSave().then(() => transaction.saveWrite(write)),
+  });
+  const runTransaction = (userId, action, hints) =>
+    context.store.runTransaction(userId, (transaction) => action(interceptSave(transaction)), hints);
+  const delayedClient = createApiClient(await context.startServer({}, { runTransaction }), member.token);
+  await member.pushChanges(original);
+  expect(await delayedClient.pushChanges(overtaken)).toMatchObject([{ status: "conflict", losingRow: overtaken }]);
+  expect((await member.pullAll()).rows).toEqual([overtaking]);
+});
+
 test("a dump holds neither a token nor a password", async () => {
   const member = await context.createMember();
   const dump = execFileSync("pg_dump", [context.databaseUrl], { encoding: "utf8" });

@@ -1,31 +1,13 @@
 import { sql } from "kysely";
 import type { Logger } from "pino";
 import { DEFAULT_CONFIG } from "../../config";
-import type { ServerStore, UserTransaction } from "../server-store";
+import type { ServerStore } from "../server-store";
 import { createAccountQueries } from "./account-queries";
-import { connectDatabase, type Database } from "./database";
-import { createMediaQueries, createUserMediaQueries } from "./media-queries";
+import { connectDatabase } from "./database";
+import { createMediaQueries } from "./media-queries";
 import { migrateDatabase } from "./migrations";
-import { readPage, readPushContext, saveWrite } from "./sync-queries";
-
-/** The row lock makes sequence values commit in order, across processes too, so a pull never skips a row. */
-const lockUser = async (transaction: Database, userId: string): Promise<UserTransaction | undefined> => {
-  const user = await transaction
-    .selectFrom("users")
-    .select(["writeNumber", "writeToken", "rowByteCount"])
-    .where("id", "=", userId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  return (
-    user && {
-      latestMarker: { number: user.writeNumber, token: user.writeToken },
-      rowByteCount: user.rowByteCount,
-      readPushContext: (query) => readPushContext(transaction, userId, query),
-      saveWrite: (write) => saveWrite(transaction, userId, write),
-      ...createUserMediaQueries(transaction, userId),
-    }
-  );
-};
+import { readPage } from "./pull-query";
+import { runOptimistically, runWithLock } from "./user-transaction";
 
 /** Connects to `databaseUrl` and applies the pending migrations. */
 export const openPostgresStore = async (
@@ -41,11 +23,8 @@ export const openPostgresStore = async (
     ...createAccountQueries(database),
     ...createMediaQueries(database),
     readPage: (userId, query) => readPage(database, userId, query),
-    runTransaction: (userId, action) =>
-      database.transaction().execute(async (transaction) => {
-        const userTransaction = await lockUser(transaction, userId);
-        return userTransaction && action(userTransaction);
-      }),
+    runTransaction: (userId, action, hints) =>
+      (hints?.isSingleWrite ? runOptimistically : runWithLock)(database, userId, action),
     checkConnection: async () => void (await sql`SELECT 1`.execute(database)),
     close: () => database.destroy(),
   };
