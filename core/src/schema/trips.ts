@@ -16,6 +16,8 @@ import { weatherSchema } from "./weather";
 /** `gunId`, `ammoId` and `distanceYd` are the defaults for new strings. */
 export const tripSchema = baseRowSchema.extend({
   date: calendarDateSchema,
+  /** Orders the trips of one date. */
+  createdAt: timestampSchema.nullish(),
   rangeId: idSchema.nullish(),
   distanceYd: distanceYdSchema.nullish(),
   gunId: idSchema.nullish(),

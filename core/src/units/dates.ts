@@ -1,0 +1,14 @@
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+
+/** Returns the `YYYY-MM-DD` date of `instant` in the device's time zone. */
+export const getCalendarDate = (instant: Date | number): string => format(instant, "yyyy-MM-dd");
+
+/** Formats a `YYYY-MM-DD` date as "7 Jan 2027", which reads the same in every region. */
+export const formatCalendarDate = (calendarDate: string): string => format(parseISO(calendarDate), "d MMM yyyy");
+
+export const formatDateTime = (timestamp: number): string => format(timestamp, "d MMM yyyy HH:mm");
+
+/** Returns `currentTime` when it falls on `calendarDate`, else local noon of that date. */
+export const getTimestampOnDate = (calendarDate: string, currentTime: number): number =>
+  getCalendarDate(currentTime) === calendarDate ? currentTime : parseISO(`${calendarDate}T12:00`).getTime();
