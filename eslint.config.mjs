@@ -58,7 +58,10 @@ export default defineConfig(
   {
     files: ["{app,dev}/**/*.{ts,tsx}"],
     plugins: { "react-hooks": reactHooks },
-    rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
+    rules: {
+      "react-hooks/rules-of-hooks": "error",
+      "react-hooks/exhaustive-deps": ["error", { additionalHooks: "useLogbookQuery" }],
+    },
   },
   forbidImports(["core/src/**"], [...OUTSIDE_APP, ...APP, ...UI_RUNTIME]),
   forbidImports(["server/src/**"], [...DEV, ...APP, ...UI_RUNTIME]),

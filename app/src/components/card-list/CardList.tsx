@@ -1,0 +1,104 @@
+import { joinMetadata } from "@cloverleaf/core/units";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { Button, type ButtonAction } from "../button/Button";
+import { EmptyMessage, type EmptyMessageProps } from "../empty-message/EmptyMessage";
+import { ListCard, type CardContent } from "../list-card/ListCard";
+import { SearchInput } from "../search-input/SearchInput";
+import { createSearch } from "./search";
+
+/** A list with fewer items fits on about one screen and needs no search. */
+export const MIN_SEARCHABLE_ITEM_COUNT = 7;
+
+type Props<Item> = {
+  items: readonly Item[];
+  /** Called only for the visible items, and for all of them at the first search. */
+  describeItem(item: Item): CardContent;
+  onPressItem(item: Item): void;
+  /** Enables the search input of a long list, for example "Search guns". */
+  searchLabel?: string;
+  /** Defaults to the card's title and metadata. */
+  getSearchText?(item: Item): string;
+  /** Its action defaults to `addAction`. */
+  empty: EmptyMessageProps;
+  addAction?: ButtonAction;
+  secondaryAction?: ButtonAction;
+  /** Scrolls with the cards. */
+  header?: ReactElement;
+  /** The list scrolls to its top when this changes. */
+  scrollResetKey?: string;
+};
+
+/** A virtualized list of cards with search, an empty state and the add button. Its `Screen` must not scroll. */
+export const CardList = <Item extends { id: string }>({
+  items,
+  describeItem,
+  onPressItem,
+  searchLabel,
+  getSearchText,
+  empty,
+  addAction,
+  secondaryAction,
+  header,
+  scrollResetKey,
+}: Props<Item>): ReactNode => {
+  const [query, setQuery] = useState("");
+  const search = useMemo(() => {
+    const getCardText = (item: Item): string => {
+      const { title, metadata = [] } = describeItem(item);
+      return joinMetadata([title, ...metadata]);
+    };
+    return createSearch(items, getSearchText ?? getCardText);
+  }, [describeItem, getSearchText, items]);
+  const matches = useMemo(() => search(query), [search, query]);
+  const isSearchable = searchLabel !== undefined && (items.length >= MIN_SEARCHABLE_ITEM_COUNT || query !== "");
+
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [query, scrollResetKey]);
+
+  return (
+    <View className="flex-1">
+      {isSearchable && (
+        <View className="px-4 pt-1">
+          <SearchInput label={searchLabel} value={query} onChange={setQuery} />
+        </View>
+      )}
+      {matches.length > 0 ? (
+        <FlashList
+          ref={listRef}
+          data={matches}
+          keyExtractor={(item) => item.id}
+          renderItem={({ item }) => (
+            <View className="px-4 pt-3">
+              <ListCard {...describeItem(item)} onPress={() => onPressItem(item)} />
+            </View>
+          )}
+          ListHeaderComponent={header}
+          contentContainerStyle={{ paddingBottom: 12 }}
+          // The default anchors the scroll position, which would hide an item added at the top.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+        />
+      ) : (
+        <ScrollView contentContainerClassName="grow" keyboardShouldPersistTaps="handled">
+          {header}
+          {items.length > 0 ? (
+            <EmptyMessage title="No results" message="Nothing matches every word of the search." />
+          ) : (
+            <EmptyMessage action={addAction} {...empty} />
+          )}
+        </ScrollView>
+      )}
+      {addAction && (items.length > 0 || empty.action) && (
+        <View className="flex-row flex-wrap justify-end gap-2 px-4 py-2">
+          {secondaryAction && <Button {...secondaryAction} />}
+          <Button variant="primary" icon="plus" {...addAction} />
+        </View>
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,182 @@
+import { useId, useState, type ReactNode } from "react";
+import { View, type GestureResponderEvent } from "react-native";
+import Svg, { ClipPath, Defs, G, Path, Rect, Text } from "react-native-svg";
+import { useUnits } from "../../hooks";
+import { GLYPH_WIDTH_RATIO, useGlyphWidth, useTheme } from "../../theme";
+import { AppText } from "../app-text/AppText";
+import { findSmallestGap, layOutAxis, type ChartAxis, type ChartSeries } from "./chart-geometry";
+import { SeriesPath } from "./SeriesPath";
+
+/** Lets a marker on the edge of the plot show whole. */
+const CLIP_MARGIN = 5;
+
+type Props = {
+  /** Accessible description. */
+  label: string;
+  series: readonly ChartSeries[];
+  xAxis: ChartAxis;
+  yAxis: ChartAxis;
+  height?: number;
+  /** Values of y marked by a thin horizontal rule. */
+  referenceValues?: readonly number[];
+  /** Value of x marked by a vertical rule. */
+  cursorX?: number | null;
+  /** Receives the value of x under a touch or drag. */
+  onTouchX?(x: number): void;
+};
+
+export const Chart = ({
+  label,
+  series,
+  xAxis,
+  yAxis,
+  height = 220,
+  referenceValues = [],
+  cursorX,
+  onTouchX,
+}: Props): ReactNode => {
+  const { colors, textStyles } = useTheme();
+  const units = useUnits();
+  const clipId = `clip${useId().replace(/\W/g, "")}`;
+  const [width, setWidth] = useState(0);
+  const glyphWidth = useGlyphWidth("help");
+  const fontSize = glyphWidth / GLYPH_WIDTH_RATIO;
+  const font = { fontFamily: textStyles.help.fontFamily, fontSize };
+  const formatNumber = (value: number): string => units.formatTrimmedNumber(value, 4);
+
+  const points = series.flatMap((entry) => entry.points);
+  const lines = series.filter((entry) => entry.kind === "line");
+  const xValues = points.map((point) => point.x);
+  const yValues = points
+    .flatMap(({ y, low = y, high = y }) => [low, high])
+    .concat(referenceValues, series.some((entry) => entry.kind === "bars") ? [0] : []);
+  const [top, bottom] = [fontSize / 2, height - fontSize - 6];
+  const y = layOutAxis(yAxis, {
+    values: yValues,
+    padding: 0,
+    pixelRange: [bottom, top],
+    formatNumber,
+    getLabelExtentPx: () => fontSize,
+  });
+  const left = Math.max(...y.ticks.map((tick) => tick.text.length), 1) * glyphWidth + 8;
+  const right = Math.max(width - 2.5 * glyphWidth, left + 1);
+  const x = layOutAxis(xAxis, {
+    values: xValues,
+    padding: lines.length === series.length ? 0 : findSmallestGap(xValues) / 2,
+    pixelRange: [left, right],
+    formatNumber,
+    getLabelExtentPx: (text) => (text.length + 1) * glyphWidth,
+  });
+  const drawHorizontalRules = (values: readonly number[]): string =>
+    values.map((value) => `M${left} ${y.scale(value)}H${right}`).join("");
+
+  // Labels sit at different fractions of their series' visible points, which keeps them apart.
+  const renderSeriesLabel = (
+    { label: text = "", points: seriesPoints }: ChartSeries,
+    index: number,
+    labelledSeries: readonly ChartSeries[],
+  ): ReactNode => {
+    const visiblePoints = seriesPoints.filter(
+      (point) => y.scale(point.y) >= top && y.scale(point.y) <= bottom && x.scale(point.x) <= right,
+    );
+    const anchor = visiblePoints[Math.floor((visiblePoints.length * (index + 1.5)) / (labelledSeries.length + 1))];
+    if (!anchor) return null;
+    const textWidth = text.length * glyphWidth + 6;
+    const textLeft = Math.max(Math.min(x.scale(anchor.x) - textWidth / 2, right - textWidth), left);
+    const textTop = y.scale(anchor.y) - fontSize / 2;
+    return (
+      <G key={index}>
+        <Rect x={textLeft} y={textTop} width={textWidth} height={fontSize} fill={colors.foreground} />
+        <Text {...font} x={textLeft + 3} y={textTop + 0.8 * fontSize} fill={colors.background}>
+          {text}
+        </Text>
+      </G>
+    );
+  };
+
+  const reportTouch = ({ nativeEvent }: GestureResponderEvent): void =>
+    onTouchX?.(x.scale.invert(Math.min(Math.max(nativeEvent.locationX, left), right)));
+
+  return (
+    <View accessible role="img" aria-label={label}>
+      <AppText size="help" tone="secondary">
+        {yAxis.title}
+      </AppText>
+      <View
+        style={{ height }}
+        pointerEvents="box-only"
+        className="web:select-none"
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        onStartShouldSetResponder={() => onTouchX !== undefined}
+        onResponderGrant={(event) => void reportTouch(event)}
+        onResponderMove={reportTouch}
+      >
+        {width > 0 && (
+          <Svg width={width} height={height}>
+            <Defs>
+              <ClipPath id={clipId}>
+                <Rect
+                  x={left - CLIP_MARGIN}
+                  y={top - CLIP_MARGIN}
+                  width={right - left + 2 * CLIP_MARGIN}
+                  height={bottom - top + 2 * CLIP_MARGIN}
+                />
+              </ClipPath>
+            </Defs>
+            <Path
+              d={
+                drawHorizontalRules(y.ticks.map((tick) => tick.value)) +
+                x.ticks.map((tick) => `M${x.scale(tick.value)} ${top}V${bottom}`).join("")
+              }
+              stroke={colors.surface}
+            />
+            <Path
+              d={`M${left} ${top}V${bottom}H${right}${drawHorizontalRules(referenceValues)}${cursorX == null ? "" : `M${x.scale(cursorX)} ${top}V${bottom}`}`}
+              fill="none"
+              stroke={colors.textSecondary}
+            />
+            {y.ticks.map((tick) => (
+              <Text
+                key={tick.value}
+                {...font}
+                x={left - 6}
+                y={y.scale(tick.value) + 0.3 * fontSize}
+                textAnchor="end"
+                fill={colors.textSecondary}
+              >
+                {tick.text}
+              </Text>
+            ))}
+            {x.ticks.map((tick) => (
+              <Text
+                key={tick.value}
+                {...font}
+                x={x.scale(tick.value)}
+                y={height - 4}
+                textAnchor="middle"
+                fill={colors.textSecondary}
+              >
+                {tick.text}
+              </Text>
+            ))}
+            <G clipPath={`url(#${clipId})`}>
+              {series.map((entry, index) => (
+                <SeriesPath
+                  key={index}
+                  series={entry}
+                  lineIndex={lines.indexOf(entry)}
+                  scaleX={x.scale}
+                  scaleY={y.scale}
+                />
+              ))}
+            </G>
+            {series.filter((entry) => entry.label).map(renderSeriesLabel)}
+          </Svg>
+        )}
+      </View>
+      <AppText size="help" tone="secondary" className="text-right">
+        {xAxis.title}
+      </AppText>
+    </View>
+  );
+};

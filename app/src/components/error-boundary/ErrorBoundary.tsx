@@ -1,0 +1,31 @@
+import { Component, type PropsWithChildren, type ReactNode } from "react";
+import { ThemeScope } from "../../theme";
+import { EmptyMessage } from "../empty-message/EmptyMessage";
+
+type Props = PropsWithChildren<{ onError?(): void }>;
+type State = { errorText: string | null };
+
+export class ErrorBoundary extends Component<Props, State> {
+  override state: State = { errorText: null };
+
+  static getDerivedStateFromError(error: unknown): State {
+    return { errorText: String(error) };
+  }
+
+  override componentDidCatch(): void {
+    this.props.onError?.();
+  }
+
+  override render(): ReactNode {
+    if (this.state.errorText === null) return this.props.children;
+    return (
+      <ThemeScope>
+        <EmptyMessage
+          title="Something went wrong"
+          message={`What you saved is still on this phone.\n\n${this.state.errorText}`}
+          action={{ label: "Try again", onPress: () => this.setState({ errorText: null }) }}
+        />
+      </ThemeScope>
+    );
+  }
+}

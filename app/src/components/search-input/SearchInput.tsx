@@ -1,0 +1,19 @@
+import type { ReactNode } from "react";
+import { IconButton } from "../button/IconButton";
+import { PromptInput } from "../prompt-input/PromptInput";
+
+type Props = { label: string; value: string; onChange(query: string): void; placeholder?: string; autoFocus?: boolean };
+
+export const SearchInput = ({ label, value, onChange, placeholder = label, autoFocus }: Props): ReactNode => (
+  <PromptInput
+    label={label}
+    placeholder={placeholder}
+    value={value}
+    onChangeText={onChange}
+    autoFocus={autoFocus}
+    autoCapitalize="none"
+    autoCorrect={false}
+    enterKeyHint="search"
+    suffix={value !== "" && <IconButton icon="close" label="Clear search" onPress={() => onChange("")} />}
+  />
+);

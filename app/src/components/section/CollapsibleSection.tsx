@@ -1,0 +1,42 @@
+import { createContext, useState, type PropsWithChildren, type ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { AppText } from "../app-text/AppText";
+import { Icon } from "../icon/Icon";
+
+/** Lets a field with an error expand the section that contains it. */
+export const SectionExpansionContext = createContext<((isExpanded: boolean) => void) | null>(null);
+
+type Props = PropsWithChildren<{
+  title: string;
+  /** Shown under the title while collapsed. */
+  summary?: string;
+  isInitiallyExpanded?: boolean;
+}>;
+
+/** The children stay mounted while collapsed, so that typed text survives. */
+export const CollapsibleSection = ({ title, summary, isInitiallyExpanded = false, children }: Props): ReactNode => {
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  return (
+    <View className="gap-3">
+      <Pressable
+        role="button"
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        className="min-h-12 flex-row items-center gap-2 border-b-2 border-foreground py-1 active:bg-surface"
+      >
+        <View className="flex-1">
+          <AppText className="uppercase">{title}</AppText>
+          {!isExpanded && summary ? (
+            <AppText size="help" tone="secondary">
+              {summary}
+            </AppText>
+          ) : null}
+        </View>
+        <Icon name={isExpanded ? "chevronUp" : "chevronDown"} />
+      </Pressable>
+      <View className={isExpanded ? "gap-4" : "hidden"}>
+        <SectionExpansionContext value={setIsExpanded}>{children}</SectionExpansionContext>
+      </View>
+    </View>
+  );
+};

@@ -1,0 +1,48 @@
+import { Image } from "expo-image";
+import { useEffect, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { useSession } from "../../hooks";
+import { AppText } from "../app-text/AppText";
+import { useScanlineSuppression } from "../scanlines/Scanlines";
+
+type Props = { fileRef: string; label: string; contentFit?: "cover" | "contain" };
+
+/** Fills its parent with a logbook photo, which is downloaded first when this device lacks it. */
+export const StoredPhoto = ({ fileRef, label, contentFit = "cover" }: Props): ReactNode => {
+  useScanlineSuppression();
+  const { media } = useSession();
+  const [lookup, setLookup] = useState<{ fileRef: string; uri: string | null } | null>(null);
+  const uri = lookup?.fileRef === fileRef ? lookup.uri : undefined;
+  const fileVersion = useStore(media.status, (status) => (uri ? null : status.fileVersion));
+
+  useEffect(() => {
+    if (fileVersion === null) return;
+    let isCurrent = true;
+    void media.getImageUri(fileRef).then((foundUri) => isCurrent && setLookup({ fileRef, uri: foundUri }));
+    return () => {
+      isCurrent = false;
+    };
+  }, [fileRef, fileVersion, media]);
+
+  return (
+    <View className="flex-1 items-center justify-center bg-surface">
+      {/* The file is already on the device, and a disk cache would keep a copy after its deletion. */}
+      {uri ? (
+        <Image
+          source={{ uri }}
+          alt={label}
+          accessibilityLabel={label}
+          contentFit={contentFit}
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+      {uri === null && (
+        <AppText size="help" className="p-2 text-center">
+          Photo not on this phone yet
+        </AppText>
+      )}
+    </View>
+  );
+};

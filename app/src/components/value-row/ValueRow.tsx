@@ -1,0 +1,20 @@
+import { MISSING_VALUE_TEXT } from "@cloverleaf/core/units";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { AppText } from "../app-text/AppText";
+
+type Props = { label: string; value: string | null | undefined };
+
+export const ValueRow = ({ label, value }: Props): ReactNode => (
+  <View
+    accessible
+    role="group"
+    aria-label={`${label}: ${value || MISSING_VALUE_TEXT}`}
+    className="flex-row justify-between gap-4 py-0.5"
+  >
+    <AppText tone="secondary" className="max-w-[60%]">
+      {label}
+    </AppText>
+    <AppText className="flex-1 text-right">{value || MISSING_VALUE_TEXT}</AppText>
+  </View>
+);

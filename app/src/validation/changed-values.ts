@@ -1,0 +1,26 @@
+type Values = Record<string, unknown>;
+
+const isObject = (value: unknown): value is Values => typeof value === "object" && value !== null;
+
+/** Null, undefined and an object of only those are all the same blank value. */
+const isSameValue = (first: unknown, second: unknown): boolean => {
+  if (!isObject(first) && !isObject(second)) return Object.is(first ?? null, second ?? null);
+  const [firstObject, secondObject] = [Object(first), Object(second)] as [Values, Values];
+  return Object.keys({ ...firstObject, ...secondObject }).every((key) =>
+    isSameValue(firstObject[key], secondObject[key]),
+  );
+};
+
+/** Returns the fields of `values` that differ from `initialValues`. A nested object keeps the keys that the form lacks. */
+export const pickChangedValues = <FormValues extends Values>(
+  values: FormValues,
+  initialValues: Values,
+): Partial<FormValues> =>
+  Object.fromEntries(
+    Object.entries(values)
+      .filter(([key, value]) => !isSameValue(value, initialValues[key]))
+      .map(([key, value]) => [
+        key,
+        isObject(value) && !Array.isArray(value) ? { ...Object(initialValues[key]), ...value } : value,
+      ]),
+  ) as Partial<FormValues>;

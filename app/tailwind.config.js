@@ -1,0 +1,20 @@
+const path = require("node:path");
+
+/** The variables are set by `ThemeScope`. */
+module.exports = {
+  content: [path.join(__dirname, "src/**/*.tsx")],
+  presets: [require("nativewind/preset")],
+  darkMode: "class",
+  theme: {
+    colors: {
+      transparent: "transparent",
+      background: "var(--background)",
+      foreground: "var(--foreground)",
+      secondary: "var(--secondary)",
+      surface: "var(--surface)",
+      placeholder: "var(--placeholder)",
+      scrim: "rgba(0, 0, 0, 0.75)",
+    },
+    extend: { maxWidth: { content: "720px" } },
+  },
+};
