@@ -1,0 +1,39 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from "@react-navigation/bottom-tabs";
+import { use, type ReactNode } from "react";
+import { View } from "react-native";
+import { TabStrip } from "../components";
+import type { TabParamList } from "../hooks";
+import { GearScreen } from "../screens/gear/gear-home/GearScreen";
+import { SettingsScreen } from "../screens/settings/settings-home/SettingsScreen";
+import { TripListScreen } from "../screens/trips/trip-list/TripListScreen";
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactNode => {
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
+  return (
+    <View
+      style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+    >
+      <TabStrip
+        isBottomBar
+        labels={state.routeNames}
+        activeLabel={state.routeNames[state.index] ?? ""}
+        onSelect={(name) => navigation.navigate(name)}
+      />
+    </View>
+  );
+};
+
+export const HomeTabs = (): ReactNode => (
+  <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Screen name="Trips" getComponent={() => TripListScreen} />
+    <Tabs.Screen name="Gear" getComponent={() => GearScreen} />
+    <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
+  </Tabs.Navigator>
+);

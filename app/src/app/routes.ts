@@ -1,0 +1,13 @@
+import type { ScreenRegistry } from "../hooks";
+import { GEAR_SCREENS } from "../screens/gear/routes";
+import { SETTINGS_SCREENS } from "../screens/settings/routes";
+import { TRIP_SCREENS } from "../screens/trips/routes";
+import { HomeTabs } from "./HomeTabs";
+
+/** The first entry is the initial route. */
+export const STACK_SCREENS: Required<ScreenRegistry> = {
+  Home: () => HomeTabs,
+  ...GEAR_SCREENS,
+  ...SETTINGS_SCREENS,
+  ...TRIP_SCREENS,
+};

@@ -1,0 +1,81 @@
+import { findCaliber } from "@cloverleaf/core/calibers";
+import { ammoSchema, dragModelSchema, type RowFields } from "@cloverleaf/core/schema";
+import { useState, type ReactNode } from "react";
+import {
+  Button,
+  CaliberField,
+  CollapsibleSection,
+  FieldRow,
+  NumberField,
+  RadioField,
+  Section,
+  TextField,
+  type RecordForm,
+} from "../../../components";
+import type { Editor } from "../../../hooks";
+import { CatalogueModal } from "../catalogue/CatalogueModal";
+import { GUN_TYPE_OPTIONS } from "../gear-text";
+
+const AmmoFields = ({ editor: { control, form } }: { editor: Editor<RowFields<"ammo">> }): ReactNode => {
+  const [isCatalogueOpen, setIsCatalogueOpen] = useState(false);
+
+  const fillBulletDiameter = (caliber: string, previousCaliber: string): void => {
+    const diameterIn = form.getValues("bulletDiameterIn");
+    const isTypedByUser = diameterIn != null && diameterIn !== findCaliber(previousCaliber)?.bulletDiameterIn;
+    if (!isTypedByUser) form.setValue("bulletDiameterIn", findCaliber(caliber)?.bulletDiameterIn ?? null);
+  };
+  const fillFromCatalogue = (fields: RowFields<"ammo">): void => {
+    setIsCatalogueOpen(false);
+    form.reset({ ...form.getValues(), ...fields }, { keepDefaultValues: true });
+  };
+
+  return (
+    <>
+      <Button label="Fill from factory loads" onPress={() => setIsCatalogueOpen(true)} />
+      {isCatalogueOpen && (
+        <CatalogueModal
+          initialCaliber={form.getValues("caliber")}
+          confirmLabel="Use this load"
+          onPick={fillFromCatalogue}
+          onClose={() => setIsCatalogueOpen(false)}
+        />
+      )}
+      <Section title="Ammo">
+        <TextField control={control} name="name" label="Name" />
+        <RadioField control={control} name="type" label="Type" options={GUN_TYPE_OPTIONS} />
+        <CaliberField control={control} name="caliber" onChange={fillBulletDiameter} />
+      </Section>
+      <Section title="Ballistics">
+        <FieldRow>
+          <NumberField control={control} name="bulletGr" label="Bullet weight" unit="weight" />
+          <NumberField control={control} name="velocityFps" label="Velocity" unit="velocity" />
+        </FieldRow>
+        <FieldRow>
+          <NumberField control={control} name="bc" label="BC" />
+          <RadioField control={control} name="bcModel" label="Drag model" options={dragModelSchema.options} />
+        </FieldRow>
+        <FieldRow>
+          <NumberField control={control} name="bulletDiameterIn" label="Diameter" unit="fineLength" />
+          <NumberField
+            control={control}
+            name="bulletLengthIn"
+            label="Bullet length"
+            unit="fineLength"
+            help="For spin drift."
+          />
+        </FieldRow>
+      </Section>
+      <CollapsibleSection title="More">
+        <TextField control={control} name="lot" label="Lot" />
+      </CollapsibleSection>
+    </>
+  );
+};
+
+export const ammoForm: RecordForm<"ammo", RowFields<"ammo">> = {
+  table: "ammo",
+  noun: "ammo",
+  schema: ammoSchema.omit({ id: true, updatedAt: true }),
+  Fields: AmmoFields,
+  getNewValues: () => ({ type: "rifle", bcModel: "G1" }),
+};

@@ -1,0 +1,74 @@
+import { joinMetadata } from "@cloverleaf/core/units";
+import type { ReactNode } from "react";
+import {
+  AppText,
+  Artwork,
+  Button,
+  DangerZone,
+  KeyNumber,
+  LinkRow,
+  MissingRecordScreen,
+  RecordHeading,
+  Screen,
+  Section,
+  ValueRow,
+} from "../../../components";
+import { useLogbookQuery, useRow, useUnits, type ScreenProps } from "../../../hooks";
+import { countTotalRounds } from "../../../services/round-counts";
+import { RecentTrips } from "../../trips/trip-list/RecentTrips";
+import { formatClickValue, GUN_TYPE_LABELS } from "../gear-text";
+
+export const GunDetailScreen = ({ route, navigation }: ScreenProps<"GunDetail">): ReactNode => {
+  const units = useUnits();
+  const gun = useRow("guns", route.params.gunId);
+  const optic = useRow("optics", gun?.opticId);
+  const roundCount = useLogbookQuery((logbook) => (gun ? countTotalRounds(logbook, "gunId", gun) : 0), [gun]);
+  if (!gun) return <MissingRecordScreen noun="gun" />;
+
+  const editGun = (): void => navigation.navigate("GearEditor", { table: "guns", rowId: gun.id });
+  const twist =
+    gun.twistInPerTurn == null
+      ? null
+      : `1:${units.formatTrimmedNumber(gun.twistInPerTurn, 2)} in, ${gun.twistDir === "L" ? "left" : "right"}`;
+
+  return (
+    <Screen title="Gun" footer={<Button variant="primary" label="Edit gun" onPress={editGun} />}>
+      <RecordHeading title={gun.name} subtitle={joinMetadata([GUN_TYPE_LABELS[gun.type], gun.caliber])} />
+      <Artwork name={gun.type} size="large" />
+      <KeyNumber label="Rounds fired" value={String(roundCount)} />
+      <Section title="Sights" isCompact>
+        {optic ? (
+          <>
+            <LinkRow
+              label="Optic"
+              value={optic.name}
+              onPress={() => navigation.navigate("GearEditor", { table: "optics", rowId: optic.id })}
+            />
+            <ValueRow label="Click value" value={formatClickValue(optic, units)} />
+          </>
+        ) : (
+          <LinkRow label="Optic" value="None" onPress={editGun} />
+        )}
+        <ValueRow label="Sight height" value={units.formatQuantity("length", gun.sightHeightIn)} />
+        <ValueRow label="Zero distance" value={units.formatQuantity("distance", gun.zeroYd)} />
+      </Section>
+      <Section title="Barrel" isCompact>
+        <ValueRow label="Length" value={units.formatQuantity("length", gun.barrelLengthIn)} />
+        <ValueRow label="Twist" value={twist} />
+      </Section>
+      {gun.notes ? (
+        <Section title="Notes">
+          <AppText>{gun.notes}</AppText>
+        </Section>
+      ) : null}
+      <RecentTrips field="gunId" gearId={gun.id} />
+      <DangerZone
+        noun="gun"
+        recordName={gun.name}
+        consequence="It leaves your lists. Old trips still name it."
+        deleteRecord={(transaction) => transaction.deleteRow("guns", gun)}
+        onDeleted={navigation.goBack}
+      />
+    </Screen>
+  );
+};

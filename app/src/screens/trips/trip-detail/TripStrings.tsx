@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import { AppText, Button, ButtonRow, ListCard, Section } from "../../../components";
+import { useAppNavigation, useLogbookQuery, useUnits } from "../../../hooks";
+import { listTripStrings } from "../../../services/trips";
+import { describeString } from "../trip-text";
+
+type Props = { tripId: string };
+
+export const TripStrings = ({ tripId }: Props): ReactNode => {
+  const navigation = useAppNavigation();
+  const units = useUnits();
+  const cards = useLogbookQuery(
+    (logbook) =>
+      listTripStrings(logbook, tripId).map((shotString) => ({
+        stringId: shotString.id,
+        content: describeString(logbook, shotString, units),
+      })),
+    [tripId, units],
+  );
+  return (
+    <Section title="Strings">
+      {cards.length === 0 && (
+        <AppText tone="secondary">No strings yet. Start one to record velocities, or just log a round count.</AppText>
+      )}
+      {cards.map(({ stringId, content }) => (
+        <ListCard key={stringId} {...content} onPress={() => navigation.navigate("LiveString", { stringId })} />
+      ))}
+      <ButtonRow>
+        <Button label="Log rounds" onPress={() => navigation.navigate("StringEditor", { tripId })} />
+      </ButtonRow>
+    </Section>
+  );
+};

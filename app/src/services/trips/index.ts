@@ -1,0 +1,2 @@
+export * from "./shot-strings";
+export * from "./trips";

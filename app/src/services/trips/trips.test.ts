@@ -1,0 +1,54 @@
+import { getCalendarDate } from "@cloverleaf/core/units";
+import { appendManualShot, getEndedFields, getNewStringFields, getNewTripFields, getStringName } from ".";
+import { countTotalRounds } from "../round-counts";
+import { createTestStore } from "../store/test-support";
+
+const createLogbook = () => {
+  const store = createTestStore();
+  const write = (callback) => store.commit("Test", callback).result;
+  const insertRow = (table, fields) => write((transaction) => transaction.insertRow(table, fields));
+  const gun = insertRow("guns", { name: "Rifle", type: "rifle", initialRoundCount: 100 });
+  const trip = insertRow("trips", { date: "2020-05-01", gunId: gun.id, distanceYd: 200 });
+  const startString = (overrides) => insertRow("shotStrings", getNewStringFields(store, trip, overrides));
+  return { store, write, insertRow, gun, trip, startString };
+};
+
+test("ending a string adds its rounds to the gun, and deleting it subtracts them", () => {
+  const { store, write, gun, startString } = createLogbook();
+  const shotString = startString({ unmeasuredRoundCount: 10 });
+  for (const velocityFps of [2700, null])
+    write((transaction) => appendManualShot(transaction, store, shotString.id, velocityFps));
+  expect(countTotalRounds(store, "gunId", gun)).toBe(100);
+  write((transaction) => transaction.updateRow("shotStrings", shotString, getEndedFields(store, shotString)));
+  expect(countTotalRounds(store, "gunId", gun)).toBe(112);
+  write((transaction) => transaction.deleteRow("shotStrings", shotString));
+  expect(countTotalRounds(store, "gunId", gun)).toBe(100);
+});
+
+test("strings of a past trip keep their order and end on its date", () => {
+  const { store, startString } = createLogbook();
+  const shotStrings = [startString(), startString(), startString()];
+  expect(shotStrings.map((shotString) => getStringName(store, shotString))).toEqual([
+    "String 1",
+    "String 2",
+    "String 3",
+  ]);
+  expect(getCalendarDate(getEndedFields(store, shotStrings[2]).endedAt)).toBe("2020-05-01");
+  expect(getEndedFields(store, { ...shotStrings[0], endedAt: 5 }).endedAt).toBe(5);
+});
+
+test("a string copies its recipe's charge unless it has its own", () => {
+  const { insertRow, startString } = createLogbook();
+  const powder = insertRow("components", { kind: "powder", name: "Powder", unit: "lb" });
+  const recipe = insertRow("recipes", { name: "Load", chargeGr: 40, powderId: powder.id });
+  const ammoId = insertRow("ammo", { name: "Load", type: "rifle", recipeId: recipe.id }).id;
+  expect(startString({ ammoId })).toMatchObject({ chargeGr: 40, powderId: powder.id, distanceYd: 200 });
+  expect(startString({ ammoId, chargeGr: 41 }).chargeGr).toBe(41);
+});
+
+test("a new trip repeats the latest trip's choices, without deleted gear", () => {
+  const { store, write, gun } = createLogbook();
+  expect(getNewTripFields(store)).toMatchObject({ gunId: gun.id, distanceYd: 200 });
+  write((transaction) => transaction.deleteRow("guns", gun));
+  expect(getNewTripFields(store).gunId).toBeNull();
+});
