@@ -1,0 +1,26 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { cpSync } from "node:fs";
+import path from "node:path";
+
+const PROJECT_DIRECTORY = path.join(__dirname, "..");
+
+export const WEB_BUILD_DIRECTORY = path.join(PROJECT_DIRECTORY, "dist");
+
+/** Runs the Expo CLI on the development entry point, without contacting Expo's services. Resolves to its exit code. */
+export const runExpo = async (cliArguments: readonly string[]): Promise<number> => {
+  cpSync(
+    require.resolve("canvaskit-wasm/bin/full/canvaskit.wasm"),
+    path.join(PROJECT_DIRECTORY, "public/canvaskit.wasm"),
+  );
+  const child = spawn(process.execPath, [require.resolve("expo/bin/cli"), ...cliArguments], {
+    cwd: PROJECT_DIRECTORY,
+    stdio: "inherit",
+    env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1", BROWSER: "none", ...process.env },
+  });
+  const stopChild = (): boolean => child.kill();
+  process.once("SIGTERM", stopChild);
+  const [exitCode] = (await once(child, "exit")) as [number | null];
+  process.off("SIGTERM", stopChild);
+  return exitCode ?? 1;
+};

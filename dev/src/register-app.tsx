@@ -1,0 +1,11 @@
+import { App } from "@cloverleaf/app";
+import { registerRootComponent } from "expo";
+import { enableScreens } from "react-native-screens";
+import { createDevelopmentServices } from "./stand-ins";
+
+// On by default on phones. It also hides the inactive tabs in a browser.
+enableScreens();
+
+const services = createDevelopmentServices();
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,5 @@
+export { expect } from "@playwright/test";
+export * from "./account";
+export * from "./actions";
+export * from "./fixtures";
+export * from "./trips";
