@@ -5,6 +5,7 @@ import { createHttpCamera } from "../services/camera";
 import type { PlatformServices } from "../services/platform";
 import { barometer } from "./barometer";
 import { biometrics } from "./biometrics";
+import { createBleTransport } from "./ble-transport";
 import { haptics, keepAwake, speech } from "./feedback";
 import { temporaryFiles } from "./file-system";
 import { deleteExchangedFiles, files } from "./files";
@@ -45,5 +46,6 @@ export const createDeviceServices = (): PlatformServices => {
     biometrics,
     fetchStream,
     createTargetCamera: (source) => createHttpCamera({ fetchStream, photos: imageDecoder }, source),
+    bleTransport: createBleTransport(),
   };
 };

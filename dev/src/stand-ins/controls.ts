@@ -1,4 +1,5 @@
 import type { HapticPattern } from "@cloverleaf/app/services/platform";
+import type { BluetoothControls } from "../bluetooth";
 
 /** State of the stand-ins, which a flow or the console reads and assigns through `window.cloverleafDev`. */
 export interface DevelopmentControls {
@@ -10,6 +11,7 @@ export interface DevelopmentControls {
   hapticPatterns: HapticPattern[];
   spokenTexts: string[];
   keepAwakeLockCount: number;
+  bluetooth: BluetoothControls;
 }
 
 declare global {

@@ -3,6 +3,7 @@ import { readDeviceLocale } from "@cloverleaf/app/devices/locale";
 import { location } from "@cloverleaf/app/devices/location";
 import type { PlatformServices } from "@cloverleaf/app/services/platform";
 import { createDevelopmentCamera } from "../camera/development-camera";
+import { createFakeBluetooth } from "../bluetooth";
 import { browserFiles } from "./browser-files";
 import { browserMediaFileSystem } from "./browser-media";
 import { browserPhotos } from "./browser-photos";
@@ -15,6 +16,8 @@ import { createFakeHardware } from "./fake-hardware";
 /** This module imports Skia, so it must be loaded after `LoadSkiaWeb` has resolved. */
 export const createDevelopmentServices = (): PlatformServices => {
   const controls = installControls();
+  const bluetooth = createFakeBluetooth(controls.bluetooth);
+  controls.bluetooth = bluetooth.controls;
   return {
     ...createFakeHardware(controls),
     keyValueDatabase: createBrowserDatabase(),
@@ -33,5 +36,6 @@ export const createDevelopmentServices = (): PlatformServices => {
     photos: browserPhotos,
     fetchStream: (url, options) => fetch(url, { ...options, cache: "no-store" }),
     createTargetCamera: createDevelopmentCamera,
+    bleTransport: bluetooth.transport,
   };
 };

@@ -1,6 +1,7 @@
 import type { ComponentType } from "react";
 import type { TargetCameraFactory } from "../camera/target-camera";
 import type { Biometrics } from "./biometrics";
+import type { BleTransport } from "./bluetooth";
 import type { DatePickerProps } from "./date-picker";
 import type { Haptics, KeepAwake, Speech } from "./feedback";
 import type { FetchStream } from "./fetch-stream";
@@ -13,6 +14,7 @@ import type { Barometer, LocationProvider } from "./sensors";
 import type { KeyValueDatabase, MediaFileSystem, SecretStore } from "./storage";
 
 export type * from "./biometrics";
+export type * from "./bluetooth";
 export type * from "./date-picker";
 export type * from "./feedback";
 export type * from "./fetch-stream";
@@ -49,4 +51,5 @@ export type PlatformServices = {
   biometrics: Biometrics;
   fetchStream: FetchStream;
   createTargetCamera: TargetCameraFactory;
+  bleTransport: BleTransport;
 };

@@ -1,0 +1,2 @@
+export * from "./device-scan";
+export * from "./stored-value";

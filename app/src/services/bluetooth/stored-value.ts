@@ -1,0 +1,14 @@
+import type { z } from "zod";
+import type { KeyValueStorage } from "../platform";
+
+/** Storage that stays on this phone: a Bluetooth device id means nothing on another. */
+export type DeviceStorage = Pick<KeyValueStorage, "getString" | "set" | "remove">;
+
+/** Returns the JSON value under `key`, or null if it is missing or fails `schema`. */
+export const readStoredValue = <Value>(storage: DeviceStorage, key: string, schema: z.ZodType<Value>): Value | null => {
+  try {
+    return schema.parse(JSON.parse(storage.getString(key) ?? ""));
+  } catch {
+    return null;
+  }
+};

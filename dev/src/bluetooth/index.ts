@@ -1,0 +1,2 @@
+export * from "./fake-bluetooth";
+export { splitBytes } from "./fake-peripheral";
