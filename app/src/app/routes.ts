@@ -1,6 +1,7 @@
 import type { ScreenRegistry } from "../hooks";
 import { GEAR_SCREENS } from "../screens/gear/routes";
 import { SETTINGS_SCREENS } from "../screens/settings/routes";
+import { TARGET_SCREENS } from "../screens/targets/routes";
 import { TRIP_SCREENS } from "../screens/trips/routes";
 import { HomeTabs } from "./HomeTabs";
 
@@ -9,5 +10,6 @@ export const STACK_SCREENS: Required<ScreenRegistry> = {
   Home: () => HomeTabs,
   ...GEAR_SCREENS,
   ...SETTINGS_SCREENS,
+  ...TARGET_SCREENS,
   ...TRIP_SCREENS,
 };

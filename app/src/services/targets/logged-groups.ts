@@ -1,0 +1,100 @@
+import { measureGroup, measurePhotoGroups, type MeasuredGroup } from "@cloverleaf/core/groups";
+import type { Row } from "@cloverleaf/core/schema";
+import type { LogbookReader } from "../store";
+import { groupValues } from "../store/maps";
+
+/**
+ * A saved group with its measurements. `holes` and `aimPoint` are inches, x right and y up.
+ * The hits of a string that have no photo form one group, whose `id` is the string's and whose aim point is the origin.
+ */
+export type LoggedGroup = Omit<MeasuredGroup, "group"> & {
+  id: string;
+  photoId: string | null;
+  stringId: string | null;
+};
+
+const NO_GROUPS: readonly LoggedGroup[] = [];
+
+const measurementsByRow = new WeakMap<object, { inputs: readonly unknown[]; groups: readonly LoggedGroup[] }>();
+const stringIndexes = new WeakMap<object, Map<string | null | undefined, Row<"groups">[]>>();
+
+/** The store's results keep their identity until their content changes, so `inputs` are compared by reference. */
+const getCachedGroups = (
+  ownerRow: object,
+  inputs: readonly unknown[],
+  measureGroups: () => LoggedGroup[],
+): readonly LoggedGroup[] => {
+  const entry = measurementsByRow.get(ownerRow);
+  if (entry?.inputs.every((input, index) => input === inputs[index])) return entry.groups;
+  const groups = measureGroups();
+  measurementsByRow.set(ownerRow, { inputs, groups });
+  return groups;
+};
+
+export const getGunOptic = (logbook: LogbookReader, gunId: string | null | undefined): Row<"optics"> | undefined =>
+  logbook.getRow("optics", logbook.getRow("guns", gunId)?.opticId);
+
+/** Returns the photo's own distance, else that of its first linked string, else the trip's. */
+export const getPhotoDistanceYd = (
+  logbook: LogbookReader,
+  photo: Pick<Row<"targetPhotos">, "tripId" | "distanceYd">,
+  groups: readonly Pick<Row<"groups">, "stringId">[],
+): number | null =>
+  photo.distanceYd ??
+  groups.flatMap((group) => logbook.getRow("shotStrings", group.stringId)?.distanceYd ?? [])[0] ??
+  logbook.getRow("trips", photo.tripId)?.distanceYd ??
+  null;
+
+/** Returns the photos of `tripId`, oldest first. */
+export const listTripPhotos = (logbook: LogbookReader, tripId: string): Row<"targetPhotos">[] =>
+  [...logbook.listChildRows("targetPhotos", tripId)].sort((first, second) => first.takenAt - second.takenAt);
+
+/** Returns the non-empty groups of a photo in display order. */
+export const listPhotoGroups = (logbook: LogbookReader, photoId: string): readonly LoggedGroup[] => {
+  const photo = logbook.getRow("targetPhotos", photoId);
+  const groups = logbook.listChildRows("groups", photoId);
+  if (!photo || groups.length === 0) return NO_GROUPS;
+  const impacts = logbook.listChildRows("impacts", photoId);
+  const defaultDistanceYd = getPhotoDistanceYd(logbook, photo, groups);
+  return getCachedGroups(photo, [groups, impacts, defaultDistanceYd], () =>
+    measurePhotoGroups({ photo, groups, impacts, defaultDistanceYd }).map(({ group, ...measurement }) => ({
+      ...measurement,
+      id: group.id,
+      photoId,
+      stringId: group.stringId ?? null,
+    })),
+  );
+};
+
+const listGridGroups = (logbook: LogbookReader, stringId: string): readonly LoggedGroup[] => {
+  const shotString = logbook.getRow("shotStrings", stringId);
+  const impacts = shotString ? logbook.listChildRows("impacts", stringId) : [];
+  if (!shotString || impacts.length === 0) return NO_GROUPS;
+  const optic = getGunOptic(logbook, shotString.gunId);
+  return getCachedGroups(shotString, [impacts, optic], () => {
+    const holes = impacts.flatMap(({ xIn, yIn }) => (xIn == null || yIn == null ? [] : { x: xIn, y: yIn }));
+    if (holes.length === 0) return [];
+    const geometry = { holes, aimPoint: { x: 0, y: 0 }, distanceYd: shotString.distanceYd ?? null };
+    const measurement = measureGroup({ ...geometry, clickValue: optic?.clickValue, clickUnit: optic?.clickUnit });
+    return [{ ...measurement, ...geometry, id: stringId, photoId: null, stringId }];
+  });
+};
+
+/** Returns the group whose `id` is `groupId`, or null when it is deleted, empty or has no scale. */
+export const getLoggedGroup = (logbook: LogbookReader, groupId: string | null | undefined): LoggedGroup | null => {
+  if (groupId == null) return null;
+  const groupRow = logbook.getRow("groups", groupId);
+  const candidates = groupRow ? listPhotoGroups(logbook, groupRow.photoId) : listGridGroups(logbook, groupId);
+  return candidates.find((group) => group.id === groupId) ?? null;
+};
+
+/** Returns the groups linked to a string and the group of its hits without a photo, the one with most holes first. */
+export const listStringGroups = (logbook: LogbookReader, stringId: string): LoggedGroup[] => {
+  const groupRows = logbook.listRows("groups");
+  const rowsByStringId = stringIndexes.get(groupRows) ?? groupValues(groupRows, (group) => group.stringId);
+  stringIndexes.set(groupRows, rowsByStringId);
+  return (rowsByStringId.get(stringId) ?? [])
+    .flatMap((groupRow) => getLoggedGroup(logbook, groupRow.id) ?? [])
+    .concat(listGridGroups(logbook, stringId))
+    .sort((first, second) => second.holeCount - first.holeCount || (first.id < second.id ? -1 : 1));
+};
