@@ -1,23 +1,30 @@
-import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { useState, type ReactNode } from "react";
+import { Pressable, useWindowDimensions, View } from "react-native";
+import { useGlyphWidth } from "../../theme";
 import { AppText } from "../app-text/AppText";
+import { fitTableLayout, type TableLayout, type TableRowText } from "./table-layout";
 
-/** `weight` is the column's share of the width; use its widest text's character count. */
-export type TableColumn = { title: string; unit?: string; weight?: number };
+export type { TableColumn, TableLayout } from "./table-layout";
 
-type LayoutProps = { columns: readonly TableColumn[]; textSize?: "help" | "body" };
+const ROW_PADDING_PX = 8;
+const SCREEN_PADDING_PX = 32;
 
-export type TableRowContent = {
-  cells: readonly string[];
+export type TableRowContent = TableRowText & {
   /** A line under the cells, for example "subsonic". */
   note?: string;
+  /** Describes a row that has no enclosing table element, as in a list that also holds other content. */
+  accessibleName?: string;
   isSelected?: boolean;
   onPress?(): void;
 };
 
 const getAlignment = (columnIndex: number): string => (columnIndex === 0 ? "text-left" : "text-right");
 
-export const TableHeader = ({ columns }: LayoutProps): ReactNode => (
+/** Returns the props of `TableHeader` and `TableRow` at which `rows` fit a table that is `widthPx` wide. */
+export const useTableLayout = (layout: TableLayout, rows: readonly TableRowText[], widthPx: number): TableLayout =>
+  fitTableLayout(layout, rows, widthPx - ROW_PADDING_PX, { help: useGlyphWidth("help"), body: useGlyphWidth("body") });
+
+export const TableHeader = ({ columns }: TableLayout): ReactNode => (
   <View role="row" className="flex-row border-b-2 border-foreground bg-background px-1 py-1">
     {columns.map(({ title, unit, weight = 1 }, columnIndex) => (
       <View key={columnIndex} role="columnheader" style={{ flex: weight }}>
@@ -38,51 +45,65 @@ export const TableRow = ({
   columns,
   textSize = "body",
   cells,
+  details,
   note,
+  accessibleName,
   isSelected = false,
   onPress,
-}: LayoutProps & TableRowContent): ReactNode => {
+}: TableLayout & TableRowContent): ReactNode => {
   const className = `flex-row flex-wrap content-center border-b border-surface px-1 py-1.5 ${isSelected ? "bg-foreground" : ""}`;
+  const [role, cellRole] = accessibleName ? (["group", undefined] as const) : (["row", "cell"] as const);
+  const secondaryTone = isSelected ? "inverse" : "secondary";
   const content = (
     <>
       {cells.map((cell, columnIndex) => (
-        <AppText
-          key={columnIndex}
-          role="cell"
-          size={textSize}
-          tone={isSelected ? "inverse" : "primary"}
-          className={getAlignment(columnIndex)}
-          style={{ flex: columns[columnIndex]?.weight ?? 1 }}
-        >
-          {cell}
-        </AppText>
+        <View key={columnIndex} role={cellRole} style={{ flex: columns[columnIndex]?.weight ?? 1 }}>
+          <AppText size={textSize} tone={isSelected ? "inverse" : "primary"} className={getAlignment(columnIndex)}>
+            {cell}
+          </AppText>
+          {details?.[columnIndex] ? (
+            <AppText size="help" tone={secondaryTone} className={getAlignment(columnIndex)}>
+              {details[columnIndex]}
+            </AppText>
+          ) : null}
+        </View>
       ))}
       {note ? (
-        <AppText role="cell" size="help" tone={isSelected ? "inverse" : "secondary"} className="w-full text-right">
+        <AppText role={cellRole} size="help" tone={secondaryTone} className="w-full text-right">
           {note}
         </AppText>
       ) : null}
     </>
   );
   return onPress ? (
-    <Pressable role="row" onPress={() => onPress()} className={`min-h-12 active:opacity-60 ${className}`}>
+    <Pressable
+      role={role}
+      aria-label={accessibleName}
+      onPress={() => onPress()}
+      className={`min-h-12 active:opacity-60 ${className}`}
+    >
       {content}
     </Pressable>
   ) : (
-    <View accessible role="row" className={className}>
+    <View accessible role={role} aria-label={accessibleName} className={className}>
       {content}
     </View>
   );
 };
 
-type Props = LayoutProps & { label: string; rows: readonly TableRowContent[] };
+type Props = TableLayout & { label: string; rows: readonly TableRowContent[] };
 
-/** A short table. For a long one, put `TableHeader` and `TableRow` in a `FlashList`. */
-export const DataTable = ({ label, rows, ...layout }: Props): ReactNode => (
-  <View role="table" aria-label={label}>
-    <TableHeader {...layout} />
-    {rows.map((row, rowIndex) => (
-      <TableRow key={rowIndex} {...layout} {...row} />
-    ))}
-  </View>
-);
+/** A short table. For a long one, put `TableHeader` and `TableRow` in a `FlashList`, with `useTableLayout`. */
+export const DataTable = ({ label, rows, ...preferredLayout }: Props): ReactNode => {
+  const [widthPx, setWidthPx] = useState(useWindowDimensions().width - SCREEN_PADDING_PX);
+  const layout = useTableLayout(preferredLayout, rows, widthPx);
+  return (
+    // A hidden screen reports a width of 0.
+    <View role="table" aria-label={label} onLayout={(event) => setWidthPx(event.nativeEvent.layout.width || widthPx)}>
+      <TableHeader {...layout} />
+      {rows.map((row, rowIndex) => (
+        <TableRow key={rowIndex} {...layout} {...row} />
+      ))}
+    </View>
+  );
+};
