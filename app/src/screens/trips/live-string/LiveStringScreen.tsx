@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { AppText, Button, ButtonRow, MissingRecordScreen, Screen } from "../../../components";
 import { useCommit, useRow, useSession, useUnits, type ScreenProps } from "../../../hooks";
 import { appendManualShot, getStringName } from "../../../services/trips";
+import { MeasuredVelocityAction } from "../../ballistics/measured-velocity/MeasuredVelocityAction";
 import { getStringMetadata } from "../trip-text";
 import { useStringActions } from "../useStringActions";
 import { ShotList } from "./ShotList";
@@ -31,6 +32,7 @@ export const LiveStringScreen = ({ route, navigation }: ScreenProps<"LiveString"
         {joinMetadata([getStringName(store, shotString), ...getStringMetadata(store, shotString, units)])}
       </AppText>
       <StringStatistics shotString={shotString} />
+      <MeasuredVelocityAction shotString={shotString} />
       {!isRecording && shotString.notes ? <AppText>{shotString.notes}</AppText> : null}
     </View>
   );

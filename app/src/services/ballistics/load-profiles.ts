@@ -1,0 +1,59 @@
+import { selectMuzzleVelocity, type VelocitySource } from "@cloverleaf/core/ballistics";
+import { deriveId, type Row, type RowFields } from "@cloverleaf/core/schema";
+import type { UnitFormatter } from "@cloverleaf/core/units";
+import type { LogbookReader, Transaction } from "../store";
+
+export type LoadIds = { gunId: string; ammoId: string };
+export type LoadProfileFields = Omit<RowFields<"loadProfiles">, keyof LoadIds>;
+
+/** `isOutdated` marks a velocity that was measured or trued before the gun's latest barrel change. */
+export type MuzzleVelocity = { velocityFps: number; source: VelocitySource; isOutdated: boolean };
+
+export const getLoadProfile = (logbook: LogbookReader, { gunId, ammoId }: LoadIds): Row<"loadProfiles"> | undefined =>
+  logbook.getRow("loadProfiles", deriveId(gunId, ammoId));
+
+/** Creates the profile, or merges `fields` into it. */
+export const saveLoadProfile = (
+  transaction: Transaction,
+  { gunId, ammoId }: LoadIds,
+  fields: LoadProfileFields,
+): Row<"loadProfiles"> => transaction.insertRow("loadProfiles", { ...fields, gunId, ammoId }, deriveId(gunId, ammoId));
+
+export const isVelocityOutdated = (
+  logbook: LogbookReader,
+  profile: Row<"loadProfiles"> | undefined,
+  source: VelocitySource,
+): boolean => {
+  if (!profile || source === "published") return false;
+  const recordedAt = (source === "trued" ? profile.truedAt : profile.measuredAt) ?? profile.updatedAt;
+  return logbook
+    .listRows("barrelChanges")
+    .some((change) => change.gunId === profile.gunId && change.installedAt > recordedAt);
+};
+
+/** Returns the velocity that the solver uses for a gun and ammo, or null without any. */
+export const getMuzzleVelocity = (logbook: LogbookReader, loadIds: LoadIds): MuzzleVelocity | null => {
+  const profile = getLoadProfile(logbook, loadIds);
+  const velocity = selectMuzzleVelocity(logbook.getRow("ammo", loadIds.ammoId) ?? {}, profile);
+  return velocity && { ...velocity, isOutdated: isVelocityOutdated(logbook, profile, velocity.source) };
+};
+
+/** Returns "2718 fps measured", followed by ", out of date" when it is. */
+export const formatMuzzleVelocity = (
+  { velocityFps, source, isOutdated }: MuzzleVelocity,
+  units: UnitFormatter,
+): string => `${units.formatQuantity("velocity", velocityFps)} ${source}${isOutdated ? ", out of date" : ""}`;
+
+/** Returns the fields that put a string's average in use. The trued velocity is cleared, because it would outrank it. */
+export const getMeasuredVelocityFields = (shotString: Row<"shotStrings">, averageFps: number): LoadProfileFields => ({
+  measuredVelocityFps: averageFps,
+  measuredAt: shotString.endedAt ?? shotString.startedAt,
+  trueVelocityFps: null,
+  truedAt: null,
+});
+
+/** Returns whether the string was fired with another charge than its recipe's, as in a ladder test. */
+export const hasDifferentCharge = (logbook: LogbookReader, { ammoId, chargeGr }: Row<"shotStrings">): boolean => {
+  const recipeChargeGr = logbook.getRow("recipes", logbook.getRow("ammo", ammoId)?.recipeId)?.chargeGr;
+  return chargeGr != null && recipeChargeGr != null && Math.abs(chargeGr - recipeChargeGr) > 0.005;
+};
