@@ -45,6 +45,8 @@ export * from "./stored-photo/StoredPhoto";
 export * from "./swipe-to-delete/SwipeToDelete";
 export * from "./tab-strip/TabStrip";
 export * from "./tag/Tag";
+export type * from "./target-canvas/canvas-content";
+export * from "./target-canvas/TargetCanvas";
 export * from "./text-field/TextField";
 export * from "./value-row/ValueRow";
 export * from "./weather-fields/WeatherFields";

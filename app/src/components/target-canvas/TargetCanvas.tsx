@@ -1,0 +1,107 @@
+import type { ImagePoint } from "@cloverleaf/core/schema";
+import { VT323_400Regular } from "@expo-google-fonts/vt323";
+import { Canvas, FilterMode, Image, MipmapMode, Points, useFont } from "@shopify/react-native-skia";
+import { useEffect, useMemo, useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
+import { useTheme } from "../../theme";
+import { IconButton } from "../button/IconButton";
+import { useScanlineSuppression } from "../scanlines/Scanlines";
+import type { CanvasBackground, CanvasLine, CanvasMarker } from "./canvas-content";
+import { CanvasScene } from "./CanvasScene";
+import { GridBackground } from "./GridBackground";
+import { Magnifier } from "./Magnifier";
+import { LABEL_FONT_SIZE } from "./MarkerShape";
+import { OutlinedStroke } from "./OutlinedStroke";
+import { useCanvasGestures, type CanvasHandlers } from "./useCanvasGestures";
+import { useSkiaImage } from "./useSkiaImage";
+import { clampViewport, computeLayout, fitViewport, FULL_VIEWPORT } from "./viewport";
+
+const ZOOM_STEP = 2;
+
+type Props = CanvasHandlers & {
+  label: string;
+  background: CanvasBackground;
+  markers: readonly CanvasMarker[];
+  lines?: readonly CanvasLine[];
+  /** The view zooms to these points whenever their bounds change. None shows the whole background. */
+  focusPoints?: readonly ImagePoint[];
+};
+
+/** Fills its parent with a zoomable target and its markers. */
+export const TargetCanvas = ({
+  label,
+  background,
+  markers,
+  lines = [],
+  focusPoints = [],
+  ...handlers
+}: Props): ReactNode => {
+  useScanlineSuppression();
+  const { colors } = useTheme();
+  const font = useFont(VT323_400Regular, LABEL_FONT_SIZE);
+  const image = useSkiaImage(background.kind === "photo" ? background.jpegBytes : null);
+  const [viewSize, setViewSize] = useState({ width: 1, height: 1 });
+  const aspectRatio = background.kind === "photo" ? background.widthPx / background.heightPx : 1;
+  const layout = useMemo(() => computeLayout(viewSize, aspectRatio), [viewSize, aspectRatio]);
+  const viewport = useSharedValue(FULL_VIEWPORT);
+  const { gesture, draggedId, dragPoint, lassoPath } = useCanvasGestures(layout, viewport, markers, handlers);
+
+  const { x: focusX, y: focusY, zoom: focusZoom } = fitViewport(layout, focusPoints);
+  useEffect(() => viewport.set({ x: focusX, y: focusY, zoom: focusZoom }), [viewport, focusX, focusY, focusZoom]);
+
+  /** Centres on the selected hole, because a gloved hand pans with difficulty. */
+  const multiplyZoom = (factor: number): void => {
+    const { x, y } = markers.find((marker) => marker.isSelected && marker.kind === "hole") ?? viewport.get();
+    viewport.set(clampViewport({ x, y, zoom: viewport.get().zoom * factor }));
+  };
+
+  const scene = { layout, viewport, markers, lines, draggedId, dragPoint, font };
+  const backgroundLayer =
+    background.kind === "grid" ? (
+      <GridBackground sideLength={layout.content.width} cellCount={background.cellCount} colors={colors} />
+    ) : (
+      image && (
+        <Image
+          image={image}
+          x={0}
+          y={0}
+          {...layout.content}
+          fit="fill"
+          sampling={{ filter: FilterMode.Linear, mipmap: MipmapMode.Linear }}
+        />
+      )
+    );
+
+  return (
+    <View
+      className="flex-1 overflow-hidden bg-surface"
+      onLayout={({
+        nativeEvent: {
+          layout: { width, height },
+        },
+      }) => {
+        if (width > 0 && height > 0) setViewSize({ width, height });
+      }}
+    >
+      <GestureDetector gesture={gesture}>
+        <View accessible role="img" aria-label={label} collapsable={false} style={{ flex: 1 }}>
+          <Canvas style={{ flex: 1 }}>
+            <CanvasScene {...scene}>{backgroundLayer}</CanvasScene>
+            {handlers.onLasso && (
+              <OutlinedStroke isSelected>
+                <Points mode="polygon" points={lassoPath} />
+              </OutlinedStroke>
+            )}
+            {draggedId !== null && <Magnifier {...scene}>{backgroundLayer}</Magnifier>}
+          </Canvas>
+        </View>
+      </GestureDetector>
+      <View className="absolute bottom-1 right-1 gap-0.5 bg-background">
+        <IconButton hasBorder icon="plus" label="Zoom in" onPress={() => multiplyZoom(ZOOM_STEP)} />
+        <IconButton hasBorder icon="minus" label="Zoom out" onPress={() => multiplyZoom(1 / ZOOM_STEP)} />
+      </View>
+    </View>
+  );
+};
