@@ -6,6 +6,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { ErrorBoundary, WindowRoot } from "../components";
 import { RuntimeContext, type Runtime } from "../hooks";
+import { createAppLock } from "../services/app-lock";
 import type { PlatformServices } from "../services/platform";
 import { createSessionManager } from "../services/session";
 import { FONT_FAMILY } from "../theme";
@@ -22,7 +23,12 @@ const createRuntime = async (services: PlatformServices): Promise<Runtime> => {
     services.keyValueDatabase.openStorage(DEVICE_STORAGE_ID),
     loadFonts({ [FONT_FAMILY]: VT323_400Regular }),
   ]);
-  return { services, sessionManager, deviceStorage };
+  const isMemberSignedIn = (): boolean => {
+    const state = sessionManager.state.getState();
+    return state.status === "signed-in" && !state.session.account.user.isGuest;
+  };
+  const appLock = await createAppLock({ ...services, deviceStorage, isMemberSignedIn });
+  return { services, sessionManager, deviceStorage, appLock };
 };
 
 /** Renders nothing, under the splash screen, until the stored session is open. */

@@ -9,6 +9,7 @@ import { TabStrip } from "../components";
 import type { TabParamList } from "../hooks";
 import { GearScreen } from "../screens/gear/gear-home/GearScreen";
 import { SettingsScreen } from "../screens/settings/settings-home/SettingsScreen";
+import { useSyncAlerts } from "../screens/settings/sync/useSyncAlerts";
 import { TripListScreen } from "../screens/trips/trip-list/TripListScreen";
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -30,10 +31,13 @@ const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactNode => 
   );
 };
 
-export const HomeTabs = (): ReactNode => (
-  <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-    <Tabs.Screen name="Trips" getComponent={() => TripListScreen} />
-    <Tabs.Screen name="Gear" getComponent={() => GearScreen} />
-    <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
-  </Tabs.Navigator>
-);
+export const HomeTabs = (): ReactNode => {
+  useSyncAlerts();
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs.Screen name="Trips" getComponent={() => TripListScreen} />
+      <Tabs.Screen name="Gear" getComponent={() => GearScreen} />
+      <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
+    </Tabs.Navigator>
+  );
+};

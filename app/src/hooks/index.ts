@@ -4,6 +4,7 @@ export * from "./useAppNavigation";
 export * from "./useCommit";
 export * from "./useDiscardGuard";
 export * from "./useEditor";
+export * from "./useHardwareBack";
 export * from "./useIsTopmost";
 export * from "./useLogbook";
 export * from "./useRuntime";

@@ -1,4 +1,5 @@
 import { createContext, use } from "react";
+import type { AppLock } from "../services/app-lock";
 import type { PlatformServices } from "../services/platform";
 import type { KeyValueStorage } from "../services/platform/storage";
 import type { Session, SessionManager } from "../services/session/session";
@@ -6,6 +7,7 @@ import type { Session, SessionManager } from "../services/session/session";
 export type Runtime = {
   services: PlatformServices;
   sessionManager: SessionManager;
+  appLock: AppLock;
   /** Preferences shared by every account on the device. */
   deviceStorage: KeyValueStorage;
 };

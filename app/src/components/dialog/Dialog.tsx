@@ -1,9 +1,11 @@
-import { useEffect, type ReactNode } from "react";
-import { BackHandler, Platform, ScrollView, View } from "react-native";
-import { closeDialog, type DialogOptions } from "../../hooks";
+import type { ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { closeDialog, useHardwareBack, type DialogOptions } from "../../hooks";
 import { AppText } from "../app-text/AppText";
 import { Button } from "../button/Button";
 import { ButtonRow } from "../button/ButtonRow";
+
+const cancelDialog = (): void => closeDialog(false);
 
 /** Drawn by `WindowRoot`; open it with `showDialog`. */
 export const Dialog = ({
@@ -13,14 +15,7 @@ export const Dialog = ({
   cancelLabel = "Cancel",
   isDestructive,
 }: DialogOptions): ReactNode => {
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      closeDialog(false);
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useHardwareBack(cancelDialog);
 
   return (
     <View className="absolute inset-0 items-center justify-center bg-scrim p-6">
@@ -37,7 +32,7 @@ export const Dialog = ({
           {message ? <AppText>{message}</AppText> : null}
         </ScrollView>
         <ButtonRow>
-          {cancelLabel !== null && <Button label={cancelLabel} onPress={() => closeDialog(false)} />}
+          {cancelLabel !== null && <Button label={cancelLabel} onPress={cancelDialog} />}
           <Button
             variant={isDestructive ? "destructive" : "primary"}
             label={confirmLabel}

@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 import { AppText, Artwork, Banner, Button, ButtonRow, Screen, Section, TextField } from "../../components";
 import { EditorContext, useEditor, useRuntime } from "../../hooks";
 import type { ActionResult } from "../../services/session";
+import { SignedOutAccounts } from "../settings/account/SignedOutAccounts";
 
 const requiredTextSchema = z.string().trim().min(1);
 const connectFormSchema = z.object({ address: requiredTextSchema, email: requiredTextSchema, password: z.string() });
@@ -82,6 +83,7 @@ export const ConnectScreen = (): ReactNode => {
           />
         </Section>
       </EditorContext>
+      <SignedOutAccounts />
     </Screen>
   );
 };

@@ -25,6 +25,8 @@ export const AccountSection = (): ReactNode => {
       <ValueRow label="Address" value={serverUrl} />
       <ValueRow label="Account" value={user.isGuest ? "Guest" : user.email} />
       <LinkRow label="Pending changes and notices" onPress={() => navigation.navigate("Sync")} />
+      {!user.isGuest && <LinkRow label="Change password" onPress={() => navigation.navigate("ChangePassword")} />}
+      {!user.isGuest && <LinkRow label="Delete account" onPress={() => navigation.navigate("DeleteAccount")} />}
       <Button label="Sign out" onPress={signOut} />
     </Section>
   );

@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 import { Checkbox, LinkRow, RadioInput, Screen, Section } from "../../../components";
 import { SCANLINES_PREFERENCE, THEME_PREFERENCE, useAppNavigation, useDeviceValue, useUnits } from "../../../hooks";
 import { AccountSection } from "../account/AccountSection";
+import { SignedOutAccounts } from "../account/SignedOutAccounts";
+import { PrivacySection } from "../privacy/PrivacySection";
 import { UnitPresetInput } from "../units/UnitPresetInput";
 
 const THEME_OPTIONS = [
@@ -33,7 +35,9 @@ export const SettingsScreen = (): ReactNode => {
           onChange={setHasScanlines}
         />
       </Section>
+      <PrivacySection />
       <AccountSection />
+      <SignedOutAccounts />
     </Screen>
   );
 };

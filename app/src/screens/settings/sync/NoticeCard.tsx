@@ -1,0 +1,42 @@
+import { formatDateTime } from "@cloverleaf/core/units";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { AppText, Button, ButtonRow } from "../../../components";
+import { attemptWrite, useLogbookQuery, useSession, useUnits } from "../../../hooks";
+import type { SyncNotice } from "../../../services/sync";
+import { describeNotice } from "./sync-text";
+
+type Props = { notice: SyncNotice };
+
+export const NoticeCard = ({ notice }: Props): ReactNode => {
+  const { syncEngine } = useSession();
+  const units = useUnits();
+  const { title, explanation, differences } = useLogbookQuery(
+    (logbook) => describeNotice(notice, logbook, units),
+    [notice, units],
+  );
+  return (
+    <View role="group" aria-label={title} className="gap-2 border-2 border-foreground p-3">
+      <View>
+        <AppText size="input">{title}</AppText>
+        <AppText size="help" tone="secondary">
+          {formatDateTime(notice.createdAt)}
+        </AppText>
+      </View>
+      <AppText>{explanation}</AppText>
+      {differences.map(({ label, currentText, otherText }, index) => (
+        <View key={index}>
+          <AppText size="help" tone="secondary" className="uppercase">
+            {label}
+          </AppText>
+          <AppText selectable>Kept: {currentText}</AppText>
+          <AppText selectable>Other: {otherText}</AppText>
+        </View>
+      ))}
+      <ButtonRow>
+        <Button label="Dismiss" onPress={() => attemptWrite(() => syncEngine.dismissNotice(notice.id))} />
+        <Button label="Restore" onPress={() => attemptWrite(() => syncEngine.restoreNotice(notice.id))} />
+      </ButtonRow>
+    </View>
+  );
+};

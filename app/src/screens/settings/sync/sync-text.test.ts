@@ -1,0 +1,33 @@
+import { createUnitFormatter, METRIC_UNITS } from "@cloverleaf/core/units";
+import { createTestStore } from "../../../services/store/test-support";
+import { describeNotice } from "./sync-text";
+
+const units = createUnitFormatter(METRIC_UNITS);
+const createNotice = (kind, table, payload) => ({ kind, change: { table, rowId: payload.id, op: "update", payload } });
+
+test("a conflict names the record and lists the differing fields in the user's units", () => {
+  const store = createTestStore();
+  const { range, trip } = store.commit("Test", (transaction) => ({
+    range: transaction.insertRow("ranges", { name: "Quarry" }),
+    trip: transaction.insertRow("trips", { date: "2026-06-01", distanceYd: 100 }),
+  })).result;
+  expect(
+    describeNotice(
+      createNotice("conflict", "trips", { ...trip, updatedAt: 1, distanceYd: 1000, rangeId: range.id }),
+      store,
+      units,
+    ),
+  ).toMatchObject({
+    title: "Trip: 1 Jun 2026",
+    differences: [
+      { label: "distance", currentText: "91 m", otherText: "914 m" },
+      { label: "range", currentText: "--", otherText: "Quarry" },
+    ],
+  });
+});
+
+test("a notice for a table of a later release is still described", () => {
+  expect(
+    describeNotice(createNotice("rejected", "bipods", { id: "x", name: "Atlas" }), createTestStore(), units).title,
+  ).toBe("Record: Atlas");
+});

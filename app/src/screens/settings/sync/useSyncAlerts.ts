@@ -1,0 +1,28 @@
+import { useEffect } from "react";
+import { showDialog, showToast, useAppNavigation, useSession } from "../../../hooks";
+
+/** Tells the user, on any screen, of each new sync notice and of a store that had to be rebuilt. */
+export const useSyncAlerts = (): void => {
+  const navigation = useAppNavigation();
+  const { syncEngine, wasStorageReset } = useSession();
+
+  useEffect(
+    () =>
+      syncEngine.status.subscribe(({ notices }, previous) => {
+        if (notices.length <= previous.notices.length) return;
+        const message =
+          notices[0]?.kind === "rejected"
+            ? "The server refused a change."
+            : "A change conflicts with one from another device.";
+        showToast(message, { label: "Review", onPress: () => navigation.navigate("Sync") });
+      }),
+    [navigation, syncEngine],
+  );
+
+  useEffect(() => {
+    if (!wasStorageReset) return;
+    const message =
+      "This phone lost the key to its copy, so the logbook comes from your server again. Changes that were never sent are gone.";
+    void showDialog({ title: "Logbook reloaded", message, confirmLabel: "OK", cancelLabel: null });
+  }, [wasStorageReset]);
+};
