@@ -3,7 +3,7 @@ import type { RecordStorage } from "../store/record-storage";
 import type { SyncNotice } from "./sync-engine";
 
 /** A record without `notice` is closed. One that the user dismissed is never raised again. */
-type NoticeRecord = { id: string; notice?: SyncNotice; isDismissed?: true };
+type NoticeRecord = { id: string; notice?: SyncNotice; isDismissed?: true; rejectedBaseId?: string | null };
 
 export type NoticeDraft = Omit<SyncNotice, "createdAt">;
 
@@ -14,6 +14,8 @@ export type NoticeList = {
   /** Closes notices that no longer apply. */
   withdrawNotices(noticeIds: readonly string[]): void;
   dismissNotice(noticeId: string): void;
+  /** Returns `changeId`, or its nearest ancestor that the server has not rejected. */
+  skipRejectedChanges(changeId: string | null): string | null;
 };
 
 export const loadNoticeList = (storage: RecordStorage, getCurrentTime: () => number): NoticeList => {
@@ -32,7 +34,18 @@ export const loadNoticeList = (storage: RecordStorage, getCurrentTime: () => num
 
   const isNew = ({ id }: NoticeDraft): boolean => !records.get(id)?.notice && !records.get(id)?.isDismissed;
 
+  const getRejectedBaseId = (id: string): string | null | undefined => {
+    const record = records.get(id);
+    return record?.notice?.kind === "rejected" ? record.notice.change.baseChangeId : record?.rejectedBaseId;
+  };
+
+  const skipRejectedChanges = (changeId: string | null): string | null => {
+    const baseId = changeId && getRejectedBaseId(changeId);
+    return baseId ? skipRejectedChanges(baseId) : changeId;
+  };
+
   return {
+    skipRejectedChanges,
     listNotices: () =>
       (notices ??= [...records.values()]
         .flatMap(({ notice }) => notice ?? [])
@@ -42,6 +55,7 @@ export const loadNoticeList = (storage: RecordStorage, getCurrentTime: () => num
         drafts.filter(isNew).map((draft) => ({ id: draft.id, notice: { ...draft, createdAt: getCurrentTime() } })),
       ),
     withdrawNotices: (noticeIds) => updateRecords(noticeIds.map((id) => ({ id }))),
-    dismissNotice: (id) => updateRecords(records.get(id)?.notice ? [{ id, isDismissed: true }] : []),
+    dismissNotice: (id) =>
+      updateRecords(records.get(id)?.notice ? [{ id, isDismissed: true, rejectedBaseId: getRejectedBaseId(id) }] : []),
   };
 };

@@ -1,6 +1,5 @@
 import { type Change, MAX_PUSH_CHANGE_COUNT, type PushResponse, type PushResult } from "@cloverleaf/core/schema";
 import type { ApiFailure } from "../api/api-result";
-import type { ChangeQueue } from "../store/change-queue";
 import { getOriginalChange } from "../store/row-version";
 import { haveSameContent } from "../store/transaction";
 import type { NoticeDraft } from "./notice-list";
@@ -11,15 +10,18 @@ const BATCH_GROWTH_FACTOR = 1.25;
 
 export const isTooLarge = (failure: ApiFailure): boolean => failure.kind !== "unreachable" && failure.status === 413;
 
-const draftNotice = (queue: ChangeQueue, change: Change, result: PushResult): NoticeDraft | undefined => {
-  if (result.status === "applied") return undefined;
-  if (result.status === "rejected") return { id: change.id, kind: "rejected", change, message: result.message };
+type NoticeDrafter = (result: PushResult, change: Change, context: SyncContext) => NoticeDraft | undefined;
 
-  const { currentRow, losingRow = change } = result;
-  // The successor carries the losing content, and its own result decides whether that content is lost.
-  if (queue.hasSuccessor(losingRow.id)) return undefined;
+const draftRejectionNotice: NoticeDrafter = ({ status, message }, change) =>
+  status === "rejected" ? { id: change.id, kind: "rejected", change, message } : undefined;
+
+const draftConflictNotice: NoticeDrafter = (result, change, { database, notices }) => {
+  const { status, currentRow, losingRow = change } = result;
+  // A successor carries the losing content, and its own result decides whether that content is lost.
+  if (status !== "conflict" || database.queue.hasSuccessor(losingRow.id)) return undefined;
   const isPreserved =
-    currentRow && (currentRow.baseChangeId === losingRow.id || haveSameContent(currentRow, losingRow));
+    currentRow &&
+    (notices.skipRejectedChanges(currentRow.baseChangeId) === losingRow.id || haveSameContent(currentRow, losingRow));
   return isPreserved ? undefined : { id: losingRow.id, kind: "conflict", change: losingRow };
 };
 
@@ -33,7 +35,10 @@ const acknowledgeBatch = (context: SyncContext, batch: readonly Change[], { curs
         results.flatMap(({ currentRow }) => currentRow ?? []),
       ),
     );
-    notices.raiseNotices(results.flatMap((result, index) => draftNotice(database.queue, batch[index]!, result) ?? []));
+    // Rejections come first, because the successor of a rejected change only seems to conflict with its ancestor.
+    for (const draftNotice of [draftRejectionNotice, draftConflictNotice]) {
+      notices.raiseNotices(results.flatMap((result, index) => draftNotice(result, batch[index]!, context) ?? []));
+    }
     state.saveCursor(cursor);
     database.queue.removeChanges(batch.length);
   });

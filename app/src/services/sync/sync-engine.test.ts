@@ -129,6 +129,9 @@ describe("sync", () => {
 });
 
 describe("notices", () => {
+  const rejectInvalidName = (request) =>
+    server.sendRequest({ ...request, body: request.body?.replace('"Invalid"', "0") });
+
   it("raises one notice for a chain of losing edits, and restores its last version", async () => {
     const { first, second, gun } = await openDevicePair();
     renameGun(first.store, gun.id, "Draft");
@@ -154,9 +157,7 @@ describe("notices", () => {
 
   it("drops only the rejected change, and keeps its copy until it is dismissed", async () => {
     const storage = createFaultyStorage();
-    const device = openDevice({ storage }, (request) =>
-      server.sendRequest({ ...request, body: request.body?.replace('"Invalid"', "0") }),
-    );
+    const device = openDevice({ storage }, rejectInvalidName);
     const guns = ["Invalid", "Valid"].map((name) => addGun(device.store, name));
     await syncDevices(device);
     expect(device.store.listRows("guns")).toEqual([guns[1]]);
@@ -165,6 +166,16 @@ describe("notices", () => {
     expect(notices).toMatchObject([{ kind: "rejected", change: { payload: guns[0] }, message: expect.any(String) }]);
     device.syncEngine.dismissNotice(notices[0].id);
     expect(getStatus(openDevice({ storage })).notices).toEqual([]);
+  });
+
+  it("raises no conflict for the successor of a rejected edit", async () => {
+    const { gun } = await openDevicePair();
+    const device = openDevice({}, rejectInvalidName);
+    await syncDevices(device);
+    for (const name of ["Invalid", "Valid"]) renameGun(device.store, gun.id, name);
+    await syncDevices(device);
+    expect(device.store.getRow("guns", gun.id)?.name).toBe("Valid");
+    expect(getStatus(device).notices).toMatchObject([{ kind: "rejected" }]);
   });
 
   it("hides rows added under a deleted parent until their notices are restored", async () => {

@@ -103,6 +103,41 @@ export const assertNoFalseConflict = (simulation: Simulation) => {
     const versions = [...simulation.committedChanges.values()].filter(({ rowId }) => rowId === change.rowId);
     const countDistinct = (field: keyof Change) => new Set(versions.map((version) => version[field])).size;
     const hasFork = countDistinct("baseChangeId") < versions.length;
-    assert.ok(countDistinct("deviceId") > 1 && (hasFork || simulation.hasRestores), `false conflict: ${change.rowId}`);
+    assert.ok(
+      countDistinct("deviceId") > 1 && (hasFork || simulation.hasRestores),
+      `false conflict: ${formatRows([change])}`,
+    );
+  }
+};
+
+/** An edit never conflicts with its base, and a change first sent along with its successor raises no notice. */
+export const assertNoRedundantConflict = (simulation: Simulation) => {
+  const isSupersededById = new Map<string, boolean>();
+  for (const { changes, results } of simulation.processedPushes) {
+    const baseIds = changes.map(({ baseChangeId }, index) => results[index].status !== "rejected" && baseChangeId);
+    changes.forEach(({ id, baseChangeId }, index) => {
+      assert.ok(results[index].losingRow?.id !== baseChangeId, `false conflict with the base of ${id}`);
+      if (!isSupersededById.has(id)) isSupersededById.set(id, baseIds.includes(id));
+    });
+  }
+  // After a restore the same changes can arrive again in other batches.
+  if (simulation.hasRestores) return;
+  for (const { kind, change } of listAllNotices(simulation)) {
+    assert.ok(kind !== "conflict" || !isSupersededById.get(change.id), `redundant notice: ${change.id}`);
+  }
+};
+
+/** Whatever the clocks say, a row never ends at a version from which an accepted edit descends. */
+export const assertNoRollback = ({ server, committedChanges, processedPushes }: Simulation) => {
+  const finalIds = new Set(server.listRows().map(({ id }) => id));
+  for (const { id, status } of processedPushes.flatMap(({ results }) => results)) {
+    if (status === "rejected") continue;
+    for (
+      let baseId = committedChanges.get(id)!.baseChangeId;
+      baseId;
+      baseId = committedChanges.get(baseId)!.baseChangeId
+    ) {
+      if (finalIds.has(baseId)) assert.fail(`rollback: ${formatRows([committedChanges.get(id)!])}`);
+    }
   }
 };

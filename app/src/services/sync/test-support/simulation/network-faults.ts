@@ -12,8 +12,14 @@ const createErrorResponse = (status: number, code: string) => ({
 
 /** Sends `request` through the schedule's proxy to the real routes. */
 export const forwardRequest = async (simulation: Simulation, request: HttpRequest): Promise<HttpResponse> => {
-  if (request.body && JSON.parse(request.body).changes.length > simulation.maxBatchSize) return createHtmlResponse(413);
-  return simulation.server.sendRequest({ ...request, body: request.body?.replaceAll(`"${REJECTED_NOTES}"`, "0") });
+  const changes = request.body && JSON.parse(request.body).changes;
+  if (changes?.length > simulation.maxBatchSize) return createHtmlResponse(413);
+  const response = await simulation.server.sendRequest({
+    ...request,
+    body: request.body?.replaceAll(`"${REJECTED_NOTES}"`, "0"),
+  });
+  if (changes && response.status === 200) simulation.processedPushes.push({ changes, ...JSON.parse(response.body) });
+  return response;
 };
 
 type Transport = (simulation: Simulation, request: HttpRequest) => Promise<HttpResponse | null>;

@@ -5,6 +5,8 @@ import {
   assertConvergence,
   assertNoFalseConflict,
   assertNoLostWrite,
+  assertNoRedundantConflict,
+  assertNoRollback,
   assertViewMatchesStorage,
   listAllNotices,
 } from "./invariants";
@@ -136,7 +138,9 @@ export const runSchedule = async (simulation: Simulation) => {
   devices.forEach((device) => device.restart());
   assertConvergence(simulation);
   assertNoLostWrite(simulation);
+  assertNoRollback(simulation);
   assertNoFalseConflict(simulation);
+  assertNoRedundantConflict(simulation);
   simulation.countEvent("changes", simulation.committedChanges.size);
   for (const { kind } of listAllNotices(simulation)) simulation.countEvent(`${kind} notice`);
 };

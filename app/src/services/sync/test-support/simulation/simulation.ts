@@ -1,4 +1,4 @@
-import type { Change } from "@cloverleaf/core/schema";
+import type { Change, PushResult } from "@cloverleaf/core/schema";
 import type { SyncNotice } from "../../sync-engine";
 import type { HttpRequest, SyncServer } from "../sync-server";
 import { createRandom } from "./random";
@@ -33,6 +33,8 @@ export const createSimulation = async (server: SyncServer, seed: number, eventCo
     /** A schedule has restores or corrupt rows. Both at once could destroy the only copy of a row. */
     hasRestores: random.drawBoolean(0.5),
     delayedRequests: [] as HttpRequest[],
+    /** The pushes that the server answered with results, in order. */
+    processedPushes: [] as { changes: Change[]; results: PushResult[] }[],
     /** The notices that a user restored or dismissed. */
     closedNotices: [] as SyncNotice[],
     /** The losing versions of conflicts whose record a restore erased. */
