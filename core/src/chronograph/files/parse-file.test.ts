@@ -131,6 +131,9 @@ test.each([
   ["ShotMarker", "May 1 2025,Relay 1\n,time,id,x (mm),y (mm),v (fps)\n,9:00:00 am,1,10,-4,1502", /at the target/],
   ["a LabRadar track", "Time (s);Vel (fps);Dist (yd);SNR\n0.0;2850.1;0.0;-", /report file/],
   ["a cut report", LABRADAR_CSV.split("\r\n0005")[0], /after 2 of its 3 shots/],
+  ["a cut report with a gap", LABRADAR_CSV.replace("shots;0003", "shots;0004"), /after 3 of its 4 shots/],
+  ["a report cut inside a row", LABRADAR_CSV.slice(0, -25), /middle of shot 5/],
+  ["a cut XLS file", encodeWorkbook({ Sheet1: SHOTVIEW_ROWS }, "xls").slice(0, -100), /end is missing/],
   ["a corrupt FIT file", encodeFitFile(GARMIN_SHOTS).with(33, 0), /checksum/],
   ["a mistyped velocity", SHOTVIEW_CSV.replace("2699.2", "26g9.2"), /Line 4: "26g9.2"/],
   ["a large file", new Uint8Array(21 << 20), /20 MB/],
@@ -138,6 +141,12 @@ test.each([
   ["a large sheet", zipSync({ "xl/workbook.xml": new Uint8Array(5 << 20) }, { level: 0 }), /4 MB of cells/],
 ])("%s is refused with its cause", (_title, content, expectedMessage) => {
   expect(() => parseContent(content)).toThrow(expectedMessage);
+});
+
+test("an XLS file with a corrupt record length is refused", () => {
+  const bytes = encodeWorkbook({ Sheet1: SHOTVIEW_ROWS }, "xls");
+  const sheetRecordOffset = Buffer.from(bytes).lastIndexOf("09081000", undefined, "hex");
+  expect(() => parseContent(bytes.with(sheetRecordOffset + 3, 0xff))).toThrow(/record is corrupt/);
 });
 
 describe.each([

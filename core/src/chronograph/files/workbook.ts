@@ -1,49 +1,11 @@
-import { read, SSF, type CellObject, type WorkBook } from "@e965/xlsx";
-import { unzipSync, zipSync } from "fflate";
+import { SSF, type CellObject } from "@e965/xlsx";
 import { createTableRows, readDelimitedText } from "./delimited-text";
-import {
-  BYTES_PER_MEGABYTE,
-  checkLineCount,
-  ChronographFileError,
-  createSizeError,
-  createTruncationError,
-  createUnknownFormatError,
-} from "./errors";
+import { checkLineCount } from "./errors";
 import { findLayout, readTables } from "./layouts";
+import { loadWorkbook } from "./load-workbook";
 import type { FileContent } from "./readings";
 
-const MAX_CONTENT_MEGABYTES = 4;
 const MAX_COLUMN_COUNT = 64;
-const UNUSED_ENTRY_PATTERN = /^xl\/(?:media|theme)\//;
-
-const checkContentSize = (byteCount: number): void => {
-  if (byteCount > MAX_CONTENT_MEGABYTES * BYTES_PER_MEGABYTE)
-    throw createSizeError(`${MAX_CONTENT_MEGABYTES} MB of cells`);
-};
-
-/** SheetJS inflates every entry, and the charts of an Athlon workbook take several times longer than its cells. */
-const removeUnusedEntries = (archive: Uint8Array): Uint8Array => {
-  let contentByteCount = 0;
-  const entries = unzipSync(archive, {
-    filter: ({ name, originalSize }) => {
-      if (UNUSED_ENTRY_PATTERN.test(name)) return false;
-      checkContentSize((contentByteCount += originalSize));
-      return true;
-    },
-  });
-  if (!entries["xl/workbook.xml"]) throw createUnknownFormatError();
-  return zipSync(entries, { level: 0 });
-};
-
-const loadWorkbook = (bytes: Uint8Array, isArchive: boolean): WorkBook => {
-  if (!isArchive) checkContentSize(bytes.length);
-  try {
-    const content = isArchive ? removeUnusedEntries(bytes) : bytes;
-    return read(content, { dense: true, cellNF: true, cellText: false, cellHTML: false, cellFormula: false });
-  } catch (error) {
-    throw error instanceof ChronographFileError ? error : createTruncationError("the workbook cannot be opened");
-  }
-};
 
 /** A spreadsheet program turns dates and times into day counts, whose display format may omit the seconds. */
 const formatCell = (cell: CellObject | undefined): string => {
