@@ -25,6 +25,8 @@ export const componentSchema = baseRowSchema.extend({
   unit: z.enum(["gr", "lb", "g", "kg", "count"]),
   lot: shortTextSchema.nullish(),
   lowStockQuantity: stockQuantitySchema.nullish(),
+  /** Brass only: the number of firings over which the price of a case is spread. */
+  caseLifeFiringCount: createRangeSchema(1, 100).int().nullish(),
   notes: notesSchema.nullish(),
 });
 

@@ -1,0 +1,3 @@
+export { formatCost, type Cost } from "@cloverleaf/core/inventory";
+export * from "./costs";
+export * from "./inventory";

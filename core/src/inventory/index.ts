@@ -1,0 +1,3 @@
+export * from "./cost-text";
+export * from "./round-cost";
+export * from "./stock-ledger";

@@ -1,0 +1,80 @@
+/** `quantity` is grains for powder, otherwise a count. `id` is that of the stock entry or of the string. */
+export type StockEvent = {
+  id: string;
+  kind: "purchase" | "count" | "usage";
+  recordedAt: number;
+  quantity: number;
+  totalPrice?: number | null;
+};
+
+export type LedgerLine = {
+  event: StockEvent;
+  /** Quantity on hand after `event`. */
+  balance: number;
+  /** The part of a usage that exceeded the quantity on hand. */
+  shortfall: number;
+};
+
+export type StockLedger = {
+  quantity: number;
+  /** Oldest first, from the first purchase or count. */
+  lines: readonly LedgerLine[];
+  /** The moving average price of one unit after each priced purchase, oldest first. */
+  prices: readonly { recordedAt: number; unitPrice: number }[];
+};
+
+const KIND_RANKS = { purchase: 0, count: 1, usage: 2 } as const;
+
+/** A total order, so that every device replays the same rows to the same result. */
+const compareEvents = (first: StockEvent, second: StockEvent): number =>
+  first.recordedAt - second.recordedAt ||
+  KIND_RANKS[first.kind] - KIND_RANKS[second.kind] ||
+  (first.id < second.id ? -1 : 1);
+
+/** Removes floating-point residue, which would report an exactly emptied container as a shortfall. */
+export const roundQuantity = (quantity: number): number => Math.round(quantity * 1e6) / 1e6;
+
+/** Replays `events` in time order, clamping at 0. Usage before the first purchase or count predates the tracking. */
+export const replayStock = (events: readonly StockEvent[]): StockLedger => {
+  const lines: LedgerLine[] = [];
+  const prices: StockLedger["prices"][number][] = [];
+  let quantity = 0;
+  for (const event of [...events].sort(compareEvents)) {
+    let shortfall = 0;
+    if (event.kind === "count") {
+      quantity = event.quantity;
+    } else if (event.kind === "usage") {
+      if (lines.length === 0) continue;
+      shortfall = roundQuantity(Math.max(event.quantity - quantity, 0));
+      quantity = Math.max(quantity - event.quantity, 0);
+    } else {
+      if (event.totalPrice != null && event.quantity > 0) {
+        const previous = prices.at(-1);
+        const unitPrice = previous
+          ? (previous.unitPrice * quantity + event.totalPrice) / (quantity + event.quantity)
+          : event.totalPrice / event.quantity;
+        prices.push({ recordedAt: event.recordedAt, unitPrice });
+      }
+      quantity += event.quantity;
+    }
+    lines.push({ event, balance: roundQuantity(quantity), shortfall });
+  }
+  return { quantity: roundQuantity(quantity), lines, prices };
+};
+
+/** Returns the price of one unit at `timestamp`. The first known price also applies before its purchase. */
+export const getUnitPrice = (ledger: StockLedger | undefined, timestamp = Infinity): number | null => {
+  if (!ledger) return null;
+  let index = ledger.prices.length - 1;
+  while (index > 0 && ledger.prices[index]!.recordedAt > timestamp) index--;
+  return ledger.prices[index]?.unitPrice ?? null;
+};
+
+const sumShortfalls = (lines: readonly LedgerLine[]): number => lines.reduce((sum, line) => sum + line.shortfall, 0);
+
+/** Returns the shortfall that `eventIds` cause, including that of later usage whose stock a backdated event took. */
+export const computeAddedShortfall = ({ lines }: StockLedger, eventIds: ReadonlySet<string>): number => {
+  const otherEvents = lines.filter(({ event }) => !eventIds.has(event.id)).map(({ event }) => event);
+  if (otherEvents.length === lines.length) return 0;
+  return roundQuantity(sumShortfalls(lines) - sumShortfalls(replayStock(otherEvents).lines));
+};
