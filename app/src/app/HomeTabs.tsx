@@ -7,6 +7,7 @@ import { use, type ReactNode } from "react";
 import { View } from "react-native";
 import { TabStrip } from "../components";
 import type { TabParamList } from "../hooks";
+import { BallisticsScreen } from "../screens/ballistics/ballistics-home/BallisticsScreen";
 import { GearScreen } from "../screens/gear/gear-home/GearScreen";
 import { SettingsScreen } from "../screens/settings/settings-home/SettingsScreen";
 import { useSyncAlerts } from "../screens/settings/sync/useSyncAlerts";
@@ -36,6 +37,7 @@ export const HomeTabs = (): ReactNode => {
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Trips" getComponent={() => TripListScreen} />
+    <Tabs.Screen name="Ballistics" getComponent={() => BallisticsScreen} />
       <Tabs.Screen name="Gear" getComponent={() => GearScreen} />
       <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tabs.Navigator>

@@ -1,4 +1,5 @@
 import type { ScreenRegistry } from "../hooks";
+import { BALLISTICS_SCREENS } from "../screens/ballistics/routes";
 import { GEAR_SCREENS } from "../screens/gear/routes";
 import { SETTINGS_SCREENS } from "../screens/settings/routes";
 import { TARGET_SCREENS } from "../screens/targets/routes";
@@ -8,6 +9,7 @@ import { HomeTabs } from "./HomeTabs";
 /** The first entry is the initial route. */
 export const STACK_SCREENS: Required<ScreenRegistry> = {
   Home: () => HomeTabs,
+  ...BALLISTICS_SCREENS,
   ...GEAR_SCREENS,
   ...SETTINGS_SCREENS,
   ...TARGET_SCREENS,

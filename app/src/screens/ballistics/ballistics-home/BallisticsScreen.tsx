@@ -1,0 +1,76 @@
+import { catchBallisticsFailure } from "@cloverleaf/core/ballistics";
+import { useMemo, useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { Banner, Button, ButtonRow, Screen } from "../../../components";
+import { useAccountValue, useAppNavigation, useUnits } from "../../../hooks";
+import { describeFailure, solveRangeTable, TABLE_OPTIONS } from "../../../services/ballistics";
+import { useAngleUnit, useBallisticsSetup } from "../useBallisticsSetup";
+import { AssumptionList } from "./AssumptionList";
+import { ConditionsSection } from "./ConditionsSection";
+import { DropChart } from "./DropChart";
+import { LoadSection } from "./LoadSection";
+import { MissingInputs } from "./MissingInputs";
+import { QuickHold } from "./QuickHold";
+import { RangeTable } from "./RangeTable";
+import { TableOptionsSection } from "./TableOptionsSection";
+
+const TOOLS = [
+  { label: "Compare zeros", route: "CompareZeros" },
+  { label: "True velocity", route: "TrueVelocity" },
+  { label: "Dope card", route: "DopeCard" },
+] as const;
+
+export const BallisticsScreen = (): ReactNode => {
+  const navigation = useAppNavigation();
+  const units = useUnits();
+  const setup = useBallisticsSetup();
+  const { load } = setup;
+  const [angleUnit] = useAngleUnit(load);
+  const [{ step, maxRange, measure }] = useAccountValue(TABLE_OPTIONS);
+  const [areConditionsValid, setAreConditionsValid] = useState(true);
+  const inputs = areConditionsValid ? load?.inputs : undefined;
+
+  const table = useMemo(
+    () => inputs && catchBallisticsFailure(() => solveRangeTable(inputs, { step, maxRange }, units)),
+    [inputs, maxRange, step, units],
+  );
+  const trajectory = table?.value ?? null;
+
+  const header = (
+    <View className="gap-5 px-4 pb-2">
+      {load ? <QuickHold load={load} areConditionsValid={areConditionsValid} /> : <MissingInputs setup={setup} />}
+      {table?.failure && <Banner isWarning message={describeFailure(table.failure, units)} />}
+      {load && (
+        <ButtonRow>
+          {TOOLS.map(({ label, route }) => (
+            <Button
+              key={route}
+              label={label}
+              variant={route === "DopeCard" ? "primary" : "secondary"}
+              isDisabled={!areConditionsValid}
+              onPress={() => navigation.navigate(route)}
+            />
+          ))}
+        </ButtonRow>
+      )}
+      <LoadSection setup={setup} />
+      <ConditionsSection setup={setup} isValid={areConditionsValid} onValidityChange={setAreConditionsValid} />
+      {!areConditionsValid && (
+        <Banner message="Holds, chart and table return when every condition is a valid number." />
+      )}
+      {load && trajectory && (
+        <>
+          <AssumptionList load={load} />
+          <DropChart load={load} maxRange={maxRange} />
+          <TableOptionsSection load={load} />
+        </>
+      )}
+    </View>
+  );
+
+  return (
+    <Screen title="Ballistics" isScrollable={false}>
+      <RangeTable header={header} trajectory={trajectory} angleUnit={measure === "angle" ? angleUnit : null} />
+    </Screen>
+  );
+};

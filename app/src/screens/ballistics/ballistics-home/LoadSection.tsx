@@ -1,0 +1,45 @@
+import { joinMetadata } from "@cloverleaf/core/units";
+import type { ReactNode } from "react";
+import { Button, CollapsibleSection, RecordPicker } from "../../../components";
+import { useAccountValue, useAppNavigation, useUnits } from "../../../hooks";
+import { formatLoadSummary, LOAD_CHOICE, type BallisticsSetup } from "../../../services/ballistics";
+import { ammoForm, getNewAmmoValues, gunForm } from "../../gear/forms";
+import { formatClickValue, getAmmoMetadata } from "../../gear/gear-text";
+import { HelpText } from "../parts";
+
+export const LoadSection = ({ setup: { gun, ammo, load } }: { setup: BallisticsSetup }): ReactNode => {
+  const navigation = useAppNavigation();
+  const units = useUnits();
+  const [, setLoadChoice] = useAccountValue(LOAD_CHOICE);
+  const summary = load
+    ? joinMetadata([formatLoadSummary(load, units), load.optic && `${formatClickValue(load.optic, units)} clicks`])
+    : joinMetadata([gun?.name ?? "No gun", ammo?.name ?? "No ammo"]);
+
+  return (
+    <CollapsibleSection title="Load profile" summary={summary} isInitiallyExpanded={!load}>
+      <RecordPicker
+        isRequired
+        label="Gun"
+        form={gunForm}
+        value={gun?.id}
+        onChange={(gunId) => setLoadChoice({ gunId, ammoId: ammo?.id ?? null })}
+      />
+      <RecordPicker
+        isRequired
+        label="Ammo or recipe"
+        form={ammoForm}
+        newRecordValues={getNewAmmoValues(gun)}
+        getMetadata={(row) => getAmmoMetadata(row, units)}
+        value={ammo?.id}
+        onChange={(ammoId) => setLoadChoice({ gunId: gun?.id ?? null, ammoId })}
+      />
+      {load && <HelpText>{summary}</HelpText>}
+      {gun && ammo && (
+        <Button
+          label="Edit velocity and zero"
+          onPress={() => navigation.navigate("LoadProfileEditor", { gunId: gun.id, ammoId: ammo.id })}
+        />
+      )}
+    </CollapsibleSection>
+  );
+};

@@ -1,0 +1,58 @@
+import { catchBallisticsFailure, computeHold, solveAtRange } from "@cloverleaf/core/ballistics";
+import { distanceYdSchema } from "@cloverleaf/core/schema";
+import { joinMetadata } from "@cloverleaf/core/units";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { AppText, Banner, FieldRow, NumberInput } from "../../../components";
+import { useAccountValue, useUnits } from "../../../hooks";
+import {
+  describeFailure,
+  formatLoadName,
+  formatRangeRow,
+  HOLD_DISTANCE_YD,
+  type SolvableLoad,
+} from "../../../services/ballistics";
+import { AngleUnitInput, HelpText, HoldReadout, OutdatedVelocityBanner } from "../parts";
+import { useAngleUnit } from "../useBallisticsSetup";
+
+type Props = { load: SolvableLoad; areConditionsValid: boolean };
+
+export const QuickHold = ({ load, areConditionsValid }: Props): ReactNode => {
+  const units = useUnits();
+  const [angleUnit] = useAngleUnit(load);
+  const [distanceYd, setDistanceYd] = useAccountValue(HOLD_DISTANCE_YD);
+  const solution =
+    areConditionsValid && distanceYd !== null
+      ? catchBallisticsFailure(() => solveAtRange(load.inputs, distanceYd))
+      : null;
+  const row = solution?.value;
+
+  const describeImpact = (): string => {
+    if (!areConditionsValid) return "Correct the conditions to see a hold.";
+    if (!row) return solution ? "No hold at this distance." : "Type a distance to see its hold.";
+    const { velocity, energy, time } = formatRangeRow(row, { units, angleUnit, hasSpinDrift: false });
+    return joinMetadata([velocity, row.energyFtLb !== null && energy, time, row.isSubsonic && "subsonic"]);
+  };
+
+  return (
+    <View role="group" aria-label="Quick hold" className="gap-2">
+      <AppText numberOfLines={2}>{formatLoadName(load)}</AppText>
+      <FieldRow>
+        <NumberInput
+          label="Distance"
+          unit="distance"
+          schema={distanceYdSchema}
+          value={distanceYd}
+          onChange={setDistanceYd}
+        />
+        <AngleUnitInput load={load} />
+      </FieldRow>
+      <HoldReadout hold={row ? computeHold(row, angleUnit, load.optic) : null} />
+      <HelpText>{describeImpact()}</HelpText>
+      {solution?.failure?.code === "distance-unreachable" && (
+        <Banner isWarning message={describeFailure(solution.failure, units)} />
+      )}
+      <OutdatedVelocityBanner load={load} />
+    </View>
+  );
+};

@@ -1,0 +1,91 @@
+import { catchBallisticsFailure } from "@cloverleaf/core/ballistics";
+import { renderDopeCard } from "@cloverleaf/core/reports";
+import { joinMetadata } from "@cloverleaf/core/units";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Banner, CollapsibleSection, DataTable, PrintButtons, Screen } from "../../../components";
+import { useAccountValue, useAppNavigation, useUnits } from "../../../hooks";
+import {
+  buildDopeCard,
+  CARD_OPTIONS,
+  describeFailure,
+  formatAirAndIncline,
+  parseCardRangesYd,
+  parseCrosswindsMph,
+  type SolvableLoad,
+} from "../../../services/ballistics";
+import { HelpText, LoadGuard, LoadHeading } from "../parts";
+import { useAngleUnit } from "../useBallisticsSetup";
+import { CardOptionFields } from "./CardOptionFields";
+
+const TITLE = "Dope card";
+
+const DopeCardView = ({ load }: { load: SolvableLoad }): ReactNode => {
+  const navigation = useAppNavigation();
+  const units = useUnits();
+  const [unit] = useAngleUnit(load);
+  const [options, setOptions] = useAccountValue(CARD_OPTIONS);
+  const { values: rangesYd, message: distancesError } = parseCardRangesYd(options, units);
+  const { values: crosswindsMph, message: windSpeedsError } = parseCrosswindsMph(options, units);
+  const result =
+    rangesYd?.length && crosswindsMph
+      ? catchBallisticsFailure(() => buildDopeCard(load, { rangesYd, crosswindsMph, unit }, units))
+      : null;
+  const card = result?.value;
+
+  const { symbol } = units.getUnit("distance");
+  const optionsSummary = joinMetadata([
+    unit,
+    options.rowMode === "steps" ? `every ${options.step} to ${options.maxRange} ${symbol}` : "my list",
+    options.size === "page" ? "full page" : "pocket card",
+  ]);
+  const footer = (
+    <PrintButtons
+      isPrimary
+      printLabel="Print card"
+      documentName={`Dope card ${load.gun.name} ${load.ammo.name}`}
+      isDisabled={!card?.rows.length}
+      renderHtml={() => (card ? renderDopeCard(card, options.size) : "")}
+    />
+  );
+
+  return (
+    <Screen title={TITLE} footer={footer}>
+      <View className="gap-3">
+        <LoadHeading load={load} conditionsText={formatAirAndIncline(load.inputs, units)} />
+        <CollapsibleSection title="Card options" summary={optionsSummary} isInitiallyExpanded={!result}>
+          <CardOptionFields
+            load={load}
+            options={options}
+            onChange={setOptions}
+            distancesError={distancesError}
+            windSpeedsError={windSpeedsError}
+          />
+        </CollapsibleSection>
+        {rangesYd?.length === 0 && <Banner message="Type the distances that you want on the card." />}
+        {result?.failure && <Banner isWarning message={describeFailure(result.failure, units)} />}
+        {card && (
+          <>
+            <HelpText>Tap a row to see it on the reticle.</HelpText>
+            <DataTable
+              label={TITLE}
+              columns={card.columns}
+              rows={card.rows.map(({ cells, details }, rowIndex) => ({
+                cells,
+                details,
+                onPress: () =>
+                  navigation.navigate("Reticle", { rangesYd: card.rows.map((row) => row.rangeYd), rowIndex }),
+              }))}
+            />
+            <HelpText>{card.legend}</HelpText>
+            <HelpText>{card.notes.join(" ")}</HelpText>
+          </>
+        )}
+      </View>
+    </Screen>
+  );
+};
+
+export const DopeCardScreen = (): ReactNode => (
+  <LoadGuard title={TITLE}>{(load) => <DopeCardView load={load} />}</LoadGuard>
+);

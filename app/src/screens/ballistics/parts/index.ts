@@ -1,0 +1,6 @@
+export * from "./AngleUnitInput";
+export * from "./HelpText";
+export * from "./HoldReadout";
+export * from "./LoadGuard";
+export * from "./LoadHeading";
+export * from "./OutdatedVelocityBanner";

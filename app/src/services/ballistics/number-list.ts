@@ -1,0 +1,37 @@
+import { parseNumber, type NumberRules, type Unit } from "@cloverleaf/core/units";
+
+export const MAX_LIST_TEXT_LENGTH = 1_000;
+
+type ListRules = NumberRules & { unit: Unit; maxCount: number; decimalSeparator: string };
+
+/** `values` are distinct, ascending and in stored units. `message` is user-facing text. */
+export type ParsedList = { values: number[]; message?: undefined } | { values: null; message: string };
+
+/** "1,200", "1.200" or "1 200": no list holds a larger number than 4,000, or a 1 before a 200. */
+const GROUPED_THOUSANDS_PATTERN = /(^|\D)([1-4])[,.\u0020\u00a0\u202f](\d{3})(?!\d)/g;
+
+/**
+ * Parses numbers separated by spaces, commas or semicolons. Where the comma is the decimal separator, a lone comma
+ * before one last digit is a decimal comma.
+ */
+export const parseNumberList = (text: string, rules: ListRules): ParsedList => {
+  if (text.length > MAX_LIST_TEXT_LENGTH)
+    return { values: null, message: `Use at most ${MAX_LIST_TEXT_LENGTH} characters.` };
+  const tokens = text
+    .toLowerCase()
+    .split(rules.unit.symbol.toLowerCase())
+    .join(";")
+    .replace(GROUPED_THOUSANDS_PATTERN, "$1$2$3")
+    .split(/,?[\s;]+/)
+    .flatMap((token) => (rules.decimalSeparator === "," && /^\d+,\d$/.test(token) ? token : token.split(",")))
+    .filter((token) => token !== "");
+
+  const values = new Set<number>();
+  for (const token of tokens) {
+    const result = parseNumber(token, rules);
+    if (!result.isValid) return { values: null, message: `"${token.slice(0, 20)}": ${result.message}` };
+    if (result.value !== null) values.add(result.value);
+  }
+  if (values.size > rules.maxCount) return { values: null, message: `Enter at most ${rules.maxCount} numbers.` };
+  return { values: [...values].sort((first, second) => first - second) };
+};

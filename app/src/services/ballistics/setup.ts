@@ -1,0 +1,61 @@
+import { resolveTrajectoryInputs, type MissingField, type ResolvedInputs } from "@cloverleaf/core/ballistics";
+import type { Row } from "@cloverleaf/core/schema";
+import type { LogbookReader } from "../store";
+import { listTripsNewestFirst } from "../trips";
+import { getLoadProfile, isVelocityOutdated, type LoadIds, type MuzzleVelocity } from "./load-profiles";
+import type { Conditions, EnteredConditions, LoadChoice } from "./settings";
+
+/** A gun and ammo that have every required input, in the current conditions. */
+export type SolvableLoad = ResolvedInputs & {
+  loadIds: LoadIds;
+  gun: Row<"guns">;
+  ammo: Row<"ammo">;
+  optic: Row<"optics"> | undefined;
+  profile: Row<"loadProfiles"> | undefined;
+  velocity: MuzzleVelocity;
+};
+
+export type BallisticsSetup = {
+  latestTrip: Row<"trips"> | undefined;
+  gun: Row<"guns"> | undefined;
+  ammo: Row<"ammo"> | undefined;
+  /** `enteredAt` is absent while the conditions follow the latest trip. */
+  conditions: Conditions & { enteredAt?: number };
+  missingFields: MissingField[];
+  load: SolvableLoad | null;
+};
+
+/** Resolves the device's choices against the logbook. A null choice follows the latest trip, else the only gun or ammo. */
+export const resolveSetup = (
+  logbook: LogbookReader,
+  loadChoice: LoadChoice | null,
+  enteredConditions: EnteredConditions | null,
+): BallisticsSetup => {
+  const [latestTrip] = listTripsNewestFirst(logbook);
+  const findLiveRow = <Table extends "guns" | "ammo">(
+    table: Table,
+    rowId: string | null | undefined,
+  ): Row<Table> | undefined => {
+    if (rowId) return logbook.isDeleted(table, rowId) ? undefined : logbook.getRow(table, rowId);
+    const rows = logbook.listRows(table);
+    return rows.length === 1 ? rows[0] : undefined;
+  };
+  const gun = findLiveRow("guns", (loadChoice ?? latestTrip)?.gunId);
+  const ammo = findLiveRow("ammo", (loadChoice ?? latestTrip)?.ammoId);
+  const conditions = enteredConditions ?? { weather: latestTrip?.weather };
+  const setup: BallisticsSetup = { latestTrip, gun, ammo, conditions, missingFields: [], load: null };
+  if (!gun || !ammo) return setup;
+
+  const loadIds = { gunId: gun.id, ammoId: ammo.id };
+  const profile = getLoadProfile(logbook, loadIds);
+  const resolution = resolveTrajectoryInputs({ gun, ammo, loadProfile: profile, ...conditions });
+  if (!resolution.isComplete) return { ...setup, missingFields: resolution.missingFields };
+
+  const velocity = {
+    velocityFps: resolution.inputs.muzzleVelocityFps,
+    source: resolution.velocitySource,
+    isOutdated: isVelocityOutdated(logbook, profile, resolution.velocitySource),
+  };
+  const optic = logbook.getRow("optics", gun.opticId);
+  return { ...setup, load: { ...resolution, loadIds, gun, ammo, optic, profile, velocity } };
+};
