@@ -1,5 +1,6 @@
 export type { Point } from "../statistics";
 export { computeDistance } from "./geometry";
+export * from "./group-layout";
 export * from "./group-text";
 export * from "./lasso";
 export * from "./measure-group";

@@ -2,3 +2,5 @@ export * from "./document";
 export * from "./dope-card";
 export * from "./dope-table";
 export * from "./html";
+export * from "./range-report/range-report";
+export type * from "./range-report/report-data";

@@ -1,2 +1,10 @@
 export { formatClickCorrection, formatGroupAngle, formatGroupOffset, formatGroupSize } from "@cloverleaf/core/groups";
+export * from "./analysis-draft";
+export * from "./group-edits";
+export * from "./hole-detection";
+export * from "./hole-edits";
 export * from "./logged-groups";
+export * from "./range-report";
+export * from "./scale-edits";
+export * from "./target-setup";
+export * from "./zero-advice";

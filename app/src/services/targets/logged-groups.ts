@@ -1,17 +1,19 @@
-import { measureGroup, measurePhotoGroups, type MeasuredGroup } from "@cloverleaf/core/groups";
+import { measureGroup, measurePhotoGroups, type MeasuredGroup, type PhotoGroupSources } from "@cloverleaf/core/groups";
 import type { Row } from "@cloverleaf/core/schema";
 import type { LogbookReader } from "../store";
 import { groupValues } from "../store/maps";
+import { getClickSize, getGunOptic, getPhotoDistanceYd, type GroupClickSize } from "./target-setup";
 
 /**
  * A saved group with its measurements. `holes` and `aimPoint` are inches, x right and y up.
  * The hits of a string that have no photo form one group, whose `id` is the string's and whose aim point is the origin.
  */
-export type LoggedGroup = Omit<MeasuredGroup, "group"> & {
-  id: string;
-  photoId: string | null;
-  stringId: string | null;
-};
+export type LoggedGroup = Omit<MeasuredGroup, "group"> &
+  GroupClickSize & {
+    id: string;
+    photoId: string | null;
+    stringId: string | null;
+  };
 
 const NO_GROUPS: readonly LoggedGroup[] = [];
 
@@ -31,19 +33,31 @@ const getCachedGroups = (
   return groups;
 };
 
-export const getGunOptic = (logbook: LogbookReader, gunId: string | null | undefined): Row<"optics"> | undefined =>
-  logbook.getRow("optics", logbook.getRow("guns", gunId)?.opticId);
-
-/** Returns the photo's own distance, else that of its first linked string, else the trip's. */
-export const getPhotoDistanceYd = (
+/** Measures saved or unsaved rows. Each group has its own distance, because one sheet may be shot from several. */
+export const measureTarget = (
   logbook: LogbookReader,
-  photo: Pick<Row<"targetPhotos">, "tripId" | "distanceYd">,
-  groups: readonly Pick<Row<"groups">, "stringId">[],
-): number | null =>
-  photo.distanceYd ??
-  groups.flatMap((group) => logbook.getRow("shotStrings", group.stringId)?.distanceYd ?? [])[0] ??
-  logbook.getRow("trips", photo.tripId)?.distanceYd ??
-  null;
+  photo: Row<"targetPhotos">,
+  groups: readonly Omit<Row<"groups">, "photoId" | "updatedAt">[],
+  impacts: PhotoGroupSources<unknown>["impacts"],
+): LoggedGroup[] =>
+  [...groupValues(groups, (group) => getPhotoDistanceYd(logbook, photo, [group, ...groups]))]
+    .flatMap(([defaultDistanceYd, distanceGroups]) =>
+      measurePhotoGroups({
+        photo,
+        groups: distanceGroups.map((group) => ({ ...group, ...getClickSize(logbook, photo.tripId, group) })),
+        impacts,
+        defaultDistanceYd,
+      }),
+    )
+    .sort((first, second) => first.group.index - second.group.index)
+    .map(({ group: { id, stringId = null, clickValue, clickUnit }, ...measurement }) => ({
+      ...measurement,
+      id,
+      photoId: photo.id,
+      stringId,
+      clickValue,
+      clickUnit,
+    }));
 
 /** Returns the photos of `tripId`, oldest first. */
 export const listTripPhotos = (logbook: LogbookReader, tripId: string): Row<"targetPhotos">[] =>
@@ -55,15 +69,13 @@ export const listPhotoGroups = (logbook: LogbookReader, photoId: string): readon
   const groups = logbook.listChildRows("groups", photoId);
   if (!photo || groups.length === 0) return NO_GROUPS;
   const impacts = logbook.listChildRows("impacts", photoId);
-  const defaultDistanceYd = getPhotoDistanceYd(logbook, photo, groups);
-  return getCachedGroups(photo, [groups, impacts, defaultDistanceYd], () =>
-    measurePhotoGroups({ photo, groups, impacts, defaultDistanceYd }).map(({ group, ...measurement }) => ({
-      ...measurement,
-      id: group.id,
-      photoId,
-      stringId: group.stringId ?? null,
-    })),
-  );
+  const setupRows = [
+    logbook.getRow("trips", photo.tripId),
+    logbook.listChildRows("shotStrings", photo.tripId),
+    logbook.listRows("guns"),
+    logbook.listRows("optics"),
+  ];
+  return getCachedGroups(photo, [groups, impacts, ...setupRows], () => measureTarget(logbook, photo, groups, impacts));
 };
 
 const listGridGroups = (logbook: LogbookReader, stringId: string): readonly LoggedGroup[] => {
@@ -75,8 +87,8 @@ const listGridGroups = (logbook: LogbookReader, stringId: string): readonly Logg
     const holes = impacts.flatMap(({ xIn, yIn }) => (xIn == null || yIn == null ? [] : { x: xIn, y: yIn }));
     if (holes.length === 0) return [];
     const geometry = { holes, aimPoint: { x: 0, y: 0 }, distanceYd: shotString.distanceYd ?? null };
-    const measurement = measureGroup({ ...geometry, clickValue: optic?.clickValue, clickUnit: optic?.clickUnit });
-    return [{ ...measurement, ...geometry, id: stringId, photoId: null, stringId }];
+    const inputs = { ...geometry, clickValue: optic?.clickValue, clickUnit: optic?.clickUnit };
+    return [{ ...measureGroup(inputs), ...inputs, id: stringId, photoId: null, stringId }];
   });
 };
 

@@ -1,13 +1,23 @@
+import type { Row } from "@cloverleaf/core/schema";
 import type { ReactNode } from "react";
-import { MissingRecordScreen, Screen, StoredPhoto } from "../../../components";
+import { MissingRecordScreen, Screen, TabStrip } from "../../../components";
 import { useRow, type ScreenProps } from "../../../hooks";
+import { AnalysisCanvas } from "./AnalysisCanvas";
+import { StepFooter } from "./StepFooter";
+import { useAnalysisEditor } from "./useAnalysisEditor";
+import { ANALYSIS_STEPS } from "./useDraftHistory";
+
+const PhotoAnalysis = ({ photo }: { photo: Row<"targetPhotos"> }): ReactNode => {
+  const editor = useAnalysisEditor(photo);
+  return (
+    <Screen title="Target" isScrollable={false} footer={<StepFooter editor={editor} />}>
+      <TabStrip labels={ANALYSIS_STEPS} activeLabel={editor.step} onSelect={editor.openStep} />
+      <AnalysisCanvas editor={editor} />
+    </Screen>
+  );
+};
 
 export const TargetAnalysisScreen = ({ route }: ScreenProps<"TargetAnalysis">): ReactNode => {
   const photo = useRow("targetPhotos", route.params.photoId);
-  if (!photo) return <MissingRecordScreen noun="photo" />;
-  return (
-    <Screen title="Target" isScrollable={false}>
-      <StoredPhoto fileRef={photo.fileRef} label="Target photo" contentFit="contain" />
-    </Screen>
-  );
+  return photo ? <PhotoAnalysis key={photo.id} photo={photo} /> : <MissingRecordScreen noun="photo" />;
 };

@@ -15,6 +15,9 @@ import {
 import { useChildRows, useCommit, useLogbookQuery, useRow, useUnits, type ScreenProps } from "../../../hooks";
 import { countStringRounds } from "../../../services/round-counts";
 import { getTripState } from "../../../services/trips";
+import { AddPhotoButton } from "../../targets/add-photo/AddPhotoButton";
+import { TripPhotos } from "../../targets/trip-photos/TripPhotos";
+import { TripReportButtons } from "../../targets/trip-report/TripReportButtons";
 import { useStringActions } from "../useStringActions";
 import { TripStrings } from "./TripStrings";
 
@@ -36,10 +39,18 @@ export const TripDetailScreen = ({ route, navigation }: ScreenProps<"TripDetail"
 
   const reopenTrip = (): unknown =>
     commit("Reopen trip", (transaction) => transaction.updateRow("trips", trip, { isClosed: false }));
-  const footer = trip.isClosed ? (
-    <Button label="Reopen trip" onPress={reopenTrip} />
-  ) : (
-    <Button variant="primary" label="Start string" onPress={() => startString(trip)} />
+  const footer = (
+    <>
+      <TripReportButtons trip={trip} />
+      <ButtonRow>
+        <AddPhotoButton tripId={tripId} />
+        {trip.isClosed ? (
+          <Button label="Reopen trip" onPress={reopenTrip} />
+        ) : (
+          <Button variant="primary" label="Start string" onPress={() => startString(trip)} />
+        )}
+      </ButtonRow>
+    </>
   );
 
   return (
@@ -51,6 +62,7 @@ export const TripDetailScreen = ({ route, navigation }: ScreenProps<"TripDetail"
       />
       <KeyNumber label="Rounds fired" value={String(roundCount)} />
       <TripStrings tripId={tripId} />
+      <TripPhotos tripId={tripId} />
       <Section title="Setup" isCompact>
         <ValueRow label="Gun" value={gun?.name} />
         <ValueRow label="Ammo" value={ammo?.name} />

@@ -1,0 +1,96 @@
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { AppText, Banner, Button, ButtonRow, EmptyMessage, Screen, useScanlineSuppression } from "../../../components";
+import { useServices } from "../../../hooks";
+import { MediaError } from "../../../services/media";
+import { PHOTO_LIMITS, type CameraHandle, type JpegPhoto, type PhotoService } from "../../../services/platform";
+
+const REFUSAL_MESSAGES = {
+  "not-an-image": "That file is not a photo. Choose a JPEG, PNG or HEIC picture.",
+  "too-large": `That photo is too large. The limit is ${PHOTO_LIMITS.maxSourceBytes / 1e6} MB and ${PHOTO_LIMITS.maxSourcePixels / 1e6} megapixels.`,
+};
+
+const CAMERA_PROBLEMS = {
+  denied: {
+    title: "No camera access",
+    message: "Allow the camera in the phone's settings, or choose a photo from the library.",
+  },
+  failed: { title: "No camera", message: "The camera did not start. Choose a photo from the library." },
+};
+
+type Props = { onPhoto(photo: JpegPhoto): Promise<void> };
+
+export const PhotoCapture = ({ onPhoto }: Props): ReactNode => {
+  useScanlineSuppression();
+  const { photos } = useServices();
+  const camera = useRef<CameraHandle>(null);
+  const [cameraState, setCameraState] = useState<"requesting" | "granted" | "ready" | "denied" | "failed">(
+    "requesting",
+  );
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [isBusy, setIsBusy] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const problem = cameraState === "denied" || cameraState === "failed" ? CAMERA_PROBLEMS[cameraState] : null;
+
+  useEffect(() => void photos.requestCameraPermission().then(setCameraState, () => setCameraState("failed")), [photos]);
+
+  const acquirePhoto = async (getResult: PhotoService["pickPhoto"]): Promise<void> => {
+    setIsBusy(true);
+    setErrorMessage(null);
+    try {
+      const result = await getResult();
+      if (result.kind === "ok") await onPhoto(result.photo);
+      else if (result.kind !== "cancelled") setErrorMessage(REFUSAL_MESSAGES[result.kind]);
+    } catch (error) {
+      setErrorMessage(error instanceof MediaError ? error.message : "The camera could not take the photo. Try again.");
+    }
+    setIsBusy(false);
+  };
+
+  const footer = (
+    <>
+      {errorMessage !== null && <Banner isWarning message={errorMessage} />}
+      <ButtonRow>
+        <Button
+          variant={problem ? "primary" : "secondary"}
+          label="Choose from library"
+          isDisabled={isBusy}
+          onPress={() => acquirePhoto(() => photos.pickPhoto())}
+        />
+        {!problem && <Button label={isTorchOn ? "Light off" : "Light on"} onPress={() => setIsTorchOn(!isTorchOn)} />}
+      </ButtonRow>
+      {!problem && (
+        <Button
+          variant="primary"
+          label="Take photo"
+          isDisabled={isBusy || cameraState !== "ready"}
+          onPress={() => acquirePhoto(() => camera.current!.capturePhoto())}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen title="Add photo" isScrollable={problem !== null} footer={footer}>
+      {problem ? (
+        <EmptyMessage {...problem} />
+      ) : (
+        <>
+          <AppText className="px-2 pb-1 text-center">
+            Hold the phone level and square-on, with the sheet's edges in view
+          </AppText>
+          <View className="flex-1 bg-surface">
+            {cameraState !== "requesting" && (
+              <photos.CameraPreview
+                ref={camera}
+                isTorchOn={isTorchOn}
+                onReady={() => setCameraState("ready")}
+                onError={() => setCameraState("failed")}
+              />
+            )}
+          </View>
+        </>
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,86 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { AppText, Banner, KeyNumber, ValueRow } from "../../../components";
+import { useAppNavigation, useLogbookQuery, useUnits } from "../../../hooks";
+import {
+  formatClickCorrection,
+  formatGroupAngle,
+  formatGroupOffset,
+  getGroupGear,
+  type LoggedGroup,
+} from "../../../services/targets";
+import type { AnalysisEditor } from "./useAnalysisEditor";
+import { ZeroAdviceRows } from "./ZeroAdviceRows";
+
+type Props = { editor: AnalysisEditor; group: LoggedGroup };
+
+/** The clicks to dial, or what is missing for them. */
+const Correction = ({ editor, group }: Props): ReactNode => {
+  const navigation = useAppNavigation();
+  const { tripId } = editor.photo;
+  const { gun } = useLogbookQuery((logbook) => getGroupGear(logbook, tripId, group.stringId), [tripId, group.stringId]);
+  if (!group.aimPoint) {
+    return (
+      <Banner
+        message="Offset and clicks need an aim point."
+        action={{ label: "Set aim point", onPress: () => editor.openStep("Groups") }}
+      />
+    );
+  }
+  if (group.clickValue == null) {
+    return gun ? (
+      <Banner
+        message={`${gun.name} has no optic, so there are no clicks.`}
+        action={{
+          label: "Add an optic",
+          onPress: () => navigation.navigate("GearEditor", { table: "guns", rowId: gun.id }),
+        }}
+      />
+    ) : (
+      <Banner
+        message="Clicks need a gun with an optic, and this trip has no gun."
+        action={{ label: "Choose a gun", onPress: () => navigation.navigate("TripEditor", { tripId }) }}
+      />
+    );
+  }
+  const clicksText = formatClickCorrection(group);
+  if (clicksText === null) return null;
+  return (
+    <View className="gap-2 border-2 border-foreground px-3 py-2">
+      <KeyNumber label="Clicks to the aim point" value={clicksText} />
+      {group.isOffsetWithinScatter === true && (
+        <AppText size="help">The offset is within the group's own scatter. Fire more shots before you dial.</AppText>
+      )}
+      <ZeroAdviceRows tripId={tripId} group={group} />
+    </View>
+  );
+};
+
+export const GroupResult = ({ editor, group }: Props): ReactNode => {
+  const units = useUnits();
+  const { sizeIn, meanRadiusIn, centerUncertaintyIn, clickValue, clickUnit } = group;
+  const angleText = formatGroupAngle(group, units);
+  return (
+    <>
+      {sizeIn !== null && (
+        <View className="flex-row flex-wrap justify-between gap-x-4">
+          <KeyNumber label="Group size" value={units.formatQuantity("length", sizeIn)} />
+          {angleText !== null && <KeyNumber label="Angle" value={angleText} />}
+        </View>
+      )}
+      <Correction editor={editor} group={group} />
+      <View>
+        {group.aimPoint && <ValueRow label="Offset" value={formatGroupOffset(group, units)} />}
+        {sizeIn !== null && (
+          <>
+            <ValueRow label="Mean radius" value={units.formatQuantity("length", meanRadiusIn)} />
+            <ValueRow label="Centre, 95% sure" value={`±${units.formatQuantity("length", centerUncertaintyIn)}`} />
+          </>
+        )}
+        {clickValue != null && (
+          <ValueRow label="One click" value={`${units.formatTrimmedNumber(clickValue, 4)} ${clickUnit}`} />
+        )}
+      </View>
+    </>
+  );
+};

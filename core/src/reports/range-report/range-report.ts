@@ -1,0 +1,134 @@
+import { formatClickCorrection, formatGroupOffset, formatGroupSize } from "../../groups";
+import { countRounds } from "../../statistics";
+import { formatCalendarDate, formatWeather, joinMetadata, MISSING_VALUE_TEXT, type UnitFormatter } from "../../units";
+import { renderDocument, renderTable } from "../document";
+import { html, type Html } from "../html";
+import type { RangeReport, ReportTarget } from "./report-data";
+import { renderStringSection } from "./string-section";
+import { renderTargetFigure } from "./target-figure";
+
+const REPORT_STYLE = html`<style>
+  .fact {
+    display: flex;
+    margin: 0 0 0.8mm;
+  }
+  .fact b {
+    flex: 0 0 28mm;
+  }
+  .notes {
+    margin-top: 2mm;
+    white-space: pre-wrap;
+  }
+  .shots table {
+    margin-bottom: 2mm;
+    table-layout: fixed;
+  }
+  .shots td,
+  .shots th {
+    padding: 0.6mm 1mm;
+    white-space: nowrap;
+  }
+  .figure {
+    display: flex;
+    align-items: flex-start;
+    gap: 3mm;
+    margin-bottom: 2mm;
+  }
+  .figure svg {
+    display: block;
+    width: 100%;
+    max-height: 125mm;
+  }
+  .figure text {
+    font-weight: bold;
+    text-anchor: middle;
+    stroke: #fff;
+    stroke-linejoin: round;
+    paint-order: stroke;
+  }
+  .overview {
+    flex: 1;
+  }
+  .close-ups {
+    display: flex;
+    flex: 0 0 61mm;
+    flex-wrap: wrap;
+    gap: 3mm;
+  }
+  .close-ups.paired {
+    flex-basis: 84mm;
+  }
+  .paired svg {
+    width: 40mm;
+  }
+  .groups {
+    font-size: 9pt;
+  }
+  .groups td:first-child {
+    overflow-wrap: anywhere;
+    width: 20%;
+  }
+  .legend {
+    margin-top: 1mm;
+    font-size: 8pt;
+  }
+</style>`;
+
+const GROUP_HEADINGS = ["Group", "Holes", "Distance", "Size", "Mean radius", "Offset", "Clicks"];
+
+const renderTargetSection = (target: ReportTarget, targetIndex: number, units: UnitFormatter): Html => {
+  const rows = target.groups.map((group, index) => [
+    joinMetadata([String(index + 1), group.stringName]),
+    String(group.holeCount),
+    units.formatQuantity("distance", group.distanceYd),
+    formatGroupSize(group, units),
+    units.formatQuantity("length", group.meanRadiusIn),
+    (formatGroupOffset(group, units) ?? MISSING_VALUE_TEXT) + (group.isOffsetWithinScatter ? " *" : ""),
+    formatClickCorrection(group) ?? MISSING_VALUE_TEXT,
+  ]);
+  const legend = joinMetadata([
+    "Ring: hole",
+    "Crosshair: aim point",
+    "×: group centre",
+    "Line: size, centre to centre",
+    target.groups.some((group) => group.isOffsetWithinScatter) && "* Offset is within the group's own scatter",
+  ]);
+  return html`<section class="unbroken">
+    <h2>Target ${targetIndex + 1}</h2>
+    ${target.imageUri === null && html`<p>The photo is not on this phone yet, so only its marks are shown.</p>`}
+    ${renderTargetFigure(target, `photo-${targetIndex}`, units)}
+    ${
+      rows.length === 0
+        ? html`<p>Not measured.</p>`
+        : html`<div class="groups">${renderTable(GROUP_HEADINGS, rows)}</div>
+            <p class="legend">${legend}</p>`
+    }
+  </section>`;
+};
+
+/** Returns the self-contained HTML of a trip's report. */
+export const renderRangeReport = (report: RangeReport, units: UnitFormatter): string => {
+  const { trip, gun, shotStrings, targets } = report;
+  const title = `Range report, ${formatCalendarDate(trip.date)}`;
+  const roundCount = shotStrings.reduce(
+    (total, shotString) => total + countRounds(shotString, { shotCount: shotString.shots.length }),
+    0,
+  );
+  const facts = {
+    Range: report.rangeName,
+    Gun: joinMetadata([gun?.name, gun?.caliber, report.opticName]),
+    Ammo: report.ammoName,
+    Distance: trip.distanceYd != null && units.formatQuantity("distance", trip.distanceYd),
+    Weather: formatWeather(trip.weather, units),
+    "Rounds fired": String(roundCount),
+  };
+  return renderDocument(
+    title,
+    html`${REPORT_STYLE}
+      <h1>${title}</h1>
+      ${Object.entries(facts).map(([label, text]) => text && html`<p class="fact"><b>${label}</b><span>${text}</span></p>`)}
+      ${trip.notes && html`<p class="notes">${trip.notes}</p>`}
+      ${shotStrings.map((shotString) => renderStringSection(shotString, units))}
+      ${targets.map((target, index) => renderTargetSection(target, index, units))}`,
+  );
+};
