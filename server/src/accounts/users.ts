@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import { deriveId } from "@cloverleaf/core/schema";
 import { z } from "zod";
 import { ApiError } from "../api-error";
 import type { AccountStore, UserRecord } from "../store/server-store";
@@ -17,7 +17,9 @@ export const findUser = async (store: AccountStore, email: string): Promise<User
 export const createUser = async (store: AccountStore, email: string, password: string): Promise<UserRecord> => {
   const validEmail = emailSchema.safeParse(normalizeEmail(email)).data;
   if (validEmail === undefined) throw new ApiError("invalid_request", `"${email}" is not an email address.`);
-  const user = { id: randomUUID(), email: validEmail, passwordHash: await hashPassword(password), isDisabled: false };
+  // A phone keys its copy by this id, so it can refill an account that is created again after a database loss.
+  const id = deriveId("user", validEmail);
+  const user = { id, email: validEmail, passwordHash: await hashPassword(password), isDisabled: false };
   if (!(await store.insertUser(user))) throw new ApiError("invalid_request", `${validEmail} already has an account.`);
   return user;
 };

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { createUser } from "../accounts/users";
-import { createPhotoChange } from "../test-support";
+import { createChange, createPhotoChange } from "../test-support";
 import { createImage, PASSWORD, sendLogin, signIn } from "../test-support/api-client";
 import { describeEachStore } from "../test-support/store-contract";
 
@@ -60,6 +60,17 @@ describeEachStore((context) => {
     await context.store.setUserDisabled(member.userId, false);
     await member.sendPull().expect(401);
     await sendLogin(context.url, member.email).expect(200);
+  });
+
+  test("an account that is created again keeps its id, and tells its phones to push again", async () => {
+    const member = await context.createMember();
+    const { cursor } = (await member.sendPush([createChange()])).body;
+    await context.store.deleteUser(member.userId);
+    await createUser(context.store, member.email, PASSWORD);
+    await member.sendPull().expect(401);
+    const session = await signIn(context.url, member.email);
+    expect(session.userId).toBe(member.userId);
+    await session.sendPull(cursor).expect(409);
   });
 
   test("deleting an account needs the password and removes its rows, photos and tokens", async () => {
