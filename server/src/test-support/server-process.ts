@@ -12,7 +12,10 @@ export type ServerProcess = {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 };
 
-export const getNodeArguments = (entryName: string) => ["--import", "tsx", path.join(__dirname, "..", entryName)];
+/** The options of `npm start`. */
+const NODE_OPTIONS = ["--max-old-space-size=512", "--require", "tsx/cjs"];
+
+export const getNodeArguments = (entryName: string) => [...NODE_OPTIONS, path.join(__dirname, "..", entryName)];
 
 /** Starts the production entry point in its own process, on a free loopback port unless `environment` sets `PORT`. */
 export const startServerProcess = (databaseUrl: string, environment: Record<string, string> = {}) =>
