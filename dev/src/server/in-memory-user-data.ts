@@ -60,13 +60,14 @@ export const readPage = (data: UserData, { marker, position, maxRowCount, maxByt
 };
 
 export const createTransaction = (data: UserData): UserTransaction => ({
-  readPushContext: async ({ marker, rowKeys, changeIds }) => ({
-    hasMarker: hasMarker(data, marker),
-    latestMarker: data.latestMarker,
-    rowByteCount: data.rowByteCount,
-    rows: rowKeys.flatMap((rowKey) => data.rows.get(formatRowKey(rowKey)) ?? []),
-    receipts: changeIds.flatMap((changeId) => data.receipts.get(changeId) ?? []),
-  }),
+  readPushContext: async ({ marker, rowKeys, changeIds, maxByteCount }) => {
+    const rows = rowKeys.flatMap((rowKey) => data.rows.get(formatRowKey(rowKey)) ?? []);
+    const receipts = changeIds.flatMap((changeId) => data.receipts.get(changeId) ?? []);
+    const versions = [...rows.map((row) => row.changeJson), ...receipts.map((receipt) => receipt.losingChangeJson)];
+    const isTooLarge = Buffer.byteLength(versions.join("")) > maxByteCount;
+    const { latestMarker, rowByteCount } = data;
+    return { hasMarker: hasMarker(data, marker), latestMarker, rowByteCount, isTooLarge, rows, receipts };
+  },
   saveWrite: async ({ marker, rows, receipts, rowByteCount }) => {
     data.latestMarker = marker;
     data.rowByteCount = rowByteCount;

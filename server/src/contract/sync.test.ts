@@ -89,6 +89,16 @@ describeEachStore(({ createMember }) => {
     expect((await member.pullAll()).rows).toEqual([first, last]);
   });
 
+  test("small edits of many large rows are refused whole, and apply in halves", async () => {
+    const member = await createMember();
+    const rows = Array.from({ length: 40 }, () => createChange("notes", { title: "Large", body: "\0".repeat(20_000) }));
+    const edits = rows.map((row) => createEdit(row, { body: "" }));
+    for (const half of [rows.slice(0, 20), rows.slice(20)]) await member.pushChanges(...half);
+    await member.sendPush(edits).expect(413);
+    for (const half of [edits.slice(0, 20), edits.slice(20)]) await member.pushChanges(...half);
+    expect((await member.pullAll()).rows).toEqual(edits);
+  });
+
   test("a batch whose response would be too large is refused whole", async () => {
     const member = await createMember();
     const large = createChange("notes", { title: "Large", body: "\0".repeat(20_000) });

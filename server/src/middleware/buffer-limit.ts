@@ -13,7 +13,8 @@ export const createBufferLimit = (): RequestHandler => {
     const userId = getPrincipal(response).member?.user.id;
     const getByteCount = (): number => bufferedByteCounts.get(userId) ?? 0;
     if (getByteCount() >= MAX_BUFFERED_BYTES) throw new ApiError("rate_limited", "Too many uploads at once.");
-    const bodyByteCount = Math.min(Number(request.headers["content-length"] ?? Infinity), MAX_MEDIA_BYTES);
+    const declaredLength = request.headers["content-encoding"] ? undefined : request.headers["content-length"];
+    const bodyByteCount = Math.min(Number(declaredLength ?? Infinity), MAX_MEDIA_BYTES);
     bufferedByteCounts.set(userId, getByteCount() + bodyByteCount);
     finished(response, () => bufferedByteCounts.set(userId, getByteCount() - bodyByteCount));
     next();

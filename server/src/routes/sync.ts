@@ -1,16 +1,27 @@
 import { MAX_JSON_BODY_BYTES, MAX_PUSH_CHANGE_COUNT, pushRequestSchema } from "@cloverleaf/core/schema";
-import type { IRouter, RequestHandler } from "express";
+import type { IRouter, Request, RequestHandler } from "express";
 import { z } from "zod";
 import { ApiError } from "../api-error";
 import { getPrincipal } from "../middleware/authentication";
 import { createJsonParser } from "../middleware/body-parsing";
 import { createBufferLimit } from "../middleware/buffer-limit";
-import { checkChange } from "../sync/change-validation";
-import { decodeCursor } from "../sync/cursor";
+import { checkChange, type CheckedChange } from "../sync/change-validation";
+import { decodeCursor, type Cursor } from "../sync/cursor";
 import { serializePullResponse, serializePushResponse } from "../sync/response-serialization";
 
 const pullQuerySchema = z.object({ since: z.string().optional() });
 const parseBody = createJsonParser(MAX_JSON_BODY_BYTES);
+
+/** Releases the parsed body, which can take 20 times its size as text, before the request waits for the store. */
+const consumePushBody = (request: Request): { cursor: Cursor; changes: CheckedChange[] } => {
+  const { body } = request;
+  request.body = undefined;
+  const { cursor, changes } = pushRequestSchema.parse(body);
+  if (changes.length > MAX_PUSH_CHANGE_COUNT) {
+    throw new ApiError("payload_too_large", `changes has more than ${MAX_PUSH_CHANGE_COUNT} items.`);
+  }
+  return { cursor: decodeCursor(cursor), changes: changes.map(checkChange) };
+};
 
 export const addSyncRoutes = (router: IRouter, authenticate: RequestHandler): void => {
   router.get("/sync", authenticate, async (request, response) => {
@@ -20,14 +31,8 @@ export const addSyncRoutes = (router: IRouter, authenticate: RequestHandler): vo
   });
 
   router.post("/sync", authenticate, createBufferLimit(), parseBody, async (request, response) => {
-    const { cursor, changes } = pushRequestSchema.parse(request.body);
-    if (changes.length > MAX_PUSH_CHANGE_COUNT) {
-      throw new ApiError(
-        "payload_too_large",
-        `changes has ${changes.length} items; the limit is ${MAX_PUSH_CHANGE_COUNT}.`,
-      );
-    }
-    const outcome = await getPrincipal(response).logbook.pushChanges(decodeCursor(cursor), changes.map(checkChange));
+    const { cursor, changes } = consumePushBody(request);
+    const outcome = await getPrincipal(response).logbook.pushChanges(cursor, changes);
     response.type("json").send(serializePushResponse(outcome));
   });
 };

@@ -33,11 +33,18 @@ export type Write = {
   rowByteCount: number;
 };
 
-export type PushQuery = { marker: WriteMarker; rowKeys: readonly RowKey[]; changeIds: readonly string[] };
+export type PushQuery = {
+  marker: WriteMarker;
+  rowKeys: readonly RowKey[];
+  changeIds: readonly string[];
+  maxByteCount: number;
+};
 export type PushContext = {
   hasMarker: boolean;
   latestMarker: WriteMarker;
   rowByteCount: number;
+  /** The stored rows and losing versions exceed `maxByteCount`, so `rows` and `receipts` must not be used. */
+  isTooLarge: boolean;
   rows: StoredRow[];
   receipts: ChangeReceipt[];
 };

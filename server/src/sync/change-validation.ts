@@ -12,7 +12,7 @@ import type { StoredRow } from "../store/server-store";
 
 const MAX_NESTING_DEPTH = 32;
 
-export type ValidChange = { isValid: true; changeId: string; change: Change; row: StoredRow };
+export type ValidChange = { isValid: true; changeId: string; change: Omit<Change, "payload">; row: StoredRow };
 export type InvalidChange = { isValid: false; id: string; rowKey?: { table: string; rowId: string }; message: string };
 export type CheckedChange = ValidChange | InvalidChange;
 
@@ -36,9 +36,10 @@ const rejectChange = (input: unknown, message: string): InvalidChange => {
 
 /** Validates `input` and serializes it as sent, so that the fields of a later release survive. */
 export const checkChange = (input: unknown): CheckedChange => {
-  const { data: change, error } = changeSchema.safeParse(input);
+  const { data, error } = changeSchema.safeParse(input);
   if (error) return rejectChange(input, describeValidationError(error));
-  const { table, rowId, payload } = change;
+  const { payload, ...change } = data;
+  const { table, rowId } = change;
   if (!isTableName(table)) return rejectChange(input, "This kind of record is unknown. The server may need an update.");
   const payloadError = ROW_SCHEMAS[table].safeParse(payload).error;
   if (payloadError) return rejectChange(input, describeValidationError(payloadError));

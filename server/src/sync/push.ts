@@ -1,3 +1,4 @@
+import { MAX_JSON_BODY_BYTES } from "@cloverleaf/core/schema";
 import { randomBytes } from "node:crypto";
 import { ApiError, createUnauthorizedError } from "../api-error";
 import { updateMediaRetention } from "../media/media-retention";
@@ -62,8 +63,10 @@ const applyPush = async (
     marker: cursor.marker,
     rowKeys: [...new Map(rowKeys.map((rowKey) => [formatRowKey(rowKey), rowKey])).values()],
     changeIds: [...new Set(changes.flatMap((change) => (change.isValid ? change.changeId : [])))],
+    maxByteCount: MAX_JSON_BODY_BYTES,
   });
   assertCursorKnown(cursor, context.hasMarker);
+  if (context.isTooLarge) throw new ApiError("payload_too_large", "The stored rows are too large. Send fewer changes.");
   const requested = resolveBatch(changes, context);
   const growthBytes = measureGrowthBytes(requested);
   const isOverQuota = growthBytes > 0 && context.rowByteCount + growthBytes > maxStorageBytes;

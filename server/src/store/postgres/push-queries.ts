@@ -4,26 +4,35 @@ import { executeStatement } from "./prepared-statements";
 
 /** The LIMIT in each lateral subquery makes every key an index lookup, even when the statistics are stale. */
 const READ_CONTEXT_STATEMENT = `
+  WITH stored_rows AS (
+    SELECT stored.* FROM unnest($4::text[], $5::uuid[]) AS key (name, id), LATERAL (
+      SELECT table_name AS table, row_id, change_json, is_deleted, media_id FROM logbook_rows
+      WHERE user_id = $1 AND row_id = key.id AND table_name = key.name LIMIT 1
+    ) AS stored
+  ), stored_receipts AS (
+    SELECT stored.* FROM unnest($6::uuid[]) AS key (id), LATERAL (
+      SELECT change_id, losing_change_json FROM change_receipts WHERE user_id = $1 AND change_id = key.id LIMIT 1
+    ) AS stored
+  ), size_check AS (
+    SELECT coalesce(sum(octet_length(change_json)), 0) > $7 AS is_too_large
+    FROM (SELECT change_json FROM stored_rows UNION ALL SELECT losing_change_json FROM stored_receipts) AS versions
+  )
   SELECT
     row_byte_count,
     json_build_object('number', write_number, 'token', write_token) AS latest_marker,
     EXISTS (SELECT FROM writes WHERE user_id = $1 AND number = $2 AND token = $3) AS has_marker,
-    (SELECT coalesce(json_agg(stored), '[]') FROM unnest($4::text[], $5::uuid[]) AS key (name, id), LATERAL (
-      SELECT table_name AS table, row_id, change_json, is_deleted, media_id FROM logbook_rows
-      WHERE user_id = $1 AND row_id = key.id AND table_name = key.name LIMIT 1
-    ) AS stored) AS rows,
-    (SELECT coalesce(json_agg(stored), '[]') FROM unnest($6::uuid[]) AS key (id), LATERAL (
-      SELECT change_id, losing_change_json FROM change_receipts WHERE user_id = $1 AND change_id = key.id LIMIT 1
-    ) AS stored) AS receipts
-  FROM users WHERE id = $1`;
+    is_too_large,
+    (SELECT coalesce(json_agg(stored_rows), '[]') FROM stored_rows WHERE NOT is_too_large) AS rows,
+    (SELECT coalesce(json_agg(stored_receipts), '[]') FROM stored_receipts WHERE NOT is_too_large) AS receipts
+  FROM users, size_check WHERE id = $1`;
 
 export const readPushContext = async (
   database: Database,
   userId: string,
-  { marker, rowKeys, changeIds }: PushQuery,
+  { marker, rowKeys, changeIds, maxByteCount }: PushQuery,
 ): Promise<PushContext | undefined> => {
   const [tables, rowIds] = [rowKeys.map((key) => key.table), rowKeys.map((key) => key.rowId)];
-  const parameters = [userId, marker.number, marker.token, tables, rowIds, changeIds];
+  const parameters = [userId, marker.number, marker.token, tables, rowIds, changeIds, maxByteCount];
   return (await executeStatement<PushContext>(database, READ_CONTEXT_STATEMENT, parameters))[0];
 };
 
