@@ -24,7 +24,7 @@ export type ChangeMap = FramePair &
 const BAND_SHIFT = 9;
 const BAND_COUNT = 6;
 const MIN_BAND_SAMPLES = 60;
-const MIN_NOISE_TOLERANCE = 3 * GRAY_LEVEL;
+const MIN_NOISE_TOLERANCE = 2.25 * GRAY_LEVEL;
 const MIN_EDGE_TOLERANCE = 0.15;
 const MIN_EDGE_RANGE = 20 * GRAY_LEVEL;
 /** Paper that flexes changes its brightness by a few percent. */

@@ -13,7 +13,7 @@ import { fitBrightness, MIN_MATCH_CORRELATION, readCells } from "./regression";
 export type BlobKind = "noise" | "hole" | "removed-hole" | "filled-gap" | "obstruction";
 
 /** The smallest visible part of a hole that overlaps an older one, as a fraction of a hole's area. */
-const MIN_AREA_FRACTION = 0.15;
+const MIN_AREA_FRACTION = 0.14;
 /** How far the cells of the smallest blob must exceed their tolerance, as a fraction of it. Larger blobs may be fainter. */
 const MIN_MEAN_EXCESS = 0.7;
 const MAX_EXTENT_IN_HOLES = 5;
@@ -160,5 +160,5 @@ export const classifyBlob = function* (blob: Blob, map: ChangeMap, holeDiameter:
   yield;
   if (!hasLostOutline(blob, map)) return "hole";
   if (!hasBecomePaper(blob, map, holeDiameter)) return "filled-gap";
-  return blob.cells.length >= getDiscArea(holeDiameter) / 2 ? "removed-hole" : "noise";
+  return blob.cells.length >= getDiscArea(holeDiameter) ? "removed-hole" : "noise";
 };

@@ -22,6 +22,7 @@ export type Comparison = {
 const MAX_NEW_BLOBS = 20;
 const MAX_CANDIDATES = 60;
 const MAX_OTHER_CHANGES = 2;
+const WHOLE_HOLE_AREA_FRACTION = 0.65;
 const MAX_HOLE_EXTENT_FRACTION = 1.3;
 
 /** A blob on the frame's border may be the tip of something large outside it. */
@@ -58,16 +59,16 @@ export const compareFrames = function* (
     blobs[candidates.length > MAX_CANDIDATES ? "obstruction" : yield* classifyBlob(blob, map, holeDiameter)].push(blob);
   }
   blobs[blobs["removed-hole"].length > 0 ? "removed-hole" : "hole"].push(...blobs["filled-gap"]);
-  const centersByBlob = new Map<Blob, PixelPoint[]>();
-  for (const blob of blobs.hole) {
-    const centers = blobs.hole.length > MAX_NEW_BLOBS ? null : yield* locateHoles(blob, map, holeDiameter);
-    if (!centers) blobs.obstruction.push(blob);
-    else if (centers.length > 0) centersByBlob.set(blob, centers);
-  }
+
   // Moved print leaves slivers that resemble overlapping holes, so a frame with other changes must show a whole hole.
   const otherChangeCount = blobs.obstruction.length + blobs["removed-hole"].length + blobs.noise.length;
-  if (otherChangeCount > MAX_OTHER_CHANGES) {
-    for (const blob of blobs.hole) if (blob.cells.length < 0.65 * getDiscArea(holeDiameter)) centersByBlob.delete(blob);
+  const minArea = otherChangeCount > MAX_OTHER_CHANGES ? WHOLE_HOLE_AREA_FRACTION * getDiscArea(holeDiameter) : 0;
+  const centersByBlob = new Map<Blob, PixelPoint[]>();
+  for (const blob of blobs.hole) {
+    const isCredible = blobs.hole.length <= MAX_NEW_BLOBS && blob.cells.length >= minArea;
+    const centers = isCredible ? yield* locateHoles(blob, map, holeDiameter) : null;
+    if (!centers) blobs.obstruction.push(blob);
+    else if (centers.length > 0) centersByBlob.set(blob, centers);
   }
 
   const marks = [...centersByBlob.keys(), ...blobs["removed-hole"]];

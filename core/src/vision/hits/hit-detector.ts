@@ -26,7 +26,7 @@ export type HitDetector = {
 /** Resolves a hole's shape while averaging away noise and paper texture. */
 const CELLS_PER_HOLE = 7;
 /** Bounds the time for each frame on an engine without a JIT. */
-const MAX_CELL_COUNT = 135_000;
+const MAX_CELL_COUNT = 120_000;
 /** The surroundings of a region help to align it and show what is about to enter it. */
 const REGION_MARGIN_IN_HOLES = 5;
 

@@ -6,7 +6,7 @@ import { getDifferences, getDiscArea } from "./classify-blob";
 import { getQuantile } from "./quantile";
 
 /** The length of a hole's visible part, as a fraction of its diameter, below which a blob is a speck or a paper fibre. */
-const MIN_LENGTH_FRACTION = 0.55;
+const MIN_LENGTH_FRACTION = 0.5;
 const MIN_CRESCENT_WIDTH_FRACTION = 0.36;
 /** A chain of holes is at least this fraction of a diameter wide. */
 const MIN_WIDTH_FRACTION = 0.7;

@@ -2,60 +2,20 @@ import type { SlicedTask } from "../../scheduling";
 import type { PixelPoint } from "../image";
 import { getDisplacement, type Motion } from "./alignment";
 import { getCenter } from "./blobs";
-import { clamp, GRAY_LEVEL, type Plane, sampleCells } from "./plane";
+import { type Plane, sampleCells } from "./plane";
 import { getMedian } from "./quantile";
-import { fitBrightness, MIN_MATCH_CORRELATION, MIN_TEXTURE_DEVIATION, readCells } from "./regression";
+import { fitBrightness, MIN_MATCH_CORRELATION, readCells } from "./regression";
 import type { Tile } from "./tiles";
+import { type Match, trackTile } from "./track-tile";
 
-type Match = PixelPoint & { correlation: number };
-
-const MAX_ITERATIONS = 4;
-const CONVERGED_STEP = 0.08;
-const MIN_GRADIENT_ENERGY = (4 * GRAY_LEVEL) ** 2;
 const MAX_FLOW = 4;
-const MAX_FLOW_DISAGREEMENT = 0.6;
+const MAX_FLOW_DISAGREEMENT = 0.4;
 const CORRELATION_TOLERANCE = 0.02;
+const EXACT_MATCH_CORRELATION = 0.97;
+/** When more of the tiles than this move on their own, the cause is mirage. */
+const MAX_CALM_OUTLIER_FRACTION = 0.15;
 /** Slightly under 1, so that rounding errors blended into the background decay instead of accumulating as drift. */
 const FLOW_RETENTION = 0.96;
-
-/** Lucas-Kanade with gain and bias, and with Cauchy weights so that a new hole does not pull the tile. */
-const trackTile = ({ samples }: Tile, { data, width }: Plane, frame: Plane, start: PixelPoint): Match | null => {
-  const expectedValues = readCells(data, samples);
-  if (!(fitBrightness(expectedValues, expectedValues).deviation >= MIN_TEXTURE_DEVIATION)) return null;
-  const match = { x: start.x, y: start.y, correlation: 0 };
-  for (let iteration = 0; iteration < MAX_ITERATIONS; iteration++) {
-    const actualValues = sampleCells(frame, samples, match);
-    const { gain, bias, correlation } = fitBrightness(expectedValues, actualValues);
-    match.correlation = correlation;
-    if (correlation < 0.2) break;
-    let [xx, xy, yy, errorX, errorY] = [0, 0, 0, 0, 0];
-    for (let index = 0; index < samples.length; index++) {
-      const cell = samples[index]!;
-      const gradientX = data[cell + 1]! - data[cell - 1]!;
-      const gradientY = data[cell + width]! - data[cell - width]!;
-      const energy = gradientX * gradientX + gradientY * gradientY;
-      if (energy < MIN_GRADIENT_ENERGY) continue;
-      const error = expectedValues[index]! - (actualValues[index]! - bias) / gain;
-      const weight = energy / (energy + 16 * error * error);
-      const weightedX = weight * gradientX;
-      const weightedY = weight * gradientY;
-      xx += weightedX * gradientX;
-      xy += weightedX * gradientY;
-      yy += weightedY * gradientY;
-      errorX += weightedX * error;
-      errorY += weightedY * error;
-    }
-    // Damping stops a tile with one straight edge from sliding along it.
-    const damping = 0.1 * (xx + yy) + 1;
-    const determinant = (xx + damping) * (yy + damping) - xy * xy;
-    const stepX = clamp((2 * ((yy + damping) * errorX - xy * errorY)) / determinant, -0.7, 0.7);
-    const stepY = clamp((2 * ((xx + damping) * errorY - xy * errorX)) / determinant, -0.7, 0.7);
-    match.x += stepX;
-    match.y += stepY;
-    if (Math.hypot(stepX, stepY) < CONVERGED_STEP) break;
-  }
-  return match;
-};
 
 const getMedianFlow = (flows: (PixelPoint | undefined)[]): PixelPoint | undefined => {
   const known = flows.filter((flow) => flow !== undefined);
@@ -97,20 +57,31 @@ export const estimateTileOffsets = function* (
     yield;
   }
   const commonFlow = getMedianFlow(flows) ?? { x: 0, y: 0 };
-  // A tile that disagrees with its neighbours starts again from their flow, which wins a near tie.
-  for (const tile of texturedTiles) {
-    const flow = flows[tile.index];
-    const expected = getNeighborFlow(tile) ?? commonFlow;
-    const distance = Math.hypot((flow?.x ?? 0) - expected.x, (flow?.y ?? 0) - expected.y);
-    yield;
-    if (distance <= MAX_FLOW_DISAGREEMENT) continue;
-    const origin = origins[tile.index]!;
-    const actualValues = sampleCells(frame, tile.samples, { x: origin.x + expected.x, y: origin.y + expected.y });
+
+  /** Tries the flow of the tile's neighbours, which wins a near tie, and returns true when the tile keeps another. */
+  const reconcileFlow = (tile: Tile): boolean => {
+    const [flow, origin] = [flows[tile.index], origins[tile.index]!];
+    const { x, y } = getNeighborFlow(tile) ?? commonFlow;
+    if (Math.hypot((flow?.x ?? 0) - x, (flow?.y ?? 0) - y) <= MAX_FLOW_DISAGREEMENT) return false;
+    const actualValues = sampleCells(frame, tile.samples, { x: origin.x + x, y: origin.y + y });
     const { correlation } = fitBrightness(readCells(reference.data, tile.samples), actualValues);
-    if (flow && correlation >= flow.correlation - CORRELATION_TOLERANCE)
-      flows[tile.index] = { ...expected, correlation };
-    else measureFlow(tile, expected);
+    if (flow && correlation >= flow.correlation - CORRELATION_TOLERANCE) {
+      flows[tile.index] = { x, y, correlation };
+      return false;
+    }
+    measureFlow(tile, { x, y });
+    return flows[tile.index] !== undefined;
+  };
+  const outliers: Tile[] = [];
+  for (const tile of texturedTiles) {
+    if (reconcileFlow(tile)) outliers.push(tile);
+    yield;
   }
+  // In calm air, a lone inexact match is a tile that new holes have pulled aside.
+  if (outliers.length <= MAX_CALM_OUTLIER_FRACTION * texturedTiles.length) {
+    for (const { index } of outliers) if (flows[index]!.correlation < EXACT_MATCH_CORRELATION) flows[index] = undefined;
+  }
+
   const offsets: PixelPoint[] = [];
   for (const tile of tiles) {
     const origin = origins[tile.index]!;
