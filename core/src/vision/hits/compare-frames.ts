@@ -2,10 +2,19 @@ import type { SlicedTask } from "../../scheduling";
 import type { PixelPoint } from "../image";
 import { type Blob, findBlobs, getCenter, mergeFragments } from "./blobs";
 import { type ChangeMap, computeChangeMap } from "./change-map";
-import { type BlobKind, classifyBlob, getDiscArea, isOversized, isSignificant } from "./classify-blob";
+import {
+  type BlobKind,
+  classifyBlob,
+  getMaxHoleExtent,
+  type HoleModel,
+  isOversized,
+  isSignificant,
+  isWholeHole,
+} from "./classify-blob";
 import { locateHoles } from "./hole-centers";
 import { findObstructedTiles } from "./obstructions";
 import type { Plane } from "./plane";
+import { measureTransition, type Transition } from "./removed-holes";
 import type { TileGrid } from "./tiles";
 import { type AlignedFrame, clipToView } from "./warp";
 
@@ -13,6 +22,9 @@ export type Comparison = {
   map: ChangeMap;
   /** Centres of the new holes, in cells. */
   holes: PixelPoint[];
+  /** Those of `holes` that have a complete outline. */
+  wholeHoles: PixelPoint[];
+  transitions: Transition[];
   /** New and removed holes, which the reference must take in. */
   permanentChanges: Blob[];
   obstructedTiles: Set<number>;
@@ -22,8 +34,7 @@ export type Comparison = {
 const MAX_NEW_BLOBS = 20;
 const MAX_CANDIDATES = 60;
 const MAX_OTHER_CHANGES = 2;
-const WHOLE_HOLE_AREA_FRACTION = 0.65;
-const MAX_HOLE_EXTENT_FRACTION = 1.3;
+const MAX_BLOBS_BESIDE_OTHER_CHANGES = 3;
 
 /** A blob on the frame's border may be the tip of something large outside it. */
 const touchesBorder = (blob: Blob, frame: AlignedFrame, grid: TileGrid): boolean => {
@@ -32,23 +43,25 @@ const touchesBorder = (blob: Blob, frame: AlignedFrame, grid: TileGrid): boolean
   return blob.left <= view.left || blob.top <= view.top || blob.right >= view.right || blob.bottom >= view.bottom;
 };
 
-/** Finds the holes that `frame` has and `reference` lacks. `holeDiameter` is in cells. */
+/** Finds the holes that `frame` has and `reference` lacks. */
 export const compareFrames = function* (
   grid: TileGrid,
   reference: Plane,
   frame: AlignedFrame,
-  holeDiameter: number,
+  model: HoleModel,
 ): SlicedTask<Comparison> {
+  const { holeDiameter } = model;
   const map = yield* computeChangeMap(grid, reference, frame);
   const blobs: Record<BlobKind, Blob[]> = {
     noise: [],
     hole: [],
+    "old-hole": [],
     "filled-gap": [],
     "removed-hole": [],
     obstruction: [],
   };
   const candidates: Blob[] = [];
-  for (const blob of yield* mergeFragments(yield* findBlobs(map), MAX_HOLE_EXTENT_FRACTION * holeDiameter + 2)) {
+  for (const blob of yield* mergeFragments(yield* findBlobs(map), getMaxHoleExtent(holeDiameter))) {
     if (isSignificant(blob, map, holeDiameter)) {
       const isObstruction = isOversized(blob, holeDiameter) || touchesBorder(blob, frame, grid);
       (isObstruction ? blobs.obstruction : candidates).push(blob);
@@ -56,18 +69,21 @@ export const compareFrames = function* (
     yield;
   }
   for (const blob of candidates) {
-    blobs[candidates.length > MAX_CANDIDATES ? "obstruction" : yield* classifyBlob(blob, map, holeDiameter)].push(blob);
+    blobs[candidates.length > MAX_CANDIDATES ? "obstruction" : yield* classifyBlob(blob, map, model)].push(blob);
   }
   blobs[blobs["removed-hole"].length > 0 ? "removed-hole" : "hole"].push(...blobs["filled-gap"]);
 
   // Moved print leaves slivers that resemble overlapping holes, so a frame with other changes must show a whole hole.
-  const otherChangeCount = blobs.obstruction.length + blobs["removed-hole"].length + blobs.noise.length;
-  const minArea = otherChangeCount > MAX_OTHER_CHANGES ? WHOLE_HOLE_AREA_FRACTION * getDiscArea(holeDiameter) : 0;
+  const majorChangeCount = blobs.obstruction.length + blobs["removed-hole"].length;
+  const isCluttered =
+    majorChangeCount + blobs.noise.length > MAX_OTHER_CHANGES ||
+    (majorChangeCount > 0 && blobs.hole.length > MAX_BLOBS_BESIDE_OTHER_CHANGES);
+  const isCleanReplacement = blobs.obstruction.length === 0 && blobs["removed-hole"].length > blobs.hole.length;
   const centersByBlob = new Map<Blob, PixelPoint[]>();
   for (const blob of blobs.hole) {
-    const isCredible = blobs.hole.length <= MAX_NEW_BLOBS && blob.cells.length >= minArea;
+    const isCredible = blobs.hole.length <= MAX_NEW_BLOBS && (!isCluttered || isWholeHole(blob, holeDiameter));
     const centers = isCredible ? yield* locateHoles(blob, map, holeDiameter) : null;
-    if (!centers) blobs.obstruction.push(blob);
+    if (!centers) blobs[isCleanReplacement ? "removed-hole" : "obstruction"].push(blob);
     else if (centers.length > 0) centersByBlob.set(blob, centers);
   }
 
@@ -77,6 +93,9 @@ export const compareFrames = function* (
   const addedBlobs = permanentChanges.filter((blob) => centersByBlob.has(blob));
   // When as many marks disappear as appear, they have moved: an insect, or the staples of a fresh target.
   const hasMoved = 2 * addedBlobs.length <= permanentChanges.length;
-  const holes = hasMoved ? [] : addedBlobs.flatMap((blob) => centersByBlob.get(blob)!);
-  return { map, holes, permanentChanges, obstructedTiles };
+  const holeBlobs = hasMoved ? [] : addedBlobs;
+  const transitions = holeBlobs.map((blob) => measureTransition(blob, map));
+  const holes = holeBlobs.flatMap((blob) => centersByBlob.get(blob)!);
+  const wholeHoles = holeBlobs.flatMap((blob) => (isWholeHole(blob, holeDiameter) ? centersByBlob.get(blob)! : []));
+  return { map, holes, wholeHoles, transitions, permanentChanges, obstructedTiles };
 };

@@ -122,6 +122,13 @@ test.each([0, 3, 14, 45])(
   },
 );
 
+test("ignores a patched hole and finds a later one in the same spot", async () => {
+  const expectHits = await startSequence(drawHoles([ON_PAPER, ON_BULL]));
+  await expectHits(drawHoles([ON_PAPER]), []);
+  await expectHits(drawHoles([ON_PAPER, ON_BULL]), [ON_BULL]);
+  await expectHits(BLANK_TARGET, []);
+});
+
 test("reports only the holes inside the region", async () => {
   const expectHits = await startSequence(BLANK_TARGET, { region: { x: 190, y: 150, width: 110, height: 100 } });
   await expectHits(drawHoles([ON_PAPER, ON_BULL, ON_BULL_EDGE]), [ON_BULL]);

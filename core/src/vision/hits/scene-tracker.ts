@@ -3,6 +3,7 @@ import type { PixelPoint } from "../image";
 import { alignFrame, buildPyramid, createKeyframe, hasEdges, type Keyframe, NO_MOTION } from "./alignment";
 import { compareFrames, type Comparison } from "./compare-frames";
 import type { Plane } from "./plane";
+import type { Transition } from "./removed-holes";
 import { estimateTileOffsets, getRigidOffsets } from "./tile-flow";
 import { createTileGrid } from "./tiles";
 import { updateReference } from "./update-reference";
@@ -19,12 +20,10 @@ const MIN_TILE_SIZE = 16;
 /** Keeps a hole to a small part of a tile, so that the tile's medians ignore it. */
 const TILE_SIZE_IN_HOLES = 2.5;
 const MIN_ALIGNMENT_SCORE = 0.35;
+const MAX_TRANSITION_COUNT = 16;
 const MAX_PROVISIONAL_HOLES = 3;
 /** An obstruction that is still for this many frames becomes part of the reference. */
 const MAX_STILL_FRAME_COUNT = 240;
-
-const getPartialAlignment = (main: Comparison | null): PartialAlignment | null =>
-  main && { tileIndices: main.obstructedTiles, base: main.map.frame };
 
 /**
  * Compares each frame with a reference that obstructions never enter, so a hole made behind one is found when it
@@ -40,13 +39,18 @@ export const createSceneTracker = function* (firstFrame: Plane, holeDiameter: nu
   let keyframe = yield* createKeyframe(reference);
   /** The previous frame, kept only while part of the reference is obstructed. */
   let provisionalReference: AlignedFrame | null = null;
+  let provisionalTiles = new Set<number>();
   let stillFrameCount = 0;
+  let transitions: Transition[] = [];
 
-  /** With `main`, only the tiles that it found obstructed are aligned again. */
-  const compareWith = function* (plane: Plane, frame: Plane, main: Comparison | null = null): SlicedTask<Comparison> {
-    offsets = yield* estimateTileOffsets(grid.tiles, plane, frame, motion, main?.obstructedTiles);
-    const aligned = yield* warpTiles(frame, grid.tiles, offsets, getPartialAlignment(main));
-    return yield* compareFrames(grid, plane, aligned, holeDiameter);
+  const compareWith = function* (
+    plane: Plane,
+    frame: Plane,
+    partial: PartialAlignment | null = null,
+  ): SlicedTask<Comparison> {
+    offsets = yield* estimateTileOffsets(grid.tiles, plane, frame, motion, partial?.tileIndices);
+    const aligned = yield* warpTiles(frame, grid.tiles, offsets, partial);
+    return yield* compareFrames(grid, plane, aligned, { holeDiameter, transitions });
   };
 
   /** Updates `motion` and returns true when the frame shows the scene of `candidate`. */
@@ -56,48 +60,59 @@ export const createSceneTracker = function* (firstFrame: Plane, holeDiameter: nu
     return alignment.score >= MIN_ALIGNMENT_SCORE;
   };
 
-  /** A hole in a still obstruction proves that it is a target, and so makes the frame the new reference. */
-  const findProvisionalHoles = function* (
-    plane: Plane,
-    frame: Plane,
-    main: Comparison | null,
-  ): SlicedTask<PixelPoint[]> {
-    const { holes, obstructedTiles, map } = yield* compareWith(plane, frame, main);
+  /** Revises `main` against the previous frame. A hole in a still obstruction makes the frame the new reference. */
+  const reviseHoles = function* (plane: Plane, frame: Plane, main: Comparison | null): SlicedTask<PixelPoint[]> {
+    const partial = main && {
+      tileIndices: new Set([...provisionalTiles, ...main.obstructedTiles]),
+      base: main.map.frame,
+    };
+    const { holes, wholeHoles, obstructedTiles, map } = yield* compareWith(plane, frame, partial);
     const isHidden = (index: number) => !main || main.obstructedTiles.has(index);
     const hiddenCount = main?.obstructedTiles.size ?? grid.tiles.length;
     const isStill =
       holes.length <= MAX_PROVISIONAL_HOLES && [...obstructedTiles].filter(isHidden).length <= hiddenCount / 8;
     stillFrameCount = isStill ? stillFrameCount + 1 : 0;
-    const isReported = (hole: PixelPoint) =>
-      main?.holes.some(({ x, y }) => Math.hypot(hole.x - x, hole.y - y) < holeDiameter);
-    const newHoles = holes.filter((hole) => isStill && isHidden(grid.getTileAt(hole).index) && !isReported(hole));
+    const mainHoles = main?.holes ?? [];
+    if (!isStill) return mainHoles;
+    const includesPoint = (points: PixelPoint[], hole: PixelPoint) =>
+      points.some(({ x, y }) => Math.hypot(hole.x - x, hole.y - y) < holeDiameter);
+    const credibleHoles = holes.length > 1 ? wholeHoles : holes;
+    const newHoles = credibleHoles.filter(
+      (hole) => isHidden(grid.getTileAt(hole).index) && !includesPoint(mainHoles, hole),
+    );
+    // A mark that the previous frame also shows is moved print at the edge of the obstruction.
+    const confirmedHoles = mainHoles.filter(
+      (hole) => obstructedTiles.has(grid.getTileAt(hole).index) || includesPoint(holes, hole),
+    );
     if (newHoles.length > 0 || stillFrameCount >= MAX_STILL_FRAME_COUNT) {
       stillFrameCount = 0;
       const nextKeyframe = yield* createKeyframe(map.frame);
       // A covered lens is no target, however long it stays.
       if (newHoles.length > 0 || hasEdges(nextKeyframe)) [keyframe, reference] = [nextKeyframe, map.frame];
     }
-    return newHoles;
+    return [...confirmedHoles, ...newHoles];
   };
 
   const findNewHoles = function* (frame: Plane): SlicedTask<PixelPoint[]> {
     const pyramid = yield* buildPyramid(frame);
     const main = (yield* trackMotion(keyframe, pyramid)) ? yield* compareWith(reference, frame) : null;
     if (main) yield* updateReference(main);
-    const holes = [...(main?.holes ?? [])];
+    transitions = [...transitions, ...(main?.transitions ?? [])].slice(-MAX_TRANSITION_COUNT);
+    let holes = main?.holes ?? [];
     if (main?.obstructedTiles.size === 0) {
       provisionalReference = null;
       stillFrameCount = 0;
       return holes;
     }
     if (provisionalReference && (main || (yield* trackMotion(yield* createKeyframe(provisionalReference), pyramid)))) {
-      holes.push(...(yield* findProvisionalHoles(provisionalReference, frame, main)));
+      holes = yield* reviseHoles(provisionalReference, frame, main);
     }
+    provisionalTiles = main?.obstructedTiles ?? new Set(grid.tiles.keys());
     provisionalReference = yield* warpTiles(
       frame,
       grid.tiles,
       getRigidOffsets(grid.tiles, frame, motion),
-      getPartialAlignment(main),
+      main && { tileIndices: provisionalTiles, base: main.map.frame },
     );
     return holes;
   };
