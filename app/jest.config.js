@@ -2,7 +2,7 @@
 const ES_MODULE_PACKAGES = ["@shopify", "nativewind", "d3-", "internmap", "uuid"];
 
 const createProject = (platform) => {
-  const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -18,6 +18,7 @@ const createProject = (platform) => {
       "<rootDir>/jest.setup.js",
     ],
     moduleNameMapper: { "\\.css$": "<rootDir>/src/test-support/empty-stylesheet.js" },
+    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", `(?!(${ES_MODULE_PACKAGES.join("|")}|`),
     ),
