@@ -36,7 +36,9 @@ const loadStorage = async (storageId: string): Promise<KeyValueStorage> => {
   };
 
   (JSON.parse(localStorage.getItem(journalKey) ?? "[]") as Write[]).forEach(applyWrite);
-  window.addEventListener("pagehide", () => localStorage.setItem(journalKey, JSON.stringify(uncommittedWrites)));
+  window.addEventListener("pagehide", () =>
+    localStorage.setItem(journalKey, JSON.stringify([...new Map(uncommittedWrites)])),
+  );
 
   return {
     getString: (key) => values.get(key),
