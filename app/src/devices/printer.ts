@@ -4,8 +4,8 @@ import { temporaryFiles } from "./file-system";
 import { files } from "./files";
 
 const PAPER_SIZES_PT = { letter: { width: 612, height: 792 }, a4: { width: 595, height: 842 } };
-/** Only iOS reads this option. Android takes its margins from the document's `@page` rule. */
-const MARGINS_PT = { top: 36, right: 36, bottom: 36, left: 36 };
+/** 12 mm. Only iOS reads this option. Android takes its margins from the document's `@page` rule. */
+const MARGINS_PT = { top: 34, right: 34, bottom: 34, left: 34 };
 /** iOS rejects with this code when the user dismisses the print sheet. */
 const CANCELLATION_CODE = "ERR_PRINT_INCOMPLETE";
 

@@ -2,7 +2,7 @@ export type PaperSize = "letter" | "a4";
 
 /**
  * `html` must be self-contained: iOS loads no local file while printing, so images are `data:` URIs.
- * iOS prints with half-inch margins; `@page { margin: 0.5in }` gives Android the same.
+ * iOS prints with 12 mm margins; `@page { margin: 12mm }` gives Android the same.
  */
 export type PrintJob = { html: string; paperSize: PaperSize };
 
