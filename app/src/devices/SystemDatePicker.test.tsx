@@ -3,12 +3,6 @@ import { render } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { SystemDatePicker } from "./SystemDatePicker";
 
-jest.mock("@react-native-community/datetimepicker", () => ({
-  __esModule: true,
-  default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
-}));
-
 test("shows the local calendar date, opens at most one dialog and reports to the latest callback", () => {
   const props = { value: "2026-03-08", isDark: true, accentColor: "#00ff00", onCancel: jest.fn() };
   const onPick = jest.fn();

@@ -4,7 +4,6 @@ import { barometer } from "./barometer";
 import { location } from "./location";
 
 jest.mock("expo-location");
-jest.mock("expo-sensors");
 jest.useFakeTimers();
 
 describe("location", () => {
