@@ -11,6 +11,7 @@ export type { ChartAxis, ChartPoint, ChartSeries } from "./chart/chart-geometry"
 export * from "./checkbox/Checkbox";
 export * from "./danger-zone/DangerZone";
 export * from "./data-table/DataTable";
+export * from "./data-table/VirtualTable";
 export * from "./date-field/DateField";
 export * from "./empty-message/EmptyMessage";
 export * from "./error-boundary/ErrorBoundary";

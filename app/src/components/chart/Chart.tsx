@@ -5,10 +5,13 @@ import { useUnits } from "../../hooks";
 import { GLYPH_WIDTH_RATIO, useGlyphWidth, useTheme } from "../../theme";
 import { AppText } from "../app-text/AppText";
 import { findSmallestGap, layOutAxis, type ChartAxis, type ChartSeries } from "./chart-geometry";
+import { ChartLegend } from "./ChartLegend";
+import { placeSeriesLabels } from "./series-labels";
 import { SeriesPath } from "./SeriesPath";
 
 /** Lets a marker on the edge of the plot show whole. */
 const CLIP_MARGIN = 5;
+const MIN_LABELLED_POINT_COUNT = 20;
 
 type Props = {
   /** Accessible description. */
@@ -70,29 +73,20 @@ export const Chart = ({
   const drawHorizontalRules = (values: readonly number[]): string =>
     values.map((value) => `M${left} ${y.scale(value)}H${right}`).join("");
 
-  // Labels sit at different fractions of their series' visible points, which keeps them apart.
-  const renderSeriesLabel = (
-    { label: text = "", points: seriesPoints }: ChartSeries,
-    index: number,
-    labelledSeries: readonly ChartSeries[],
-  ): ReactNode => {
-    const visiblePoints = seriesPoints.filter(
-      (point) => y.scale(point.y) >= top && y.scale(point.y) <= bottom && x.scale(point.x) <= right,
-    );
-    const anchor = visiblePoints[Math.floor((visiblePoints.length * (index + 1.5)) / (labelledSeries.length + 1))];
-    if (!anchor) return null;
-    const textWidth = text.length * glyphWidth + 6;
-    const textLeft = Math.max(Math.min(x.scale(anchor.x) - textWidth / 2, right - textWidth), left);
-    const textTop = y.scale(anchor.y) - fontSize / 2;
-    return (
-      <G key={index}>
-        <Rect x={textLeft} y={textTop} width={textWidth} height={fontSize} fill={colors.foreground} />
-        <Text {...font} x={textLeft + 3} y={textTop + 0.8 * fontSize} fill={colors.background}>
-          {text}
-        </Text>
-      </G>
-    );
-  };
+  const labelledSeries = series.filter((entry) => entry.label);
+  // A label on a marker, a bar or a short line would hide one of its values.
+  const labelBoxes = labelledSeries.every(
+    (entry) => entry.kind === "line" && entry.points.length >= MIN_LABELLED_POINT_COUNT,
+  )
+    ? placeSeriesLabels(
+        labelledSeries.map((entry) => ({
+          text: entry.label ?? "",
+          pixels: entry.points.map((point) => ({ x: x.scale(point.x), y: y.scale(point.y) })),
+        })),
+        { left, top, right, bottom },
+        { width: glyphWidth, height: fontSize },
+      )
+    : null;
 
   const reportTouch = ({ nativeEvent }: GestureResponderEvent): void =>
     onTouchX?.(x.scale.invert(Math.min(Math.max(nativeEvent.locationX, left), right)));
@@ -170,13 +164,27 @@ export const Chart = ({
                 />
               ))}
             </G>
-            {series.filter((entry) => entry.label).map(renderSeriesLabel)}
+            {labelBoxes?.map((box, index) => (
+              <G key={index}>
+                <Rect
+                  x={box.left}
+                  y={box.top}
+                  width={box.right - box.left}
+                  height={fontSize}
+                  fill={colors.foreground}
+                />
+                <Text {...font} x={box.left + glyphWidth / 2} y={box.top + 0.8 * fontSize} fill={colors.background}>
+                  {box.text}
+                </Text>
+              </G>
+            ))}
           </Svg>
         )}
       </View>
       <AppText size="help" tone="secondary" className="text-right">
         {xAxis.title}
       </AppText>
+      {width > 0 && !labelBoxes && <ChartLegend series={series} />}
     </View>
   );
 };

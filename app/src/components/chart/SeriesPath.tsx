@@ -4,7 +4,7 @@ import { Path } from "react-native-svg";
 import { useTheme } from "../../theme";
 import { findSmallestGap, type ChartPoint, type ChartSeries } from "./chart-geometry";
 
-const DASH_PATTERNS = [undefined, "10 5", "2 4", "12 4 2 4"];
+const DASH_PATTERNS = [undefined, "10 5", "2 4", "12 4 2 4", "5 3"];
 const MAX_BAR_WIDTH = 36;
 
 type Props = { series: ChartSeries; lineIndex: number; scaleX(x: number): number; scaleY(y: number): number };

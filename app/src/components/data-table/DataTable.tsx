@@ -18,7 +18,7 @@ export type TableRowContent = TableRowText & {
   onPress?(): void;
 };
 
-const getAlignment = (columnIndex: number): string => (columnIndex === 0 ? "text-left" : "text-right");
+const getAlignment = (columnIndex: number): string => (columnIndex === 0 ? "text-left" : "pl-1 text-right");
 
 /** Returns the props of `TableHeader` and `TableRow` at which `rows` fit a table that is `widthPx` wide. */
 export const useTableLayout = (layout: TableLayout, rows: readonly TableRowText[], widthPx: number): TableLayout =>
@@ -51,25 +51,29 @@ export const TableRow = ({
   isSelected = false,
   onPress,
 }: TableLayout & TableRowContent): ReactNode => {
-  const className = `flex-row flex-wrap content-center border-b border-surface px-1 py-1.5 ${isSelected ? "bg-foreground" : ""}`;
-  const [role, cellRole] = accessibleName ? (["group", undefined] as const) : (["row", "cell"] as const);
+  const className = `justify-center border-b border-surface px-1 py-1.5 ${isSelected ? "bg-foreground" : ""}`;
+  const [role, cellRole] = accessibleName
+    ? ([onPress ? "button" : "group", undefined] as const)
+    : (["row", "cell"] as const);
   const secondaryTone = isSelected ? "inverse" : "secondary";
   const content = (
     <>
-      {cells.map((cell, columnIndex) => (
-        <View key={columnIndex} role={cellRole} style={{ flex: columns[columnIndex]?.weight ?? 1 }}>
-          <AppText size={textSize} tone={isSelected ? "inverse" : "primary"} className={getAlignment(columnIndex)}>
-            {cell}
-          </AppText>
-          {details?.[columnIndex] ? (
-            <AppText size="help" tone={secondaryTone} className={getAlignment(columnIndex)}>
-              {details[columnIndex]}
+      <View className="flex-row">
+        {cells.map((cell, columnIndex) => (
+          <View key={columnIndex} role={cellRole} style={{ flex: columns[columnIndex]?.weight ?? 1 }}>
+            <AppText size={textSize} tone={isSelected ? "inverse" : "primary"} className={getAlignment(columnIndex)}>
+              {cell}
             </AppText>
-          ) : null}
-        </View>
-      ))}
+            {details?.[columnIndex] ? (
+              <AppText size="help" tone={secondaryTone} className={getAlignment(columnIndex)}>
+                {details[columnIndex]}
+              </AppText>
+            ) : null}
+          </View>
+        ))}
+      </View>
       {note ? (
-        <AppText role={cellRole} size="help" tone={secondaryTone} className="w-full text-right">
+        <AppText role={cellRole} size="help" tone={secondaryTone} className="text-right">
           {note}
         </AppText>
       ) : null}

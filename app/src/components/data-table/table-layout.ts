@@ -14,7 +14,7 @@ const COLUMN_GAP_PX = 6;
 
 const sumValues = (values: readonly number[]): number => values.reduce((sum, value) => sum + value, 0);
 const measureText = (text = ""): number => text.length;
-const measureLongestWord = (text = ""): number => Math.max(...text.split(" ").map(measureText));
+const measureLongestWord = (text = ""): number => Math.max(...text.split(/[ \n]/).map(measureText));
 
 /** Returns the weights and text size at which `rows` fit `widthPx`. Text shrinks first, and then wraps between words. */
 export const fitTableLayout = (
