@@ -38,6 +38,7 @@ const CARD_STYLE = html`<style>
     min-width: 3.4em;
   }
   .page table {
+    width: calc(100% - 1pt);
     margin: 3mm 0;
     font-size: 13pt;
   }
@@ -93,7 +94,7 @@ const renderCard = (card: DopeCard, rows: DopeTable["rows"], size: DopeCardSize)
     <h1>${card.title}</h1>
     ${card.summaryLines.map((line) => html`<p>${line}</p>`)}
     ${renderTable(
-      card.columns.map(({ title, unit }) => html`${title} <small>${unit.replace(/ (.+)/, " ($1)")}</small>`),
+      card.columns.map(({ title, unit }) => html`${title} <small>${unit.replace(/\n(.+)/, " ($1)")}</small>`),
       rows.map(({ cells, details }) =>
         cells.map((cell, index) => (details[index] ? html`${cell} <small>(${details[index]})</small>` : cell)),
       ),

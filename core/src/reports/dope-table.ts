@@ -3,6 +3,7 @@ import { convertToUnit, type Quantity, type UnitFormatter } from "../units";
 
 /** The text of a dope card. With an optic, `cells` holds clicks and `details` angles; without one, `cells` holds angles. */
 export type DopeTable = {
+  /** `unit` has one line for `cells`, and a second when there are `details`. */
   columns: { title: string; unit: string }[];
   rows: { rangeYd: number; isSubsonic: boolean; cells: string[]; details: string[] }[];
 };
@@ -13,7 +14,7 @@ export const formatDopeTable = (
   units: UnitFormatter,
 ): DopeTable => {
   const hasClicks = click?.clickValue != null && click.clickUnit != null;
-  const holdUnit = hasClicks ? `clicks ${unit}` : unit;
+  const holdUnit = hasClicks ? `clicks\n${unit}` : unit;
   const formatTypedValue = (quantity: Quantity, storedValue: number): string =>
     units.formatTrimmedNumber(convertToUnit(storedValue, units.getUnit(quantity)), 1);
   const formatHold = (angle: number, clickCount: number | null, axis?: HoldAxis): [cell: string, detail: string] => {
@@ -53,3 +54,12 @@ export const formatDopeTable = (
     }),
   };
 };
+
+/** Returns `row` on one line with its column titles and units, for a screen reader. */
+export const describeDopeRow = (columns: DopeTable["columns"], { cells, details }: DopeTable["rows"][number]): string =>
+  columns
+    .map(({ title, unit }, index) => {
+      const [cellUnit, detailUnit] = unit.split("\n");
+      return `${title} ${cells[index]} ${cellUnit}${detailUnit ? ` (${details[index]} ${detailUnit})` : ""}`;
+    })
+    .join(", ");

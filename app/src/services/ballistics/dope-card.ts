@@ -58,7 +58,7 @@ export const buildDopeCard = (
     optic && `One click is ${units.formatTrimmedNumber(optic.clickValue, 4)} ${optic.clickUnit}.`,
     calmCauses.length > 0 && `"No wind" is the windage for ${calmCauses.join(" and ")}.`,
     options.crosswindsMph.length > 0 && "For a full crosswind, go that much more into the wind.",
-    rows.some((row) => row.isSubsonic) && "* is subsonic.",
+    rows.some((row) => row.isSubsonic) && "Starred rows are subsonic.",
     earlyEnd && describeEarlyEnd(earlyEnd.rangeYd, units),
   ];
   // The card has its own winds, so nothing is assumed about the day's.

@@ -45,7 +45,7 @@ export const formatDensityAltitude = (atmosphere: Atmosphere, units: UnitFormatt
   return `${units.formatNumber(Math.round((computeDensityAltitudeFt(atmosphere) * factor) / 10) * 10)} ${symbol}`;
 };
 
-const formatIncline = ({ inclineDeg }: TrajectoryInputs, units: UnitFormatter): string =>
+export const formatIncline = ({ inclineDeg }: TrajectoryInputs, units: UnitFormatter): string =>
   inclineDeg
     ? `${units.formatTrimmedNumber(Math.abs(inclineDeg), 1)}° ${inclineDeg > 0 ? "uphill" : "downhill"}`
     : "level";

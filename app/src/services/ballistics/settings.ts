@@ -19,7 +19,7 @@ import { defineStoredValue } from "../stored-value";
 /** In the user's distance unit, so that metric users get round metres. */
 export const TABLE_STEPS = [1, 10, 25, 50, 100] as const;
 export const CARD_STEPS = [10, 25, 50, 100] as const;
-export const MAX_RANGES = [100, 300, 500, 1000, 2000] as const;
+export const MAX_RANGES = [100, 200, 300, 500, 800, 1000, 1500, 2000] as const;
 
 export const conditionsSchema = z.object({ weather: weatherSchema.nullish(), inclineDeg: inclineDegSchema.nullish() });
 export const targetDiameterInSchema = createRangeSchema(MIN_TARGET_DIAMETER_IN, MAX_TARGET_DIAMETER_IN);

@@ -33,14 +33,15 @@ export const ConditionsSection = ({ setup, isValid, onValidityChange }: Props): 
   const units = useUnits();
   const [enteredConditions, setEnteredConditions] = useAccountValue(ENTERED_CONDITIONS);
 
-  // The form holds typed text, so it is mounted anew whenever the trip replaces its values.
+  // The form holds typed text, so it is mounted anew when the trip replaces its values or the units change.
   const [formRevision, setFormRevision] = useState(0);
   const [tripWeather, setTripWeather] = useState(latestTrip?.weather);
   if (tripWeather !== latestTrip?.weather) {
     setTripWeather(latestTrip?.weather);
     if (!enteredConditions) setFormRevision(formRevision + 1);
   }
-  useEffect(() => onValidityChange(true), [formRevision, onValidityChange]);
+  const formKey = [formRevision, ...Object.values(units.preferences)].join();
+  useEffect(() => onValidityChange(true), [formKey, onValidityChange]);
 
   const changeConditions = useCallback(
     (nextConditions: Conditions | null) => {
@@ -61,7 +62,7 @@ export const ConditionsSection = ({ setup, isValid, onValidityChange }: Props): 
   ]);
   return (
     <CollapsibleSection title="Conditions" summary={isValid ? summary : "A value needs correcting."}>
-      <ConditionsForm key={formRevision} initialConditions={conditions} onChange={changeConditions} />
+      <ConditionsForm key={formKey} initialConditions={conditions} onChange={changeConditions} />
       <ValueRow
         label="Density altitude"
         value={isValid ? formatDensityAltitude(resolveAtmosphere(conditions.weather), units) : null}

@@ -42,6 +42,9 @@ export const DropChart = ({ load, maxRange }: Props): ReactNode => {
     ];
   };
   const [position, detail] = describeTouchedRow();
+  const heights = points.map((point) => point.y);
+  const [minHeight, maxHeight] = [Math.min(...heights, -1), Math.max(...heights, 0)];
+  const margin = (maxHeight - minHeight) / 20;
 
   return (
     <Section title="Drop chart" isCompact>
@@ -52,8 +55,11 @@ export const DropChart = ({ load, maxRange }: Props): ReactNode => {
       <Chart
         label="Drop chart"
         series={[{ kind: "line", points }]}
-        xAxis={{ title: `Range (${distanceSymbol})` }}
-        yAxis={{ title: `Height from line of sight (${lengthSymbol})` }}
+        xAxis={{ title: `Range (${distanceSymbol})`, domain: [0, points.at(-1)?.x || maxRange] }}
+        yAxis={{
+          title: `Height from line of sight (${lengthSymbol})`,
+          domain: [minHeight - margin, maxHeight + margin],
+        }}
         referenceValues={[0]}
         cursorX={points[rowIndex]?.x}
         onTouchX={setTouchedRange}

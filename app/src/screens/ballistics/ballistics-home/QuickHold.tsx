@@ -7,8 +7,10 @@ import { AppText, Banner, FieldRow, NumberInput } from "../../../components";
 import { useAccountValue, useUnits } from "../../../hooks";
 import {
   describeFailure,
+  formatIncline,
   formatLoadName,
   formatRangeRow,
+  formatWind,
   HOLD_DISTANCE_YD,
   type SolvableLoad,
 } from "../../../services/ballistics";
@@ -28,7 +30,7 @@ export const QuickHold = ({ load, areConditionsValid }: Props): ReactNode => {
   const row = solution?.value;
 
   const describeImpact = (): string => {
-    if (!areConditionsValid) return "Correct the conditions to see a hold.";
+    if (!areConditionsValid) return "Correct the conditions first.";
     if (!row) return solution ? "No hold at this distance." : "Type a distance to see its hold.";
     const { velocity, energy, time } = formatRangeRow(row, { units, angleUnit, hasSpinDrift: false });
     return joinMetadata([velocity, row.energyFtLb !== null && energy, time, row.isSubsonic && "subsonic"]);
@@ -48,7 +50,12 @@ export const QuickHold = ({ load, areConditionsValid }: Props): ReactNode => {
         <AngleUnitInput load={load} />
       </FieldRow>
       <HoldReadout hold={row ? computeHold(row, angleUnit, load.optic) : null} />
-      <HelpText>{describeImpact()}</HelpText>
+      <View>
+        <HelpText>{describeImpact()}</HelpText>
+        <HelpText>
+          {areConditionsValid ? `With ${formatWind(load.inputs, units)}, ${formatIncline(load.inputs, units)}` : " "}
+        </HelpText>
+      </View>
       {solution?.failure?.code === "distance-unreachable" && (
         <Banner isWarning message={describeFailure(solution.failure, units)} />
       )}

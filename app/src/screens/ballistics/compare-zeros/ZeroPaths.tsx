@@ -22,6 +22,18 @@ export const ZeroPaths = ({ inputs, zeros, targetDiameterIn }: Props): ReactNode
   const unreachableLabels = zeros.filter((_zero, index) => !comparison.paths[index]).map((zero) => zero.label);
   const radius = targetDiameterIn === null ? null : convertToUnit(targetDiameterIn / 2, lengthUnit);
 
+  const series = paths.map(({ label, rows }) => ({
+    kind: "line" as const,
+    label,
+    points: listPathPoints(rows, units),
+  }));
+  // The paths differ near the line of sight, so the axis leaves out their steep ends.
+  const peakHeight = Math.max(
+    radius ?? 0,
+    convertToUnit(Math.max(inputs.sightHeightIn, 1), lengthUnit),
+    ...series.flatMap(({ points }) => points.map((point) => point.y)),
+  );
+
   const tableRows = comparison.distances.map((distance, index) => {
     const heights = paths.map(({ rows }) => {
       const row = rows[index * SAMPLES_PER_STEP];
@@ -43,9 +55,12 @@ export const ZeroPaths = ({ inputs, zeros, targetDiameterIn }: Props): ReactNode
           <Chart
             label={`Paths for zeros: ${paths.map((path) => path.label).join(", ")}`}
             height={280}
-            series={paths.map(({ label, rows }) => ({ kind: "line", label, points: listPathPoints(rows, units) }))}
+            series={series}
             xAxis={{ title: `Range (${distanceUnit.symbol})`, domain: [0, comparison.distances.at(-1)!] }}
-            yAxis={{ title: `Height from line of sight (${lengthUnit.symbol})` }}
+            yAxis={{
+              title: `Height from line of sight (${lengthUnit.symbol})`,
+              domain: [-3 * peakHeight, 1.3 * peakHeight],
+            }}
             referenceValues={radius === null ? [0] : [-radius, 0, radius]}
           />
           <HelpText>{`Each path is level, with no wind or zero offset.${radius === null ? "" : " The outer thin lines are the edges of the target."}`}</HelpText>

@@ -1,9 +1,9 @@
 import { catchBallisticsFailure } from "@cloverleaf/core/ballistics";
-import { renderDopeCard } from "@cloverleaf/core/reports";
+import { describeDopeRow, renderDopeCard } from "@cloverleaf/core/reports";
 import { joinMetadata } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Banner, CollapsibleSection, DataTable, PrintButtons, Screen } from "../../../components";
+import { Banner, CollapsibleSection, PrintButtons, Screen, VirtualTable } from "../../../components";
 import { useAccountValue, useAppNavigation, useUnits } from "../../../hooks";
 import {
   buildDopeCard,
@@ -49,39 +49,43 @@ const DopeCardView = ({ load }: { load: SolvableLoad }): ReactNode => {
     />
   );
 
+  const header = (
+    <View className="gap-3 px-4 pb-1">
+      <LoadHeading load={load} conditionsText={formatAirAndIncline(load.inputs, units)} />
+      <CollapsibleSection title="Card options" summary={optionsSummary} isInitiallyExpanded={!result}>
+        <CardOptionFields
+          load={load}
+          options={options}
+          onChange={setOptions}
+          distancesError={distancesError}
+          windSpeedsError={windSpeedsError}
+        />
+      </CollapsibleSection>
+      {rangesYd?.length === 0 && <Banner message="Type the distances that you want on the card." />}
+      {result?.failure && <Banner isWarning message={describeFailure(result.failure, units)} />}
+      {card && card.rows.length > 0 && <HelpText>Tap a row to see it on the reticle.</HelpText>}
+    </View>
+  );
+  const { columns = [], rows = [] } = card ?? {};
+
   return (
-    <Screen title={TITLE} footer={footer}>
-      <View className="gap-3">
-        <LoadHeading load={load} conditionsText={formatAirAndIncline(load.inputs, units)} />
-        <CollapsibleSection title="Card options" summary={optionsSummary} isInitiallyExpanded={!result}>
-          <CardOptionFields
-            load={load}
-            options={options}
-            onChange={setOptions}
-            distancesError={distancesError}
-            windSpeedsError={windSpeedsError}
-          />
-        </CollapsibleSection>
-        {rangesYd?.length === 0 && <Banner message="Type the distances that you want on the card." />}
-        {result?.failure && <Banner isWarning message={describeFailure(result.failure, units)} />}
-        {card && (
-          <>
-            <HelpText>Tap a row to see it on the reticle.</HelpText>
-            <DataTable
-              label={TITLE}
-              columns={card.columns}
-              rows={card.rows.map(({ cells, details }, rowIndex) => ({
-                cells,
-                details,
-                onPress: () =>
-                  navigation.navigate("Reticle", { rangesYd: card.rows.map((row) => row.rangeYd), rowIndex }),
-              }))}
-            />
-            <HelpText>{card.legend}</HelpText>
-            <HelpText>{card.notes.join(" ")}</HelpText>
-          </>
-        )}
-      </View>
+    <Screen title={TITLE} isScrollable={false} footer={footer}>
+      <VirtualTable
+        header={header}
+        columns={columns}
+        items={rows}
+        describeItem={(row) => ({
+          cells: row.cells,
+          details: row.details,
+          accessibleName: describeDopeRow(columns, row),
+          onPress: () =>
+            navigation.navigate("Reticle", {
+              rangesYd: rows.map(({ rangeYd }) => rangeYd),
+              rowIndex: rows.indexOf(row),
+            }),
+        })}
+        footer={card && <HelpText>{`${card.legend}\n\n${card.notes.join(" ")}`.trim()}</HelpText>}
+      />
     </Screen>
   );
 };

@@ -90,6 +90,13 @@ const ReticleView = ({ load, route, navigation }: ScreenProps<"Reticle"> & { loa
   return (
     <Screen title={TITLE} footer={footer}>
       <View className="gap-2">
+        <RadioInput
+          isLabelHidden
+          label="Pattern"
+          options={PATTERN_OPTIONS}
+          value={reticle.pattern}
+          onChange={(pattern) => setPatternsByGun({ ...patternsByGun, [gun.id]: pattern })}
+        />
         <ReticleDrawing reticle={reticle} point={point} />
         {point?.isOffReticle ? (
           <Banner isWarning message={instruction} />
@@ -135,12 +142,6 @@ const ReticleView = ({ load, route, navigation }: ScreenProps<"Reticle"> & { loa
         <HoldReadout hold={hold} />
       </Section>
       <Section title="Reticle and wind">
-        <RadioInput
-          label="Pattern"
-          options={PATTERN_OPTIONS}
-          value={reticle.pattern}
-          onChange={(pattern) => setPatternsByGun({ ...patternsByGun, [gun.id]: pattern })}
-        />
         <RadioInput
           label="Reticle unit"
           options={angularUnitSchema.options}

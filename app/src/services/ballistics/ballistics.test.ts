@@ -1,0 +1,138 @@
+import { renderDopeCard } from "@cloverleaf/core/reports";
+import { deriveId } from "@cloverleaf/core/schema";
+import { createUnitFormatter, IMPERIAL_UNITS, METRIC_UNITS } from "@cloverleaf/core/units";
+import {
+  buildDopeCard,
+  CARD_OPTIONS,
+  compareZeros,
+  formatRangeRow,
+  getChangedProfileFields,
+  getLoadProfileValues,
+  getMeasuredVelocityFields,
+  getMuzzleVelocity,
+  listAssumptions,
+  parseCardRangesYd,
+  resolveSetup,
+  SAMPLES_PER_STEP,
+  saveLoadProfile,
+  solveRangeTable,
+  suggestZerosYd,
+} from ".";
+import { createTestStore } from "../store/test-support/test-store";
+
+const IMPERIAL = createUnitFormatter(IMPERIAL_UNITS);
+const METRIC = createUnitFormatter(METRIC_UNITS, ",");
+
+const createLogbook = (ammoFields = {}) => {
+  const store = createTestStore();
+  const insertRow = (table, fields) =>
+    store.commit("Add", (transaction) => transaction.insertRow(table, fields)).result;
+  const gun = insertRow("guns", {
+    name: "<b>Tikka</b>",
+    type: "rifle",
+    sightHeightIn: 1.75,
+    zeroYd: 100,
+    twistInPerTurn: 8,
+  });
+  const ammo = insertRow("ammo", {
+    name: "Match",
+    type: "rifle",
+    bc: 0.3,
+    bcModel: "G7",
+    velocityFps: 2700,
+    bulletGr: 140,
+    bulletDiameterIn: 0.264,
+    ...ammoFields,
+  });
+  const loadIds = { gunId: gun.id, ammoId: ammo.id };
+  const saveProfile = (fields) =>
+    store.commit("Save", (transaction) => saveLoadProfile(transaction, loadIds, fields)).result;
+  return { store, insertRow, gun, loadIds, saveProfile, getLoad: () => resolveSetup(store, loadIds, null).load };
+};
+
+test("the setup follows the latest trip until the user chooses, and drops a deleted gun", () => {
+  const { store, insertRow, gun, loadIds } = createLogbook();
+  const otherGun = insertRow("guns", { name: "Sako", type: "rifle", zeroYd: 100 });
+  insertRow("trips", { date: "2026-01-01", gunId: otherGun.id, weather: { tempF: 10 } });
+  insertRow("trips", { date: "2026-06-01", ...loadIds, weather: { tempF: 90 } });
+  expect(resolveSetup(store, null, null).load).toMatchObject({ loadIds, inputs: { tempF: 90 } });
+  expect(resolveSetup(store, null, { weather: { tempF: 40 }, enteredAt: 1 }).load.inputs.tempF).toBe(40);
+  expect(resolveSetup(store, { ...loadIds, gunId: otherGun.id }, null).missingFields).toEqual([
+    { table: "guns", field: "sightHeightIn" },
+  ]);
+
+  store.commit("Delete", (transaction) => transaction.deleteRow("guns", gun));
+  expect(resolveSetup(store, loadIds, null)).toMatchObject({ gun: undefined, load: null });
+});
+
+test("a string's average replaces a trued velocity, and is outdated by a later barrel of the same gun", () => {
+  const { store, insertRow, loadIds, saveProfile } = createLogbook();
+  expect(saveProfile({ trueVelocityFps: 2650, truedAt: 1, zeroYd: 200 }).id).toBe(
+    deriveId(loadIds.gunId, loadIds.ammoId),
+  );
+  expect(saveProfile(getMeasuredVelocityFields({ startedAt: 400, endedAt: 500 }, 2710)).zeroYd).toBe(200);
+  insertRow("barrelChanges", { gunId: loadIds.gunId, installedAt: 100 });
+  insertRow("barrelChanges", { gunId: deriveId("another gun"), installedAt: 900 });
+  expect(getMuzzleVelocity(store, loadIds)).toEqual({ velocityFps: 2710, source: "measured", isOutdated: false });
+  insertRow("barrelChanges", { gunId: loadIds.gunId, installedAt: 600 });
+  expect(getMuzzleVelocity(store, loadIds).isOutdated).toBe(true);
+});
+
+test("the profile form writes only what changed, with signs and dates", () => {
+  const values = getLoadProfileValues({ zeroOffsetXIn: -0.5, zeroOffsetYIn: 1, measuredVelocityFps: 2700 });
+  expect(values).toMatchObject({ horizontalOffsetIn: 0.5, horizontalSide: "Left", verticalSide: "High" });
+  const applyChanges = (changes) => getChangedProfileFields({ ...values, ...changes }, changes, 77);
+  expect(applyChanges({})).toEqual({});
+  expect(applyChanges({ verticalSide: "Low", horizontalOffsetIn: null })).toEqual({
+    zeroOffsetYIn: -1,
+    zeroOffsetXIn: null,
+  });
+  expect(applyChanges({ measuredVelocityFps: null, trueVelocityFps: 2690 })).toEqual({
+    measuredVelocityFps: null,
+    measuredAt: null,
+    trueVelocityFps: 2690,
+    truedAt: 77,
+  });
+});
+
+test("states an estimated bullet length, and why a pistol bullet has no spin drift", () => {
+  const getText = (ammoFields) =>
+    listAssumptions(createLogbook(ammoFields).getLoad(), IMPERIAL)
+      .map(({ text }) => text)
+      .join(" ");
+  expect(getText({})).toMatch(/59 °F.*estimated bullet length of 1\.396 in.*right-hand twist.*no optic/);
+  expect(getText({ type: "pistol" })).toContain("No spin drift without: bullet length.");
+});
+
+test("metric tables, cards and zeros are in round metres", () => {
+  const load = createLogbook().getLoad();
+  const { rows } = solveRangeTable(load.inputs, { step: 1, maxRange: 2000 }, METRIC);
+  const ranges = rows.map((row) => formatRangeRow(row, { units: METRIC, angleUnit: "MIL", hasSpinDrift: true }).range);
+  expect(ranges).toEqual(Array.from({ length: 2001 }, (_value, index) => String(index)));
+
+  const rangesYd = parseCardRangesYd({ ...CARD_OPTIONS.defaultValue, maxRange: 300 }, METRIC).values;
+  const card = buildDopeCard(load, { rangesYd, crosswindsMph: [], unit: "MIL" }, METRIC);
+  expect(card.rows.map((row) => row.cells[0])).toEqual(["100", "200", "300"]);
+
+  const { distances, paths } = compareZeros(
+    { ...load.inputs, inclineDeg: 30, zeroOffsetYIn: 2 },
+    suggestZerosYd(100, METRIC),
+    METRIC,
+  );
+  expect(paths[0][distances.indexOf(100) * SAMPLES_PER_STEP].dropIn).toBeCloseTo(0, 2);
+  expect(paths[1][distances.indexOf(200) * SAMPLES_PER_STEP].dropIn).toBeCloseTo(0, 2);
+});
+
+test.each([IMPERIAL, METRIC])("an unreachable zero leaves the other paths (units %#)", (units) => {
+  const { inputs } = createLogbook({ bc: 0.07, bcModel: "G1", velocityFps: 1500 }).getLoad();
+  expect(compareZeros(inputs, [50, 4000], units).paths.map(Boolean)).toEqual([true, false]);
+});
+
+test("each pocket card carries the conditions, and names stay text", () => {
+  const rangesYd = parseCardRangesYd({ ...CARD_OPTIONS.defaultValue, step: 25 }, IMPERIAL).values;
+  const card = buildDopeCard(createLogbook().getLoad(), { rangesYd, crosswindsMph: [10], unit: "MOA" }, IMPERIAL);
+  const markup = renderDopeCard(card, "pocket");
+  expect(markup.match(/density altitude 0 ft/g)).toHaveLength(3);
+  expect(markup.match(/<tr>/g)).toHaveLength(40 + 3);
+  expect(markup).not.toContain("<b>");
+});

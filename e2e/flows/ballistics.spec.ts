@@ -1,0 +1,275 @@
+import { deriveId } from "@cloverleaf/core/schema";
+import type { Page } from "@playwright/test";
+import {
+  chooseOption,
+  enterVelocities,
+  expect,
+  expectValue,
+  fillFields,
+  getButton,
+  getField,
+  getText,
+  pressButton,
+  selectRadio,
+  selectTab,
+  signIn,
+  startTripAndString,
+  test,
+  type TestAccount,
+} from "../support";
+
+/** Adds a .308 match load and a trip in standard air with 10 mph of wind from the right. */
+const seedLoad = async (account: TestAccount, opticFields = {}) => {
+  const optic = await account.insertRow("optics", { name: "Scope", clickValue: 0.1, clickUnit: "MIL", ...opticFields });
+  const gun = await account.insertRow("guns", {
+    name: "Tikka",
+    type: "rifle",
+    sightHeightIn: 1.75,
+    zeroYd: 100,
+    twistInPerTurn: 11.25,
+    twistDir: "R",
+    opticId: optic.id,
+  });
+  const ammo = await account.insertRow("ammo", {
+    name: "175 Match",
+    type: "rifle",
+    bc: 0.243,
+    bcModel: "G7",
+    velocityFps: 2600,
+    bulletGr: 175,
+    bulletDiameterIn: 0.308,
+    bulletLengthIn: 1.24,
+  });
+  const loadIds = { gunId: gun.id, ammoId: ammo.id };
+  const weather = { tempF: 59, pressureInHg: 29.92, humidityPct: 0, windMph: 10, windDirDeg: 90 };
+  await account.insertRow("trips", { date: "2026-05-01", ...loadIds, weather });
+  return loadIds;
+};
+
+const openBallistics = async (page: Page, account: TestAccount) => {
+  await signIn(page, account);
+  await selectTab(page, "Ballistics");
+};
+
+const getGroup = (page: Page, name: RegExp) => page.getByRole("group", { name });
+
+/** Scrolls down until the virtualized list renders `row`. */
+const scrollToRow = (page: Page, row, distancePx = 400) =>
+  expect(async () => {
+    await page.mouse.move(180, 400);
+    await page.mouse.wheel(0, distancePx);
+    await expect(row).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0], timeout: 20_000 });
+
+test("acceptance 9: a MIL dope card to 1,000 yards has 100-yard rows with clicks, and prints", async ({
+  page,
+  account,
+}) => {
+  await seedLoad(account);
+  await openBallistics(page, account);
+  await pressButton(page, "Dope card");
+  await expect(getButton(page, /^Card options/)).toContainText("MIL • every 100 to 1000 yd");
+  await scrollToRow(page, getButton(page, /^Range 1000\*? yd, Elev\. Up 119 clicks \(11.94 MIL\)/));
+
+  await pressButton(page, "Print card");
+  await expect(page.getByRole("dialog", { name: "Print preview" })).toBeVisible();
+  const printedCard = page.getByTitle("Printed document").contentFrame();
+  await expect(printedCard.locator("tbody td:first-child")).toHaveText(
+    Array.from({ length: 10 }, (_value, index) => new RegExp(`^${index + 1}00\\*?$`)),
+  );
+  await expect(printedCard.locator("tbody tr").last()).toContainText("Up 119 (11.94)");
+  await expect(printedCard.locator("body")).toContainText("59 °F • 29.92 inHg");
+  await pressButton(page, "Close");
+
+  await pressButton(page, /^Card options/);
+  await selectRadio(page, "Print size", "Pocket card");
+  await selectRadio(page, "Step (yd)", "50");
+  await pressButton(page, "Share PDF");
+  await expect(printedCard.getByRole("heading", { name: "Tikka • 175 Match" })).toHaveCount(2);
+});
+
+test("the quick hold, chart and table follow the conditions, and show nothing for invalid text", async ({
+  page,
+  account,
+}) => {
+  await seedLoad(account);
+  await openBallistics(page, account);
+  await fillFields(page, { Distance: "1,000" });
+  await expectValue(page, "Elevation", "Up 119 clicks, Up 11.94 MIL");
+  await expect(getGroup(page, /^Windage: Right/)).toBeVisible();
+
+  await pressButton(page, /^Conditions From the trip of 1 May 2026/);
+  await pressButton(page, /^Wind from/);
+  await selectRadio(page, "Wind direction", "9 o'clock");
+  await expect(getGroup(page, /^Windage: Left/)).toBeVisible();
+  await fillFields(page, { Pressure: "2" });
+  await expectValue(page, "Elevation", "--");
+  await expectValue(page, "Density altitude", "--");
+  await expect(getGroup(page, /: drop /)).toHaveCount(0);
+  await expect(getButton(page, "Dope card")).toBeDisabled();
+  await page.keyboard.type("4,9");
+  await expectValue(page, "Density altitude", "6150 ft");
+  await expectValue(page, "Elevation", "Up 104 clicks, Up 10.39 MIL");
+
+  await page.reload();
+  await selectTab(page, "Ballistics");
+  await expectValue(page, "Elevation", "Up 104 clicks, Up 10.39 MIL");
+  await pressButton(page, /^Conditions Edited/);
+  await pressButton(page, "Use latest trip");
+  await expect(getField(page, "Pressure")).toHaveValue("29.92");
+  await fillFields(page, { Distance: "1000x" });
+  await expectValue(page, "Elevation", "--");
+
+  await page.getByRole("img", { name: "Drop chart" }).click();
+  await expect(getText(page, /^4\d0 yd: [\d.]+ in low$/)).toBeVisible();
+  await selectRadio(page, "Maximum range (yd)", "2000");
+  await selectRadio(page, "Step (yd)", "1");
+  await selectRadio(page, "Table unit", "MOA");
+  await scrollToRow(
+    page,
+    getGroup(page, /^2000 yd: drop Up [\d.]+ MOA, wind Right .*, spin Left .*, subsonic$/),
+    200_000,
+  );
+  expect(await getGroup(page, /: drop /).count()).toBeLessThan(80);
+  expect(await account.listRows("loadProfiles")).toEqual([]);
+});
+
+test("missing inputs lead to their fields, and the load profile sets the zero in metres", async ({ page, account }) => {
+  const gun = await account.insertRow("guns", { name: "Slug gun", type: "shotgun", zeroYd: 50 });
+  await account.insertRow("guns", { name: "Other", type: "rifle" });
+  const ammo = await account.insertRow("ammo", { name: "Slug", type: "shotgun", bcModel: "G1", velocityFps: 1600 });
+  await signIn(page, account);
+  await selectTab(page, "Settings");
+  await selectRadio(page, "Unit preset", "Metric");
+  await selectTab(page, "Ballistics");
+  await expect(getText(page, "No load chosen")).toBeVisible();
+  await chooseOption(page, "Gun", "Slug gun");
+  await pressButton(page, "Add sight height");
+  await expect(getField(page, "Sight height")).toBeFocused();
+  await fillFields(page, { "Sight height": "2,5" });
+  await pressButton(page, "Save gun");
+  await pressButton(page, "Add BC");
+  await fillFields(page, { BC: "0.07" });
+  await pressButton(page, "Save ammo");
+  await expect(getText(page, /No spin drift without/)).toBeVisible();
+  await fillFields(page, { Distance: "1800" });
+  await expect(page.getByRole("alert")).toContainText("no holds beyond that");
+
+  await pressButton(page, "Edit velocity and zero");
+  await fillFields(page, { "Zero distance": "3000" });
+  await pressButton(page, "Save load profile");
+  await expect(page.getByRole("alert")).toContainText("cannot reach that zero");
+  await pressButton(page, "Edit velocity and zero");
+  await fillFields(page, { "Zero distance": "100", "Height offset": "5", "Side offset": "2" });
+  await selectRadio(page, "Left or right", "Left");
+  await pressButton(page, "Save load profile");
+  await fillFields(page, { Distance: "100" });
+  await expectValue(page, "Elevation", "Down 0.50 MIL");
+  await expectValue(page, "Windage", "Right 0.20 MIL");
+  await expect.poll(() => account.listRows("loadProfiles")).toMatchObject([{ id: deriveId(gun.id, ammo.id) }]);
+});
+
+test("one tap makes a string's average the velocity, in place of an outdated trued one", async ({ page, account }) => {
+  const loadIds = await seedLoad(account);
+  await account.insertRow(
+    "loadProfiles",
+    { ...loadIds, trueVelocityFps: 2550, truedAt: 1_000 },
+    deriveId(loadIds.gunId, loadIds.ammoId),
+  );
+  await account.insertRow("barrelChanges", { gunId: loadIds.gunId, installedAt: 2_000 });
+  await openBallistics(page, account);
+  await expect(getButton(page, /^Load profile 2550 fps trued, out of date/)).toBeVisible();
+
+  await selectTab(page, "Trips");
+  await startTripAndString(page);
+  await enterVelocities(page, [2640, 2660]);
+  await pressButton(page, "End string");
+  await pressButton(page, "Use as measured velocity");
+  await expect(getText(page, "The trued velocity was cleared.")).toBeVisible();
+  await pressButton(page, "Done");
+  await pressButton(page, "Back");
+  await selectTab(page, "Ballistics");
+  await expect(getButton(page, /^Load profile 2650 fps measured •/)).toBeVisible();
+});
+
+test("a custom card counts MOA clicks under MIL holds, and draws a second-focal-plane hold", async ({
+  page,
+  account,
+}) => {
+  await seedLoad(account, {
+    clickValue: 0.25,
+    clickUnit: "MOA",
+    reticle: "Mil-Dot",
+    reticleUnit: "MIL",
+    focalPlane: "second",
+    calibrationMagnification: 10,
+  });
+  await openBallistics(page, account);
+  await pressButton(page, "Dope card");
+  await pressButton(page, /^Card options/);
+  await selectRadio(page, "Unit", "MIL");
+  await selectRadio(page, "Rows", "My list");
+  await fillFields(page, { "Distances (yd)": "1,000, far" });
+  await expect(page.getByRole("alert")).toHaveText('"far": Enter a number in yd.');
+  await expect(getButton(page, "Print card")).toBeDisabled();
+  await fillFields(page, { "Distances (yd)": "1,000, 285" });
+  await pressButton(page, /^Range 1000\*? yd, Elev\. Up 164 clicks \(11.94 MIL\)/);
+
+  await expect(page.getByRole("img", { name: "MIL mil-dot reticle" })).toBeVisible();
+  await expect(page.getByRole("alert")).toContainText("off the reticle");
+  await fillFields(page, { Magnification: "4" });
+  await expect(getText(page, /^Put the target 4.8 below and 1\.\d left of centre/)).toBeVisible();
+  // The dots are 28 drawing units apart.
+  expect(Number(await page.getByTestId("hold-marker").getAttribute("cy")) / 28).toBeCloseTo(11.94 * 0.4, 2);
+  await selectRadio(page, "Pattern", "Tree");
+  await selectRadio(page, "Reticle unit", "MOA");
+  await expect(page.getByRole("img", { name: "MOA tree reticle" })).toBeVisible();
+  await pressButton(page, "Nearer");
+  await expect(page.getByRole("heading", { name: "285 yd" })).toBeVisible();
+  await fillFields(page, { "Wind speed": "gusty" });
+  await expect(page.getByTestId("hold-marker")).toHaveCount(0);
+});
+
+test("zeros are compared with the point-blank zero", async ({ page, account }) => {
+  await seedLoad(account);
+  await openBallistics(page, account);
+  await pressButton(page, "Compare zeros");
+  await fillFields(page, { "Zero 3": "50", "Target diameter": "6" });
+  await expect(page.getByRole("img", { name: "Paths for zeros: 100 yd, 200 yd, 50 yd, Point blank" })).toBeVisible();
+  await expectValue(page, "Near zero", "27 yd");
+  await expectValue(page, "Far zero", "224 yd");
+  await expectValue(page, "Max range", "262 yd");
+  await expect(page.getByRole("row", { name: /^200 [\d.]+ low 0\.0 / })).toBeVisible();
+});
+
+test("a velocity is trued from an angle, clicks or a length, saved and reset", async ({ page, account }) => {
+  await seedLoad(account);
+  await openBallistics(page, account);
+  await pressButton(page, "True velocity");
+  await fillFields(page, { Distance: "150", "Observed drop": "0.3" });
+  await expect(page.getByRole("alert")).toContainText("too near the zero");
+  await fillFields(page, { Distance: "1000", "Observed drop": "115" });
+  await expect(page.getByRole("alert")).toContainText("Could not match");
+  await expect(getButton(page, "Save to load profile")).toBeDisabled();
+
+  for (const [unit, drop] of [
+    ["Clicks", "115"],
+    ["in", "414"],
+    ["MIL", "11,5"],
+  ]) {
+    await selectRadio(page, "Drop unit", unit);
+    await expect(getField(page, "Observed drop")).toHaveValue("");
+    await fillFields(page, { "Observed drop": drop });
+    await expectValue(page, "Corrected velocity", "2640 fps");
+  }
+  await expect(getText(page, /One click \(0\.1 MIL\) of error at this distance is \d+ fps/)).toBeVisible();
+  await pressButton(page, "Save to load profile");
+  await expect(getButton(page, /^Load profile 2640 fps trued/)).toBeVisible();
+  await fillFields(page, { Distance: "1000" });
+  await expectValue(page, "Elevation", "Up 115 clicks, Up 11.50 MIL");
+
+  await pressButton(page, "True velocity");
+  await pressButton(page, "Reset trued velocity");
+  await pressButton(page, "Back");
+  await expect(getButton(page, /^Load profile 2600 fps published/)).toBeVisible();
+});
