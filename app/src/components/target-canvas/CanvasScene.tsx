@@ -1,6 +1,6 @@
 import type { Point } from "@cloverleaf/core/groups";
 import type { ImagePoint } from "@cloverleaf/core/schema";
-import { Group, Line, type AnimatedProp, type SkFont } from "@shopify/react-native-skia";
+import { Group, Line, type AnimatedProp } from "@shopify/react-native-skia";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useDerivedValue, type DerivedValue } from "react-native-reanimated";
 import type { CanvasLine, CanvasMarker } from "./canvas-content";
@@ -16,11 +16,10 @@ export type CanvasSceneProps = PropsWithChildren<{
   lines: readonly CanvasLine[];
   draggedId: string | null;
   dragPoint: DerivedValue<ImagePoint>;
-  font: SkFont | null;
 }>;
 
 export const CanvasScene = (props: CanvasSceneProps): ReactNode => {
-  const { layout, viewport, markers, lines, draggedId, dragPoint, font, children } = props;
+  const { layout, viewport, markers, lines, draggedId, dragPoint, children } = props;
   const { width, height } = layout.content;
   const transform = useDerivedValue(() => {
     const origin = convertToViewPoint(layout, viewport.get(), { x: 0, y: 0 });
@@ -59,13 +58,7 @@ export const CanvasScene = (props: CanvasSceneProps): ReactNode => {
               : [{ translateX: marker.x * width }, { translateY: marker.y * height }]
           }
         >
-          <MarkerShape
-            marker={marker}
-            contentWidth={width}
-            strokeWidths={strokeWidths}
-            inverseZoom={inverseZoom}
-            font={font}
-          />
+          <MarkerShape marker={marker} contentWidth={width} strokeWidths={strokeWidths} inverseZoom={inverseZoom} />
         </Group>
       ))}
     </Group>

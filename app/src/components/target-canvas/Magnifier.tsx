@@ -37,7 +37,6 @@ export const Magnifier = (scene: CanvasSceneProps): ReactNode => {
           layout={{ view: BOUNDS, content: layout.content }}
           viewport={magnifiedViewport}
           lines={[]}
-          font={null}
         />
       </Group>
       <OutlinedStroke>

@@ -1,8 +1,7 @@
 import type { ImagePoint } from "@cloverleaf/core/schema";
-import { VT323_400Regular } from "@expo-google-fonts/vt323";
-import { Canvas, FilterMode, Image, MipmapMode, Points, useFont } from "@shopify/react-native-skia";
+import { Canvas, Group, Picture, Points } from "@shopify/react-native-skia";
 import { useEffect, useMemo, useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { useTheme } from "../../theme";
@@ -12,10 +11,10 @@ import type { CanvasBackground, CanvasLine, CanvasMarker } from "./canvas-conten
 import { CanvasScene } from "./CanvasScene";
 import { GridBackground } from "./GridBackground";
 import { Magnifier } from "./Magnifier";
-import { LABEL_FONT_SIZE } from "./MarkerShape";
+import { MarkerLabel } from "./MarkerLabel";
 import { OutlinedStroke } from "./OutlinedStroke";
 import { useCanvasGestures, type CanvasHandlers } from "./useCanvasGestures";
-import { useSkiaImage } from "./useSkiaImage";
+import { usePhotoPicture } from "./usePhotoPicture";
 import { clampViewport, computeLayout, fitViewport, FULL_VIEWPORT } from "./viewport";
 
 const ZOOM_STEP = 2;
@@ -40,8 +39,7 @@ export const TargetCanvas = ({
 }: Props): ReactNode => {
   useScanlineSuppression();
   const { colors } = useTheme();
-  const font = useFont(VT323_400Regular, LABEL_FONT_SIZE);
-  const image = useSkiaImage(background.kind === "photo" ? background.jpegBytes : null);
+  const picture = usePhotoPicture(background.kind === "photo" ? background.jpegBytes : null);
   const [viewSize, setViewSize] = useState({ width: 1, height: 1 });
   const aspectRatio = background.kind === "photo" ? background.widthPx / background.heightPx : 1;
   const layout = useMemo(() => computeLayout(viewSize, aspectRatio), [viewSize, aspectRatio]);
@@ -57,20 +55,15 @@ export const TargetCanvas = ({
     viewport.set(clampViewport({ x, y, zoom: viewport.get().zoom * factor }));
   };
 
-  const scene = { layout, viewport, markers, lines, draggedId, dragPoint, font };
+  const scene = { layout, viewport, markers, lines, draggedId, dragPoint };
   const backgroundLayer =
     background.kind === "grid" ? (
       <GridBackground sideLength={layout.content.width} cellCount={background.cellCount} colors={colors} />
     ) : (
-      image && (
-        <Image
-          image={image}
-          x={0}
-          y={0}
-          {...layout.content}
-          fit="fill"
-          sampling={{ filter: FilterMode.Linear, mipmap: MipmapMode.Linear }}
-        />
+      picture && (
+        <Group transform={[{ scaleX: layout.content.width }, { scaleY: layout.content.height }]}>
+          <Picture picture={picture} />
+        </Group>
       )
     );
 
@@ -98,6 +91,14 @@ export const TargetCanvas = ({
           </Canvas>
         </View>
       </GestureDetector>
+      {/* Hidden during a drag, when they could cover the magnifier. */}
+      <View aria-hidden pointerEvents="none" style={[StyleSheet.absoluteFill, { opacity: draggedId === null ? 1 : 0 }]}>
+        {markers
+          .filter((marker) => marker.label)
+          .map((marker) => (
+            <MarkerLabel key={marker.id} marker={marker} layout={layout} viewport={viewport} />
+          ))}
+      </View>
       <View className="absolute bottom-1 right-1 gap-0.5 bg-background">
         <IconButton hasBorder icon="plus" label="Zoom in" onPress={() => multiplyZoom(ZOOM_STEP)} />
         <IconButton hasBorder icon="minus" label="Zoom out" onPress={() => multiplyZoom(1 / ZOOM_STEP)} />

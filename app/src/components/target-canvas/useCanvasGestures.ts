@@ -53,6 +53,7 @@ export const useCanvasGestures = (
   const [draggedId, setDraggedId] = useState<string | null>(null);
   const panMode = useSharedValue<PanMode>({ kind: "pan" });
   const dragPoint = useSharedValue<ImagePoint>({ x: 0, y: 0 });
+  const focalPoint = useSharedValue<Point>({ x: 0, y: 0 });
   const lassoPath = useSharedValue(IDLE_LASSO);
   const draggableMarkers = markers.filter((marker) => marker.isDraggable);
   const isLassoEnabled = onLasso !== undefined;
@@ -113,9 +114,16 @@ export const useCanvasGestures = (
       if (isCompleted && mode.kind === "lasso") scheduleOnRN(reportLasso, lassoPath.get(), viewport.get());
       resetPanMode();
     });
-  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-    viewport.set(zoomViewport(layout, viewport.get(), scaleChange, { x: focalX, y: focalY }));
-  });
+  const pinch = Gesture.Pinch()
+    // The event's own focal point is relative to the window in a browser. Touches are always relative to the view.
+    .onTouchesMove(({ allTouches }) => {
+      const first = allTouches[0];
+      const second = allTouches[1];
+      if (first && second) focalPoint.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+    })
+    .onChange(({ scaleChange }) => {
+      viewport.set(zoomViewport(layout, viewport.get(), scaleChange, focalPoint.get()));
+    });
   const tap = Gesture.Tap()
     .maxDistance(TOUCH_SLOP)
     .onEnd(({ x, y }, isCompleted) => {

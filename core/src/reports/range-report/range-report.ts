@@ -7,6 +7,7 @@ import type { RangeReport, ReportTarget } from "./report-data";
 import { renderStringSection } from "./string-section";
 import { renderTargetFigure } from "./target-figure";
 
+/** The height of a figure lets two targets share a page. */
 const REPORT_STYLE = html`<style>
   .fact {
     display: flex;
@@ -37,7 +38,7 @@ const REPORT_STYLE = html`<style>
   .figure svg {
     display: block;
     width: 100%;
-    max-height: 125mm;
+    max-height: 96mm;
   }
   .figure text {
     font-weight: bold;
@@ -50,16 +51,9 @@ const REPORT_STYLE = html`<style>
     flex: 1;
   }
   .close-ups {
-    display: flex;
-    flex: 0 0 61mm;
-    flex-wrap: wrap;
-    gap: 3mm;
-  }
-  .close-ups.paired {
-    flex-basis: 84mm;
-  }
-  .paired svg {
-    width: 40mm;
+    display: grid;
+    flex: 0 0 92mm;
+    gap: 2mm;
   }
   .groups {
     font-size: 9pt;

@@ -5,7 +5,7 @@ import { html, type Html } from "../html";
 import type { ReportTarget } from "./report-data";
 
 /** More close-ups than this do not fit beside the photo. */
-const MAX_CLOSE_UP_COUNT = 8;
+const MAX_CLOSE_UP_COUNT = 9;
 
 /** A rectangle of the photo, in pixels. `unitPx` is the width of a stroke, which scales every symbol and label. */
 type FigureView = { x: number; y: number; width: number; height: number; unitPx: number };
@@ -40,7 +40,7 @@ export const renderTargetFigure = (target: ReportTarget, imageId: string, units:
       <path
         d="${`M${center.x - crossSide / 2} ${center.y - crossSide / 2}l${crossSide} ${crossSide}m0 ${-crossSide}l${-crossSide} ${crossSide}`}"
       />
-      ${aim && [renderCircle(aim, arm / 2), html`<path class="aim" d="${`M${aim.x - arm} ${aim.y}h${2 * arm}M${aim.x} ${aim.y - arm}v${2 * arm}`}" />`]}`;
+      ${aim && [renderCircle(aim, arm / 2), html`<path d="${`M${aim.x - arm} ${aim.y}h${2 * arm}M${aim.x} ${aim.y - arm}v${2 * arm}`}" />`]}`;
   };
 
   const renderView = (
@@ -91,8 +91,9 @@ export const renderTargetFigure = (target: ReportTarget, imageId: string, units:
     layouts,
   );
   const hasCloseUps = layouts.length > 0 && layouts.length <= MAX_CLOSE_UP_COUNT;
+  const gridStyle = `grid-template-columns: repeat(${Math.ceil(Math.sqrt(layouts.length))}, 1fr)`;
   return html`<div class="figure">
     <div class="overview">${overview}</div>
-    ${hasCloseUps && html`<div class="close-ups ${layouts.length > 2 && "paired"}">${layouts.map(renderCloseUp)}</div>`}
+    ${hasCloseUps && html`<div class="close-ups" style="${gridStyle}">${layouts.map(renderCloseUp)}</div>`}
   </div>`;
 };

@@ -76,9 +76,7 @@ export const PhotoCapture = ({ onPhoto }: Props): ReactNode => {
         <EmptyMessage {...problem} />
       ) : (
         <>
-          <AppText className="px-2 pb-1 text-center">
-            Hold the phone level and square-on, with the sheet's edges in view
-          </AppText>
+          <AppText className="px-2 pb-1 text-center">Hold the phone upright and square to the whole sheet</AppText>
           <View className="flex-1 bg-surface">
             {cameraState !== "requesting" && (
               <photos.CameraPreview

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { AppText, Banner, KeyNumber, ValueRow } from "../../../components";
 import { useAppNavigation, useLogbookQuery, useUnits } from "../../../hooks";
 import {
@@ -9,16 +9,25 @@ import {
   getGroupGear,
   type LoggedGroup,
 } from "../../../services/targets";
+import { useGlyphWidth } from "../../../theme";
 import type { AnalysisEditor } from "./useAnalysisEditor";
 import { ZeroAdviceRows } from "./ZeroAdviceRows";
 
 type Props = { editor: AnalysisEditor; group: LoggedGroup };
+
+/** The padding and borders on both sides of a key number. */
+const HORIZONTAL_INSET = 60;
+
+const useFittedSize = (text: string): "key" | "title" =>
+  text.length * useGlyphWidth("key") <= useWindowDimensions().width - HORIZONTAL_INSET ? "key" : "title";
 
 /** The clicks to dial, or what is missing for them. */
 const Correction = ({ editor, group }: Props): ReactNode => {
   const navigation = useAppNavigation();
   const { tripId } = editor.photo;
   const { gun } = useLogbookQuery((logbook) => getGroupGear(logbook, tripId, group.stringId), [tripId, group.stringId]);
+  const clicksText = formatClickCorrection(group);
+  const textSize = useFittedSize(clicksText ?? "");
   if (!group.aimPoint) {
     return (
       <Banner
@@ -43,11 +52,10 @@ const Correction = ({ editor, group }: Props): ReactNode => {
       />
     );
   }
-  const clicksText = formatClickCorrection(group);
   if (clicksText === null) return null;
   return (
     <View className="gap-2 border-2 border-foreground px-3 py-2">
-      <KeyNumber label="Clicks to the aim point" value={clicksText} />
+      <KeyNumber size={textSize} label="Clicks to the aim point" value={clicksText} />
       {group.isOffsetWithinScatter === true && (
         <AppText size="help">The offset is within the group's own scatter. Fire more shots before you dial.</AppText>
       )}
@@ -59,13 +67,15 @@ const Correction = ({ editor, group }: Props): ReactNode => {
 export const GroupResult = ({ editor, group }: Props): ReactNode => {
   const units = useUnits();
   const { sizeIn, meanRadiusIn, centerUncertaintyIn, clickValue, clickUnit } = group;
+  const sizeText = units.formatQuantity("length", sizeIn);
   const angleText = formatGroupAngle(group, units);
+  const textSize = useFittedSize(sizeText + (angleText ?? ""));
   return (
     <>
       {sizeIn !== null && (
         <View className="flex-row flex-wrap justify-between gap-x-4">
-          <KeyNumber label="Group size" value={units.formatQuantity("length", sizeIn)} />
-          {angleText !== null && <KeyNumber label="Angle" value={angleText} />}
+          <KeyNumber size={textSize} label="Group size" value={sizeText} />
+          {angleText !== null && <KeyNumber size={textSize} label="Angle" value={angleText} />}
         </View>
       )}
       <Correction editor={editor} group={group} />

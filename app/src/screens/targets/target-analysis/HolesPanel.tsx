@@ -77,7 +77,8 @@ export const HolesPanel = ({ editor }: Props): ReactNode => {
           {confirmedHoles.length < draft.holes.length && (
             <Button
               variant="destructive"
-              label="Clear found holes"
+              label="Clear found"
+              accessibleName="Clear found holes"
               onPress={() => editDraft((latestDraft) => ({ ...latestDraft, holes: confirmedHoles }))}
             />
           )}

@@ -91,7 +91,7 @@ export const ScalePanel = ({ editor }: Props): ReactNode => (
       label="Scale method"
       options={[
         { value: "marks", label: "2 marks" },
-        { value: "corners", label: "4 corners, if angled" },
+        { value: "corners", label: "Angled: 4 corners" },
       ]}
       value={editor.draft.isSheetMode ? "corners" : "marks"}
       onChange={(method) => editor.setFields({ isSheetMode: method === "corners" })}

@@ -1,5 +1,5 @@
 import type { Row } from "@cloverleaf/core/schema";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { MissingRecordScreen, Screen, TabStrip } from "../../../components";
 import { useRow, type ScreenProps } from "../../../hooks";
 import { AnalysisCanvas } from "./AnalysisCanvas";
@@ -17,7 +17,9 @@ const PhotoAnalysis = ({ photo }: { photo: Row<"targetPhotos"> }): ReactNode => 
   );
 };
 
-export const TargetAnalysisScreen = ({ route }: ScreenProps<"TargetAnalysis">): ReactNode => {
+export const TargetAnalysisScreen = ({ route, navigation }: ScreenProps<"TargetAnalysis">): ReactNode => {
+  // On iOS the swipe back would take over a drag to the right.
+  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
   const photo = useRow("targetPhotos", route.params.photoId);
   return photo ? <PhotoAnalysis key={photo.id} photo={photo} /> : <MissingRecordScreen noun="photo" />;
 };

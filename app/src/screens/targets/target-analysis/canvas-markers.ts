@@ -21,7 +21,7 @@ export const createHoleMarkers = (
       diameter: bulletDiameterIn
         ? mapping.computeHoleDiameterPx(bulletDiameterIn, { x, y }) / photo.widthPx
         : undefined,
-      label: stack.length > 1 ? `×${stack.length}` : undefined,
+      label: stack.length > 1 && step !== "Groups" ? `×${stack.length}` : undefined,
       isSelected: stack.some(isSelected),
       isDraggable: step === "Holes",
     };
@@ -34,14 +34,15 @@ export const createGroupOverlay = (
   units: UnitFormatter,
 ): { markers: CanvasMarker[]; lines: CanvasLine[] } => {
   const { step, groups, selectedGroup } = editor;
-  const markers = createHoleMarkers(editor, mapping, (hole) => hole.groupId === selectedGroup?.id);
+  const highlightedId = step === "Groups" && groups.length > 1 ? selectedGroup?.id : undefined;
+  const markers = createHoleMarkers(editor, mapping, (hole) => hole.groupId === highlightedId);
   const lines: CanvasLine[] = [];
   groups.forEach((group, index) => {
     const { center, aimPoint, sizeLine, captionPoint } = computeGroupLayout(group, mapping);
-    const isSelected = group === selectedGroup;
+    const isSelected = group.id === highlightedId;
     const label = [
       groups.length > 1 && index + 1,
-      group.sizeIn !== null && units.formatQuantity("length", group.sizeIn),
+      step === "Result" && group.sizeIn !== null && units.formatQuantity("length", group.sizeIn),
     ]
       .filter(Boolean)
       .join(": ");

@@ -14,7 +14,7 @@ import {
 import { createGroupOverlay, createHoleMarkers } from "./canvas-markers";
 import type { AnalysisEditor } from "./useAnalysisEditor";
 
-/** What the canvas shows in one step, what its gestures do, and the line that tells the user so. */
+/** What the canvas shows in one step, what its gestures do, and an instruction that fits one line. */
 type StepCanvas = Omit<ComponentProps<typeof TargetCanvas>, "label" | "background"> & { instruction: string | null };
 
 const createScaleCanvas = ({ draft, editDraft }: AnalysisEditor): StepCanvas => {
@@ -27,7 +27,7 @@ const createScaleCanvas = ({ draft, editDraft }: AnalysisEditor): StepCanvas => 
     isDraggable: true,
   }));
   return {
-    instruction: isSheetMode ? "Drag the marks to the sheet's corners" : "Drag the marks a known distance apart",
+    instruction: isSheetMode ? "Drag marks to the sheet corners" : "Drag marks to a known length",
     markers,
     lines: [{ points: markers, isClosed: isSheetMode }],
     onMoveMarker: (markerId, point) =>
@@ -38,7 +38,7 @@ const createScaleCanvas = ({ draft, editDraft }: AnalysisEditor): StepCanvas => 
 const createHolesCanvas = (editor: AnalysisEditor, mapping: TargetMapping): StepCanvas => {
   const { photo, selectedHole, editDraft, setSelectedId } = editor;
   return {
-    instruction: "Tap to add or pick a hole, drag to move",
+    instruction: "Tap to add or pick, drag to move",
     markers: createHoleMarkers(editor, mapping, (hole) => hole === selectedHole),
     onTap: (point, marker) => {
       setSelectedId(marker && !marker.isSelected ? marker.id : null);
@@ -57,7 +57,7 @@ const findMarkerGroupId = ({ draft, groups }: AnalysisEditor, marker: CanvasMark
 };
 
 const getGroupsInstruction = ({ groups, selectedGroup, isLassoActive }: AnalysisEditor): string => {
-  if (isLassoActive) return "Draw a loop around one group's holes";
+  if (isLassoActive) return "Draw a loop around one group";
   if (!selectedGroup) return "No groups yet";
   if (selectedGroup.aimPoint) return "Drag an aim point to adjust it";
   return groups.length > 1 ? `Tap the aim point of group ${groups.indexOf(selectedGroup) + 1}` : "Tap the aim point";
@@ -85,8 +85,8 @@ const createGroupsCanvas = (editor: AnalysisEditor, mapping: TargetMapping, unit
       if (!selectedGroup) return;
       setAimPoint(selectedGroup.id, point);
       // One tap for each bull sets every aim point of a sheet.
-      const nextGroup = groups.find((group) => group !== selectedGroup && !group.aimPoint);
-      if (nextGroup && !selectedGroup.aimPoint) setSelectedId(nextGroup.id);
+      const nextGroup = groups.find((group) => group !== selectedGroup && !group.aimPoint) ?? groups[0]!;
+      if (!selectedGroup.aimPoint) setSelectedId(nextGroup.id);
     },
   };
 };

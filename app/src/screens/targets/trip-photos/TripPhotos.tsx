@@ -20,7 +20,7 @@ const describeGroups = (groups: readonly LoggedGroup[], units: UnitFormatter): s
   const formatResult = (group: LoggedGroup): string =>
     group.sizeIn === null ? (formatGroupOffset(group, units) ?? "No aim point") : formatGroupSize(group, units);
   const [firstGroup] = groups;
-  if (!firstGroup) return ["Not measured yet"];
+  if (!firstGroup) return ["Not measured"];
   if (groups.length === 1)
     return [formatResult(firstGroup), formatClickCorrection(firstGroup) ?? formatCount(firstGroup.holeCount, "shot")];
   const lines = groups.map((group, index) => `${index + 1}: ${formatResult(group)}`);
@@ -28,6 +28,8 @@ const describeGroups = (groups: readonly LoggedGroup[], units: UnitFormatter): s
     ? lines
     : [...lines.slice(0, MAX_LINE_COUNT - 1), `and ${lines.length - MAX_LINE_COUNT + 1} more`];
 };
+
+const preventBreakInAngle = (line: string): string => line.replace(/ (?=MOA|MIL)/, "\u00a0");
 
 type Props = { tripId: string };
 
@@ -62,7 +64,7 @@ export const TripPhotos = ({ tripId }: Props): ReactNode => {
                 <View className="p-1">
                   {lines.map((line) => (
                     <AppText key={line} size={line.length > MAX_BODY_LINE_LENGTH ? "help" : "body"}>
-                      {line}
+                      {preventBreakInAngle(line)}
                     </AppText>
                   ))}
                 </View>

@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import Animated, { useAnimatedStyle, type DerivedValue } from "react-native-reanimated";
+import { GLYPH_WIDTH_RATIO, PHOTO_MARKER_COLORS } from "../../theme";
+import { AppText } from "../app-text/AppText";
+import type { CanvasMarker } from "./canvas-content";
+import { MARKER_GLYPHS } from "./MarkerShape";
+import { getMarkerColor } from "./OutlinedStroke";
+import { convertToViewPoint, type CanvasLayout, type Viewport } from "./viewport";
+
+/** Fixed, because larger labels would cover the neighbouring holes. */
+const FONT_SIZE = 18;
+const HORIZONTAL_PADDING = 3;
+
+type Props = { marker: CanvasMarker; layout: CanvasLayout; viewport: DerivedValue<Viewport> };
+
+/** A view over the canvas, so that it uses the font that the app has loaded already. */
+export const MarkerLabel = ({ marker, layout, viewport }: Props): ReactNode => {
+  const { x, y, kind, diameter, label = "", isSelected } = marker;
+  const { ringRadius = 0 } = MARKER_GLYPHS[kind];
+  const width = label.length * FONT_SIZE * GLYPH_WIDTH_RATIO + 2 * HORIZONTAL_PADDING;
+  const positionStyle = useAnimatedStyle(() => {
+    const center = convertToViewPoint(layout, viewport.get(), { x, y });
+    const offset = Math.SQRT1_2 * (diameter ? (diameter * layout.content.width * viewport.get().zoom) / 2 : ringRadius);
+    return { transform: [{ translateX: center.x + offset }, { translateY: center.y - offset }] };
+  });
+  const left = kind === "caption" ? -width / 2 : 0;
+  return (
+    <Animated.View
+      style={[
+        { position: "absolute", left, top: -FONT_SIZE - 1, width, backgroundColor: PHOTO_MARKER_COLORS.outline },
+        positionStyle,
+      ]}
+    >
+      <AppText
+        allowFontScaling={false}
+        className="text-center"
+        style={{ fontSize: FONT_SIZE, lineHeight: FONT_SIZE, color: getMarkerColor(isSelected) }}
+      >
+        {label}
+      </AppText>
+    </Animated.View>
+  );
+};
