@@ -7,7 +7,7 @@ import { expandBounds, getLocalRange, listCells, type Plane } from "./plane";
 import { getMedian } from "./quantile";
 import {
   getSimilarFraction,
-  hasLostOutline,
+  measureOutlineLoss,
   includesTransition,
   measureTransition,
   type Transition,
@@ -100,8 +100,9 @@ export const classifyBlob = function* (
   yield;
   const isKnownChange = includesTransition(transitions, before, after);
   const isReversal = includesTransition(transitions, after, before);
-  if (isReversal && !isKnownChange && isWholeHole(blob, holeDiameter)) return "removed-hole";
-  if (!hasLostOutline(blob, map)) return "hole";
+  const outlineLoss = measureOutlineLoss(blob, map);
+  if (outlineLoss > 0.5 && isReversal && !isKnownChange && isWholeHole(blob, holeDiameter)) return "removed-hole";
+  if (outlineLoss <= 2) return "hole";
   const paperFraction = getSimilarFraction(blob, map.frame, map, holeDiameter);
   const isBlank = paperFraction > 0.8;
   const hasBecomePaper =

@@ -21,8 +21,8 @@ export const includesTransition = (transitions: readonly Transition[], before: n
       Math.abs(known.before - before) + Math.abs(known.after - after) < Math.abs(known.after - known.before) / 2,
   );
 
-/** A new hole adds an outline where the reference was smooth; a removed hole leaves smooth paper where it had one. */
-export const hasLostOutline = (blob: Blob, map: ChangeMap): boolean => {
+/** Returns the ratio of lost to gained edges. A new hole adds an outline; a removed hole leaves smooth paper. */
+export const measureOutlineLoss = (blob: Blob, map: ChangeMap): number => {
   const gain = map.illumination.exposure.gain * getTileGain(blob, map);
   const noiseRange = 2 * Math.min(...map.noiseTolerances);
   let addedEdges = 0;
@@ -34,7 +34,7 @@ export const hasLostOutline = (blob: Blob, map: ChangeMap): boolean => {
     if (change > 0) addedEdges += change * change;
     else removedEdges += change * change;
   }
-  return removedEdges > 2 * addedEdges;
+  return removedEdges / addedEdges;
 };
 
 /** Returns the fraction of the blob's surroundings in `plane` that have the blob's own brightness. */
