@@ -36,6 +36,8 @@ export const createSceneTracker = function* (firstFrame: Plane, holeDiameter: nu
   let motion = NO_MOTION;
   let offsets = getRigidOffsets(grid.tiles, firstFrame, motion);
   let reference = yield* warpTiles(firstFrame, grid.tiles, offsets);
+  /** The reference with its holes but without averaging. */
+  let anchor = reference.data.slice();
   let keyframe = yield* createKeyframe(reference);
   /** The previous frame, kept only while part of the reference is obstructed. */
   let provisionalReference: AlignedFrame | null = null;
@@ -88,7 +90,9 @@ export const createSceneTracker = function* (firstFrame: Plane, holeDiameter: nu
       stillFrameCount = 0;
       const nextKeyframe = yield* createKeyframe(map.frame);
       // A covered lens is no target, however long it stays.
-      if (newHoles.length > 0 || hasEdges(nextKeyframe)) [keyframe, reference] = [nextKeyframe, map.frame];
+      if (newHoles.length > 0 || hasEdges(nextKeyframe)) {
+        [keyframe, reference, anchor] = [nextKeyframe, map.frame, map.frame.data.slice()];
+      }
     }
     return [...confirmedHoles, ...newHoles];
   };
@@ -96,7 +100,7 @@ export const createSceneTracker = function* (firstFrame: Plane, holeDiameter: nu
   const findNewHoles = function* (frame: Plane): SlicedTask<PixelPoint[]> {
     const pyramid = yield* buildPyramid(frame);
     const main = (yield* trackMotion(keyframe, pyramid)) ? yield* compareWith(reference, frame) : null;
-    if (main) yield* updateReference(main);
+    if (main) yield* updateReference(main, anchor);
     transitions = [...transitions, ...(main?.transitions ?? [])].slice(-MAX_TRANSITION_COUNT);
     let holes = main?.holes ?? [];
     if (main?.obstructedTiles.size === 0) {
