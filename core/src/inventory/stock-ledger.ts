@@ -5,6 +5,7 @@ export type StockEvent = {
   recordedAt: number;
   quantity: number;
   totalPrice?: number | null;
+  usageCutoffAt?: number | null;
 };
 
 export type LedgerLine = {
@@ -31,6 +32,18 @@ const compareEvents = (first: StockEvent, second: StockEvent): number =>
   KIND_RANKS[first.kind] - KIND_RANKS[second.kind] ||
   (first.id < second.id ? -1 : 1);
 
+/** Moves a usage to the side of `count` that its `usageCutoffAt` specifies. */
+const applyUsageCutoff = (event: StockEvent, count: StockEvent): StockEvent => {
+  const isReflected = event.recordedAt < (count.usageCutoffAt ?? count.recordedAt);
+  if (event.kind !== "usage" || isReflected === event.recordedAt < count.recordedAt) return event;
+  return { ...event, recordedAt: isReflected ? count.recordedAt - 1 : count.recordedAt };
+};
+
+const sortEvents = (events: readonly StockEvent[]): StockEvent[] => {
+  const counts = events.filter((event) => event.kind === "count" && event.usageCutoffAt != null).sort(compareEvents);
+  return events.map((event) => counts.reduce(applyUsageCutoff, event)).sort(compareEvents);
+};
+
 /** Removes floating-point residue, which would report an exactly emptied container as a shortfall. */
 export const roundQuantity = (quantity: number): number => Math.round(quantity * 1e6) / 1e6;
 
@@ -39,7 +52,7 @@ export const replayStock = (events: readonly StockEvent[]): StockLedger => {
   const lines: LedgerLine[] = [];
   const prices: StockLedger["prices"][number][] = [];
   let quantity = 0;
-  for (const event of [...events].sort(compareEvents)) {
+  for (const event of sortEvents(events)) {
     let shortfall = 0;
     if (event.kind === "count") {
       quantity = event.quantity;

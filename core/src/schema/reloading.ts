@@ -2,17 +2,23 @@ import { z } from "zod";
 import {
   ballisticCoefficientSchema,
   baseRowSchema,
+  bulletDiameterInSchema,
   bulletGrSchema,
+  bulletLengthInSchema,
   chargeGrSchema,
   createRangeSchema,
+  distanceYdSchema,
   dragModelSchema,
+  gunTypeSchema,
   idSchema,
   nameSchema,
   notesSchema,
   priceSchema,
   shortTextSchema,
   timestampSchema,
+  velocityFpsSchema,
 } from "./fields";
+import { deriveId } from "./ids";
 
 /** Grains for powder, otherwise a count. */
 const stockQuantitySchema = createRangeSchema(0, 5_000_000);
@@ -38,10 +44,14 @@ export const stockEntrySchema = baseRowSchema.extend({
   totalPrice: priceSchema.nullish(),
   lot: shortTextSchema.nullish(),
   recordedAt: timestampSchema,
+  /** A count already reflects the strings that ended before this time. Defaults to `recordedAt`. */
+  usageCutoffAt: timestampSchema.nullish(),
 });
 
+/** Holds every field of the recipe's ammo row, which is a copy for pickers and Ballistics. */
 export const recipeSchema = baseRowSchema.extend({
   name: nameSchema,
+  type: gunTypeSchema.nullish(),
   caliber: shortTextSchema.nullish(),
   powderId: idSchema.nullish(),
   primerId: idSchema.nullish(),
@@ -53,13 +63,19 @@ export const recipeSchema = baseRowSchema.extend({
   baseToOgiveIn: cartridgeLengthInSchema.nullish(),
   bc: ballisticCoefficientSchema.nullish(),
   bcModel: dragModelSchema.nullish(),
+  velocityFps: velocityFpsSchema.nullish(),
+  bulletDiameterIn: bulletDiameterInSchema.nullish(),
+  bulletLengthIn: bulletLengthInSchema.nullish(),
   notes: notesSchema.nullish(),
 });
+
+export const deriveRecipeAmmoId = (recipeId: string): string => deriveId(recipeId, "ammo");
 
 export const ladderTestSchema = baseRowSchema.extend({
   name: nameSchema,
   recipeId: idSchema,
   gunId: idSchema.nullish(),
+  distanceYd: distanceYdSchema.nullish(),
   notes: notesSchema.nullish(),
 });
 

@@ -1,0 +1,68 @@
+import {
+  computeStockCapacity,
+  getStockStatus,
+  type Handload,
+  type StockCapacity,
+  type StockItem,
+  type StockStatus,
+} from "@cloverleaf/core/inventory";
+import type { Row } from "@cloverleaf/core/schema";
+import type { LogbookReader } from "../store";
+import { getInventory, listShortfalls } from "./inventory";
+
+/** `quantity` is undefined for an untracked item. */
+export type StockLevel = StockItem & { quantity: number | undefined; status: StockStatus };
+
+export type StockWarnings = { shortfalls: { item: StockItem; quantity: number }[]; lowItems: StockLevel[] };
+
+const convertAmmo = ({ id, name, lot, lowStockQuantity }: Row<"ammo">): StockItem => ({
+  id,
+  name,
+  lot,
+  lowStockQuantity,
+  kind: "ammo",
+  unit: "count",
+});
+
+export const getStockItem = (logbook: LogbookReader, itemId: string): StockItem | undefined => {
+  const ammo = logbook.getRow("ammo", itemId);
+  return ammo ? convertAmmo(ammo) : logbook.getRow("components", itemId);
+};
+
+/** Returns every component, and the factory ammo that is tracked. Archived items are left out. */
+export const listStockLevels = (logbook: LogbookReader): StockLevel[] => {
+  const inventory = getInventory(logbook);
+  const trackedAmmo = logbook.listRows("ammo").filter(({ id }) => inventory.has(id));
+  return [...logbook.listRows("components"), ...trackedAmmo.map(convertAmmo)].map((item) => {
+    const quantity = inventory.get(item.id)?.quantity;
+    return { ...item, quantity, status: getStockStatus(item, quantity) };
+  });
+};
+
+/** Returns the rounds of `handload` that the stock allows. An archived component is treated as untracked. */
+export const getStockCapacity = (
+  logbook: LogbookReader,
+  handload: Handload,
+  inventory = getInventory(logbook),
+): StockCapacity | null => {
+  const [powderId, primerId, bulletId] = [handload.powderId, handload.primerId, handload.bulletId].map((id) =>
+    id && !logbook.isDeleted("components", id) ? id : null,
+  );
+  return computeStockCapacity(inventory, { chargeGr: handload.chargeGr, powderId, primerId, bulletId });
+};
+
+/** Returns the items that the counted strings `stringIds` exceeded, and those that they left low or depleted. */
+export const getStockWarnings = (logbook: LogbookReader, stringIds: readonly string[]): StockWarnings => {
+  const inventory = getInventory(logbook);
+  const levels = listStockLevels(logbook);
+  return {
+    shortfalls: listShortfalls(logbook, stringIds).flatMap(({ itemId, quantity }) => {
+      const item = levels.find(({ id }) => id === itemId);
+      return item ? { item, quantity } : [];
+    }),
+    lowItems: levels.filter(
+      ({ id, status }) =>
+        status !== "available" && inventory.get(id)?.lines.some(({ event }) => stringIds.includes(event.id)),
+    ),
+  };
+};

@@ -1,0 +1,70 @@
+import type { Row } from "@cloverleaf/core/schema";
+import type { LogbookReader, Transaction } from "../store";
+import { listPhotoGroups } from "../targets";
+import { getRecipeSnapshot } from "../trips";
+import { findStringStep, getStepGroup, listLadderSteps } from "./ladder-steps";
+
+/** Returns the strings in no other ladder: those of `ammoId` first, and then newest first. */
+export const listLinkableStrings = (logbook: LogbookReader, ladderTestId: string, ammoId: string): Row<"shotStrings">[] => {
+  const otherSteps = logbook.listRows("ladderSteps").filter((step) => step.ladderTestId !== ladderTestId);
+  const unavailableIds = new Set(otherSteps.map((step) => step.stringId));
+  const shotStrings = logbook
+    .listRows("shotStrings")
+    .filter(({ id }) => !unavailableIds.has(id))
+    .sort((first, second) => second.startedAt - first.startedAt);
+  return [
+    ...shotStrings.filter((shotString) => shotString.ammoId === ammoId),
+    ...shotStrings.filter((shotString) => shotString.ammoId !== ammoId),
+  ];
+};
+
+/** Moves `shotString` to `step`, and gives it the step's charge and the ladder's `ammoId` so that stock follows. */
+export const linkLadderString = (
+  transaction: Transaction,
+  logbook: LogbookReader,
+  { step, shotString, ammoId }: { step: Row<"ladderSteps">; shotString: Row<"shotStrings">; ammoId: string },
+): void => {
+  const previousStep = findStringStep(logbook, shotString.id);
+  if (previousStep && previousStep.id !== step.id)
+    transaction.updateRow("ladderSteps", previousStep, { stringId: null, groupId: null });
+  transaction.updateRow("ladderSteps", step, { stringId: shotString.id });
+  transaction.updateRow("shotStrings", shotString, {
+    ...(shotString.ammoId !== ammoId && { ...getRecipeSnapshot(logbook, ammoId), ammoId }),
+    chargeGr: step.chargeGr,
+  });
+};
+
+/** The id of a group of one photo for each step id. */
+export type SheetAssignment = Record<string, string | null>;
+
+/** Keeps the existing links to `photoId`, and gives its other groups, in order, to the charges that have no group. */
+export const proposeSheetAssignment = (logbook: LogbookReader, ladderTestId: string, photoId: string): SheetAssignment => {
+  const links = listLadderSteps(logbook, ladderTestId).map((step) => ({ step, group: getStepGroup(logbook, step) }));
+  const freeGroups = listPhotoGroups(logbook, photoId).filter(({ id }) => links.every(({ group }) => group?.id !== id));
+  return Object.fromEntries(
+    links.map(({ step, group }) => {
+      const proposedGroup = group ?? freeGroups.shift();
+      return [step.id, proposedGroup?.photoId === photoId ? proposedGroup.id : null];
+    }),
+  );
+};
+
+/** Replaces the ladder's links to the groups of `photoId`. Each group also joins the string of its step. */
+export const linkSheetGroups = (
+  transaction: Transaction,
+  logbook: LogbookReader,
+  { ladderTestId, photoId, assignment }: { ladderTestId: string; photoId: string; assignment: SheetAssignment },
+): void => {
+  const steps = listLadderSteps(logbook, ladderTestId);
+  const groups = logbook.listChildRows("groups", photoId);
+  for (const step of steps) {
+    const groupId = assignment[step.id] ?? null;
+    if (groupId || groups.some(({ id }) => id === step.groupId)) transaction.updateRow("ladderSteps", step, { groupId });
+  }
+  for (const group of groups) {
+    const step = steps.find(({ id }) => assignment[id] === group.id);
+    const stringId = logbook.getRow("shotStrings", step?.stringId)?.id ?? null;
+    const wasInLadder = group.stringId != null && steps.some((other) => other.stringId === group.stringId);
+    if (stringId || wasInLadder) transaction.updateRow("groups", group, { stringId });
+  }
+};

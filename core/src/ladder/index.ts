@@ -1,0 +1,2 @@
+export * from "./charge-list";
+export * from "./ladder-results";
