@@ -1,0 +1,44 @@
+import { STOCK_KIND_TEXTS } from "@cloverleaf/core/inventory";
+import { joinMetadata } from "@cloverleaf/core/units";
+import type { ReactNode } from "react";
+import { AppText, Artwork, Button, DangerZone, LinkRow, MissingRecordScreen, RecordHeading, Screen, Section, sortByName } from "../../../components";
+import { useLogbookQuery, useRow, useRows, type ScreenProps } from "../../../hooks";
+import { StockSections } from "../stock/StockSections";
+
+export const ComponentDetailScreen = ({ route, navigation }: ScreenProps<"ComponentDetail">): ReactNode => {
+  const { componentId } = route.params;
+  const component = useRow("components", componentId);
+  const isArchived = useLogbookQuery((logbook) => logbook.isDeleted("components", componentId), [componentId]);
+  const allRecipes = useRows("recipes");
+  if (!component) return <MissingRecordScreen noun="component" />;
+
+  const { kind, name, lot, notes } = component;
+  const recipes = sortByName(allRecipes.filter((recipe) => recipe[`${kind}Id`] === componentId));
+  return (
+    <Screen
+      title={STOCK_KIND_TEXTS[kind].label}
+      footer={<Button variant="primary" label={`Edit ${kind}`} onPress={() => navigation.navigate("ComponentEditor", { componentId })} />}
+    >
+      <RecordHeading title={name} subtitle={joinMetadata([lot && `Lot ${lot}`, kind === "brass" && "Reused, so firing takes none"])} tag={isArchived ? "Deleted" : undefined} />
+      <Artwork name={kind} size="large" />
+      <StockSections itemId={componentId} />
+      {recipes.length > 0 && (
+        <Section title="Recipes" isCompact>
+          {recipes.map((recipe) => (
+            <LinkRow key={recipe.id} label={recipe.name} onPress={() => navigation.navigate("RecipeDetail", { recipeId: recipe.id })} />
+          ))}
+        </Section>
+      )}
+      {notes ? <Section title="Notes"><AppText>{notes}</AppText></Section> : null}
+      {!isArchived && (
+        <DangerZone
+          noun={kind}
+          recordName={name}
+          consequence="It leaves your inventory. Recipes and old strings still name it."
+          deleteRecord={(transaction) => transaction.deleteRow("components", component)}
+          onDeleted={navigation.goBack}
+        />
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,62 @@
+import { renderLadderReport } from "@cloverleaf/core/reports";
+import { formatCount, joinMetadata } from "@cloverleaf/core/units";
+import type { ReactNode } from "react";
+import { AppText, Button, DangerZone, LinkRow, MissingRecordScreen, PrintButtons, RecordHeading, Screen, Section } from "../../../components";
+import { useLogbookQuery, useRow, useSession, useUnits, type ScreenProps } from "../../../hooks";
+import { getLadderReport } from "../../../services/reloading";
+import { useStringActions } from "../../trips/useStringActions";
+import { listStepSummaries } from "../reloading-text";
+import { ChargeGrid } from "./ChargeGrid";
+import { LadderResults } from "./LadderResults";
+
+export const LadderDetailScreen = ({ route, navigation }: ScreenProps<"LadderDetail">): ReactNode => {
+  const { ladderTestId } = route.params;
+  const { store } = useSession();
+  const units = useUnits();
+  const { endStrings } = useStringActions();
+  const ladderTest = useRow("ladderTests", ladderTestId);
+  const recipe = useRow("recipes", ladderTest?.recipeId);
+  const gun = useRow("guns", ladderTest?.gunId);
+  const summaries = useLogbookQuery((logbook) => listStepSummaries(logbook, ladderTestId, units), [ladderTestId, units]);
+  if (!ladderTest) return <MissingRecordScreen noun="ladder" />;
+
+  const { name, distanceYd, recipeId, notes } = ladderTest;
+  const recordingStrings = summaries.flatMap(({ shotString }) => (shotString?.state === "recording" ? shotString : []));
+  const printButtons = (
+    <PrintButtons
+      isPrimary={recordingStrings.length === 0}
+      printLabel="Print ladder"
+      documentName={name}
+      renderHtml={() => renderLadderReport(getLadderReport(store, ladderTest), units)}
+    />
+  );
+  const footer =
+    recordingStrings.length > 0 ? (
+      <Button variant="primary" label={`End ${formatCount(recordingStrings.length, "string")}`} onPress={() => endStrings(recordingStrings)} />
+    ) : (
+      printButtons
+    );
+
+  return (
+    <Screen title="Ladder" footer={footer}>
+      <RecordHeading title={name} subtitle={joinMetadata([recipe?.name, gun?.name, distanceYd != null && units.formatQuantity("distance", distanceYd)])} />
+      <ChargeGrid summaries={summaries} />
+      <LadderResults ladderTestId={ladderTestId} summaries={summaries} />
+      <Section title="Setup" isCompact>
+        {notes ? <AppText>{notes}</AppText> : null}
+        <LinkRow label="Link strings" onPress={() => navigation.navigate("LadderStrings", { ladderTestId })} />
+        <LinkRow label="Link groups" onPress={() => navigation.navigate("LadderSheet", { ladderTestId })} />
+        <LinkRow label="Edit ladder" onPress={() => navigation.navigate("LadderEditor", { ladderTestId })} />
+        <LinkRow label="Recipe" value={recipe?.name} onPress={() => navigation.navigate("RecipeDetail", { recipeId })} />
+      </Section>
+      {recordingStrings.length > 0 && printButtons}
+      <DangerZone
+        noun="ladder"
+        recordName={name}
+        consequence="Its strings and groups stay in their trips."
+        deleteRecord={(transaction) => transaction.deleteRow("ladderTests", ladderTest)}
+        onDeleted={navigation.goBack}
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,48 @@
+import { formatCharges } from "@cloverleaf/core/ladder";
+import { formatCalendarDate, getCalendarDate, type UnitFormatter } from "@cloverleaf/core/units";
+import { useMemo, type ReactNode } from "react";
+import { RecordEditor, type RecordForm } from "../../../components";
+import { useUnits, type ScreenProps } from "../../../hooks";
+import { listLadderSteps, writeLadderCharges } from "../../../services/reloading";
+import { createLadderFormSchema, ladderFieldsSchema, resolveCharges, type LadderValues } from "./ladder-form-schema";
+import { LadderFields } from "./LadderFields";
+
+const createLadderForm = (units: UnitFormatter): RecordForm<"ladderTests", LadderValues> => ({
+  table: "ladderTests",
+  noun: "ladder",
+  schema: createLadderFormSchema(units),
+  Fields: LadderFields,
+  getNewValues: (logbook) => {
+    const guns = logbook.listRows("guns");
+    return {
+      name: `Ladder ${formatCalendarDate(getCalendarDate(Date.now()))}`,
+      gunId: guns.length === 1 ? guns[0]!.id : null,
+      chargeMode: "series",
+    };
+  },
+  getStoredValues: (ladderTest, logbook) => {
+    const chargesGr = listLadderSteps(logbook, ladderTest.id).map(({ chargeGr }) => chargeGr);
+    return { ...ladderTest, chargeMode: "list", chargeList: formatCharges(chargesGr, units).join(" ") };
+  },
+  saveRecord: (transaction, { logbook, row, rowId, values, changedValues }) => {
+    if (row) transaction.updateRow("ladderTests", row, ladderFieldsSchema.partial().parse(changedValues));
+    else transaction.insertRow("ladderTests", ladderFieldsSchema.parse(values), rowId);
+    const hasChargeEdits = Object.keys(changedValues).some((field) => !(field in ladderFieldsSchema.shape));
+    const result = resolveCharges(values, units);
+    if (hasChargeEdits && result?.isValid) writeLadderCharges(transaction, logbook, rowId, result.chargesGr, units);
+  },
+});
+
+export const LadderEditorScreen = ({ route, navigation }: ScreenProps<"LadderEditor">): ReactNode => {
+  const { ladderTestId, recipeId } = route.params;
+  const units = useUnits();
+  return (
+    <RecordEditor
+      form={useMemo(() => createLadderForm(units), [units])}
+      rowId={ladderTestId}
+      initialValues={{ recipeId }}
+      canDelete={false}
+      onSaved={ladderTestId ? undefined : (rowId) => navigation.replace("LadderDetail", { ladderTestId: rowId })}
+    />
+  );
+};

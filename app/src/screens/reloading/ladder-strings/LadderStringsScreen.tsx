@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { AppText, IconButton, LinkRow, MissingRecordScreen, Screen, ScreenModal, Section } from "../../../components";
+import { useCommit, useLogbookQuery, useRow, useSession, useUnits, type ScreenProps } from "../../../hooks";
+import { getRecipeAmmoId } from "../../../services/reloading";
+import { describeDatedString, listStepSummaries, type StepSummary } from "../reloading-text";
+import { StringChoices } from "./StringChoices";
+
+export const LadderStringsScreen = ({ route }: ScreenProps<"LadderStrings">): ReactNode => {
+  const { ladderTestId } = route.params;
+  const { store } = useSession();
+  const units = useUnits();
+  const commit = useCommit();
+  const ladderTest = useRow("ladderTests", ladderTestId);
+  const summaries = useLogbookQuery((logbook) => listStepSummaries(logbook, ladderTestId, units), [ladderTestId, units]);
+  const [openStepId, setOpenStepId] = useState<string | null>(null);
+  if (!ladderTest) return <MissingRecordScreen noun="ladder" />;
+
+  const openSummary = summaries.find(({ step }) => step.id === openStepId);
+  const closeChoices = (): void => setOpenStepId(null);
+  const unlinkString = ({ step, chargeText }: StepSummary): unknown =>
+    commit("Unlink string from ladder", (transaction) => transaction.updateRow("ladderSteps", step, { stringId: null, groupId: null }), {
+      undoMessage: `Unlinked ${chargeText}`,
+    });
+
+  return (
+    <Screen title="Link strings">
+      <AppText tone="secondary">Choose the string of each charge. It takes the ladder's recipe and that charge.</AppText>
+      <Section title="Charges" isCompact>
+        {summaries.map((summary) => {
+          const { step, chargeText, shotString } = summary;
+          return (
+            <View key={step.id} className="flex-row items-center">
+              <View className="flex-1">
+                <LinkRow label={chargeText} value={shotString ? describeDatedString(store, shotString, units).title : "No string"} onPress={() => setOpenStepId(step.id)} />
+              </View>
+              <IconButton icon="close" label={`Unlink ${chargeText}`} isDisabled={!shotString} onPress={() => unlinkString(summary)} />
+            </View>
+          );
+        })}
+      </Section>
+      {openSummary && (
+        <ScreenModal label={openSummary.chargeText} onClose={closeChoices}>
+          <StringChoices summary={openSummary} summaries={summaries} ammoId={getRecipeAmmoId(store, ladderTest.recipeId)} onLinked={closeChoices} />
+        </ScreenModal>
+      )}
+    </Screen>
+  );
+};

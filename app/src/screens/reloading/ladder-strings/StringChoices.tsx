@@ -1,0 +1,42 @@
+import type { Row } from "@cloverleaf/core/schema";
+import type { ReactNode } from "react";
+import { CardList, Screen } from "../../../components";
+import { showDialog, useCommit, useLogbookQuery, useSession, useUnits } from "../../../hooks";
+import { linkLadderString, listLinkableStrings } from "../../../services/reloading";
+import { describeDatedString, type StepSummary } from "../reloading-text";
+
+type Props = { summary: StepSummary; summaries: readonly StepSummary[]; ammoId: string; onLinked(): void };
+
+export const StringChoices = ({ summary: { step, chargeText }, summaries, ammoId, onLinked }: Props): ReactNode => {
+  const { store } = useSession();
+  const units = useUnits();
+  const commit = useCommit();
+  const { ladderTestId } = step;
+  const shotStrings = useLogbookQuery((logbook) => listLinkableStrings(logbook, ladderTestId, ammoId), [ammoId, ladderTestId]);
+
+  const linkString = async (shotString: Row<"shotStrings">): Promise<void> => {
+    const previousAmmo = store.getRow("ammo", shotString.ammoId);
+    if (previousAmmo && previousAmmo.id !== ammoId) {
+      const message = `It is logged with ${previousAmmo.name}. Linking changes it to this ladder's recipe, and stock follows.`;
+      if (!(await showDialog({ title: "Change the string's ammo?", message, confirmLabel: "Link" }))) return;
+    }
+    const result = commit("Link string to ladder", (transaction) => linkLadderString(transaction, store, { step, shotString, ammoId }), {
+      undoMessage: `Linked to ${chargeText}`,
+    });
+    if (result) onLinked();
+  };
+
+  return (
+    <Screen title={`String for ${chargeText}`} isScrollable={false}>
+      <CardList
+        items={shotStrings}
+        describeItem={(shotString) => ({
+          ...describeDatedString(store, shotString, units),
+          tag: summaries.some((other) => other.shotString === shotString) ? "Linked" : undefined,
+        })}
+        onPressItem={linkString}
+        empty={{ title: "No strings yet", message: "Record or import strings in a trip, then link them here." }}
+      />
+    </Screen>
+  );
+};
