@@ -9,6 +9,8 @@ import { TabStrip } from "../components";
 import type { TabParamList } from "../hooks";
 import { BallisticsScreen } from "../screens/ballistics/ballistics-home/BallisticsScreen";
 import { GearScreen } from "../screens/gear/gear-home/GearScreen";
+import { ReloadingScreen } from "../screens/reloading/reloading-home/ReloadingScreen";
+import { useRecipeAmmoRepair } from "../screens/reloading/useRecipeAmmoRepair";
 import { SettingsScreen } from "../screens/settings/settings-home/SettingsScreen";
 import { useSyncAlerts } from "../screens/settings/sync/useSyncAlerts";
 import { TripListScreen } from "../screens/trips/trip-list/TripListScreen";
@@ -34,10 +36,12 @@ const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactNode => 
 
 export const HomeTabs = (): ReactNode => {
   useSyncAlerts();
+  useRecipeAmmoRepair();
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Trips" getComponent={() => TripListScreen} />
-    <Tabs.Screen name="Ballistics" getComponent={() => BallisticsScreen} />
+      <Tabs.Screen name="Ballistics" getComponent={() => BallisticsScreen} />
+      <Tabs.Screen name="Reloading" getComponent={() => ReloadingScreen} />
       <Tabs.Screen name="Gear" getComponent={() => GearScreen} />
       <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tabs.Navigator>

@@ -1,6 +1,7 @@
 import type { ScreenRegistry } from "../hooks";
 import { BALLISTICS_SCREENS } from "../screens/ballistics/routes";
 import { GEAR_SCREENS } from "../screens/gear/routes";
+import { RELOADING_SCREENS } from "../screens/reloading/routes";
 import { SETTINGS_SCREENS } from "../screens/settings/routes";
 import { TARGET_SCREENS } from "../screens/targets/routes";
 import { TRIP_SCREENS } from "../screens/trips/routes";
@@ -11,6 +12,7 @@ export const STACK_SCREENS: Required<ScreenRegistry> = {
   Home: () => HomeTabs,
   ...BALLISTICS_SCREENS,
   ...GEAR_SCREENS,
+  ...RELOADING_SCREENS,
   ...SETTINGS_SCREENS,
   ...TARGET_SCREENS,
   ...TRIP_SCREENS,

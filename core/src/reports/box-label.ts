@@ -11,9 +11,25 @@ export type BoxLabel = RecipeWithComponents & {
 };
 
 const LABEL_STYLE = html`<style>
-  .label { display: inline-block; width: 86mm; margin: 0 3mm 3mm 0; padding: 3mm; border: 0.75pt dashed #000; font-size: 9pt; vertical-align: top; }
-  .label h1 { padding-bottom: 1mm; border-bottom: 1.5pt solid #000; font-size: 13pt; line-height: 1.15; }
-  .label p { margin: 1.5mm 0 0; font-size: 7pt; }
+  .label {
+    display: inline-block;
+    width: 86mm;
+    margin: 0 3mm 3mm 0;
+    padding: 3mm;
+    border: 0.75pt dashed #000;
+    font-size: 9pt;
+    vertical-align: top;
+  }
+  .label h1 {
+    padding-bottom: 1mm;
+    border-bottom: 1.5pt solid #000;
+    font-size: 13pt;
+    line-height: 1.15;
+  }
+  .label p {
+    margin: 1.5mm 0 0;
+    font-size: 7pt;
+  }
 </style>`;
 
 /** Returns a page of `copyCount` labels, each 86 mm wide. */
@@ -27,6 +43,13 @@ export const renderBoxLabel = (boxLabel: BoxLabel, units: UnitFormatter): string
     ["Rounds", roundCount?.toString()],
     ["Loaded", formatCalendarDate(loadedDate)],
   ]);
-  const label = html`<section class="label unbroken"><h1>${recipe.name}</h1>${facts}<p>${LOAD_DATA_NOTICE}</p></section>`;
-  return renderDocument(`${recipe.name} box label`, html`${LABEL_STYLE}${Array.from({ length: copyCount }, () => label)}`);
+  const label = html`<section class="label unbroken">
+    <h1>${recipe.name}</h1>
+    ${facts}
+    <p>${LOAD_DATA_NOTICE}</p>
+  </section>`;
+  return renderDocument(
+    `${recipe.name} box label`,
+    html`${LABEL_STYLE}${Array.from({ length: copyCount }, () => label)}`,
+  );
 };

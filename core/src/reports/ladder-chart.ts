@@ -19,7 +19,8 @@ export const renderLadderChart = (plot: LadderPlot, width: number, height: numbe
   const labelledTicks: LadderPlot["ticks"] = [];
   for (const tick of ticks) {
     const previous = labelledTicks.at(-1);
-    if (!previous || scaleX(tick.x) - scaleX(previous.x) > (tick.text.length + 1) * GLYPH_WIDTH) labelledTicks.push(tick);
+    if (!previous || scaleX(tick.x) - scaleX(previous.x) > (tick.text.length + 1) * GLYPH_WIDTH)
+      labelledTicks.push(tick);
   }
 
   const drawText = (x: number, y: number, anchor: string, text: string): Html =>
@@ -31,12 +32,19 @@ export const renderLadderChart = (plot: LadderPlot, width: number, height: numbe
     return html`<path class="estimate" d="M${scaleX(x) - 2.5} ${scaleY(y) - 2.5}h5v5h-5z${interval}" stroke="#000" />`;
   };
 
-  return html`<svg role="img" aria-label="${plot.yTitle} by charge" viewBox="0 0 ${width} ${height}" font-size="${FONT_SIZE}">
+  return html`<svg
+    role="img"
+    aria-label="${plot.yTitle} by charge"
+    viewBox="0 0 ${width} ${height}"
+    font-size="${FONT_SIZE}"
+  >
     <g font-weight="bold">${drawText(0, FONT_SIZE + 1, "start", plot.yTitle)}</g>
-    ${scaleY.ticks(5).map((value) => [
-      html`<path d="M${left} ${scaleY(value)}H${right}" stroke="#ccc" stroke-width="0.5" />`,
-      drawText(left - 4, scaleY(value) + 3, "end", units.formatTrimmedNumber(value, 3)),
-    ])}
+    ${scaleY
+      .ticks(5)
+      .map((value) => [
+        html`<path d="M${left} ${scaleY(value)}H${right}" stroke="#ccc" stroke-width="0.5" />`,
+        drawText(left - 4, scaleY(value) + 3, "end", units.formatTrimmedNumber(value, 3)),
+      ])}
     <path d="M${left} ${top}V${bottom}H${right}" fill="none" stroke="#000" />
     ${labelledTicks.map(({ x, text, sampleSize }) => [
       drawText(scaleX(x), bottom + 13, "middle", text),

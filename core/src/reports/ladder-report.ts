@@ -1,4 +1,10 @@
-import { createLadderPlot, createLadderTable, INTERVAL_EXPLANATION, LADDER_METRICS, type ChargeResult } from "../ladder";
+import {
+  createLadderPlot,
+  createLadderTable,
+  INTERVAL_EXPLANATION,
+  LADDER_METRICS,
+  type ChargeResult,
+} from "../ladder";
 import type { Row } from "../schema";
 import { formatCalendarDate, type UnitFormatter } from "../units";
 import { renderDocument, renderTable } from "./document";
@@ -19,10 +25,23 @@ export type LadderReport = {
 const PAGE_WIDTH = 700;
 
 const REPORT_STYLE = html`<style>
-  .half { display: inline-block; width: 49%; padding-right: 3mm; vertical-align: top; }
-  svg { display: block; width: 100%; }
-  small { font-size: 8pt; font-weight: normal; }
-  .notes { white-space: pre-wrap; }
+  .half {
+    display: inline-block;
+    width: 49%;
+    padding-right: 3mm;
+    vertical-align: top;
+  }
+  svg {
+    display: block;
+    width: 100%;
+  }
+  small {
+    font-size: 8pt;
+    font-weight: normal;
+  }
+  .notes {
+    white-space: pre-wrap;
+  }
 </style>`;
 
 const renderCharts = (results: readonly ChargeResult[], units: UnitFormatter): Html[] =>
@@ -59,6 +78,10 @@ export const renderLadderReport = (report: LadderReport, units: UnitFormatter): 
       )}
       <p><small>${charts.length > 0 && INTERVAL_EXPLANATION} ${LOAD_DATA_NOTICE}</small></p>
       ${charts}
-      ${ladderTest.notes && html`<h2>Notes</h2><p class="notes">${ladderTest.notes}</p>`}`,
+      ${
+        ladderTest.notes &&
+        html`<h2>Notes</h2>
+          <p class="notes">${ladderTest.notes}</p>`
+      }`,
   );
 };

@@ -25,5 +25,10 @@ export const listRecipeFacts = ({ recipe, components }: RecipeWithComponents, un
 
 export const renderRecipeFacts = (facts: readonly RecipeFact[]): Html =>
   html`<dl style="display: grid; grid-template-columns: max-content 1fr; gap: 0 3mm; align-content: start; margin: 0">
-    ${facts.map(([label, value]) => value && html`<dt>${label}</dt><dd style="margin: 0; font-weight: bold">${value}</dd>`)}
+    ${facts.map(
+      ([label, value]) =>
+        value &&
+        html`<dt>${label}</dt>
+          <dd style="margin: 0; font-weight: bold">${value}</dd>`,
+    )}
   </dl>`;

@@ -15,9 +15,16 @@ export type StepSummary = {
   roundCount: number;
 };
 
-export const listStepSummaries = (logbook: LogbookReader, ladderTestId: string, units: UnitFormatter): StepSummary[] => {
+export const listStepSummaries = (
+  logbook: LogbookReader,
+  ladderTestId: string,
+  units: UnitFormatter,
+): StepSummary[] => {
   const steps = listLadderSteps(logbook, ladderTestId);
-  const chargeTexts = formatCharges(steps.map(({ chargeGr }) => chargeGr), units);
+  const chargeTexts = formatCharges(
+    steps.map(({ chargeGr }) => chargeGr),
+    units,
+  );
   return steps.map((step, index) => {
     const shotString = logbook.getRow("shotStrings", step.stringId);
     const roundCount = shotString ? countStringRounds(logbook, shotString) : 0;
@@ -25,7 +32,11 @@ export const listStepSummaries = (logbook: LogbookReader, ladderTestId: string, 
   });
 };
 
-export const describeLadder = (logbook: LogbookReader, ladderTest: Row<"ladderTests">, units: UnitFormatter): CardContent => {
+export const describeLadder = (
+  logbook: LogbookReader,
+  ladderTest: Row<"ladderTests">,
+  units: UnitFormatter,
+): CardContent => {
   const summaries = listStepSummaries(logbook, ladderTest.id, units);
   const firedCount = summaries.filter(({ step, roundCount }) => roundCount > 0 || getStepGroup(logbook, step)).length;
   return {
@@ -41,7 +52,11 @@ export const describeLadder = (logbook: LogbookReader, ladderTest: Row<"ladderTe
 };
 
 /** Describes a string outside its trip, so with the trip's date. */
-export const describeDatedString = (logbook: LogbookReader, shotString: Row<"shotStrings">, units: UnitFormatter): CardContent => {
+export const describeDatedString = (
+  logbook: LogbookReader,
+  shotString: Row<"shotStrings">,
+  units: UnitFormatter,
+): CardContent => {
   const { metadata = [], ...content } = describeString(logbook, shotString, units);
   const trip = logbook.getRow("trips", shotString.tripId);
   return { ...content, metadata: [trip && formatCalendarDate(trip.date), ...metadata] };

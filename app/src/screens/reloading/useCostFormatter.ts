@@ -5,5 +5,6 @@ import { formatCost, type Cost } from "../../services/inventory";
 export const useCostFormatter = (): ((cost: Cost | number | null | undefined) => string) => {
   const { currencyCode } = useServices().locale;
   const units = useUnits();
-  return (cost) => formatCost(typeof cost === "number" ? { amount: cost, isPartial: false } : cost, currencyCode, units);
+  return (cost) =>
+    formatCost(typeof cost === "number" ? { amount: cost, isPartial: false } : cost, currencyCode, units);
 };

@@ -17,7 +17,8 @@ export const useLadderStepOpener = (): ((step: Row<"ladderSteps">, tripId?: stri
   return (step, tripId) => {
     // The step is read again, because a second tap can precede the render that follows the first.
     const shotString = store.getRow("shotStrings", store.getRow("ladderSteps", step.id)?.stringId);
-    if (!shotString) return recordString("Start string", (transaction) => startLadderString(transaction, store, step, tripId));
+    if (!shotString)
+      return recordString("Start string", (transaction) => startLadderString(transaction, store, step, tripId));
     if (shotString.state === "recording") setActiveStringId(shotString.id);
     navigation.navigate("LiveString", { stringId: shotString.id });
   };

@@ -1,7 +1,9 @@
 import type { Row, RowFields } from "@cloverleaf/core/schema";
-import { useAccountValue, useAppNavigation, useCommit, useSession } from "../../hooks";
+import { useAccountValue, useAppNavigation, useCommit, useSession, useUnits } from "../../hooks";
+import { getStockWarnings } from "../../services/inventory";
 import type { Transaction } from "../../services/store";
 import { ACTIVE_STRING_ID, getEndedFields, getNewStringFields, listTripStrings } from "../../services/trips";
+import { showStockWarnings } from "../reloading/stock/stock-text";
 
 type ShotString = Row<"shotStrings">;
 
@@ -11,6 +13,7 @@ type StringActions = {
   startString(trip: Row<"trips">): void;
   reopenString(shotString: ShotString): void;
   endString(shotString: ShotString): void;
+  endStrings(shotStrings: readonly ShotString[]): void;
   /** Adds a string that is already ended. Returns false when the commit failed. */
   logEndedString(fields: RowFields<"shotStrings">, writeRelatedRows: (transaction: Transaction) => void): boolean;
   /** Ends the trip's recording strings too. */
@@ -21,6 +24,7 @@ export const useStringActions = (): StringActions => {
   const { store } = useSession();
   const navigation = useAppNavigation();
   const commit = useCommit();
+  const units = useUnits();
   const [, setActiveStringId] = useAccountValue(ACTIVE_STRING_ID);
 
   const recordString: StringActions["recordString"] = (description, write) => {
@@ -32,8 +36,11 @@ export const useStringActions = (): StringActions => {
   };
 
   /** Every action that ends strings passes through here. `write` returns the ended strings. */
-  const commitEnding = (description: string, write: (transaction: Transaction) => ShotString[]): boolean =>
-    commit(description, write) !== null;
+  const commitEnding = (description: string, write: (transaction: Transaction) => ShotString[]): boolean => {
+    const stringIds = commit(description, write)?.result.map(({ id }) => id);
+    if (stringIds) showStockWarnings(getStockWarnings(store, stringIds), units);
+    return stringIds !== undefined;
+  };
 
   const markEnded = (transaction: Transaction, shotString: ShotString): ShotString =>
     transaction.updateRow("shotStrings", shotString, getEndedFields(store, shotString));
@@ -51,6 +58,10 @@ export const useStringActions = (): StringActions => {
         return transaction.updateRow("shotStrings", shotString, { state: "recording" });
       }),
     endString: (shotString) => void commitEnding("End string", (transaction) => [markEnded(transaction, shotString)]),
+    endStrings: (shotStrings) =>
+      void commitEnding("End strings", (transaction) =>
+        shotStrings.map((shotString) => markEnded(transaction, shotString)),
+      ),
     logEndedString: (fields, writeRelatedRows) =>
       commitEnding("Log rounds", (transaction) => {
         writeRelatedRows(transaction);

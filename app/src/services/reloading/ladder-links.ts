@@ -2,10 +2,14 @@ import type { Row } from "@cloverleaf/core/schema";
 import type { LogbookReader, Transaction } from "../store";
 import { listPhotoGroups } from "../targets";
 import { getRecipeSnapshot } from "../trips";
-import { findStringStep, getStepGroup, listLadderSteps } from "./ladder-steps";
+import { findStringStep, getStepGroup, listLadderSteps, listLadderStrings } from "./ladder-steps";
 
 /** Returns the strings in no other ladder: those of `ammoId` first, and then newest first. */
-export const listLinkableStrings = (logbook: LogbookReader, ladderTestId: string, ammoId: string): Row<"shotStrings">[] => {
+export const listLinkableStrings = (
+  logbook: LogbookReader,
+  ladderTestId: string,
+  ammoId: string,
+): Row<"shotStrings">[] => {
   const otherSteps = logbook.listRows("ladderSteps").filter((step) => step.ladderTestId !== ladderTestId);
   const unavailableIds = new Set(otherSteps.map((step) => step.stringId));
   const shotStrings = logbook
@@ -34,11 +38,28 @@ export const linkLadderString = (
   });
 };
 
+/** Returns the photos that have groups: those of the ladder's trips first, and then newest first. */
+export const listLinkablePhotos = (logbook: LogbookReader, ladderTestId: string): Row<"targetPhotos">[] => {
+  const tripIds = new Set(listLadderStrings(logbook, ladderTestId).map(({ tripId }) => tripId));
+  const measuredIds = new Set(logbook.listRows("groups").map(({ photoId }) => photoId));
+  return logbook
+    .listRows("targetPhotos")
+    .filter(({ id }) => measuredIds.has(id))
+    .sort(
+      (first, second) =>
+        Number(tripIds.has(second.tripId)) - Number(tripIds.has(first.tripId)) || second.takenAt - first.takenAt,
+    );
+};
+
 /** The id of a group of one photo for each step id. */
 export type SheetAssignment = Record<string, string | null>;
 
 /** Keeps the existing links to `photoId`, and gives its other groups, in order, to the charges that have no group. */
-export const proposeSheetAssignment = (logbook: LogbookReader, ladderTestId: string, photoId: string): SheetAssignment => {
+export const proposeSheetAssignment = (
+  logbook: LogbookReader,
+  ladderTestId: string,
+  photoId: string,
+): SheetAssignment => {
   const links = listLadderSteps(logbook, ladderTestId).map((step) => ({ step, group: getStepGroup(logbook, step) }));
   const freeGroups = listPhotoGroups(logbook, photoId).filter(({ id }) => links.every(({ group }) => group?.id !== id));
   return Object.fromEntries(
@@ -47,6 +68,16 @@ export const proposeSheetAssignment = (logbook: LogbookReader, ladderTestId: str
       return [step.id, proposedGroup?.photoId === photoId ? proposedGroup.id : null];
     }),
   );
+};
+
+/** Gives `groupId` to `stepId`. The step that held it takes the previous group of `stepId`. */
+export const assignSheetGroup = (
+  assignment: SheetAssignment,
+  stepId: string,
+  groupId: string | null,
+): SheetAssignment => {
+  const holderId = Object.keys(assignment).find((id) => groupId !== null && assignment[id] === groupId) ?? stepId;
+  return { ...assignment, [holderId]: assignment[stepId] ?? null, [stepId]: groupId };
 };
 
 /** Replaces the ladder's links to the groups of `photoId`. Each group also joins the string of its step. */
@@ -59,7 +90,8 @@ export const linkSheetGroups = (
   const groups = logbook.listChildRows("groups", photoId);
   for (const step of steps) {
     const groupId = assignment[step.id] ?? null;
-    if (groupId || groups.some(({ id }) => id === step.groupId)) transaction.updateRow("ladderSteps", step, { groupId });
+    if (groupId || groups.some(({ id }) => id === step.groupId))
+      transaction.updateRow("ladderSteps", step, { groupId });
   }
   for (const group of groups) {
     const step = steps.find(({ id }) => assignment[id] === group.id);

@@ -23,7 +23,9 @@ export const getStepGroup = (logbook: LogbookReader, step: LadderStep): LoggedGr
   const shotString = logbook.getRow("shotStrings", step.stringId);
   if (!shotString) return linkedGroup;
   const groupString = logbook.getRow("shotStrings", linkedGroup?.stringId) ?? shotString;
-  return linkedGroup && groupString === shotString ? linkedGroup : (listStringGroups(logbook, shotString.id)[0] ?? null);
+  return linkedGroup && groupString === shotString
+    ? linkedGroup
+    : (listStringGroups(logbook, shotString.id)[0] ?? null);
 };
 
 export const listLadderResults = (logbook: LogbookReader, ladderTestId: string): ChargeResult[] =>

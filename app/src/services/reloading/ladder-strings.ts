@@ -6,7 +6,10 @@ import { listLadderStrings } from "./ladder-steps";
 import { getRecipeAmmoId } from "./recipe-ammo";
 
 /** Returns today's open trip, preferring one that holds strings of the ladder. */
-const findOpenTrip = (logbook: LogbookReader, ladderStrings: readonly Row<"shotStrings">[]): Row<"trips"> | undefined => {
+const findOpenTrip = (
+  logbook: LogbookReader,
+  ladderStrings: readonly Row<"shotStrings">[],
+): Row<"trips"> | undefined => {
   const today = getCalendarDate(Date.now());
   const trips = listTripsNewestFirst(logbook).filter((trip) => trip.date === today && !trip.isClosed);
   return trips.find((trip) => ladderStrings.some(({ tripId }) => tripId === trip.id)) ?? trips[0];

@@ -49,6 +49,8 @@ const hasOutdatedAmmo = (logbook: LogbookReader, recipe: Recipe): boolean => {
 export const repairRecipeAmmo = (store: LogbookStore): void => {
   for (const recipe of [...store.listRows("recipes"), ...store.listArchivedRows("recipes")]) {
     if (hasOutdatedAmmo(store, recipe))
-      store.commit(`Update ammo from recipe: ${recipe.name}`, (transaction) => writeRecipeAmmo(transaction, store, recipe));
+      store.commit(`Update ammo from recipe: ${recipe.name}`, (transaction) =>
+        writeRecipeAmmo(transaction, store, recipe),
+      );
   }
 };

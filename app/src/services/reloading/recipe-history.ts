@@ -5,8 +5,7 @@ import { getRecipeAmmoId } from "./recipe-ammo";
 
 /** A string, or a photo's groups that belong to no string. */
 export type RecipeHistoryEntry = { id: string; tripId: string; timestamp: number } & (
-  | { kind: "string"; shotString: Row<"shotStrings"> }
-  | { kind: "photo"; groupIds: string[] }
+  { kind: "string"; shotString: Row<"shotStrings"> } | { kind: "photo"; groupIds: string[] }
 );
 
 export const listRecipeLadders = (logbook: LogbookReader, recipeId: string): Row<"ladderTests">[] =>

@@ -14,6 +14,8 @@ import {
 } from "../../../components";
 import { useLogbookQuery, useRow, useUnits, type ScreenProps } from "../../../hooks";
 import { countLoggedRounds } from "../../../services/round-counts";
+import { RecipeDetail } from "../../reloading/recipe-detail/RecipeDetail";
+import { StockSections } from "../../reloading/stock/StockSections";
 import { RecentTrips } from "../../trips/trip-list/RecentTrips";
 import { formatBallisticCoefficient, getAmmoMetadata } from "../gear-text";
 
@@ -23,6 +25,7 @@ export const AmmoDetailScreen = ({ route, navigation }: ScreenProps<"AmmoDetail"
   const ammo = useRow("ammo", ammoId);
   const roundCount = useLogbookQuery((logbook) => countLoggedRounds(logbook, "ammoId", ammoId), [ammoId]);
   if (!ammo) return <MissingRecordScreen noun="ammo" />;
+  if (ammo.recipeId) return <RecipeDetail recipeId={ammo.recipeId} />;
 
   const testBarrelIn = ammo.factoryLoadId ? findFactoryLoad(ammo.factoryLoadId)?.testBarrelIn : null;
   return (
@@ -48,6 +51,7 @@ export const AmmoDetailScreen = ({ route, navigation }: ScreenProps<"AmmoDetail"
         <ValueRow label="Diameter" value={units.formatQuantity("fineLength", ammo.bulletDiameterIn)} />
         <ValueRow label="Bullet length" value={units.formatQuantity("fineLength", ammo.bulletLengthIn)} />
       </Section>
+      <StockSections itemId={ammoId} />
       <RecentTrips field="ammoId" gearId={ammoId} />
       <DangerZone
         noun="ammo"

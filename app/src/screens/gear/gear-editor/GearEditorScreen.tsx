@@ -1,12 +1,30 @@
 import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
-import { RecordEditor, type RecordForm } from "../../../components";
-import type { ScreenProps } from "../../../hooks";
+import { NumberField, RecordEditor, Section, type RecordForm } from "../../../components";
+import { useRow, type ScreenProps } from "../../../hooks";
+import { recipeForm } from "../../reloading/forms/recipe-form";
 import { ammoForm, gunForm, magazineForm, noteForm, opticForm, rangeForm, suppressorForm } from "../forms";
+
+const stockedAmmoForm: typeof ammoForm = {
+  ...ammoForm,
+  Fields: ({ editor }) => (
+    <>
+      <ammoForm.Fields editor={editor} />
+      <Section title="Stock">
+        <NumberField
+          control={editor.control}
+          name="lowStockQuantity"
+          label="Low stock at"
+          help="Rounds. Applies once you count this ammo or add a purchase."
+        />
+      </Section>
+    </>
+  ),
+};
 
 const GEAR_FORMS = {
   guns: gunForm,
-  ammo: ammoForm,
+  ammo: stockedAmmoForm,
   optics: opticForm,
   suppressors: suppressorForm,
   magazines: magazineForm,
@@ -18,6 +36,11 @@ export type GearTable = keyof typeof GEAR_FORMS;
 
 export const GearEditorScreen = ({ route }: ScreenProps<"GearEditor">): ReactNode => {
   const { table, rowId, focusedField } = route.params;
+  const recipeId = useRow("ammo", rowId)?.recipeId;
+  // A recipe's ammo row is a copy, so it is edited through the recipe.
+  if (recipeId)
+    return <RecordEditor form={recipeForm} rowId={recipeId} focusedField={focusedField} canDelete={false} />;
+
   const hasDetailScreen = table === "guns" || table === "ammo";
   return (
     <RecordEditor

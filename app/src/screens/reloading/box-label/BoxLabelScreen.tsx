@@ -4,7 +4,17 @@ import { getCalendarDate } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
-import { DateField, FieldRow, MissingRecordScreen, NumberField, PrintButtons, RecordHeading, Screen, Section, ValueRow } from "../../../components";
+import {
+  DateField,
+  FieldRow,
+  MissingRecordScreen,
+  NumberField,
+  PrintButtons,
+  RecordHeading,
+  Screen,
+  Section,
+  ValueRow,
+} from "../../../components";
 import { EditorContext, useEditor, useRow, useSession, useUnits, type ScreenProps } from "../../../hooks";
 import { getHandloadComponents } from "../../../services/reloading";
 
@@ -31,7 +41,9 @@ export const BoxLabelScreen = ({ route }: ScreenProps<"BoxLabel">): ReactNode =>
       printLabel="Print label"
       documentName={`${recipe.name} label`}
       isDisabled={!isValid}
-      renderHtml={() => renderBoxLabel({ ...load, ...form.getValues(), copyCount: form.getValues("copyCount") ?? 1 }, units)}
+      renderHtml={() =>
+        renderBoxLabel({ ...load, ...form.getValues(), copyCount: form.getValues("copyCount") ?? 1 }, units)
+      }
     />
   );
   return (
@@ -48,7 +60,9 @@ export const BoxLabelScreen = ({ route }: ScreenProps<"BoxLabel">): ReactNode =>
       </EditorContext>
       <Section title="On the label" isCompact>
         <ValueRow label="Charge" value={units.formatQuantity("weight", recipe.chargeGr)} />
-        {listRecipeFacts(load, units).map(([label, value]) => (value ? <ValueRow key={label} label={label} value={value} /> : null))}
+        {listRecipeFacts(load, units).map(([label, value]) =>
+          value ? <ValueRow key={label} label={label} value={value} /> : null,
+        )}
       </Section>
     </Screen>
   );

@@ -1,7 +1,18 @@
 import { STOCK_KIND_TEXTS } from "@cloverleaf/core/inventory";
 import { joinMetadata } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
-import { AppText, Artwork, Button, DangerZone, LinkRow, MissingRecordScreen, RecordHeading, Screen, Section, sortByName } from "../../../components";
+import {
+  AppText,
+  Artwork,
+  Button,
+  DangerZone,
+  LinkRow,
+  MissingRecordScreen,
+  RecordHeading,
+  Screen,
+  Section,
+  sortByName,
+} from "../../../components";
 import { useLogbookQuery, useRow, useRows, type ScreenProps } from "../../../hooks";
 import { StockSections } from "../stock/StockSections";
 
@@ -17,19 +28,37 @@ export const ComponentDetailScreen = ({ route, navigation }: ScreenProps<"Compon
   return (
     <Screen
       title={STOCK_KIND_TEXTS[kind].label}
-      footer={<Button variant="primary" label={`Edit ${kind}`} onPress={() => navigation.navigate("ComponentEditor", { componentId })} />}
+      footer={
+        <Button
+          variant="primary"
+          label={`Edit ${kind}`}
+          onPress={() => navigation.navigate("ComponentEditor", { componentId })}
+        />
+      }
     >
-      <RecordHeading title={name} subtitle={joinMetadata([lot && `Lot ${lot}`, kind === "brass" && "Reused, so firing takes none"])} tag={isArchived ? "Deleted" : undefined} />
+      <RecordHeading
+        title={name}
+        subtitle={joinMetadata([lot && `Lot ${lot}`, kind === "brass" && "Reused, so firing takes none"])}
+        tag={isArchived ? "Deleted" : undefined}
+      />
       <Artwork name={kind} size="large" />
       <StockSections itemId={componentId} />
       {recipes.length > 0 && (
         <Section title="Recipes" isCompact>
           {recipes.map((recipe) => (
-            <LinkRow key={recipe.id} label={recipe.name} onPress={() => navigation.navigate("RecipeDetail", { recipeId: recipe.id })} />
+            <LinkRow
+              key={recipe.id}
+              label={recipe.name}
+              onPress={() => navigation.navigate("RecipeDetail", { recipeId: recipe.id })}
+            />
           ))}
         </Section>
       )}
-      {notes ? <Section title="Notes"><AppText>{notes}</AppText></Section> : null}
+      {notes ? (
+        <Section title="Notes">
+          <AppText>{notes}</AppText>
+        </Section>
+      ) : null}
       {!isArchived && (
         <DangerZone
           noun={kind}

@@ -6,5 +6,11 @@ import { COMPONENT_FORMS, componentForm } from "../forms/component-form";
 export const ComponentEditorScreen = ({ route }: ScreenProps<"ComponentEditor">): ReactNode => {
   const { componentId } = route.params;
   const component = useRow("components", componentId);
-  return <RecordEditor form={component ? COMPONENT_FORMS[component.kind] : componentForm} rowId={componentId} canDelete={false} />;
+  return (
+    <RecordEditor
+      form={component ? COMPONENT_FORMS[component.kind] : componentForm}
+      rowId={componentId}
+      canDelete={false}
+    />
+  );
 };

@@ -26,5 +26,7 @@ export const StockUnitField = <Values extends StockValues>({ editor }: Props<Val
         form.setValue(field, convertFromUnit(convertToUnit(value, previousUnit), STOCK_UNITS[unitName]));
     }
   };
-  return <RadioField control={control} name="unit" label="Unit" options={POWDER_UNIT_NAMES} onChange={keepTypedNumbers} />;
+  return (
+    <RadioField control={control} name="unit" label="Unit" options={POWDER_UNIT_NAMES} onChange={keepTypedNumbers} />
+  );
 };

@@ -1,4 +1,10 @@
-import { COMPONENT_KINDS, STOCK_KIND_TEXTS, STOCK_UNITS, type ComponentKind, type StockUnitName } from "@cloverleaf/core/inventory";
+import {
+  COMPONENT_KINDS,
+  STOCK_KIND_TEXTS,
+  STOCK_UNITS,
+  type ComponentKind,
+  type StockUnitName,
+} from "@cloverleaf/core/inventory";
 import { componentSchema, stockEntrySchema } from "@cloverleaf/core/schema";
 import type { UnitFormatter } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
@@ -47,12 +53,18 @@ const ComponentFields = ({ editor, editor: { control, form }, hasKindField }: Pr
   return (
     <>
       <Section title="Component">
-        {hasKindField && <RadioField control={control} name="kind" label="Kind" options={KIND_OPTIONS} onChange={changeKind} />}
+        {hasKindField && (
+          <RadioField control={control} name="kind" label="Kind" options={KIND_OPTIONS} onChange={changeKind} />
+        )}
         <TextField control={control} name="name" label="Name" />
         <TextField control={control} name="lot" label="Lot" />
       </Section>
       <Section title="Stock">
-        {isNew && <AppText size="help" tone="secondary">Optional. With no quantity, its stock is not tracked.</AppText>}
+        {isNew && (
+          <AppText size="help" tone="secondary">
+            Optional. With no quantity, its stock is not tracked.
+          </AppText>
+        )}
         {kind === "powder" && <StockUnitField editor={editor} />}
         {isNew && (
           <FieldRow>
@@ -89,7 +101,14 @@ const createComponentForm = (fixedKind?: ComponentKind): ComponentForm => ({
     transaction.insertRow("components", fields, rowId);
     if (quantity == null) return;
     const kind = totalPrice == null ? "count" : "purchase";
-    transaction.insertRow("stockEntries", { itemId: rowId, kind, quantity, totalPrice, lot: fields.lot, recordedAt: Date.now() });
+    transaction.insertRow("stockEntries", {
+      itemId: rowId,
+      kind,
+      quantity,
+      totalPrice,
+      lot: fields.lot,
+      recordedAt: Date.now(),
+    });
   },
 });
 

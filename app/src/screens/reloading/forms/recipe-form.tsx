@@ -45,7 +45,13 @@ const RecipeFields = ({ editor: { control, form } }: { editor: Editor<RowFields<
       </Section>
       <Section title="Load">
         {renderComponentField("powder")}
-        <NumberField control={control} name="chargeGr" label="Charge" unit="weight" help="Cloverleaf never checks a charge. Follow a published manual." />
+        <NumberField
+          control={control}
+          name="chargeGr"
+          label="Charge"
+          unit="weight"
+          help="Cloverleaf never checks a charge. Follow a published manual."
+        />
         {renderComponentField("primer")}
         {renderComponentField("brass")}
         {renderComponentField("bullet")}
@@ -55,12 +61,22 @@ const RecipeFields = ({ editor: { control, form } }: { editor: Editor<RowFields<
           <NumberField control={control} name="baseToOgiveIn" label="Base to ogive" unit="fineLength" />
         </FieldRow>
       </Section>
-      <CollapsibleSection title="Ballistics" summary="BC, velocity and bullet size" isInitiallyExpanded={use(FocusedFieldContext) !== undefined}>
+      <CollapsibleSection
+        title="Ballistics"
+        summary="BC, velocity and bullet size"
+        isInitiallyExpanded={use(FocusedFieldContext) !== undefined}
+      >
         <FieldRow>
           <NumberField control={control} name="bc" label="BC" />
           <RadioField control={control} name="bcModel" label="Drag model" options={dragModelSchema.options} />
         </FieldRow>
-        <NumberField control={control} name="velocityFps" label="Velocity" unit="velocity" help="Used until you save a measured one for the gun." />
+        <NumberField
+          control={control}
+          name="velocityFps"
+          label="Velocity"
+          unit="velocity"
+          help="Used until you save a measured one for the gun."
+        />
         <FieldRow>
           <NumberField control={control} name="bulletDiameterIn" label="Diameter" unit="fineLength" />
           <NumberField control={control} name="bulletLengthIn" label="Bullet length" unit="fineLength" />

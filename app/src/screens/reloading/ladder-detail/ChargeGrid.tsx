@@ -20,7 +20,10 @@ export const ChargeGrid = ({ summaries }: Props): ReactNode => {
   return (
     <Section title="Charges" isCompact>
       {/* A hidden screen reports a width of 0. */}
-      <View className="-m-1 flex-row flex-wrap pb-1" onLayout={(event) => setWidthPx(event.nativeEvent.layout.width || widthPx)}>
+      <View
+        className="-m-1 flex-row flex-wrap pb-1"
+        onLayout={(event) => setWidthPx(event.nativeEvent.layout.width || widthPx)}
+      >
         {summaries.map(({ step, chargeText, shotString, roundCount }) => {
           const isRecording = shotString?.state === "recording";
           const status = shotString ? formatCount(roundCount, "shot") : "Start";
@@ -33,14 +36,18 @@ export const ChargeGrid = ({ summaries }: Props): ReactNode => {
                 className={`min-h-14 items-center justify-center border-2 border-foreground py-1 active:opacity-60 ${isRecording ? "bg-foreground" : shotString ? "bg-surface" : ""}`}
               >
                 <AppText tone={isRecording ? "inverse" : "primary"}>{chargeText}</AppText>
-                <AppText size="help" tone={isRecording ? "inverse" : "primary"}>{status}</AppText>
+                <AppText size="help" tone={isRecording ? "inverse" : "primary"}>
+                  {status}
+                </AppText>
               </Pressable>
             </View>
           );
         })}
       </View>
       {summaries.some(({ shotString }) => !shotString) && (
-        <AppText size="help" tone="secondary">Tap a charge to start its string in today's trip.</AppText>
+        <AppText size="help" tone="secondary">
+          Tap a charge to start its string in today's trip.
+        </AppText>
       )}
     </Section>
   );

@@ -1,7 +1,17 @@
 import { renderLadderReport } from "@cloverleaf/core/reports";
 import { formatCount, joinMetadata } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
-import { AppText, Button, DangerZone, LinkRow, MissingRecordScreen, PrintButtons, RecordHeading, Screen, Section } from "../../../components";
+import {
+  AppText,
+  Button,
+  DangerZone,
+  LinkRow,
+  MissingRecordScreen,
+  PrintButtons,
+  RecordHeading,
+  Screen,
+  Section,
+} from "../../../components";
 import { useLogbookQuery, useRow, useSession, useUnits, type ScreenProps } from "../../../hooks";
 import { getLadderReport } from "../../../services/reloading";
 import { useStringActions } from "../../trips/useStringActions";
@@ -17,7 +27,10 @@ export const LadderDetailScreen = ({ route, navigation }: ScreenProps<"LadderDet
   const ladderTest = useRow("ladderTests", ladderTestId);
   const recipe = useRow("recipes", ladderTest?.recipeId);
   const gun = useRow("guns", ladderTest?.gunId);
-  const summaries = useLogbookQuery((logbook) => listStepSummaries(logbook, ladderTestId, units), [ladderTestId, units]);
+  const summaries = useLogbookQuery(
+    (logbook) => listStepSummaries(logbook, ladderTestId, units),
+    [ladderTestId, units],
+  );
   if (!ladderTest) return <MissingRecordScreen noun="ladder" />;
 
   const { name, distanceYd, recipeId, notes } = ladderTest;
@@ -32,14 +45,25 @@ export const LadderDetailScreen = ({ route, navigation }: ScreenProps<"LadderDet
   );
   const footer =
     recordingStrings.length > 0 ? (
-      <Button variant="primary" label={`End ${formatCount(recordingStrings.length, "string")}`} onPress={() => endStrings(recordingStrings)} />
+      <Button
+        variant="primary"
+        label={`End ${formatCount(recordingStrings.length, "string")}`}
+        onPress={() => endStrings(recordingStrings)}
+      />
     ) : (
       printButtons
     );
 
   return (
     <Screen title="Ladder" footer={footer}>
-      <RecordHeading title={name} subtitle={joinMetadata([recipe?.name, gun?.name, distanceYd != null && units.formatQuantity("distance", distanceYd)])} />
+      <RecordHeading
+        title={name}
+        subtitle={joinMetadata([
+          recipe?.name,
+          gun?.name,
+          distanceYd != null && units.formatQuantity("distance", distanceYd),
+        ])}
+      />
       <ChargeGrid summaries={summaries} />
       <LadderResults ladderTestId={ladderTestId} summaries={summaries} />
       <Section title="Setup" isCompact>
@@ -47,7 +71,11 @@ export const LadderDetailScreen = ({ route, navigation }: ScreenProps<"LadderDet
         <LinkRow label="Link strings" onPress={() => navigation.navigate("LadderStrings", { ladderTestId })} />
         <LinkRow label="Link groups" onPress={() => navigation.navigate("LadderSheet", { ladderTestId })} />
         <LinkRow label="Edit ladder" onPress={() => navigation.navigate("LadderEditor", { ladderTestId })} />
-        <LinkRow label="Recipe" value={recipe?.name} onPress={() => navigation.navigate("RecipeDetail", { recipeId })} />
+        <LinkRow
+          label="Recipe"
+          value={recipe?.name}
+          onPress={() => navigation.navigate("RecipeDetail", { recipeId })}
+        />
       </Section>
       {recordingStrings.length > 0 && printButtons}
       <DangerZone

@@ -1,4 +1,11 @@
-import { createLadderPlot, createLadderTable, INTERVAL_EXPLANATION, LADDER_METRICS, type LadderMetric, type LadderPlot } from "@cloverleaf/core/ladder";
+import {
+  createLadderPlot,
+  createLadderTable,
+  INTERVAL_EXPLANATION,
+  LADDER_METRICS,
+  type LadderMetric,
+  type LadderPlot,
+} from "@cloverleaf/core/ladder";
 import { formatCount } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
 import { AppText, Chart, DataTable, RadioInput, Section } from "../../../components";
@@ -30,7 +37,10 @@ export const LadderResults = ({ ladderTestId, summaries }: Props): ReactNode => 
   if (!hasVelocities && !results.some(({ group }) => group)) {
     return (
       <Section title="Results">
-        <AppText tone="secondary">The chart appears with the first velocity or group. If you have fired already, link the strings or groups below.</AppText>
+        <AppText tone="secondary">
+          The chart appears with the first velocity or group. If you have fired already, link the strings or groups
+          below.
+        </AppText>
       </Section>
     );
   }
@@ -43,7 +53,9 @@ export const LadderResults = ({ ladderTestId, summaries }: Props): ReactNode => 
 
   const describeChargeMismatch = (summary: StepSummary | undefined): string | undefined => {
     if (!summary?.shotString) return undefined;
-    const [stringText, stepText] = [summary.shotString, summary.step].map(({ chargeGr }) => units.formatQuantity("weight", chargeGr));
+    const [stringText, stepText] = [summary.shotString, summary.step].map(({ chargeGr }) =>
+      units.formatQuantity("weight", chargeGr),
+    );
     return stringText === stepText ? undefined : `This string's own charge is ${stringText}`;
   };
 
@@ -56,7 +68,10 @@ export const LadderResults = ({ ladderTestId, summaries }: Props): ReactNode => 
         // No line joins the charges, because a line would draw chance differences as plateaus.
         <Chart
           label={`${yTitle} by charge`}
-          series={[{ kind: "dots", points: shots }, { kind: "markers", points: estimates }]}
+          series={[
+            { kind: "dots", points: shots },
+            { kind: "markers", points: estimates },
+          ]}
           xAxis={{
             title: xTitle,
             domain: [firstX - marginX, lastX + marginX],
@@ -67,8 +82,14 @@ export const LadderResults = ({ ladderTestId, summaries }: Props): ReactNode => 
           referenceValues={isZeroBased ? [0] : []}
         />
       )}
-      <DataTable label="Results by charge" columns={columns} rows={rows.map((row, index) => ({ ...row, note: describeChargeMismatch(summaries[index]) }))} />
-      <AppText size="help" tone="secondary">{INTERVAL_EXPLANATION}</AppText>
+      <DataTable
+        label="Results by charge"
+        columns={columns}
+        rows={rows.map((row, index) => ({ ...row, note: describeChargeMismatch(summaries[index]) }))}
+      />
+      <AppText size="help" tone="secondary">
+        {INTERVAL_EXPLANATION}
+      </AppText>
     </Section>
   );
 };

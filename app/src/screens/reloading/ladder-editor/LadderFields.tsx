@@ -1,7 +1,16 @@
 import { formatCharges } from "@cloverleaf/core/ladder";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { AppText, Banner, FieldRow, NumberField, RadioField, RecordField, Section, TextField } from "../../../components";
+import {
+  AppText,
+  Banner,
+  FieldRow,
+  NumberField,
+  RadioField,
+  RecordField,
+  Section,
+  TextField,
+} from "../../../components";
 import { useUnits, type Editor } from "../../../hooks";
 import { gunForm } from "../../gear/forms";
 import { recipeForm } from "../forms/recipe-form";
@@ -42,7 +51,14 @@ export const LadderFields = ({ editor: { control, form } }: Props): ReactNode =>
         <NumberField control={control} name="distanceYd" label="Distance" unit="distance" />
       </Section>
       <Section title="Charges">
-        <RadioField isLabelHidden control={control} name="chargeMode" label="Charge entry" options={MODE_OPTIONS} onChange={changeMode} />
+        <RadioField
+          isLabelHidden
+          control={control}
+          name="chargeMode"
+          label="Charge entry"
+          options={MODE_OPTIONS}
+          onChange={changeMode}
+        />
         {chargeMode === "series" ? (
           <FieldRow>
             <NumberField isRequired control={control} name="startGr" label="Start" unit="weight" />
@@ -50,10 +66,22 @@ export const LadderFields = ({ editor: { control, form } }: Props): ReactNode =>
             <NumberField isRequired control={control} name="chargeCount" label="Number of charges" />
           </FieldRow>
         ) : (
-          <TextField multiline autoCorrect={false} control={control} name="chargeList" label="Charge list" help={`In ${symbol}, with a space between charges. Removing a charge keeps its string.`} keyboardType="numbers-and-punctuation" />
+          <TextField
+            multiline
+            autoCorrect={false}
+            control={control}
+            name="chargeList"
+            label="Charge list"
+            help={`In ${symbol}, with a space between charges. Removing a charge keeps its string.`}
+            keyboardType="numbers-and-punctuation"
+          />
         )}
-        {chargeTexts.length > 0 && <Banner message={`${chargeTexts.length} charges: ${chargeTexts.join(" • ")} ${symbol}`} />}
-        <AppText size="help" tone="secondary">Cloverleaf never checks a charge. Follow a published manual.</AppText>
+        {chargeTexts.length > 0 && (
+          <Banner message={`${chargeTexts.length} charges: ${chargeTexts.join(" • ")} ${symbol}`} />
+        )}
+        <AppText size="help" tone="secondary">
+          Cloverleaf never checks a charge. Follow a published manual.
+        </AppText>
       </Section>
       <TextField control={control} name="notes" label="Notes" multiline />
     </>

@@ -1,4 +1,10 @@
-import { generateCharges, MAX_CHARGE_COUNT, MIN_CHARGE_COUNT, parseCharges, type ChargeListResult } from "@cloverleaf/core/ladder";
+import {
+  generateCharges,
+  MAX_CHARGE_COUNT,
+  MIN_CHARGE_COUNT,
+  parseCharges,
+  type ChargeListResult,
+} from "@cloverleaf/core/ladder";
 import { chargeGrSchema, createRangeSchema, ladderTestSchema } from "@cloverleaf/core/schema";
 import type { UnitFormatter } from "@cloverleaf/core/units";
 import { z } from "zod";
@@ -28,7 +34,8 @@ export const resolveCharges = (values: Partial<ChargeValues>, units: UnitFormatt
 
 export const createLadderFormSchema = (units: UnitFormatter): z.ZodType<LadderValues, LadderValues> =>
   ladderFieldsSchema.extend(chargeFieldsSchema.shape).superRefine((values, context) => {
-    const addIssue = (field: keyof ChargeValues, message: string): void => context.addIssue({ code: "custom", path: [field], message });
+    const addIssue = (field: keyof ChargeValues, message: string): void =>
+      context.addIssue({ code: "custom", path: [field], message });
     const result = resolveCharges(values, units);
     if (!result) {
       for (const field of SERIES_FIELDS) if (values[field] == null) addIssue(field, `${LABEL_TOKEN} is required.`);

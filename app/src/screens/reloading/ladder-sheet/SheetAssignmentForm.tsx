@@ -16,7 +16,10 @@ export const SheetAssignmentForm = ({ ladderTestId, photo, onChangePhoto, onSave
   const units = useUnits();
   const commit = useCommit();
   const groups = useLogbookQuery((logbook) => listPhotoGroups(logbook, photoId), [photoId]);
-  const summaries = useLogbookQuery((logbook) => listStepSummaries(logbook, ladderTestId, units), [ladderTestId, units]);
+  const summaries = useLogbookQuery(
+    (logbook) => listStepSummaries(logbook, ladderTestId, units),
+    [ladderTestId, units],
+  );
   const [proposedAssignment] = useState(() => proposeSheetAssignment(store, ladderTestId, photoId));
   const [assignment, setAssignment] = useState(proposedAssignment);
   const allowLeaving = useDiscardGuard(assignment !== proposedAssignment);
@@ -31,9 +34,13 @@ export const SheetAssignmentForm = ({ ladderTestId, photo, onChangePhoto, onSave
     return { groupId: id, text: summary ? `${index + 1}: ${summary.chargeText}` : String(index + 1) };
   });
   const saveLinks = (): void => {
-    const result = commit("Link groups to ladder", (transaction) => linkSheetGroups(transaction, store, { ladderTestId, photoId, assignment }), {
-      undoMessage: "Groups linked",
-    });
+    const result = commit(
+      "Link groups to ladder",
+      (transaction) => linkSheetGroups(transaction, store, { ladderTestId, photoId, assignment }),
+      {
+        undoMessage: "Groups linked",
+      },
+    );
     if (!result) return;
     allowLeaving();
     onSaved();
@@ -49,7 +56,9 @@ export const SheetAssignmentForm = ({ ladderTestId, photo, onChangePhoto, onSave
     <Screen title="Link groups" hasSyncBadge={false} footer={footer}>
       <SheetPreview photo={photo} captions={captions} />
       <Section title="Group of each charge">
-        <AppText size="help" tone="secondary">Groups are offered in order. Check each against the sheet.</AppText>
+        <AppText size="help" tone="secondary">
+          Groups are offered in order. Check each against the sheet.
+        </AppText>
         {summaries.map(({ step, chargeText }) => (
           <SelectInput
             key={step.id}

@@ -13,15 +13,24 @@ export const SheetPreview = ({ photo, captions }: Props): ReactNode => {
   const impacts = useChildRows("impacts", photo.id);
   const aspectRatio = photo.widthPx / photo.heightPx;
   return (
-    <View className="w-full self-center border-2 border-foreground" style={{ aspectRatio, maxWidth: MAX_HEIGHT_PX * aspectRatio }}>
+    <View
+      className="w-full self-center border-2 border-foreground"
+      style={{ aspectRatio, maxWidth: MAX_HEIGHT_PX * aspectRatio }}
+    >
       <StoredPhoto fileRef={photo.fileRef} label="Target sheet" />
       {captions.map(({ groupId, text }) => {
         const holes = impacts.filter((impact) => impact.groupId === groupId);
         const centerX = holes.reduce((sum, { x }) => sum + (x ?? 0), 0) / holes.length;
         const topY = Math.max(Math.min(...holes.map(({ y }) => y ?? 1)), 0.08);
         return (
-          <View key={groupId} className="absolute -ml-16 mb-1 w-32 items-center" style={{ left: `${100 * centerX}%`, bottom: `${100 * (1 - topY)}%` }}>
-            <AppText size="help" className="bg-background px-1">{text}</AppText>
+          <View
+            key={groupId}
+            className="absolute -ml-16 mb-1 w-32 items-center"
+            style={{ left: `${100 * centerX}%`, bottom: `${100 * (1 - topY)}%` }}
+          >
+            <AppText size="help" className="bg-background px-1">
+              {text}
+            </AppText>
           </View>
         );
       })}

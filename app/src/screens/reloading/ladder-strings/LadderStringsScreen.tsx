@@ -12,36 +12,59 @@ export const LadderStringsScreen = ({ route }: ScreenProps<"LadderStrings">): Re
   const units = useUnits();
   const commit = useCommit();
   const ladderTest = useRow("ladderTests", ladderTestId);
-  const summaries = useLogbookQuery((logbook) => listStepSummaries(logbook, ladderTestId, units), [ladderTestId, units]);
+  const summaries = useLogbookQuery(
+    (logbook) => listStepSummaries(logbook, ladderTestId, units),
+    [ladderTestId, units],
+  );
   const [openStepId, setOpenStepId] = useState<string | null>(null);
   if (!ladderTest) return <MissingRecordScreen noun="ladder" />;
 
   const openSummary = summaries.find(({ step }) => step.id === openStepId);
   const closeChoices = (): void => setOpenStepId(null);
   const unlinkString = ({ step, chargeText }: StepSummary): unknown =>
-    commit("Unlink string from ladder", (transaction) => transaction.updateRow("ladderSteps", step, { stringId: null, groupId: null }), {
-      undoMessage: `Unlinked ${chargeText}`,
-    });
+    commit(
+      "Unlink string from ladder",
+      (transaction) => transaction.updateRow("ladderSteps", step, { stringId: null, groupId: null }),
+      {
+        undoMessage: `Unlinked ${chargeText}`,
+      },
+    );
 
   return (
     <Screen title="Link strings">
-      <AppText tone="secondary">Choose the string of each charge. It takes the ladder's recipe and that charge.</AppText>
+      <AppText tone="secondary">
+        Choose the string of each charge. It takes the ladder's recipe and that charge.
+      </AppText>
       <Section title="Charges" isCompact>
         {summaries.map((summary) => {
           const { step, chargeText, shotString } = summary;
           return (
             <View key={step.id} className="flex-row items-center">
               <View className="flex-1">
-                <LinkRow label={chargeText} value={shotString ? describeDatedString(store, shotString, units).title : "No string"} onPress={() => setOpenStepId(step.id)} />
+                <LinkRow
+                  label={chargeText}
+                  value={shotString ? describeDatedString(store, shotString, units).title : "No string"}
+                  onPress={() => setOpenStepId(step.id)}
+                />
               </View>
-              <IconButton icon="close" label={`Unlink ${chargeText}`} isDisabled={!shotString} onPress={() => unlinkString(summary)} />
+              <IconButton
+                icon="close"
+                label={`Unlink ${chargeText}`}
+                isDisabled={!shotString}
+                onPress={() => unlinkString(summary)}
+              />
             </View>
           );
         })}
       </Section>
       {openSummary && (
         <ScreenModal label={openSummary.chargeText} onClose={closeChoices}>
-          <StringChoices summary={openSummary} summaries={summaries} ammoId={getRecipeAmmoId(store, ladderTest.recipeId)} onLinked={closeChoices} />
+          <StringChoices
+            summary={openSummary}
+            summaries={summaries}
+            ammoId={getRecipeAmmoId(store, ladderTest.recipeId)}
+            onLinked={closeChoices}
+          />
         </ScreenModal>
       )}
     </Screen>

@@ -12,7 +12,10 @@ export const StringChoices = ({ summary: { step, chargeText }, summaries, ammoId
   const units = useUnits();
   const commit = useCommit();
   const { ladderTestId } = step;
-  const shotStrings = useLogbookQuery((logbook) => listLinkableStrings(logbook, ladderTestId, ammoId), [ammoId, ladderTestId]);
+  const shotStrings = useLogbookQuery(
+    (logbook) => listLinkableStrings(logbook, ladderTestId, ammoId),
+    [ammoId, ladderTestId],
+  );
 
   const linkString = async (shotString: Row<"shotStrings">): Promise<void> => {
     const previousAmmo = store.getRow("ammo", shotString.ammoId);
@@ -20,9 +23,13 @@ export const StringChoices = ({ summary: { step, chargeText }, summaries, ammoId
       const message = `It is logged with ${previousAmmo.name}. Linking changes it to this ladder's recipe, and stock follows.`;
       if (!(await showDialog({ title: "Change the string's ammo?", message, confirmLabel: "Link" }))) return;
     }
-    const result = commit("Link string to ladder", (transaction) => linkLadderString(transaction, store, { step, shotString, ammoId }), {
-      undoMessage: `Linked to ${chargeText}`,
-    });
+    const result = commit(
+      "Link string to ladder",
+      (transaction) => linkLadderString(transaction, store, { step, shotString, ammoId }),
+      {
+        undoMessage: `Linked to ${chargeText}`,
+      },
+    );
     if (result) onLinked();
   };
 

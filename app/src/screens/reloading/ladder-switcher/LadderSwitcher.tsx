@@ -38,7 +38,12 @@ export const LadderSwitcher = ({ stringId }: Props): ReactNode => {
 
   return (
     <View role="group" aria-label="Ladder charges" className="flex-row gap-2">
-      <IconButton hasBorder icon="chevronLeft" label={`Previous charge: ${previous.chargeText}`} onPress={() => switchCharge(previous)} />
+      <IconButton
+        hasBorder
+        icon="chevronLeft"
+        label={`Previous charge: ${previous.chargeText}`}
+        onPress={() => switchCharge(previous)}
+      />
       <Pressable
         role="button"
         aria-label={`Open ladder: ${current.chargeText}, ${position}`}
@@ -48,7 +53,11 @@ export const LadderSwitcher = ({ stringId }: Props): ReactNode => {
         <AppText size="input">{current.chargeText}</AppText>
         <AppText size="help">{`${index + 1}/${summaries.length}`}</AppText>
       </Pressable>
-      <Button label="Next ›" accessibleName={`Next charge: ${next.chargeText}`} onPress={() => switchCharge(next)} />
+      <Button
+        label={next.shotString ? "Next ›" : "Start next"}
+        accessibleName={`Next charge: ${next.chargeText}`}
+        onPress={() => switchCharge(next)}
+      />
     </View>
   );
 };

@@ -29,7 +29,11 @@ export const RecipeActivity = ({ recipeId }: Props): ReactNode => {
     <>
       <Section title="Ladder tests">
         {ladderCards.map(({ ladderTestId, content }) => (
-          <ListCard key={ladderTestId} {...content} onPress={() => navigation.navigate("LadderDetail", { ladderTestId })} />
+          <ListCard
+            key={ladderTestId}
+            {...content}
+            onPress={() => navigation.navigate("LadderDetail", { ladderTestId })}
+          />
         ))}
         <Button label="Add ladder test" onPress={() => navigation.navigate("LadderEditor", { recipeId })} />
       </Section>
@@ -43,7 +47,10 @@ export const RecipeActivity = ({ recipeId }: Props): ReactNode => {
           <ListCard key={entry.id} {...describeItem(entry)} onPress={() => onPressItem(entry)} />
         ))}
         {items.length > RECENT_ENTRY_COUNT && (
-          <Button label={`Show all ${items.length}`} onPress={() => navigation.navigate("RecipeHistory", { recipeId })} />
+          <Button
+            label={`Show all ${items.length}`}
+            onPress={() => navigation.navigate("RecipeHistory", { recipeId })}
+          />
         )}
       </Section>
     </>

@@ -14,7 +14,12 @@ export const RecipeComponents = ({ recipe }: Props): ReactNode => {
     const { label } = STOCK_KIND_TEXTS[kind];
     const component = components[kind];
     return component ? (
-      <LinkRow key={kind} label={label} value={component.name} onPress={() => navigation.navigate("ComponentDetail", { componentId: component.id })} />
+      <LinkRow
+        key={kind}
+        label={label}
+        value={component.name}
+        onPress={() => navigation.navigate("ComponentDetail", { componentId: component.id })}
+      />
     ) : (
       <ValueRow key={kind} label={label} value={null} />
     );

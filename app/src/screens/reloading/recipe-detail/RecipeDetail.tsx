@@ -1,6 +1,17 @@
 import { joinMetadata } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
-import { AppText, Button, ButtonRow, DangerZone, KeyNumber, MissingRecordScreen, RecordHeading, Screen, Section, ValueRow } from "../../../components";
+import {
+  AppText,
+  Button,
+  ButtonRow,
+  DangerZone,
+  KeyNumber,
+  MissingRecordScreen,
+  RecordHeading,
+  Screen,
+  Section,
+  ValueRow,
+} from "../../../components";
 import { useAppNavigation, useLogbookQuery, useRow, useSession, useUnits } from "../../../hooks";
 import { archiveRecipe } from "../../../services/reloading";
 import { formatBallisticCoefficient } from "../../gear/gear-text";
@@ -21,11 +32,20 @@ export const RecipeDetail = ({ recipeId }: Props): ReactNode => {
   return (
     <Screen
       title="Recipe"
-      footer={<Button variant="primary" label="Edit recipe" onPress={() => navigation.navigate("RecipeEditor", { recipeId })} />}
+      footer={
+        <Button
+          variant="primary"
+          label="Edit recipe"
+          onPress={() => navigation.navigate("RecipeEditor", { recipeId })}
+        />
+      }
     >
       <RecordHeading
         title={recipe.name}
-        subtitle={joinMetadata([recipe.caliber, recipe.bulletGr != null && `${units.formatQuantity("weight", recipe.bulletGr)} bullet`])}
+        subtitle={joinMetadata([
+          recipe.caliber,
+          recipe.bulletGr != null && `${units.formatQuantity("weight", recipe.bulletGr)} bullet`,
+        ])}
         tag={isArchived ? "Deleted" : undefined}
       />
       <KeyNumber label="Charge" value={units.formatQuantity("weight", recipe.chargeGr)} />
@@ -34,7 +54,9 @@ export const RecipeDetail = ({ recipeId }: Props): ReactNode => {
         <ValueRow label="Overall length" value={units.formatQuantity("fineLength", recipe.coalIn)} />
         <ValueRow label="Base to ogive" value={units.formatQuantity("fineLength", recipe.baseToOgiveIn)} />
         <ValueRow label="BC" value={formatBallisticCoefficient(recipe, units)} />
-        {recipe.velocityFps != null && <ValueRow label="Velocity" value={units.formatQuantity("velocity", recipe.velocityFps)} />}
+        {recipe.velocityFps != null && (
+          <ValueRow label="Velocity" value={units.formatQuantity("velocity", recipe.velocityFps)} />
+        )}
         {recipe.notes ? <AppText className="pt-2">{recipe.notes}</AppText> : null}
       </Section>
       <ButtonRow>

@@ -31,9 +31,16 @@ export const RecipeStock = ({ recipe }: Props): ReactNode => {
   return (
     <Section title="Cost and stock" isCompact>
       <ValueRow label="Cost per round" value={formatCost(cost)} />
-      <ValueRow label="Stock allows" value={capacity && `${capacity.isPartial ? "at most " : ""}${formatCount(capacity.roundCount, "round")}`} />
+      <ValueRow
+        label="Stock allows"
+        value={capacity && `${capacity.isPartial ? "at most " : ""}${formatCount(capacity.roundCount, "round")}`}
+      />
       {limitingComponent && <ValueRow label="Runs out first" value={limitingComponent.name} />}
-      {hints.length > 0 && <AppText size="help" tone="secondary">{hints.join(" ")}</AppText>}
+      {hints.length > 0 && (
+        <AppText size="help" tone="secondary">
+          {hints.join(" ")}
+        </AppText>
+      )}
     </Section>
   );
 };

@@ -31,10 +31,15 @@ export const useRecipeHistory = (recipeId: string): RecipeHistory => {
       return {
         title: "Target photo",
         metadata: [trip && formatCalendarDate(trip.date), store.getRow("guns", trip?.gunId)?.name],
-        quantity: entry.groupIds.flatMap((groupId) => getLoggedGroup(store, groupId) ?? []).map(formatGroup).join("\n"),
+        quantity: entry.groupIds
+          .flatMap((groupId) => getLoggedGroup(store, groupId) ?? [])
+          .map(formatGroup)
+          .join("\n"),
       };
     },
     onPressItem: ({ kind, id }) =>
-      kind === "string" ? navigation.navigate("LiveString", { stringId: id }) : navigation.navigate("TargetAnalysis", { photoId: id }),
+      kind === "string"
+        ? navigation.navigate("LiveString", { stringId: id })
+        : navigation.navigate("TargetAnalysis", { photoId: id }),
   };
 };

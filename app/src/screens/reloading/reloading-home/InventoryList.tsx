@@ -9,7 +9,11 @@ import { formatStockLevel, STOCK_STATUS_TAGS } from "../stock/stock-text";
 const FILTER_LABELS = ["In stock", "Depleted", "All"] as const;
 type FilterLabel = (typeof FILTER_LABELS)[number];
 
-const FILTERS_BY_STATUS: Partial<Record<StockStatus, FilterLabel>> = { available: "In stock", low: "In stock", depleted: "Depleted" };
+const FILTERS_BY_STATUS: Partial<Record<StockStatus, FilterLabel>> = {
+  available: "In stock",
+  low: "In stock",
+  depleted: "Depleted",
+};
 
 export const InventoryList = (): ReactNode => {
   const navigation = useAppNavigation();
@@ -50,7 +54,9 @@ export const InventoryList = (): ReactNode => {
           tag: STOCK_STATUS_TAGS[level.status],
         })}
         onPressItem={({ id, kind }) =>
-          kind === "ammo" ? navigation.navigate("AmmoDetail", { ammoId: id }) : navigation.navigate("ComponentDetail", { componentId: id })
+          kind === "ammo"
+            ? navigation.navigate("AmmoDetail", { ammoId: id })
+            : navigation.navigate("ComponentDetail", { componentId: id })
         }
         searchLabel="Search inventory"
         scrollResetKey={filter}

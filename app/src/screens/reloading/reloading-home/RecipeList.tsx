@@ -17,7 +17,8 @@ export const RecipeList = (): ReactNode => {
     [],
   );
 
-  const formatComponent = (weightGr: number, name: string): string => `${units.formatQuantity("weight", weightGr)} ${name}`;
+  const formatComponent = (weightGr: number, name: string): string =>
+    `${units.formatQuantity("weight", weightGr)} ${name}`;
 
   const describeRecipe = (recipe: Row<"recipes">): CardContent => {
     const { bulletGr, chargeGr } = recipe;

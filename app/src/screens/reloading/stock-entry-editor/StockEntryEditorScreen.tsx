@@ -9,6 +9,11 @@ export const StockEntryEditorScreen = ({ route }: ScreenProps<"StockEntryEditor"
   const item = getStockItem(useSession().store, itemId);
   if (!item) return <MissingRecordScreen noun="component" />;
   return (
-    <RecordEditor form={STOCK_ENTRY_FORMS[kind]} rowId={entryId} initialValues={{ itemId, unit: item.unit }} focusedField={entryId ? undefined : "quantity"} />
+    <RecordEditor
+      form={STOCK_ENTRY_FORMS[kind]}
+      rowId={entryId}
+      initialValues={{ itemId, unit: item.unit }}
+      focusedField={entryId ? undefined : "quantity"}
+    />
   );
 };

@@ -4,7 +4,17 @@ import { formatCalendarDate, getCalendarDate } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
-import { Banner, DateField, FieldRow, NumberField, RadioField, RecordHeading, Section, TextField, type RecordForm } from "../../../components";
+import {
+  Banner,
+  DateField,
+  FieldRow,
+  NumberField,
+  RadioField,
+  RecordHeading,
+  Section,
+  TextField,
+  type RecordForm,
+} from "../../../components";
 import { useUnits, type Editor } from "../../../hooks";
 import { getEntryTimestamp, getSameDayOrder, getStockItem, getUsageCutoff } from "../../../services/inventory";
 import { pickChangedValues } from "../../../validation/changed-values";
@@ -27,7 +37,10 @@ const entryFormSchema = stockEntrySchema
     sameDayOrder: z.enum(["clock", "before", "after"]).optional(),
   })
   .refine(hasValidQuantity, FRACTIONAL_COUNT_ISSUE)
-  .refine(({ kind, quantity }) => kind === "count" || quantity > 0, { path: ["quantity"], error: "Enter more than 0." });
+  .refine(({ kind, quantity }) => kind === "count" || quantity > 0, {
+    path: ["quantity"],
+    error: "Enter more than 0.",
+  });
 
 type EntryValues = z.infer<typeof entryFormSchema>;
 
@@ -53,7 +66,11 @@ const EntryFields = ({ editor, editor: { control, form } }: { editor: Editor<Ent
             </FieldRow>
             <TextField control={control} name="lot" label="Lot" />
             <DateField control={control} name="date" label="Date" />
-            {isSuperseded && <Banner message={`Your count of ${formatCalendarDate(lastCountDate)} already includes this purchase, so it adds nothing to today's stock.`} />}
+            {isSuperseded && (
+              <Banner
+                message={`Your count of ${formatCalendarDate(lastCountDate)} already includes this purchase, so it adds nothing to today's stock.`}
+              />
+            )}
           </>
         ) : (
           <>
@@ -95,7 +112,15 @@ const createEntryForm = (kind: RowFields<"stockEntries">["kind"]): RecordForm<"s
   saveRecord: (transaction, { logbook, row, rowId, values, changedValues }) => {
     const { itemId, quantity, totalPrice, lot, date, sameDayOrder = "clock" } = values;
     const recordedAt = row && !changedValues.date ? row.recordedAt : getEntryTimestamp(logbook, itemId, date);
-    const fields = { itemId, kind, quantity, totalPrice, lot, recordedAt, usageCutoffAt: getUsageCutoff(recordedAt, sameDayOrder) };
+    const fields = {
+      itemId,
+      kind,
+      quantity,
+      totalPrice,
+      lot,
+      recordedAt,
+      usageCutoffAt: getUsageCutoff(recordedAt, sameDayOrder),
+    };
     if (row) transaction.updateRow("stockEntries", row, pickChangedValues(fields, row));
     else transaction.insertRow("stockEntries", fields, rowId);
   },

@@ -16,7 +16,9 @@ export const StockHistoryScreen = ({ route }: ScreenProps<"StockHistory">): Reac
         data={[...(ledger?.lines ?? [])].reverse()}
         keyExtractor={(line) => line.event.id}
         renderItem={({ item: line }) => <StockHistoryRow item={item} line={line} />}
-        ListHeaderComponent={<RecordHeading title={item.name} subtitle={formatStockLevel(item, ledger?.quantity, units)} />}
+        ListHeaderComponent={
+          <RecordHeading title={item.name} subtitle={formatStockLevel(item, ledger?.quantity, units)} />
+        }
         ListEmptyComponent={<EmptyMessage title="No history" message="Count it or add a purchase to start." />}
         contentContainerStyle={{ padding: 16 }}
       />

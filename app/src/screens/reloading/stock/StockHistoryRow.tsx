@@ -44,9 +44,15 @@ export const StockHistoryRow = ({ item, line: { event, balance, shortfall } }: P
       <View className="flex-1">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <AppText>{title}</AppText>
-          <AppText size="help" tone="secondary">{date}</AppText>
+          <AppText size="help" tone="secondary">
+            {date}
+          </AppText>
         </View>
-        {metadata ? <AppText size="help" tone="secondary" numberOfLines={2}>{metadata}</AppText> : null}
+        {metadata ? (
+          <AppText size="help" tone="secondary" numberOfLines={2}>
+            {metadata}
+          </AppText>
+        ) : null}
       </View>
       <Icon name="chevronRight" />
     </Pressable>

@@ -33,23 +33,42 @@ export const StockSections = ({ itemId }: Props): ReactNode => {
               {tag ? <Tag label={tag} /> : null}
             </View>
             {unitPrice !== null && (
-              <ValueRow label={`Price of ${formatStockQuantity(item, pricingQuantity, units)}`} value={formatCost(unitPrice * pricingQuantity)} />
+              <ValueRow
+                label={`Price of ${formatStockQuantity(item, pricingQuantity, units)}`}
+                value={formatCost(unitPrice * pricingQuantity)}
+              />
             )}
-            {item.lowStockQuantity != null && <ValueRow label="Low stock at" value={formatStockQuantity(item, item.lowStockQuantity, units)} />}
+            {item.lowStockQuantity != null && (
+              <ValueRow label="Low stock at" value={formatStockQuantity(item, item.lowStockQuantity, units)} />
+            )}
           </View>
         ) : (
           <AppText tone="secondary">Not tracked. Count it or add a purchase to start.</AppText>
         )}
         <ButtonRow>
-          <Button label={ledger ? "Recount" : "Count"} onPress={() => navigation.navigate("StockEntryEditor", { itemId, kind: "count" })} />
-          <Button label="Add purchase" onPress={() => navigation.navigate("StockEntryEditor", { itemId, kind: "purchase" })} />
+          <Button
+            label={ledger ? "Recount" : "Count"}
+            onPress={() => navigation.navigate("StockEntryEditor", { itemId, kind: "count" })}
+          />
+          <Button
+            label="Add purchase"
+            onPress={() => navigation.navigate("StockEntryEditor", { itemId, kind: "purchase" })}
+          />
         </ButtonRow>
       </Section>
       {ledger && (
         <Section title="Stock history" isCompact>
-          {ledger.lines.slice(-RECENT_LINE_COUNT).reverse().map((line) => <StockHistoryRow key={line.event.id} item={item} line={line} />)}
+          {ledger.lines
+            .slice(-RECENT_LINE_COUNT)
+            .reverse()
+            .map((line) => (
+              <StockHistoryRow key={line.event.id} item={item} line={line} />
+            ))}
           {ledger.lines.length > RECENT_LINE_COUNT && (
-            <LinkRow label={`Show all ${ledger.lines.length}`} onPress={() => navigation.navigate("StockHistory", { itemId })} />
+            <LinkRow
+              label={`Show all ${ledger.lines.length}`}
+              onPress={() => navigation.navigate("StockHistory", { itemId })}
+            />
           )}
         </Section>
       )}

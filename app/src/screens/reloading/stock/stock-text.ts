@@ -11,7 +11,9 @@ export const formatStockLevel = (item: StockItem, quantity: number | undefined, 
 /** A shortfall is a dialog, and low stock only a toast. */
 export const showStockWarnings = ({ shortfalls, lowItems }: StockWarnings, units: UnitFormatter): void => {
   if (shortfalls.length > 0) {
-    const lines = shortfalls.map(({ item, quantity }) => `${item.name}: ${formatStockQuantity(item, quantity, units)} short`);
+    const lines = shortfalls.map(
+      ({ item, quantity }) => `${item.name}: ${formatStockQuantity(item, quantity, units)} short`,
+    );
     void showDialog({
       title: "Not enough stock",
       message: `${lines.join("\n")}\n\nYour rounds are saved, and the stock stays at 0. Add a purchase or a recount under Reloading › Inventory.`,
@@ -19,6 +21,8 @@ export const showStockWarnings = ({ shortfalls, lowItems }: StockWarnings, units
       cancelLabel: null,
     });
   } else if (lowItems.length > 0) {
-    showToast(`Low stock: ${lowItems.map((item) => `${item.name} (${formatStockLevel(item, item.quantity, units)})`).join(", ")}`);
+    showToast(
+      `Low stock: ${lowItems.map((item) => `${item.name} (${formatStockLevel(item, item.quantity, units)})`).join(", ")}`,
+    );
   }
 };

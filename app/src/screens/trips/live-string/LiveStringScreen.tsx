@@ -5,6 +5,7 @@ import { AppText, Button, ButtonRow, MissingRecordScreen, Screen } from "../../.
 import { useCommit, useRow, useSession, useUnits, type ScreenProps } from "../../../hooks";
 import { appendManualShot, getStringName } from "../../../services/trips";
 import { MeasuredVelocityAction } from "../../ballistics/measured-velocity/MeasuredVelocityAction";
+import { LadderSwitcher } from "../../reloading/ladder-switcher/LadderSwitcher";
 import { getStringMetadata } from "../trip-text";
 import { useStringActions } from "../useStringActions";
 import { ShotList } from "./ShotList";
@@ -31,6 +32,7 @@ export const LiveStringScreen = ({ route, navigation }: ScreenProps<"LiveString"
       <AppText size="help" tone="secondary" numberOfLines={2}>
         {joinMetadata([getStringName(store, shotString), ...getStringMetadata(store, shotString, units)])}
       </AppText>
+      <LadderSwitcher stringId={stringId} />
       <StringStatistics shotString={shotString} />
       <MeasuredVelocityAction shotString={shotString} />
       {!isRecording && shotString.notes ? <AppText>{shotString.notes}</AppText> : null}

@@ -1,0 +1,167 @@
+import { deriveRecipeAmmoId } from "@cloverleaf/core/schema";
+import {
+  chooseOption,
+  enterVelocities,
+  expect,
+  expectValue,
+  fillFields,
+  getButton,
+  getField,
+  getText,
+  pressButton,
+  pressDialogButton,
+  selectRadio,
+  selectTab,
+  signIn,
+  test,
+} from "../support";
+
+const seedRecipe = async (account, primerCount: number) => {
+  const primer = await account.insertRow("components", { kind: "primer", name: "Test primer", unit: "count" });
+  const bullet = await account.insertRow("components", { kind: "bullet", name: "Untracked bullet", unit: "count" });
+  await account.insertRow("stockEntries", { itemId: primer.id, kind: "count", quantity: primerCount, recordedAt: 1 });
+  const recipe = await account.insertRow("recipes", { name: "Test load", primerId: primer.id, bulletId: bullet.id });
+  await account.insertRow(
+    "ammo",
+    { name: recipe.name, type: "rifle", recipeId: recipe.id },
+    deriveRecipeAmmoId(recipe.id),
+  );
+  return recipe;
+};
+
+const getResultRow = (scope, chargeText: string) =>
+  scope.getByRole("row").filter({ hasText: new RegExp(`^\\s*${chargeText}`) });
+
+test("acceptance 11: a recipe string of 5 shots leaves 0 primers at 0, with a warning", async ({ page, account }) => {
+  await seedRecipe(account, 0);
+  await signIn(page, account);
+  await pressButton(page, "New Trip");
+  await chooseOption(page, "Ammo or recipe", "Test load");
+  await pressButton(page, "Save trip");
+  await pressButton(page, "Start string");
+  await enterVelocities(page, [2700, 2710, 2690, 2705, 2695]);
+  await pressButton(page, "End string");
+  const warning = page.getByRole("alertdialog", { name: "Not enough stock" });
+  await expect(warning).toContainText("Test primer: 5 primers short");
+  await expect(warning).not.toContainText("Untracked bullet");
+  await pressDialogButton(page, "OK");
+  await pressButton(page, "Done");
+  await pressButton(page, "Back");
+
+  await selectTab(page, "Reloading");
+  await selectTab(page, "Inventory");
+  await expect(getButton(page, "Untracked bullet, Bullet, Not tracked")).toBeVisible();
+  await selectRadio(page, "Stock filter", "In stock");
+  await expect(getText(page, "Nothing in stock")).toBeVisible();
+  await selectRadio(page, "Stock filter", "Depleted");
+  await pressButton(page, "Test primer, Primer, 0 primers, Depleted");
+  await pressButton(page, "Add purchase");
+  await fillFields(page, { Quantity: "1,000", "Total price": "89,90" });
+  await pressButton(page, "Save purchase");
+  await expectValue(page, "On hand", "1000 primers");
+  await expectValue(page, "Price of 100 primers", "8.99 USD");
+});
+
+test("a recipe with new components gives cost, capacity, a label, a copy and its own ammo", async ({
+  page,
+  account,
+}) => {
+  await signIn(page, account);
+  await selectTab(page, "Reloading");
+  await pressButton(page, "Add recipe");
+  await fillFields(page, { Name: "Match <load>", Charge: "40", "Overall length": "2.8" });
+  for (const [label, quantity, price] of [
+    ["Powder", "1", "70"],
+    ["Primer", "1000", "100"],
+    ["Bullet", "500", "250"],
+  ]) {
+    await pressButton(page, `New ${label.toLowerCase()}`);
+    const form = page.getByRole("dialog", { name: label });
+    await fillFields(form, { Name: `${label} X`, Lot: "L7", "On hand": quantity, "Total price": price });
+    if (label === "Powder") {
+      for (const unit of ["kg", "lb"]) {
+        await selectRadio(page, "Unit", unit);
+        await expect(getField(form, "On hand")).toHaveValue("1");
+      }
+    }
+    await pressButton(page, `Save ${label.toLowerCase()}`);
+  }
+  await pressButton(page, "Save recipe");
+  await expectValue(page, "Cost per round", "1.00 USD");
+  await expectValue(page, "Stock allows", "175 rounds");
+  await expectValue(page, "Runs out first", "Powder X");
+
+  await pressButton(page, "Powder: Powder X");
+  await pressButton(page, "Recount");
+  await selectRadio(page, "Unit", "g");
+  await fillFields(page, { "On hand": "100" });
+  await pressButton(page, "Save count");
+  await expectValue(page, "On hand", "0.22 lb");
+  await pressButton(page, "Back");
+  await expectValue(page, "Stock allows", "38 rounds");
+
+  await pressButton(page, "Box label");
+  await pressButton(page, "Print label");
+  await expect(page.frameLocator("iframe").locator(".label")).toContainText(
+    /Match <load>.*40 gr.*Powder X, lot L7.*2.800 in/s,
+  );
+  await pressButton(page, "Close");
+  await pressButton(page, "Back");
+
+  await pressButton(page, "Duplicate");
+  await pressButton(page, "Save recipe");
+  await expectValue(page, "Runs out first", "Powder X");
+  await pressButton(page, "Delete recipe");
+  await expect(page.getByRole("alertdialog")).toContainText("Match <load> copy");
+  await pressDialogButton(page, "Delete");
+  await pressButton(page, "Back");
+
+  await selectTab(page, "Gear");
+  await selectTab(page, "Ammo");
+  await pressButton(page, /^Match <load>/);
+  await pressButton(page, "Edit recipe");
+  await pressButton(page, /^Ballistics/);
+  await fillFields(page, { Name: "Renamed", BC: "0.5" });
+  await pressButton(page, "Save recipe");
+  await expect.poll(() => account.listRows("ammo")).toMatchObject([{ name: "Renamed", bc: 0.5, bcModel: "G1" }]);
+});
+
+test("an eight-charge ladder goes from the bench, round robin, to a printed chart", async ({ page, account }) => {
+  await seedRecipe(account, 100);
+  await signIn(page, account);
+  await selectTab(page, "Reloading");
+  await selectTab(page, "Ladders");
+  await pressButton(page, "Add ladder test");
+  await chooseOption(page, "Recipe", "Test load");
+  await fillFields(page, { Start: "40", Step: "0,3" });
+  await pressButton(page, "Save ladder");
+  await expect(getText(page, "Number of charges is required.")).toBeVisible();
+  await fillFields(page, { "Number of charges": "8" });
+  await pressButton(page, "Save ladder");
+
+  await pressButton(page, "40.0 gr, Start");
+  for (const offsetFps of [0, 10, -10]) {
+    for (let index = 0; index < 8; index++) {
+      await expect(
+        getButton(page, `Open ladder: ${(40 + 0.3 * index).toFixed(1)} gr, ${index + 1} of 8`),
+      ).toBeVisible();
+      await enterVelocities(page, [2600 + 20 * index + offsetFps]);
+      await pressButton(page, /^Next charge/);
+    }
+  }
+  await pressButton(page, "Back");
+  await pressButton(page, "End 8 strings");
+  const expectedRow = /42\.1\s*3\s*2740\s*±25\s*10\.0\s*5\.2-62\.8\s*20/;
+  await expect(getResultRow(page, "42.1")).toContainText(expectedRow);
+  await expect(page.getByRole("img", { name: "Velocity (fps) by charge" })).toContainText("3 shots a charge");
+
+  await pressButton(page, "Print ladder");
+  const report = page.frameLocator("iframe");
+  await expect(getResultRow(report, "42.1")).toContainText(expectedRow);
+  await expect(report.getByRole("img", { name: "Velocity (fps) by charge" }).locator(".estimate")).toHaveCount(8);
+  await pressButton(page, "Close");
+  await pressButton(page, "Back");
+  await selectTab(page, "Inventory");
+  await expect(getButton(page, "Test primer, Primer, 76 primers")).toBeVisible();
+  await expect.poll(() => account.listRows("trips")).toHaveLength(1);
+});
