@@ -117,6 +117,11 @@ test("the quick hold, chart and table follow the conditions, and show nothing fo
   await pressButton(page, /^Conditions Edited/);
   await pressButton(page, "Use latest trip");
   await expect(getField(page, "Pressure")).toHaveValue("29.92");
+  await page.context().grantPermissions(["geolocation"]);
+  await page.context().setGeolocation({ latitude: 45, longitude: 7 });
+  await pressButton(page, "Fetch weather");
+  await expect(getField(page, "Pressure")).toHaveValue("29.23");
+  await expect(getGroup(page, /^Elevation: Up 117 clicks/)).toBeVisible();
   await fillFields(page, { Distance: "1000x" });
   await expectValue(page, "Elevation", "--");
 

@@ -10,6 +10,7 @@ import {
   getLoadProfileValues,
   getMeasuredVelocityFields,
   getMuzzleVelocity,
+  hasNewerTripWeather,
   listAssumptions,
   parseCardRangesYd,
   resolveSetup,
@@ -132,7 +133,17 @@ test("each pocket card carries the conditions, and names stay text", () => {
   const rangesYd = parseCardRangesYd({ ...CARD_OPTIONS.defaultValue, step: 25 }, IMPERIAL).values;
   const card = buildDopeCard(createLogbook().getLoad(), { rangesYd, crosswindsMph: [10], unit: "MOA" }, IMPERIAL);
   const markup = renderDopeCard(card, "pocket");
-  expect(markup.match(/density altitude 0 ft/g)).toHaveLength(3);
+  expect(markup.match(/density altitude 0 ft • level \(temperature, pressure, humidity assumed\)/g)).toHaveLength(3);
   expect(markup.match(/<tr>/g)).toHaveLength(40 + 3);
   expect(markup).not.toContain("<b>");
+});
+
+test("detects a trip whose weather is newer than the entered conditions", () => {
+  const { store, insertRow } = createLogbook();
+  const isTripNewer = (enteredDate) =>
+    hasNewerTripWeather(resolveSetup(store, null, { enteredAt: Date.parse(enteredDate) }));
+  insertRow("trips", { date: "2026-06-01", weather: { tempF: 90 } });
+  expect(["2026-05-01", "2026-07-01"].map(isTripNewer)).toEqual([true, false]);
+  insertRow("trips", { date: "2026-06-02", weather: { source: "manual" } });
+  expect(isTripNewer("2026-05-01")).toBe(false);
 });

@@ -3,7 +3,7 @@ import { formatDopeTable, type DopeCard } from "@cloverleaf/core/reports";
 import { distanceYdSchema } from "@cloverleaf/core/schema";
 import { convertFromUnit, type UnitFormatter } from "@cloverleaf/core/units";
 import { listAssumptions } from "./assumptions";
-import { describeEarlyEnd, formatAirAndIncline, formatLoadName, formatLoadSummary } from "./load-text";
+import { describeEarlyEnd, formatAirAndIncline, formatLoadName, formatLoadSummary, markAssumedAir } from "./load-text";
 import { parseNumberList, type ParsedList } from "./number-list";
 import type { CardOptions } from "./settings";
 import type { SolvableLoad } from "./setup";
@@ -66,7 +66,7 @@ export const buildDopeCard = (
   return {
     ...formatDopeTable(rows, dopeOptions, units),
     title: formatLoadName(load),
-    summaryLines: [formatLoadSummary(load, units), formatAirAndIncline(inputs, units)],
+    summaryLines: [formatLoadSummary(load, units), markAssumedAir(formatAirAndIncline(inputs, units), load)],
     legend: legendSentences.filter(Boolean).join(" "),
     notes: listAssumptions({ ...load, assumedWeatherFields }, units).map(({ text }) => text),
   };

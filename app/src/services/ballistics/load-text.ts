@@ -4,6 +4,7 @@ import {
   type Atmosphere,
   type BallisticsFailure,
   type TrajectoryInputs,
+  type WeatherField,
 } from "@cloverleaf/core/ballistics";
 import {
   convertToUnit,
@@ -14,6 +15,12 @@ import {
 } from "@cloverleaf/core/units";
 import { formatMuzzleVelocity } from "./load-profiles";
 import type { SolvableLoad } from "./setup";
+
+const AIR_FIELD_NAMES: Partial<Record<WeatherField, string>> = {
+  tempF: "temperature",
+  pressureInHg: "pressure",
+  humidityPct: "humidity",
+};
 
 /** Keeps a decimal, so that a 100 yd zero reads "91.4 m" and a 100 m zero "100 m". */
 export const formatExactDistance = (distanceYd: number, units: UnitFormatter): string => {
@@ -61,6 +68,12 @@ export const formatAirAndIncline = (inputs: TrajectoryInputs, units: UnitFormatt
     `density altitude ${formatDensityAltitude(inputs, units)}`,
     formatIncline(inputs, units),
   ]);
+};
+
+/** Appends the names of the air's fields that are defaults, so that they never pass for readings. */
+export const markAssumedAir = (conditionsText: string, { assumedWeatherFields }: SolvableLoad): string => {
+  const names = assumedWeatherFields.flatMap((field) => AIR_FIELD_NAMES[field] ?? []);
+  return names.length === 0 ? conditionsText : `${conditionsText} (${names.join(", ")} assumed)`;
 };
 
 export const formatConditions = (inputs: TrajectoryInputs, units: UnitFormatter): string =>

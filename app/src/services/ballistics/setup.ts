@@ -1,5 +1,6 @@
 import { resolveTrajectoryInputs, type MissingField, type ResolvedInputs } from "@cloverleaf/core/ballistics";
 import type { Row } from "@cloverleaf/core/schema";
+import { getCalendarDate } from "@cloverleaf/core/units";
 import type { LogbookReader } from "../store";
 import { listTripsNewestFirst } from "../trips";
 import { getLoadProfile, isVelocityOutdated, type LoadIds, type MuzzleVelocity } from "./load-profiles";
@@ -58,4 +59,12 @@ export const resolveSetup = (
   };
   const optic = logbook.getRow("optics", gun.opticId);
   return { ...setup, load: { ...resolution, loadIds, gun, ammo, optic, profile, velocity } };
+};
+
+/** Returns whether the latest trip has weather and is more recent than the conditions that the user entered. */
+export const hasNewerTripWeather = ({ latestTrip, conditions: { enteredAt } }: BallisticsSetup): boolean => {
+  if (enteredAt === undefined || !latestTrip) return false;
+  if (!Object.values(latestTrip.weather ?? {}).some((value) => typeof value === "number")) return false;
+  const enteredDate = getCalendarDate(enteredAt);
+  return latestTrip.date === enteredDate ? (latestTrip.createdAt ?? 0) > enteredAt : latestTrip.date > enteredDate;
 };

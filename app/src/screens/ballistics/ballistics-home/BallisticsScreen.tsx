@@ -56,7 +56,10 @@ export const BallisticsScreen = (): ReactNode => {
       <LoadSection setup={setup} />
       <ConditionsSection setup={setup} isValid={areConditionsValid} onValidityChange={setAreConditionsValid} />
       {!areConditionsValid && (
-        <Banner message="Holds, chart and table return when every condition is a valid number." />
+        // A number is often invalid until its last digit. The height keeps the list from scrolling meanwhile.
+        <View className="h-[600px]">
+          <Banner message="Holds, chart and table return when every condition is a valid number." />
+        </View>
       )}
       {load && trajectory && (
         <>

@@ -7,12 +7,13 @@ import {
   type UnitFormatter,
 } from "@cloverleaf/core/units";
 import { useCallback, useEffect, useState, type ReactNode } from "react";
-import { Button, CollapsibleSection, ValueRow } from "../../../components";
+import { Banner, Button, CollapsibleSection, ValueRow } from "../../../components";
 import { useAccountValue, useUnits } from "../../../hooks";
 import {
   ENTERED_CONDITIONS,
   formatConditions,
   formatDensityAltitude,
+  hasNewerTripWeather,
   type BallisticsSetup,
   type Conditions,
 } from "../../../services/ballistics";
@@ -55,22 +56,31 @@ export const ConditionsSection = ({ setup, isValid, onValidityChange }: Props): 
     setFormRevision(formRevision + 1);
   };
 
+  const isTripNewer = hasNewerTripWeather(setup);
   const source = describeSource(setup, units);
   const summary = joinMetadata([
     source,
     load ? formatConditions(load.inputs, units) : formatWeather(conditions.weather, units),
   ]);
   return (
-    <CollapsibleSection title="Conditions" summary={isValid ? summary : "A value needs correcting."}>
-      <ConditionsForm key={formKey} initialConditions={conditions} onChange={changeConditions} />
-      <ValueRow
-        label="Density altitude"
-        value={isValid ? formatDensityAltitude(resolveAtmosphere(conditions.weather), units) : null}
-      />
-      <HelpText>{`${source}.`}</HelpText>
-      {(enteredConditions !== null || !isValid) && (
-        <Button label={latestTrip ? "Use latest trip" : "Clear conditions"} onPress={followLatestTrip} />
+    <>
+      <CollapsibleSection title="Conditions" summary={isValid ? summary : "A value needs correcting."}>
+        <ConditionsForm key={formKey} initialConditions={conditions} onChange={changeConditions} />
+        <ValueRow
+          label="Density altitude"
+          value={isValid ? formatDensityAltitude(resolveAtmosphere(conditions.weather), units) : null}
+        />
+        <HelpText>{`${source}.`}</HelpText>
+        {!isTripNewer && (enteredConditions !== null || !isValid) && (
+          <Button label={latestTrip ? "Use latest trip" : "Clear conditions"} onPress={followLatestTrip} />
+        )}
+      </CollapsibleSection>
+      {isTripNewer && (
+        <Banner
+          message="Your latest trip has newer weather than these conditions."
+          action={{ label: "Use latest trip", onPress: followLatestTrip }}
+        />
       )}
-    </CollapsibleSection>
+    </>
   );
 };

@@ -3,18 +3,17 @@ import { distanceYdSchema } from "@cloverleaf/core/schema";
 import { joinMetadata } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { AppText, Banner, FieldRow, NumberInput } from "../../../components";
+import { Banner, FieldRow, NumberInput } from "../../../components";
 import { useAccountValue, useUnits } from "../../../hooks";
 import {
   describeFailure,
   formatIncline,
-  formatLoadName,
   formatRangeRow,
   formatWind,
   HOLD_DISTANCE_YD,
   type SolvableLoad,
 } from "../../../services/ballistics";
-import { AngleUnitInput, HelpText, HoldReadout, OutdatedVelocityBanner } from "../parts";
+import { AngleUnitInput, HelpText, HoldReadout, LoadName, OutdatedVelocityBanner } from "../parts";
 import { useAngleUnit } from "../useBallisticsSetup";
 
 type Props = { load: SolvableLoad; areConditionsValid: boolean };
@@ -38,7 +37,7 @@ export const QuickHold = ({ load, areConditionsValid }: Props): ReactNode => {
 
   return (
     <View role="group" aria-label="Quick hold" className="gap-2">
-      <AppText numberOfLines={2}>{formatLoadName(load)}</AppText>
+      <LoadName load={load} />
       <FieldRow>
         <NumberInput
           label="Distance"

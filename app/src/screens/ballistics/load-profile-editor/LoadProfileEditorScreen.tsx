@@ -25,7 +25,13 @@ import { HelpText } from "../parts";
 import { VelocityFields } from "./VelocityFields";
 
 const PERCENT = createUnit("%");
-const { verticalSide, horizontalSide } = loadProfileFormSchema.shape;
+const OFFSET_FIELDS = [
+  { size: { name: "verticalOffsetIn", label: "Height offset" }, side: { name: "verticalSide", label: "High or low" } },
+  {
+    size: { name: "horizontalOffsetIn", label: "Side offset" },
+    side: { name: "horizontalSide", label: "Left or right" },
+  },
+] as const;
 
 export const LoadProfileEditorScreen = ({ route, navigation }: ScreenProps<"LoadProfileEditor">): ReactNode => {
   const { focusedField, ...loadIds } = route.params;
@@ -66,26 +72,17 @@ export const LoadProfileEditorScreen = ({ route, navigation }: ScreenProps<"Load
           unit="distance"
           help={gun.zeroYd == null ? undefined : `Leave blank for the gun's ${formatExactDistance(gun.zeroYd, units)}.`}
         />
-        <FieldRow>
-          <NumberField control={control} name="verticalOffsetIn" label="Height offset" unit="length" />
-          <RadioField
-            control={control}
-            name="verticalSide"
-            label="High or low"
-            isRequired={false}
-            options={verticalSide.options}
-          />
-        </FieldRow>
-        <FieldRow>
-          <NumberField control={control} name="horizontalOffsetIn" label="Side offset" unit="length" />
-          <RadioField
-            control={control}
-            name="horizontalSide"
-            label="Left or right"
-            isRequired={false}
-            options={horizontalSide.options}
-          />
-        </FieldRow>
+        {OFFSET_FIELDS.map(({ size, side }) => (
+          <FieldRow key={size.name}>
+            <NumberField control={control} unit="length" {...size} />
+            <RadioField
+              control={control}
+              isRequired={false}
+              options={loadProfileFormSchema.shape[side.name].options}
+              {...side}
+            />
+          </FieldRow>
+        ))}
         <HelpText>Offsets are where this ammo hits at the zero distance, if not on the aim point.</HelpText>
       </Section>
       <Section title="Weather when zeroed">

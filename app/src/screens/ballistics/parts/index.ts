@@ -3,4 +3,5 @@ export * from "./HelpText";
 export * from "./HoldReadout";
 export * from "./LoadGuard";
 export * from "./LoadHeading";
+export * from "./LoadName";
 export * from "./OutdatedVelocityBanner";
