@@ -60,12 +60,13 @@ test("each kind of gear is added, edited, deleted and restored", async ({ page, 
     await nameField.fill("First");
     await pressButton(page, `Save ${noun}`);
     await pressButton(page, /^First/);
-    await nameField.fill("Second");
+    await nameField.fill("Second".repeat(10));
     await pressButton(page, `Save ${noun}`);
     await pressButton(page, /^Second/);
     await pressButton(page, `Delete ${noun}`);
     await pressDialogButton(page, "Delete");
     await expect(getText(page, `No ${noun}s yet`)).toBeVisible();
+    await expect(getButton(page, "Undo")).toBeInViewport({ ratio: 1 });
     await pressButton(page, "Undo");
     await expect(getButton(page, /^Second/)).toBeVisible();
   }

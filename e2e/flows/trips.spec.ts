@@ -128,3 +128,32 @@ test("trips are searched by text and filtered by gun", async ({ page, account })
   await chooseOption(page, "Gun", "Tikka");
   await expect(getButton(page, /Jun 2026/)).toHaveCount(2);
 });
+
+test("corrections to a trip reach its strings on request, and a string keeps its own charge", async ({
+  page,
+  account,
+}) => {
+  await account.insertRow("guns", { name: "Tikka", type: "rifle" });
+  await account.insertRow("ammo", { name: "Factory", type: "rifle" });
+  const recipe = await account.insertRow("recipes", { name: "Handload", chargeGr: 40 });
+  const ammoId = (await account.insertRow("ammo", { name: "Handload", type: "rifle", recipeId: recipe.id })).id;
+  const tripId = (await account.insertRow("trips", { date: "2026-06-01", ammoId })).id;
+  await account.insertRow("shotStrings", { tripId, ammoId, chargeGr: 41.2, state: "ended", startedAt: 1, endedAt: 2 });
+  await signIn(page, account);
+  await pressButton(page, /^1 Jun 2026/);
+  await pressButton(page, "Edit trip");
+  await chooseOption(page, "Gun", "Tikka");
+  await pressButton(page, "Save trip");
+  await expect(getText(page, "Change 1 earlier string too?")).toBeVisible();
+  await pressButton(page, "Change");
+  await pressButton(page, "Close trip");
+  await expect(getButton(page, "Log rounds")).toHaveCount(0);
+
+  await pressButton(page, /^String 1.*Tikka/);
+  await pressButton(page, "Edit string");
+  await pressButton(page, "More");
+  for (const ammoName of ["Handload", "Factory", "Handload"]) {
+    await chooseOption(page, "Ammo or recipe", ammoName);
+    await expect(getField(page, "Charge")).toHaveValue(ammoName === "Factory" ? "" : "41.2");
+  }
+});

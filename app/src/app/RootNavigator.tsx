@@ -10,8 +10,12 @@ import { SessionProvider } from "./SessionProvider";
 
 const Stack = createNativeStackNavigator();
 
-/** `Screen` draws the header, so that stack screens, tabs and modals share it. */
-const SCREEN_OPTIONS = { headerShown: false };
+const SCREEN_OPTIONS = {
+  // `Screen` draws the header, so that stack screens, tabs and modals share it.
+  headerShown: false,
+  // From iOS 26 a rightward drag anywhere goes back by default, which competes with dragging on a target or a chart.
+  fullScreenGestureEnabled: false,
+};
 
 export const RootNavigator = (): ReactNode => {
   const { services, sessionManager } = useRuntime();

@@ -18,6 +18,7 @@ export * from "./error-boundary/ErrorBoundary";
 export * from "./field-frame/FieldFrame";
 export * from "./field-frame/FieldRow";
 export * from "./form-screen/FormScreen";
+export * from "./form-screen/useErrorScroll";
 export * from "./icon/Icon";
 export * from "./key-number/KeyNumber";
 export * from "./link-row/LinkRow";

@@ -44,5 +44,6 @@ export const closeDialog = (isConfirmed: boolean): void => {
 export const showDialog = (options: DialogOptions): Promise<boolean> => {
   closeDialog(false);
   Keyboard.dismiss();
+  AccessibilityInfo.announceForAccessibility(options.title);
   return new Promise((resolve) => feedbackState.setState({ dialog: { ...options, resolve } }));
 };

@@ -11,25 +11,31 @@ export const ModalContext = createContext<{
   setCloseGuard(guard: CloseGuard | null): void;
 } | null>(null);
 
-const confirmDiscard: CloseGuard = () =>
-  showDialog({ title: "Discard changes?", confirmLabel: "Discard", cancelLabel: "Keep editing", isDestructive: true });
+const confirmDiscard = (message?: string): Promise<boolean> =>
+  showDialog({
+    title: "Discard changes?",
+    message,
+    confirmLabel: "Discard",
+    cancelLabel: "Keep editing",
+    isDestructive: true,
+  });
 
 /** Asks before the screen or modal closes while `hasChanges`. Call the returned function before leaving after a save. */
-export const useDiscardGuard = (hasChanges: boolean): (() => void) => {
+export const useDiscardGuard = (hasChanges: boolean, message?: string): (() => void) => {
   const navigation = useAppNavigation();
   const modal = use(ModalContext);
   const isReleased = useRef(false);
 
   usePreventRemove(hasChanges && !modal, async ({ data }) => {
-    if (isReleased.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (isReleased.current || (await confirmDiscard(message))) navigation.dispatch(data.action);
   });
 
   useEffect(() => {
     if (!hasChanges) return;
     isReleased.current = false;
-    modal?.setCloseGuard(confirmDiscard);
+    modal?.setCloseGuard(() => confirmDiscard(message));
     return () => modal?.setCloseGuard(null);
-  }, [hasChanges, modal]);
+  }, [hasChanges, message, modal]);
 
   return useCallback(() => {
     isReleased.current = true;

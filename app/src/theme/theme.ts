@@ -1,6 +1,4 @@
 export const FONT_FAMILY = "VT323_400Regular";
-/** VT323's "fi" and "fl" ligatures squeeze two letters into one cell. */
-const FONT_VARIANT = ["no-common-ligatures" as const];
 /** Advance width of every VT323 glyph, as a fraction of the font size. */
 export const GLYPH_WIDTH_RATIO = 0.4;
 
@@ -35,10 +33,7 @@ export type TextSize = keyof typeof FONT_SIZES;
 export type Theme = {
   isDark: boolean;
   colors: Palette;
-  textStyles: Record<
-    TextSize,
-    { fontFamily: string; fontVariant: typeof FONT_VARIANT; fontSize: number; lineHeight: number }
-  >;
+  textStyles: Record<TextSize, { fontFamily: string; fontSize: number; lineHeight: number }>;
 };
 
 export const createTheme = (name: ThemeName, fontScale: number): Theme => ({
@@ -47,7 +42,7 @@ export const createTheme = (name: ThemeName, fontScale: number): Theme => ({
   textStyles: Object.fromEntries(
     Object.entries(FONT_SIZES).map(([size, baseSize]) => {
       const fontSize = Math.round(baseSize * fontScale);
-      return [size, { fontFamily: FONT_FAMILY, fontVariant: FONT_VARIANT, fontSize, lineHeight: fontSize + 2 }];
+      return [size, { fontFamily: FONT_FAMILY, fontSize, lineHeight: fontSize + 2 }];
     }),
   ) as Theme["textStyles"],
 });

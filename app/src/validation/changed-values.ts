@@ -11,16 +11,22 @@ const isSameValue = (first: unknown, second: unknown): boolean => {
   );
 };
 
-/** Returns the fields of `values` that differ from `initialValues`. A nested object keeps the keys that the form lacks. */
+/**
+ * Returns the fields of `values` that differ from `initialValues`. A changed nested object is returned whole, with its
+ * unchanged keys from `latestValues`.
+ */
 export const pickChangedValues = <FormValues extends Values>(
   values: FormValues,
   initialValues: Values,
+  latestValues: Values = initialValues,
 ): Partial<FormValues> =>
   Object.fromEntries(
     Object.entries(values)
       .filter(([key, value]) => !isSameValue(value, initialValues[key]))
       .map(([key, value]) => [
         key,
-        isObject(value) && !Array.isArray(value) ? { ...Object(initialValues[key]), ...value } : value,
+        isObject(value) && !Array.isArray(value)
+          ? { ...value, ...Object(latestValues[key]), ...pickChangedValues(value, Object(initialValues[key])) }
+          : value,
       ]),
   ) as Partial<FormValues>;

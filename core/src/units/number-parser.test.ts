@@ -51,6 +51,10 @@ describe("parseNumber", () => {
     );
   });
 
+  test("spells out inches", () => {
+    expect(parseNumber("x", LENGTH).message).toBe("Enter a number in inches.");
+  });
+
   test("rejects a fraction of a count", () => {
     expect(parseNumber("2,5", { isInteger: true }).message).toBe("Enter a whole number.");
   });

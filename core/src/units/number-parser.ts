@@ -51,8 +51,10 @@ export const parseNumber = (text: string, rules: NumberRules = {}): NumberParseR
 
   const numberText = removeSymbol(trimmedText, unit.symbol).trim();
   const readings = listNumberReadings(numberText);
-  if (readings.length === 0)
-    return { isValid: false, message: unit.symbol ? `Enter a number in ${unit.symbol}.` : "Enter a number." };
+  if (readings.length === 0) {
+    const unitName = unit.symbol === "in" ? "inches" : unit.symbol;
+    return { isValid: false, message: unitName ? `Enter a number in ${unitName}.` : "Enter a number." };
+  }
 
   // Three decimals are implausible for a count, and for a quantity that reaches thousands and displays no decimals.
   const isGroupingImplied = isInteger || (unit.fractionDigits === 0 && convertToUnit(maximum, unit) >= 1000);

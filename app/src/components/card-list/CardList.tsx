@@ -6,6 +6,7 @@ import { Button, type ButtonAction } from "../button/Button";
 import { EmptyMessage, type EmptyMessageProps } from "../empty-message/EmptyMessage";
 import { ListCard, type CardContent } from "../list-card/ListCard";
 import { SearchInput } from "../search-input/SearchInput";
+import { KeyboardSpacer } from "./KeyboardSpacer";
 import { createSearch } from "./search";
 
 /** A list with fewer items fits on about one screen and needs no search. */
@@ -77,6 +78,7 @@ export const CardList = <Item extends { id: string }>({
             </View>
           )}
           ListHeaderComponent={header}
+          ListFooterComponent={KeyboardSpacer}
           contentContainerStyle={{ paddingBottom: 12 }}
           // The default anchors the scroll position, which would hide an item added at the top.
           maintainVisibleContentPosition={{ disabled: true }}
@@ -91,6 +93,7 @@ export const CardList = <Item extends { id: string }>({
           ) : (
             <EmptyMessage action={addAction} {...empty} />
           )}
+          <KeyboardSpacer />
         </ScrollView>
       )}
       {addAction && (items.length > 0 || empty.action) && (

@@ -1,6 +1,7 @@
 import { formatCalendarDate, getCalendarDate } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
+import { Platform } from "react-native";
 import { useServices } from "../../hooks";
 import { useTheme } from "../../theme";
 import { FieldFrame } from "../field-frame/FieldFrame";
@@ -16,7 +17,8 @@ export const DateField = <Values extends FieldValues>({ control, name, label }: 
   const { value, setValue, frameProps } = useFormField<string, Values>(control, name, label);
   const [isOpen, setIsOpen] = useState(false);
   const pickDate = (date: string): void => {
-    setIsOpen(false);
+    // The iOS calendar also reports each turn of its month and year wheels, so it stays open.
+    if (Platform.OS !== "ios") setIsOpen(false);
     setValue(date);
   };
   return (

@@ -1,4 +1,5 @@
 import { Component, type PropsWithChildren, type ReactNode } from "react";
+import { ScrollView } from "react-native";
 import { ThemeScope } from "../../theme";
 import { EmptyMessage } from "../empty-message/EmptyMessage";
 
@@ -20,11 +21,13 @@ export class ErrorBoundary extends Component<Props, State> {
     if (this.state.errorText === null) return this.props.children;
     return (
       <ThemeScope>
-        <EmptyMessage
-          title="Something went wrong"
-          message={`What you saved is still on this phone.\n\n${this.state.errorText}`}
-          action={{ label: "Try again", onPress: () => this.setState({ errorText: null }) }}
-        />
+        <ScrollView contentContainerClassName="grow py-12">
+          <EmptyMessage
+            title="Something went wrong"
+            message={`What you saved is still on this phone.\n\n${this.state.errorText}`}
+            action={{ label: "Try again", onPress: () => this.setState({ errorText: null }) }}
+          />
+        </ScrollView>
       </ThemeScope>
     );
   }

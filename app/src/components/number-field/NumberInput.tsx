@@ -47,8 +47,15 @@ export const NumberInput = ({
   // The typed text is displayed only while it still describes `value`, which the parent may replace.
   const [latestDraft, setLatestDraft] = useState<Draft | null>(null);
   const [idleDraft, setIdleDraft] = useState<Draft | null>(null);
-  const draft = latestDraft?.value === storedValue && latestDraft.symbol === unit?.symbol ? latestDraft : null;
-
+  const [previousValue, setPreviousValue] = useState(value);
+  const isDraftCurrent =
+    latestDraft?.value === storedValue && (latestDraft.message !== undefined || latestDraft.symbol === unit?.symbol);
+  const draft = isDraftCurrent ? latestDraft : null;
+  if (!Object.is(value, previousValue)) {
+    setPreviousValue(value);
+    const isInvalidTextReplaced = Number.isNaN(previousValue) && draft?.message !== undefined;
+    if (!isDraftCurrent || isInvalidTextReplaced) setLatestDraft(null);
+  }
   useEffect(() => {
     if (!draft?.message) return;
     const timer = setTimeout(() => setIdleDraft(draft), ERROR_DELAY_MS);

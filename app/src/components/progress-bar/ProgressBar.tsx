@@ -5,7 +5,7 @@ import { AppText } from "../app-text/AppText";
 type Props = { label: string; fraction: number };
 
 export const ProgressBar = ({ label, fraction }: Props): ReactNode => {
-  const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
+  const percent = Math.round(Math.min(Math.max(fraction || 0, 0), 1) * 100);
   return (
     <View
       accessible

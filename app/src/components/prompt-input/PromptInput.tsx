@@ -8,7 +8,7 @@ type Props = TextInputProps & { label: string; suffix?: ReactNode };
 /** A text input after a `>` prompt, without a visible label. */
 export const PromptInput = ({ label, suffix, multiline, ...inputProps }: Props): ReactNode => {
   const { colors, textStyles, isDark } = useTheme();
-  const { fontFamily, fontVariant, fontSize } = textStyles.input;
+  const { fontFamily, fontSize } = textStyles.input;
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
@@ -25,10 +25,16 @@ export const PromptInput = ({ label, suffix, multiline, ...inputProps }: Props):
         selectionColor={colors.textSecondary}
         keyboardAppearance={isDark ? "dark" : "light"}
         {...inputProps}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        className={`min-w-0 flex-1 px-0 text-foreground web:outline-none ${multiline ? "min-h-28 py-2" : "min-h-12 py-0"}`}
-        style={{ fontFamily, fontVariant, fontSize, textAlignVertical: multiline ? "top" : "center" }}
+        onFocus={(event) => {
+          setIsFocused(true);
+          inputProps.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          inputProps.onBlur?.(event);
+        }}
+        className={`min-w-0 flex-1 px-0 text-foreground web:outline-none web:[font-variant-ligatures:none] ${multiline ? "min-h-28 py-2" : "min-h-12 py-0"}`}
+        style={{ fontFamily, fontSize, textAlignVertical: multiline ? "top" : "center" }}
       />
       {suffix}
     </View>

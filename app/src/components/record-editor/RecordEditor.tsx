@@ -1,9 +1,18 @@
-import { ARCHIVED_TABLES, createId, type ListedTableName, type RowFields } from "@cloverleaf/core/schema";
+import { ARCHIVED_TABLES, createId, type ListedTableName, type Row, type RowFields } from "@cloverleaf/core/schema";
 import { use, useState, type ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
-import { EditorContext, useAppNavigation, useCommit, useEditor, useSession, useUnits } from "../../hooks";
+import {
+  EditorContext,
+  useAppNavigation,
+  useCommit,
+  useEditor,
+  useLogbookQuery,
+  useSession,
+  useUnits,
+} from "../../hooks";
 import type { Transaction } from "../../services/store/logbook-store";
 import { pickChangedValues } from "../../validation/changed-values";
+import { Banner } from "../banner/Banner";
 import { DangerZone } from "../danger-zone/DangerZone";
 import { FormScreen } from "../form-screen/FormScreen";
 import { FocusedFieldContext } from "../number-field/NumberField";
@@ -39,30 +48,33 @@ export const RecordEditor = <Table extends ListedTableName, Values extends Field
   const commit = useCommit();
   const parentEditor = use(EditorContext);
 
+  const getRowValues = (storedRow: Row<Table>): FieldValues => form.getStoredValues?.(storedRow, store) ?? storedRow;
   const [{ rowId, row, defaultValues }] = useState(() => {
     const storedRow = store.getRow(table, storedRowId);
-    const values = storedRow
-      ? (form.getStoredValues?.(storedRow, store) ?? storedRow)
-      : { ...form.getNewValues?.(store, units), ...initialValues };
+    const values = storedRow ? getRowValues(storedRow) : { ...form.getNewValues?.(store, units), ...initialValues };
     return { rowId: storedRowId ?? createId(), row: storedRow, defaultValues: values as Partial<Values> };
   });
   const editor = useEditor(form.schema, defaultValues);
+  const isDeleted = useLogbookQuery((logbook) => logbook.isDeleted(table, rowId), [table, rowId]);
   if (storedRowId !== undefined && !row) return <MissingRecordScreen noun={noun} />;
 
   const saveValues = (values: Values, allowLeaving: () => void): void => {
-    const submission = { logbook: store, rowId, row, values, changedValues: pickChangedValues(values, defaultValues) };
+    const latestRow = store.getRow(table, rowId);
+    const changedValues = pickChangedValues(values, defaultValues, latestRow && getRowValues(latestRow));
+    const submission = { logbook: store, rowId, row, values, changedValues };
     const write = (transaction: Transaction): void => {
       if (form.saveRecord) form.saveRecord(transaction, submission);
       else saveRecordRow(transaction, table, submission as unknown as RecordSubmission<Table, RowFields<Table>>);
     };
     const writeAll = (transaction: Transaction): void => {
       editor.writeStagedRecords(transaction);
+      if (isDeleted) transaction.insertRow(table, {} as RowFields<Table>, rowId);
       write(transaction);
     };
 
     if (parentEditor) {
       parentEditor.stageRecords([...editor.stagedRecords, { table, row: { ...values, id: rowId }, write }]);
-    } else if (!row || editor.stagedRecords.length > 0 || Object.keys(submission.changedValues).length > 0) {
+    } else if (!row || isDeleted || editor.stagedRecords.length > 0 || Object.keys(changedValues).length > 0) {
       const description = [`${row ? "Edit" : "Add"} ${noun}`, getRecordName(values)].filter(Boolean).join(": ");
       if (!commit(description, writeAll)) return;
     }
@@ -73,7 +85,8 @@ export const RecordEditor = <Table extends ListedTableName, Values extends Field
 
   const renderDangerZone = (allowLeaving: () => void): ReactNode =>
     row &&
-    canDelete && (
+    canDelete &&
+    !isDeleted && (
       <DangerZone
         noun={noun}
         recordName={getRecordName(row) ?? `this ${noun}`}
@@ -94,6 +107,7 @@ export const RecordEditor = <Table extends ListedTableName, Values extends Field
       onSave={saveValues}
       renderEnd={renderDangerZone}
     >
+      {isDeleted && <Banner isWarning message={`This ${noun} was deleted. Saving brings it back.`} />}
       <FocusedFieldContext value={focusedField}>
         <Fields editor={editor} />
       </FocusedFieldContext>

@@ -44,5 +44,14 @@ export const getRecordName = (record: object): string | undefined => {
 
 const nameCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: "base" });
 
-export const sortByName = <Item extends object>(records: readonly Item[]): Item[] =>
-  [...records].sort((first, second) => nameCollator.compare(getRecordName(first) ?? "", getRecordName(second) ?? ""));
+/** Each comparison is a call into the platform on Hermes, so the order is kept for as long as the list is unchanged. */
+const sortedLists = new WeakMap<readonly object[], readonly object[]>();
+
+const compareNames = (first: object, second: object): number =>
+  nameCollator.compare(getRecordName(first) ?? "", getRecordName(second) ?? "");
+
+/** `records` must not be mutated afterwards. */
+export const sortByName = <Item extends object>(records: readonly Item[]): Item[] => {
+  if (!sortedLists.has(records)) sortedLists.set(records, [...records].sort(compareNames));
+  return [...(sortedLists.get(records) as readonly Item[])];
+};

@@ -29,12 +29,12 @@ export const RecordChoices = <Table extends ListedTableName>({
   onSelect,
   onCreate,
 }: Props<Table>): ReactNode => {
-  const rows = [...useRows(table), ...useStagedRows(table)];
+  const rows = [...useStagedRows(table), ...sortByName(useRows(table))];
   const clearAction = canClear && selectedId ? { label: "None", onPress: () => onSelect(null) } : undefined;
   return (
     <Screen title={`Choose ${noun}`} isScrollable={false}>
       <CardList
-        items={sortByName(filterRow ? rows.filter(filterRow) : rows)}
+        items={filterRow ? rows.filter(filterRow) : rows}
         describeItem={(row) => ({
           title: getRecordName(row) ?? noun,
           metadata: getMetadata(row),

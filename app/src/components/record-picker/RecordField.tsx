@@ -12,6 +12,8 @@ export const RecordField = <Values extends FieldValues, Table extends ListedTabl
 }: FormFieldProps<Values, RecordPickerProps<Table, NewValues>>): ReactNode => {
   const { value, setValue, frameProps } = useFormField<string, Values>(control, name, pickerProps.label);
   const selectRow = (rowId: string | null): void => {
+    // `onChange` resets dependent fields, which choosing the same record again must not do.
+    if (rowId === (value ?? null)) return;
     setValue(rowId);
     onChange?.(rowId);
   };

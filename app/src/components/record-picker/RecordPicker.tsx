@@ -1,7 +1,7 @@
 import type { ListedTableName, Row } from "@cloverleaf/core/schema";
 import { useState, type ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { useFormRow } from "../../hooks";
 import { IconButton } from "../button/IconButton";
 import { FieldFrame, type FieldFrameProps } from "../field-frame/FieldFrame";
@@ -33,6 +33,10 @@ export const RecordPicker = <Table extends ListedTableName, NewValues extends Fi
 }: RecordPickerProps<Table, NewValues>): ReactNode => {
   const [openView, setOpenView] = useState<"choices" | "editor" | null>(null);
   const selectedRow = useFormRow(form.table, value);
+  const openEditor = (): void => {
+    Keyboard.dismiss();
+    setOpenView("editor");
+  };
   const selectRow = (rowId: string | null): void => {
     setOpenView(null);
     onChange(rowId);
@@ -46,7 +50,7 @@ export const RecordPicker = <Table extends ListedTableName, NewValues extends Fi
           text={selectedRow && getRecordName(selectedRow)}
           onPress={() => setOpenView("choices")}
         />
-        <IconButton hasBorder icon="plus" label={`New ${form.noun}`} onPress={() => setOpenView("editor")} />
+        <IconButton hasBorder icon="plus" label={`New ${form.noun}`} onPress={openEditor} />
       </View>
       {openView && (
         <ScreenModal label={frameProps.label} onClose={() => setOpenView(null)}>
@@ -61,7 +65,7 @@ export const RecordPicker = <Table extends ListedTableName, NewValues extends Fi
               filterRow={filterRow}
               getMetadata={getMetadata}
               onSelect={selectRow}
-              onCreate={() => setOpenView("editor")}
+              onCreate={openEditor}
             />
           )}
         </ScreenModal>

@@ -1,12 +1,13 @@
 import { useMemo, useRef, type PropsWithChildren, type ReactNode } from "react";
-import { Modal } from "react-native";
-import { closeDialog, feedbackState, ModalContext, type CloseGuard } from "../../hooks";
+import { BackHandler, Modal } from "react-native";
+import { closeDialog, feedbackState, ModalContext, useRuntime, type CloseGuard } from "../../hooks";
 import { WindowRoot } from "../window-root/WindowRoot";
 
 type Props = PropsWithChildren<{ label: string; onClose(): void }>;
 
 /** Shows a `Screen` over the current one for as long as it is mounted, inside the caller's React context. */
 export const ScreenModal = ({ label, onClose, children }: Props): ReactNode => {
+  const { appLock } = useRuntime();
   const closeGuard = useRef<CloseGuard | null>(null);
   const modal = useMemo(
     () => ({
@@ -20,6 +21,10 @@ export const ScreenModal = ({ label, onClose, children }: Props): ReactNode => {
     }),
     [onClose],
   );
+  // A modal receives Android's back button instead of the `BackHandler` of the lock or of a dialog.
+  const handleHardwareBack = (): unknown =>
+    appLock.state.getState() === "locked" ? BackHandler.exitApp() : modal.requestClose();
+
   return (
     <Modal
       transparent
@@ -27,7 +32,7 @@ export const ScreenModal = ({ label, onClose, children }: Props): ReactNode => {
       navigationBarTranslucent
       aria-label={label}
       supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={modal.requestClose}
+      onRequestClose={handleHardwareBack}
     >
       <ModalContext value={modal}>
         <WindowRoot>{children}</WindowRoot>

@@ -1,4 +1,3 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { use, useState, type PropsWithChildren, type ReactNode, type Ref } from "react";
 import { View } from "react-native";
 import {
@@ -10,6 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ModalContext, SessionContext, useAppNavigation } from "../../hooks";
 import { ToastBar } from "../toast-bar/ToastBar";
 import { ScreenHeader } from "./ScreenHeader";
+import { useBottomInset } from "./useBottomInset";
 
 /** Keeps a focused field's error line visible above the footer. */
 const FOCUSED_FIELD_MARGIN = 56;
@@ -36,8 +36,7 @@ export const Screen = ({
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const modal = use(ModalContext);
-  const tabBarHeight = modal ? undefined : use(BottomTabBarHeightContext);
-  const isTab = tabBarHeight !== undefined;
+  const { bottomInset, isTab } = useBottomInset();
   const [canGoBack] = useState(() => !isTab && navigation.canGoBack());
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -70,7 +69,7 @@ export const Screen = ({
         ) : (
           <View className="flex-1">{children}</View>
         )}
-        <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
+        <KeyboardStickyView offset={{ opened: bottomInset }}>
           <ToastBar />
           {footer ? (
             <View

@@ -27,7 +27,7 @@ export const TabStrip = <Label extends string>({
           aria-label={label}
           aria-selected={isActive}
           onPress={() => onSelect(label)}
-          className={`min-h-12 grow items-center justify-center active:opacity-60 ${isBottomBar ? "min-w-12 px-0.5" : "min-w-[22%] px-1.5"} ${isActive ? "bg-foreground" : ""}`}
+          className={`min-h-12 grow items-center justify-center active:opacity-60 ${isBottomBar ? "min-w-12 px-0.5" : "min-w-[76px] px-1.5"} ${isActive ? "bg-foreground" : ""}`}
         >
           <AppText size={isBottomBar ? "help" : "body"} tone={isActive ? "inverse" : "primary"} className="uppercase">
             {label}

@@ -2,7 +2,17 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { z } from "zod";
 import { useStore } from "zustand";
-import { AppText, Artwork, Banner, Button, ButtonRow, Screen, Section, TextField } from "../../components";
+import {
+  AppText,
+  Artwork,
+  Banner,
+  Button,
+  ButtonRow,
+  Screen,
+  Section,
+  TextField,
+  useErrorScroll,
+} from "../../components";
 import { EditorContext, useEditor, useRuntime } from "../../hooks";
 import type { ActionResult } from "../../services/session";
 import { SignedOutAccounts } from "../settings/account/SignedOutAccounts";
@@ -19,6 +29,7 @@ export const ConnectScreen = (): ReactNode => {
     email: signedOut?.lastAccount?.user.email,
   });
   const { control, form } = editor;
+  const { scrollRef, renderContent, scrollToFirstError } = useErrorScroll();
   const [isBusy, setIsBusy] = useState(false);
 
   const runRequest = async (request: Promise<ActionResult>): Promise<void> => {
@@ -26,10 +37,11 @@ export const ConnectScreen = (): ReactNode => {
     setIsBusy(true);
     const result = await request;
     setIsBusy(false);
-    if (!result.isSuccess)
-      form.setError(result.field === "password" ? "password" : "address", { message: result.message });
+    if (result.isSuccess) return;
+    form.setError(result.field === "password" ? "password" : "address", { message: result.message });
+    scrollToFirstError();
   };
-  const signIn = form.handleSubmit((credentials) => runRequest(sessionManager.signIn(credentials)));
+  const signIn = form.handleSubmit((credentials) => runRequest(sessionManager.signIn(credentials)), scrollToFirstError);
 
   const footer = (
     <ButtonRow>
@@ -42,8 +54,8 @@ export const ConnectScreen = (): ReactNode => {
     </ButtonRow>
   );
 
-  return (
-    <Screen title="Cloverleaf" footer={footer}>
+  const content = (
+    <>
       <View className="gap-1">
         <Artwork name="cloverleaf" size="large" />
         <AppText tone="secondary" className="text-center">
@@ -84,6 +96,12 @@ export const ConnectScreen = (): ReactNode => {
         </Section>
       </EditorContext>
       <SignedOutAccounts />
+    </>
+  );
+
+  return (
+    <Screen title="Cloverleaf" scrollRef={scrollRef} footer={footer}>
+      {renderContent(content)}
     </Screen>
   );
 };

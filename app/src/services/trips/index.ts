@@ -1,2 +1,3 @@
 export * from "./shot-strings";
+export * from "./trip-edits";
 export * from "./trips";

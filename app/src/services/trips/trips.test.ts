@@ -1,5 +1,13 @@
 import { getCalendarDate } from "@cloverleaf/core/units";
-import { appendManualShot, getEndedFields, getNewStringFields, getNewTripFields, getStringName } from ".";
+import {
+  appendManualShot,
+  getEndedFields,
+  getNewStringFields,
+  getNewTripFields,
+  getStringName,
+  listSetupUpdates,
+  moveStringsToTripDate,
+} from ".";
 import { countTotalRounds } from "../round-counts";
 import { createTestStore } from "../store/test-support";
 
@@ -51,4 +59,31 @@ test("a new trip repeats the latest trip's choices, without deleted gear", () =>
   expect(getNewTripFields(store)).toMatchObject({ gunId: gun.id, distanceYd: 200 });
   write((transaction) => transaction.deleteRow("guns", gun));
   expect(getNewTripFields(store).gunId).toBeNull();
+});
+
+test("correcting a trip's date moves the strings of that date", () => {
+  const { store, write, trip, startString } = createLogbook();
+  const [startedAt, endedAt] = [new Date(2020, 4, 1, 9).getTime(), new Date(2020, 4, 1, 10).getTime()];
+  const [ended, recording] = [startString({ startedAt, endedAt }), startString()];
+  const imported = startString({ startedAt: new Date(2020, 0, 15, 8).getTime() });
+  write((transaction) => moveStringsToTripDate(transaction, store, { ...trip, date: "2020-01-15" }, trip.date));
+  expect(store.getRow("shotStrings", ended.id)).toMatchObject({
+    startedAt: new Date(2020, 0, 15, 9).getTime(),
+    endedAt: new Date(2020, 0, 15, 10).getTime(),
+  });
+  expect(store.getRow("shotStrings", recording.id).endedAt).toBeNull();
+  expect(store.getRow("shotStrings", imported.id)).toEqual(imported);
+});
+
+test("a trip's changed setup applies only to the fields that strings took from it", () => {
+  const { store, insertRow, trip, startString } = createLogbook();
+  const gunId = insertRow("guns", { name: "Pistol", type: "pistol" }).id;
+  const [inherited, ownDistance] = [startString(), startString({ distanceYd: 600 })];
+  startString({ gunId, distanceYd: 600 });
+  const updates = listSetupUpdates(store, { ...trip, gunId, distanceYd: 25 }, trip);
+  expect(Object.fromEntries(updates.map(({ shotString, fields }) => [shotString.id, fields]))).toEqual({
+    [inherited.id]: { gunId, suppressorId: null, distanceYd: 25 },
+    [ownDistance.id]: { gunId, suppressorId: null },
+  });
+  expect(listSetupUpdates(store, { ...trip, notes: "Windy" }, trip)).toEqual([]);
 });

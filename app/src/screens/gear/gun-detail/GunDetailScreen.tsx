@@ -23,6 +23,7 @@ export const GunDetailScreen = ({ route, navigation }: ScreenProps<"GunDetail">)
   const gun = useRow("guns", route.params.gunId);
   const optic = useRow("optics", gun?.opticId);
   const roundCount = useLogbookQuery((logbook) => (gun ? countTotalRounds(logbook, "gunId", gun) : 0), [gun]);
+  const isDeleted = useLogbookQuery((logbook) => logbook.isDeleted("guns", route.params.gunId), [route.params.gunId]);
   if (!gun) return <MissingRecordScreen noun="gun" />;
 
   const editGun = (): void => navigation.navigate("GearEditor", { table: "guns", rowId: gun.id });
@@ -33,7 +34,11 @@ export const GunDetailScreen = ({ route, navigation }: ScreenProps<"GunDetail">)
 
   return (
     <Screen title="Gun" footer={<Button variant="primary" label="Edit gun" onPress={editGun} />}>
-      <RecordHeading title={gun.name} subtitle={joinMetadata([GUN_TYPE_LABELS[gun.type], gun.caliber])} />
+      <RecordHeading
+        title={gun.name}
+        subtitle={joinMetadata([GUN_TYPE_LABELS[gun.type], gun.caliber])}
+        tag={isDeleted ? "Deleted" : undefined}
+      />
       <Artwork name={gun.type} size="large" />
       <KeyNumber label="Rounds fired" value={String(roundCount)} />
       <Section title="Sights" isCompact>
@@ -62,13 +67,15 @@ export const GunDetailScreen = ({ route, navigation }: ScreenProps<"GunDetail">)
         </Section>
       ) : null}
       <RecentTrips field="gunId" gearId={gun.id} />
-      <DangerZone
-        noun="gun"
-        recordName={gun.name}
-        consequence="It leaves your lists. Old trips still name it."
-        deleteRecord={(transaction) => transaction.deleteRow("guns", gun)}
-        onDeleted={navigation.goBack}
-      />
+      {!isDeleted && (
+        <DangerZone
+          noun="gun"
+          recordName={gun.name}
+          consequence="It leaves your lists. Old trips still name it."
+          deleteRecord={(transaction) => transaction.deleteRow("guns", gun)}
+          onDeleted={navigation.goBack}
+        />
+      )}
     </Screen>
   );
 };

@@ -33,7 +33,8 @@ export const ChangePasswordScreen = ({ navigation }: ScreenProps<"ChangePassword
       });
     showToast("Password changed. Your other devices must sign in again.");
     allowLeaving();
-    navigation.goBack();
+    // The user may have left while the request was pending.
+    if (navigation.isFocused()) navigation.goBack();
   };
 
   return (

@@ -43,6 +43,17 @@ const StringForm = ({ trip, shotString }: Props): ReactNode => {
   const editor = useEditor<StringValues>(shotString ? editSchema : roundCountSchema, initialValues);
   const { control, form } = editor;
 
+  // Returning to the initial gun or ammo restores the string's own suppressor or charge, such as a ladder step's.
+  const fillSuppressor = (gunId: string | null): void =>
+    form.setValue(
+      "suppressorId",
+      gunId === initialValues.gunId ? (initialValues.suppressorId ?? null) : findMountedSuppressorId(store, gunId),
+    );
+  const fillCharge = (ammoId: string | null): void => {
+    const { chargeGr = null } = ammoId === initialValues.ammoId ? initialValues : getRecipeSnapshot(store, ammoId);
+    form.setValue("chargeGr", chargeGr, { shouldValidate: true });
+  };
+
   const updateString = (row: Row<"shotStrings">, values: StringValues): unknown =>
     commit("Edit string", (transaction) => {
       const changedValues = pickChangedValues(values, initialValues);
@@ -74,8 +85,8 @@ const StringForm = ({ trip, shotString }: Props): ReactNode => {
         deleteRecord={(transaction) => transaction.deleteRow("shotStrings", shotString)}
         onDeleted={() => {
           allowLeaving();
-          // The string's own screen is under this one.
-          navigation.pop(2);
+          // The deleted string's own screen closes too.
+          navigation.pop(navigation.getState().routes.at(-2)?.name === "LiveString" ? 2 : 1);
         }}
       />
     );
@@ -90,11 +101,7 @@ const StringForm = ({ trip, shotString }: Props): ReactNode => {
     >
       <Section title="String">
         {!shotString && <NumberField autoFocus control={control} name="unmeasuredRoundCount" label="Rounds fired" />}
-        <GunAmmoFields
-          control={control}
-          onGunChange={(gunId) => form.setValue("suppressorId", findMountedSuppressorId(store, gunId))}
-          onAmmoChange={(ammoId) => form.setValue("chargeGr", getRecipeSnapshot(store, ammoId).chargeGr)}
-        />
+        <GunAmmoFields control={control} onGunChange={fillSuppressor} onAmmoChange={fillCharge} />
         <NumberField control={control} name="distanceYd" label="Distance" unit="distance" />
         {shotString && (
           <NumberField
@@ -121,5 +128,6 @@ export const StringEditorScreen = ({ route }: ScreenProps<"StringEditor">): Reac
     trip: store.getRow("trips", route.params.tripId),
     shotString: store.getRow("shotStrings", route.params.stringId),
   }));
+  if (route.params.stringId && !shotString) return <MissingRecordScreen noun="string" />;
   return trip ? <StringForm trip={trip} shotString={shotString} /> : <MissingRecordScreen noun="trip" />;
 };

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { AppText, Button, ButtonRow, ListCard, Section } from "../../../components";
-import { useAppNavigation, useLogbookQuery, useUnits } from "../../../hooks";
+import { useAppNavigation, useLogbookQuery, useRow, useUnits } from "../../../hooks";
 import { listTripStrings } from "../../../services/trips";
 import { describeString } from "../trip-text";
 
@@ -9,6 +9,7 @@ type Props = { tripId: string };
 export const TripStrings = ({ tripId }: Props): ReactNode => {
   const navigation = useAppNavigation();
   const units = useUnits();
+  const isClosed = useRow("trips", tripId)?.isClosed;
   const cards = useLogbookQuery(
     (logbook) =>
       listTripStrings(logbook, tripId).map((shotString) => ({
@@ -20,13 +21,17 @@ export const TripStrings = ({ tripId }: Props): ReactNode => {
   return (
     <Section title="Strings">
       {cards.length === 0 && (
-        <AppText tone="secondary">No strings yet. Start one to record velocities, or just log a round count.</AppText>
+        <AppText tone="secondary">
+          {isClosed
+            ? "No strings. Reopen the trip to add one."
+            : "No strings yet. Start one to record velocities, or just log a round count."}
+        </AppText>
       )}
       {cards.map(({ stringId, content }) => (
         <ListCard key={stringId} {...content} onPress={() => navigation.navigate("LiveString", { stringId })} />
       ))}
       <ButtonRow>
-        <Button label="Log rounds" onPress={() => navigation.navigate("StringEditor", { tripId })} />
+        {!isClosed && <Button label="Log rounds" onPress={() => navigation.navigate("StringEditor", { tripId })} />}
       </ButtonRow>
     </Section>
   );

@@ -1,17 +1,19 @@
 import { tripSchema, type RowFields } from "@cloverleaf/core/schema";
-import type { ReactNode } from "react";
+import { formatCount } from "@cloverleaf/core/units";
+import { useState, type ReactNode } from "react";
 import {
   DateField,
   NumberField,
   RecordEditor,
   RecordField,
+  saveRecordRow,
   Section,
   TextField,
   WeatherFields,
   type RecordForm,
 } from "../../../components";
-import type { ScreenProps } from "../../../hooks";
-import { getNewTripFields } from "../../../services/trips";
+import { showToast, useCommit, useSession, type ScreenProps } from "../../../hooks";
+import { getNewTripFields, listSetupUpdates, moveStringsToTripDate } from "../../../services/trips";
 import { GunAmmoFields, rangeForm } from "../../gear/forms";
 
 const tripForm: RecordForm<"trips", RowFields<"trips">> = {
@@ -19,6 +21,11 @@ const tripForm: RecordForm<"trips", RowFields<"trips">> = {
   noun: "trip",
   schema: tripSchema.omit({ id: true, updatedAt: true }),
   getNewValues: getNewTripFields,
+  saveRecord: (transaction, submission) => {
+    const previousDate = submission.logbook.getRow("trips", submission.rowId)?.date;
+    const trip = saveRecordRow(transaction, "trips", submission);
+    if (previousDate) moveStringsToTripDate(transaction, submission.logbook, trip, previousDate);
+  },
   Fields: ({ editor, editor: { control } }) => (
     <>
       <Section title="Trip">
@@ -35,11 +42,37 @@ const tripForm: RecordForm<"trips", RowFields<"trips">> = {
   ),
 };
 
-export const TripEditorScreen = ({ route, navigation }: ScreenProps<"TripEditor">): ReactNode => (
-  <RecordEditor
-    form={tripForm}
-    rowId={route.params.tripId}
-    canDelete={false}
-    onSaved={route.params.tripId ? undefined : (tripId) => navigation.replace("TripDetail", { tripId })}
-  />
-);
+export const TripEditorScreen = ({ route, navigation }: ScreenProps<"TripEditor">): ReactNode => {
+  const { store } = useSession();
+  const commit = useCommit();
+  const [previousTrip] = useState(() => store.getRow("trips", route.params.tripId));
+
+  // A changed setup may be a correction or the setup of the next string, and only the user knows which.
+  const offerSetupUpdates = (tripId: string): void => {
+    const listUpdates = (): ReturnType<typeof listSetupUpdates> => {
+      const trip = store.getRow("trips", tripId);
+      return trip && previousTrip ? listSetupUpdates(store, trip, previousTrip) : [];
+    };
+    const applyUpdates = (): unknown =>
+      commit(
+        "Edit strings",
+        (transaction) =>
+          listUpdates().forEach(({ shotString, fields }) => transaction.updateRow("shotStrings", shotString, fields)),
+        { undoMessage: "Earlier strings updated." },
+      );
+    const stringCount = listUpdates().length;
+    if (stringCount > 0)
+      showToast(`Change ${formatCount(stringCount, "earlier string")} too?`, {
+        label: "Change",
+        onPress: applyUpdates,
+      });
+  };
+
+  const leaveEditor = (tripId: string): void => {
+    if (!previousTrip) return navigation.replace("TripDetail", { tripId });
+    offerSetupUpdates(tripId);
+    navigation.goBack();
+  };
+
+  return <RecordEditor form={tripForm} rowId={route.params.tripId} canDelete={false} onSaved={leaveEditor} />;
+};
