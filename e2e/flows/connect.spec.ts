@@ -20,20 +20,21 @@ test("Connect names each failure, then accepts an address and email as people ty
   account,
   appUrl,
 }) => {
+  await page.setViewportSize({ width: 360, height: 400 });
   await page.goto("/");
   await pressButton(page, "Sign in");
   await expect(getText(page, "Server address is required.")).toBeVisible();
 
   await page.context().setOffline(true);
   await submitLogin(page, account);
-  await expect(getText(page, "Server not reachable")).toBeVisible();
+  await expect(getText(page, "Server not reachable")).toBeInViewport({ ratio: 1 });
   await page.context().setOffline(false);
 
   await submitLogin(page, { ...account, serverUrl: appUrl });
   await expect(getText(page, "Not a logbook server")).toBeVisible();
 
   await submitLogin(page, { ...account, password: "incorrect" });
-  await expect(getText(page, "Wrong email or password")).toBeVisible();
+  await expect(getText(page, "Wrong email or password")).toBeInViewport({ ratio: 1 });
 
   await submitLogin(page, {
     ...account,

@@ -44,19 +44,17 @@ export const renderScreen = (element: ReactElement, replica = createTestReplica(
 };
 
 /** A modal is a window of its own on a phone, but here it is a descendant of the hidden window under it. */
-const getTopWindow = () => {
+const findInTopModal = (label: string) => {
   const modal = screen.UNSAFE_queryAllByType(Modal).at(-1);
-  return { queries: modal ? within(modal) : screen, includeHiddenElements: modal !== undefined };
+  return modal && within(modal).getByLabelText(label, { includeHiddenElements: true });
 };
 
-export const pressButton = (name: string | RegExp) => {
-  const { queries, ...options } = getTopWindow();
-  const button = queries.getByRole("button", { name, ...options });
+export const pressButton = (name: string) => {
+  const button = findInTopModal(name) ?? screen.getByRole("button", { name });
   return act(async () => void fireEvent.press(button));
 };
 
 export const fillField = (label: string, text: string) => {
-  const { queries, ...options } = getTopWindow();
-  const input = queries.getByLabelText(label, options);
+  const input = findInTopModal(label) ?? screen.getByLabelText(label);
   return act(async () => fireEvent.changeText(input, text));
 };
