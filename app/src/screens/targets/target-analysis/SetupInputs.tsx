@@ -1,4 +1,5 @@
-import { bulletDiameterInSchema, distanceYdSchema } from "@cloverleaf/core/schema";
+import { targetPhotoSchema } from "@cloverleaf/core/schema";
+import type { Quantity } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { NumberInput } from "../../../components";
 import { useUnits } from "../../../hooks";
@@ -6,33 +7,49 @@ import type { AnalysisEditor } from "./useAnalysisEditor";
 
 type Props = { editor: AnalysisEditor };
 
-/** A blank input shows the string's or trip's value as its placeholder, and uses it. */
-export const TargetDistanceInput = ({ editor }: Props): ReactNode => {
-  const units = useUnits();
-  const distanceYd = editor.selectedGroup?.distanceYd;
+type OverrideProps = Props & {
+  name: "distanceYd" | "bulletDiameterIn";
+  label: string;
+  unit: Quantity;
+  help?: string;
+  /** The value in use, shown while the input is blank. */
+  resolvedValue: number | null | undefined;
+};
+
+const OverrideInput = ({ editor, name, resolvedValue, ...inputProps }: OverrideProps): ReactNode => {
+  const placeholder = useUnits().formatValue(inputProps.unit, resolvedValue);
   return (
     <NumberInput
-      label="Target distance"
-      unit="distance"
-      schema={distanceYdSchema}
-      value={editor.draft.distanceYd}
-      placeholder={distanceYd ? units.formatValue("distance", distanceYd) : undefined}
-      help={distanceYd ? "For every group on this photo." : `Needed for ${units.preferences.angle} and clicks.`}
-      onChange={(value) => editor.setFields({ distanceYd: value })}
+      {...inputProps}
+      schema={targetPhotoSchema.shape[name].unwrap().unwrap()}
+      value={editor.draft[name]}
+      placeholder={resolvedValue ? placeholder : undefined}
+      onChange={(value) => editor.setFields({ [name]: value })}
     />
   );
 };
 
-export const BulletDiameterInput = ({ editor }: Props): ReactNode => {
-  const units = useUnits();
+export const TargetDistanceInput = ({ editor }: Props): ReactNode => {
+  const distanceYd = editor.selectedGroup?.distanceYd;
+  const help = distanceYd ? "For every group on this photo." : "Needed for the angle and the clicks.";
   return (
-    <NumberInput
-      label="Bullet diameter"
-      unit="fineLength"
-      schema={bulletDiameterInSchema}
-      value={editor.draft.bulletDiameterIn}
-      placeholder={editor.bulletDiameterIn ? units.formatValue("fineLength", editor.bulletDiameterIn) : undefined}
-      onChange={(value) => editor.setFields({ bulletDiameterIn: value })}
+    <OverrideInput
+      editor={editor}
+      name="distanceYd"
+      label="Target distance"
+      unit="distance"
+      help={help}
+      resolvedValue={distanceYd}
     />
   );
 };
+
+export const BulletDiameterInput = ({ editor }: Props): ReactNode => (
+  <OverrideInput
+    editor={editor}
+    name="bulletDiameterIn"
+    label="Bullet diameter"
+    unit="fineLength"
+    resolvedValue={editor.bulletDiameterIn}
+  />
+);
