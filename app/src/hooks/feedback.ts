@@ -1,7 +1,11 @@
 import { AccessibilityInfo, Keyboard } from "react-native";
 import { createStore } from "zustand/vanilla";
 
-export type Toast = { message: string; action?: { label: string; onPress(): void } };
+export type Toast = {
+  message: string;
+  /** An `isNavigation` action is left out in a modal, which would cover the screen that it opens. */
+  action?: { label: string; onPress(): void; isNavigation?: boolean };
+};
 
 export type DialogOptions = {
   title: string;

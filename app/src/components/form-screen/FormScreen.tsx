@@ -7,6 +7,9 @@ import { ButtonRow } from "../button/ButtonRow";
 import { getRecordName } from "../record-editor/record-form";
 import { Screen } from "../screen/Screen";
 import { useErrorScroll } from "./useErrorScroll";
+import { useIsSettled } from "./useIsSettled";
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 type Props<Values extends FieldValues> = PropsWithChildren<{
   title: string;
@@ -44,6 +47,9 @@ export const FormScreen = <Values extends FieldValues>({
     stagedNames.length > 0 ? `What you added here is discarded too: ${stagedNames.join(", ")}.` : undefined,
   );
 
+  // An inline editor closes at once and leaves this Save button under the finger that pressed its own.
+  const isSettled = useIsSettled(stagedNames.length, DOUBLE_TAP_INTERVAL_MS);
+
   const allowLeaving = (): void => {
     isSaved.current = true;
     releaseGuard();
@@ -61,7 +67,7 @@ export const FormScreen = <Values extends FieldValues>({
   const footer = (
     <ButtonRow>
       {secondaryAction && <Button {...secondaryAction} isDisabled={isSubmitting} />}
-      <Button variant="primary" label={saveLabel} isDisabled={isSubmitting} onPress={submit} />
+      <Button variant="primary" label={saveLabel} isDisabled={isSubmitting || !isSettled} onPress={submit} />
     </ButtonRow>
   );
 

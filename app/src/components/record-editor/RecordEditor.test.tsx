@@ -44,13 +44,18 @@ const renderStoredRecord = (form) => {
   return { ...rows, store: replica.store, commitElsewhere };
 };
 
+const saveInlineRecord = async (noun) => {
+  await pressButton(`Save ${noun}`);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+};
+
 const addGunWithOptic = async () => {
   await pressButton("New gun");
   await fillField("Name", "Sako");
   await pressButton("New optic");
   await fillField("Name", "Mark 5");
-  await pressButton("Save optic");
-  await pressButton("Save gun");
+  await saveInlineRecord("optic");
+  await saveInlineRecord("gun");
 };
 
 test("nested inline records are written in the commit of the outermost form", async () => {
@@ -61,6 +66,15 @@ test("nested inline records are written in the commit of the outermost form", as
   const gun = store.getRow("guns", store.listRows("trips")[0].gunId);
   expect([gun.name, store.getRow("optics", gun.opticId).name]).toEqual(["Sako", "Mark 5"]);
   expect(syncEngine.listPendingEntries()).toHaveLength(1);
+});
+
+test("a double tap on an inline Save does not save the form under it", async () => {
+  const { store } = renderScreen(<RecordEditor form={tripForm} />);
+  await pressButton("New gun");
+  await fillField("Name", "Sako");
+  await pressButton("Save gun");
+  await pressButton("Save trip");
+  expect(store.listRows("trips")).toEqual([]);
 });
 
 test("the discard dialog names the inline records", async () => {

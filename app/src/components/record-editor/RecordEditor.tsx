@@ -107,7 +107,12 @@ export const RecordEditor = <Table extends ListedTableName, Values extends Field
       onSave={saveValues}
       renderEnd={renderDangerZone}
     >
-      {isDeleted && <Banner isWarning message={`This ${noun} was deleted. Saving brings it back.`} />}
+      {isDeleted && (
+        <Banner
+          isWarning
+          message={`This ${noun} was deleted. Saving brings it back${table === "trips" ? ", without its strings and photos" : ""}.`}
+        />
+      )}
       <FocusedFieldContext value={focusedField}>
         <Fields editor={editor} />
       </FocusedFieldContext>

@@ -1,8 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { createLayerStack, dismissToast, feedbackState, useIsTopmost } from "../../hooks";
+import { createLayerStack, dismissToast, feedbackState, ModalContext, useIsTopmost } from "../../hooks";
 import { AppText } from "../app-text/AppText";
 import { Button } from "../button/Button";
 import { IconButton } from "../button/IconButton";
@@ -15,9 +15,10 @@ export const ToastBar = (): ReactNode => {
   const toast = useStore(feedbackState, (state) => (isTopmost ? state.toast : null));
   if (!toast) return null;
 
+  const action = toast.action?.isNavigation && use(ModalContext) ? undefined : toast.action;
   const runAction = (): void => {
     dismissToast();
-    toast.action?.onPress();
+    action?.onPress();
   };
   return (
     <View
@@ -27,7 +28,7 @@ export const ToastBar = (): ReactNode => {
       <AppText numberOfLines={4} className="flex-1">
         {toast.message}
       </AppText>
-      {toast.action && <Button label={toast.action.label} onPress={runAction} />}
+      {action && <Button label={action.label} onPress={runAction} />}
       <IconButton icon="close" label="Dismiss" onPress={dismissToast} />
     </View>
   );

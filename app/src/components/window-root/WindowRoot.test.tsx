@@ -28,6 +28,19 @@ test("a toast with an action stays for ten seconds", () => {
   expect(screen.queryByText("Deleted")).toBeNull();
 });
 
+test.each([
+  [false, 1],
+  [true, 0],
+])("in a modal, a toast action with isNavigation %p has %i buttons", (isNavigation, expectedCount) => {
+  renderScreen(
+    <ScreenModal label="Picker" onClose={jest.fn()}>
+      <Screen title="Picker" />
+    </ScreenModal>,
+  );
+  act(() => showToast("Conflict", { label: "Review", onPress: jest.fn(), isNavigation }));
+  expect(screen.queryAllByText("Review", { includeHiddenElements: true })).toHaveLength(expectedCount);
+});
+
 test("in a modal, the back button acts on the lock, then on a dialog, then on the modal", async () => {
   const exitApp = jest.spyOn(BackHandler, "exitApp").mockImplementation(() => {});
   const onClose = jest.fn();

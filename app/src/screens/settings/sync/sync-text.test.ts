@@ -31,3 +31,10 @@ test("a notice for a table of a later release is still described", () => {
     describeNotice(createNotice("rejected", "bipods", { id: "x", name: "Atlas" }), createTestStore(), units).title,
   ).toBe("Record: Atlas");
 });
+
+test("a string whose trip was deleted is named by its time", () => {
+  const payload = { id: "x", tripId: "deleted", startedAt: new Date(2026, 5, 1, 9, 30).getTime() };
+  expect(describeNotice(createNotice("orphan", "shotStrings", payload), createTestStore(), units).title).toBe(
+    "String: 1 Jun 2026 09:30",
+  );
+});

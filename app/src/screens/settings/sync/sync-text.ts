@@ -60,7 +60,10 @@ const IDENTIFYING_FIELDS = [
   "stringId",
   "itemId",
   "gunId",
+  "startedAt",
+  "firedAt",
 ];
+const UNKNOWN_RECORD_TEXT = "another record";
 const QUANTITIES_BY_SUFFIX: Record<string, Quantity> = {
   Fps: "velocity",
   Yd: "distance",
@@ -70,8 +73,11 @@ const QUANTITIES_BY_SUFFIX: Record<string, Quantity> = {
 const SUFFIX_PATTERN = /(Fps|Yd|In|Gr|Id|At)$/;
 
 const getRowName = (fields: Fields, logbook: LogbookReader, units: UnitFormatter): string | undefined => {
-  const field = IDENTIFYING_FIELDS.find((name) => fields[name] != null);
-  return field && formatField(field, fields[field], logbook, units);
+  for (const field of IDENTIFYING_FIELDS.filter((name) => fields[name] != null)) {
+    const text = formatField(field, fields[field], logbook, units);
+    if (text !== UNKNOWN_RECORD_TEXT) return text;
+  }
+  return undefined;
 };
 
 /** A field's name ends in its stored unit or kind, which selects the format. */
@@ -89,7 +95,7 @@ const formatField = (field: string, value: unknown, logbook: LogbookReader, unit
   if (field === "date") return formatCalendarDate(String(value));
   if (suffix !== "Id") return String(value);
   const row = NAMED_TABLES.map((table) => logbook.getRow(table, String(value))).find(Boolean);
-  return (row && getRowName(row, logbook, units)) ?? "another record";
+  return (row && getRowName(row, logbook, units)) ?? UNKNOWN_RECORD_TEXT;
 };
 
 const findCurrentRow = ({ table, rowId, payload }: Change, logbook: LogbookReader): Fields | undefined => {

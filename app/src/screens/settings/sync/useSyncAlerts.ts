@@ -14,7 +14,7 @@ export const useSyncAlerts = (): void => {
           notices[0]?.kind === "rejected"
             ? "The server refused a change."
             : "A change conflicts with one from another device.";
-        showToast(message, { label: "Review", onPress: () => navigation.navigate("Sync") });
+        showToast(message, { label: "Review", isNavigation: true, onPress: () => navigation.navigate("Sync") });
       }),
     [navigation, syncEngine],
   );

@@ -2,6 +2,7 @@ import { shotStringSchema, type Row } from "@cloverleaf/core/schema";
 import { useState, type ReactNode } from "react";
 import type { z } from "zod";
 import {
+  Banner,
   CollapsibleSection,
   DangerZone,
   FormScreen,
@@ -11,7 +12,7 @@ import {
   Section,
   TextField,
 } from "../../../components";
-import { useAppNavigation, useCommit, useEditor, useSession, type ScreenProps } from "../../../hooks";
+import { useAppNavigation, useCommit, useEditor, useRow, useSession, type ScreenProps } from "../../../hooks";
 import { findMountedSuppressorId, getNewStringFields, getRecipeSnapshot, getStringName } from "../../../services/trips";
 import { pickChangedValues } from "../../../validation/changed-values";
 import { GunAmmoFields, suppressorForm } from "../../gear/forms";
@@ -42,6 +43,7 @@ const StringForm = ({ trip, shotString }: Props): ReactNode => {
   const [initialValues] = useState(() => shotString ?? getNewStringFields(store, trip));
   const editor = useEditor<StringValues>(shotString ? editSchema : roundCountSchema, initialValues);
   const { control, form } = editor;
+  const isDeleted = useRow("shotStrings", shotString?.id) === undefined && shotString !== undefined;
 
   // Returning to the initial gun or ammo restores the string's own suppressor or charge, such as a ladder step's.
   const fillSuppressor = (gunId: string | null): void =>
@@ -77,7 +79,8 @@ const StringForm = ({ trip, shotString }: Props): ReactNode => {
   };
 
   const renderDangerZone = (allowLeaving: () => void): ReactNode =>
-    shotString && (
+    shotString &&
+    !isDeleted && (
       <DangerZone
         noun="string"
         recordName={getStringName(store, shotString)}
@@ -99,6 +102,9 @@ const StringForm = ({ trip, shotString }: Props): ReactNode => {
       onSave={saveString}
       renderEnd={renderDangerZone}
     >
+      {isDeleted && (
+        <Banner isWarning message="This string was deleted on another device. Saving does not bring its shots back." />
+      )}
       <Section title="String">
         {!shotString && <NumberField autoFocus control={control} name="unmeasuredRoundCount" label="Rounds fired" />}
         <GunAmmoFields control={control} onGunChange={fillSuppressor} onAmmoChange={fillCharge} />
