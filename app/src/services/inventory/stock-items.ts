@@ -8,7 +8,7 @@ import {
 } from "@cloverleaf/core/inventory";
 import type { Row } from "@cloverleaf/core/schema";
 import type { LogbookReader } from "../store";
-import { getInventory, listShortfalls } from "./inventory";
+import { getInventory, listShortfalls, listUsedItemIds } from "./inventory";
 
 /** `quantity` is undefined for an untracked item. */
 export type StockLevel = StockItem & { quantity: number | undefined; status: StockStatus };
@@ -53,16 +53,13 @@ export const getStockCapacity = (
 
 /** Returns the items that the counted strings `stringIds` exceeded, and those that they left low or depleted. */
 export const getStockWarnings = (logbook: LogbookReader, stringIds: readonly string[]): StockWarnings => {
-  const inventory = getInventory(logbook);
-  const levels = listStockLevels(logbook);
+  const itemIds = listUsedItemIds(logbook, stringIds);
+  const levels = listStockLevels(logbook).filter(({ id }) => itemIds.includes(id));
   return {
     shortfalls: listShortfalls(logbook, stringIds).flatMap(({ itemId, quantity }) => {
       const item = levels.find(({ id }) => id === itemId);
       return item ? { item, quantity } : [];
     }),
-    lowItems: levels.filter(
-      ({ id, status }) =>
-        status !== "available" && inventory.get(id)?.lines.some(({ event }) => stringIds.includes(event.id)),
-    ),
+    lowItems: levels.filter(({ status }) => status === "low" || status === "depleted"),
   };
 };

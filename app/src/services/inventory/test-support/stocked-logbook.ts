@@ -1,3 +1,4 @@
+import { writeRecipeAmmo } from "../../reloading";
 import { createTestStore } from "../../store/test-support";
 import { getRecipeSnapshot } from "../../trips";
 
@@ -10,7 +11,8 @@ export const createRecipeLogbook = (store = createTestStore()) => {
   );
   const componentIds = { powderId: powder.id, primerId: primer.id, brassId: brass.id, bulletId: bullet.id };
   const recipe = insertRow("recipes", { name: "Test load", chargeGr: 40, ...componentIds });
-  const ammo = insertRow("ammo", { name: recipe.name, type: "rifle", recipeId: recipe.id });
+  write((transaction) => writeRecipeAmmo(transaction, store, recipe));
+  const [ammo] = store.listRows("ammo");
   const gun = insertRow("guns", { name: "Rifle", type: "rifle" });
   const trip = insertRow("trips", { date: "2020-05-01", gunId: gun.id });
   const addEntry = (item, kind, quantity, recordedAt, totalPrice = null) =>

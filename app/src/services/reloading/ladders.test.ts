@@ -1,0 +1,116 @@
+import { formatCharges, parseCharges } from "@cloverleaf/core/ladder";
+import { createUnitFormatter, getCalendarDate, IMPERIAL_UNITS, METRIC_UNITS } from "@cloverleaf/core/units";
+import {
+  assignSheetGroup,
+  getLadderReport,
+  getStepGroup,
+  linkLadderString,
+  linkSheetGroups,
+  listLadderSteps,
+  listLadderStrings,
+  listRecipeHistory,
+  proposeSheetAssignment,
+  startLadderString,
+  writeLadderCharges,
+} from ".";
+import { getInventory } from "../inventory";
+import { createRecipeLogbook } from "../inventory/test-support/stocked-logbook";
+
+const createLadder = () => {
+  const logbook = createRecipeLogbook();
+  const { store, write, insertRow, recipe, gun } = logbook;
+  const ladderTest = insertRow("ladderTests", { name: "Ladder", recipeId: recipe.id, gunId: gun.id, distanceYd: 100 });
+  const setCharges = (chargesGr, units = createUnitFormatter(IMPERIAL_UNITS)) =>
+    write((transaction) => writeLadderCharges(transaction, store, ladderTest.id, chargesGr, units));
+  const listSteps = () => listLadderSteps(store, ladderTest.id);
+  const startStep = (index) => write((transaction) => startLadderString(transaction, store, listSteps()[index]));
+  setCharges([41, 41.5, 42]);
+  return { ...logbook, ladderTest, setCharges, listSteps, startStep };
+};
+
+const addSheet = (insertRow, tripId) => {
+  const scale = { start: { x: 0, y: 0 }, end: { x: 1, y: 0 }, lengthIn: 10 };
+  const photoId = insertRow("targetPhotos", {
+    tripId,
+    fileRef: tripId,
+    widthPx: 1_000,
+    heightPx: 1_000,
+    takenAt: 1,
+    scale,
+  }).id;
+  const groupIds = [0, 1].map((index) => {
+    const groupId = insertRow("groups", { photoId, index }).id;
+    for (const x of [0.1, 0.2]) insertRow("impacts", { photoId, groupId, x, y: index / 2, source: "manual" });
+    return groupId;
+  });
+  return { photoId, groupIds };
+};
+
+test("the first charge opens today's trip, and the next keeps the previous string's setup", () => {
+  const { store, write, startStep, ammo, gun, powder } = createLadder();
+  const first = startStep(0);
+  expect(first).toMatchObject({ ammoId: ammo.id, gunId: gun.id, powderId: powder.id, chargeGr: 41, distanceYd: 100 });
+  expect(store.getRow("trips", first.tripId).date).toBe(getCalendarDate(Date.now()));
+  write((transaction) => transaction.updateRow("shotStrings", first, { distanceYd: 300 }));
+  expect(startStep(1)).toMatchObject({ tripId: first.tripId, chargeGr: 41.5, distanceYd: 300 });
+});
+
+test("editing the list in grams keeps the exact charges and their strings", () => {
+  const { setCharges, listSteps, startStep } = createLadder();
+  const shotString = startStep(1);
+  const units = createUnitFormatter(METRIC_UNITS, ",");
+  setCharges(parseCharges(formatCharges([41.5, 42, 43], units).join(" "), units).chargesGr, units);
+  expect(listSteps()).toMatchObject([
+    { chargeGr: 41.5, stringId: shotString.id },
+    { chargeGr: 42 },
+    { chargeGr: expect.closeTo(43, 1) },
+  ]);
+});
+
+test("a linked string takes the step's charge from stock, and belongs to one step", () => {
+  const { store, write, addEntry, addString, listSteps, ladderTest, ammo, powder } = createLadder();
+  addEntry(powder, "count", 1_000, 1);
+  const shotString = addString(10, 2, { ammoId: null, powderId: null, chargeGr: null });
+  for (const step of listSteps().slice(1))
+    write((transaction) => linkLadderString(transaction, store, { step, shotString, ammoId: ammo.id }));
+  expect(getInventory(store).get(powder.id).quantity).toBe(580);
+  expect(listSteps().map(({ stringId }) => stringId)).toEqual([null, null, shotString.id]);
+  write((transaction) => transaction.deleteRow("shotStrings", shotString));
+  expect(listLadderStrings(store, ladderTest.id)).toEqual([]);
+});
+
+test("a sheet's groups are proposed in order, swapped, linked to the strings and unlinked", () => {
+  const { store, write, insertRow, listSteps, startStep, ladderTest } = createLadder();
+  const shotString = startStep(0);
+  const { photoId, groupIds } = addSheet(insertRow, shotString.tripId);
+  const saveAssignment = (assignment) => {
+    write((transaction) => linkSheetGroups(transaction, store, { ladderTestId: ladderTest.id, photoId, assignment }));
+    return listSteps().map((step) => getStepGroup(store, step)?.id);
+  };
+  const proposal = proposeSheetAssignment(store, ladderTest.id, photoId);
+  expect(saveAssignment(proposal)).toEqual([...groupIds, undefined]);
+  expect(saveAssignment(assignSheetGroup(proposal, listSteps()[0].id, groupIds[1]))).toEqual([
+    groupIds[1],
+    groupIds[0],
+    undefined,
+  ]);
+  expect(groupIds.map((id) => store.getRow("groups", id).stringId)).toEqual([null, shotString.id]);
+  expect(saveAssignment({})).toEqual([undefined, undefined, undefined]);
+});
+
+test("a recipe's history has a group with no string only while its trip used no other ammo", () => {
+  const { store, insertRow, addString, recipe, trip } = createLadder();
+  addString(5, 2);
+  addSheet(insertRow, trip.id);
+  const listKinds = () => listRecipeHistory(store, recipe.id).map(({ kind }) => kind);
+  expect(listKinds()).toEqual(["photo", "string"]);
+  addString(5, 3, { ammoId: insertRow("ammo", { name: "Factory", type: "rifle" }).id });
+  expect(listKinds()).toEqual(["string"]);
+});
+
+test("the report names the powder that was fired after the recipe changes", () => {
+  const { store, write, startStep, ladderTest, recipe, powder } = createLadder();
+  startStep(0);
+  write((transaction) => transaction.updateRow("recipes", recipe, { powderId: null }));
+  expect(getLadderReport(store, ladderTest).load.components.powder).toEqual(powder);
+});

@@ -1,0 +1,48 @@
+import fc from "fast-check";
+import { computeStockCapacity, formatStockQuantity, replayStock } from ".";
+import { createUnitFormatter, IMPERIAL_UNITS } from "../units";
+
+const eventLists = fc
+  .array(
+    fc.record({
+      kind: fc.constantFrom("purchase", "count", "usage"),
+      recordedAt: fc.nat(8),
+      quantity: fc.nat(500).map((tenths) => tenths / 10),
+      totalPrice: fc.option(fc.nat(100)),
+      usageCutoffAt: fc.option(fc.nat(8), { freq: 2 }),
+    }),
+  )
+  .map((events) => events.map((event, index) => ({ ...event, id: String(index) })));
+
+test("the ledger does not depend on the order of the events, and no balance is negative", () => {
+  const permutations = eventLists.chain((events) =>
+    fc.tuple(fc.constant(events), fc.shuffledSubarray(events, { minLength: events.length })),
+  );
+  fc.assert(
+    fc.property(permutations, ([events, shuffledEvents]) => {
+      const ledger = replayStock(events);
+      expect(replayStock(shuffledEvents)).toEqual(ledger);
+      expect(ledger.lines.filter(({ balance }) => balance < 0)).toEqual([]);
+    }),
+    { seed: 6, numRuns: 300 },
+  );
+});
+
+test("powder that exactly covers its charges has no shortfall and allows every round", () => {
+  const count = { id: "count", kind: "count", recordedAt: 0, quantity: 3.3 };
+  const usages = [1, 2, 3].map((recordedAt) => ({ id: String(recordedAt), kind: "usage", recordedAt, quantity: 1.1 }));
+  expect(replayStock([count, ...usages]).lines.at(-1)).toMatchObject({ balance: 0, shortfall: 0 });
+  expect(
+    computeStockCapacity(new Map([["powder", replayStock([count])]]), { powderId: "powder", chargeGr: 1.1 }),
+  ).toEqual({ roundCount: 3, limitingItemId: "powder", isPartial: true });
+});
+
+test.each([
+  ["lb", 6_792.5, "0.97 lb"],
+  ["lb", 41.5, "41.5 gr"],
+  ["lb", 0, "0 lb"],
+  ["kg", 7_000, "0.454 kg"],
+  ["kg", 0.1, "0.006 g"],
+])("formats powder kept in %s: %d gr is %s", (unit, quantity, expected) => {
+  expect(formatStockQuantity({ kind: "powder", unit }, quantity, createUnitFormatter(IMPERIAL_UNITS))).toBe(expected);
+});
