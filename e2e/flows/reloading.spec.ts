@@ -66,6 +66,7 @@ test("a recipe with new components gives cost, capacity, a label, a copy and its
   page,
   account,
 }) => {
+  await account.insertRow("guns", { name: "Rifle", type: "rifle" });
   await signIn(page, account);
   await selectTab(page, "Reloading");
   await pressButton(page, "Add recipe");
@@ -119,8 +120,11 @@ test("a recipe with new components gives cost, capacity, a label, a copy and its
   await selectTab(page, "Gear");
   await selectTab(page, "Ammo");
   await pressButton(page, /^Match <load>/);
-  await pressButton(page, "Edit recipe");
-  await pressButton(page, /^Ballistics/);
+  await expectValue(page, "Charge", "40 gr");
+  await pressButton(page, "Back");
+  await selectTab(page, "Ballistics");
+  await pressButton(page, "Add BC");
+  await expect(getField(page, "BC")).toBeFocused();
   await fillFields(page, { Name: "Renamed", BC: "0.5" });
   await pressButton(page, "Save recipe");
   await expect.poll(() => account.listRows("ammo")).toMatchObject([{ name: "Renamed", bc: 0.5, bcModel: "G1" }]);
@@ -151,7 +155,7 @@ test("an eight-charge ladder goes from the bench, round robin, to a printed char
   }
   await pressButton(page, "Back");
   await pressButton(page, "End 8 strings");
-  const expectedRow = /42\.1\s*3\s*2740\s*±25\s*10\.0\s*5\.2-62\.8\s*20/;
+  const expectedRow = /42\.1\s*3 shots\s*2740\s*±25\s*10\.0\s*5\.2-62\.8\s*20/;
   await expect(getResultRow(page, "42.1")).toContainText(expectedRow);
   await expect(page.getByRole("img", { name: "Velocity (fps) by charge" })).toContainText("3 shots a charge");
 
@@ -164,4 +168,65 @@ test("an eight-charge ladder goes from the bench, round robin, to a printed char
   await selectTab(page, "Inventory");
   await expect(getButton(page, "Test primer, Primer, 76 primers")).toBeVisible();
   await expect.poll(() => account.listRows("trips")).toHaveLength(1);
+});
+
+test("a typed ladder links a logged string and a sheet's groups, and factory stock follows", async ({
+  page,
+  account,
+}) => {
+  await seedRecipe(account, 100);
+  const ammo = await account.insertRow("ammo", { name: "Factory", type: "rifle" });
+  await account.insertRow("stockEntries", { itemId: ammo.id, kind: "purchase", quantity: 20, recordedAt: 1 });
+  const { id: tripId } = await account.insertRow("trips", { date: "2026-05-01" });
+  await account.insertRow("shotStrings", {
+    tripId,
+    ammoId: ammo.id,
+    state: "ended",
+    startedAt: 2,
+    unmeasuredRoundCount: 3,
+  });
+  const scale = { start: { x: 0, y: 0 }, end: { x: 1, y: 0 }, lengthIn: 10 };
+  const { id: photoId } = await account.insertRow("targetPhotos", {
+    tripId,
+    fileRef: tripId,
+    widthPx: 900,
+    heightPx: 900,
+    takenAt: 2,
+    scale,
+  });
+  for (const index of [0, 1]) {
+    const { id: groupId } = await account.insertRow("groups", { photoId, index });
+    for (const x of [0.1, 0.2 + index / 10])
+      await account.insertRow("impacts", { photoId, groupId, x, y: 0.2 + index / 2, source: "manual" });
+  }
+  await signIn(page, account);
+  await selectTab(page, "Reloading");
+  await selectTab(page, "Inventory");
+  await expect(getButton(page, "Factory, Factory ammo, 17 rounds")).toBeVisible();
+  await selectTab(page, "Ladders");
+  await pressButton(page, "Add ladder test");
+  await chooseOption(page, "Recipe", "Test load");
+  await selectRadio(page, "Charge entry", "Typed list");
+  await fillFields(page, { "Charge list": "41,5; 41" });
+  await pressButton(page, "Save ladder");
+
+  await pressButton(page, "Link strings");
+  await chooseOption(page, "41.0 gr", "String 1");
+  await pressDialogButton(page, "Link");
+  await expect(getButton(page, "41.0 gr: String 1")).toBeVisible();
+  await pressButton(page, "Back");
+  await pressButton(page, "Link groups");
+  await pressButton(page, /2 groups$/);
+  await chooseOption(page, "41.0 gr", "Group 2");
+  await pressButton(page, "Save links");
+  await pressButton(page, "Edit ladder");
+  await fillFields(page, { "Charge list": "41 41.5 42" });
+  await pressButton(page, "Save ladder");
+  await expect(page.getByRole("row")).toHaveText([/^Charge/, /^41\.0.*2\.002 holes/, /^41\.5.*1\.002 holes/, /^42\.0/]);
+
+  await pressButton(page, "Back");
+  await selectTab(page, "Inventory");
+  await expect(getButton(page, "Test primer, Primer, 97 primers")).toBeVisible();
+  await pressButton(page, /^Factory/);
+  await expectValue(page, "On hand", "20 rounds");
 });

@@ -16,8 +16,8 @@ test("a row has the intervals of its included velocities", () => {
   ];
   // With 2 degrees of freedom, t is 4.303 and the chi-square quantiles are 0.0506 and 7.378.
   expect(createLadderTable(results, imperial).rows).toEqual([
-    { cells: ["41.0", "3", "2700", "10.0", "20", "1.00"], details: ["", "of 4", "±25", "5.2-62.8", "", "2 holes"] },
-    { cells: ["41.3", "1", "2700", "--", "--", "--"], details: ["", "", "", "", "", ""] },
+    { cells: ["41.0", "2700", "10.0", "20", "1.00"], details: ["3 of 4", "±25", "5.2-62.8", "", "2 holes"] },
+    { cells: ["41.3", "2700", "--", "--", "--"], details: ["1 shot", "", "", "", ""] },
   ]);
 });
 

@@ -25,7 +25,7 @@ export const LADDER_METRICS = ["Velocity", "SD", "ES", "Group"] as const;
 export type LadderMetric = (typeof LADDER_METRICS)[number];
 
 export const INTERVAL_EXPLANATION =
-  "Bars, and the figures under Avg and SD, are 95% intervals. With few shots they are wide, and a flat spot, a low SD or a small group is often chance.";
+  "The bars, and the ranges of Avg and SD, are 95% intervals. With few shots they are wide, and a flat spot, a low SD or a small group is often chance.";
 
 /** Values are in display units. `low` and `high` are the 95% interval. */
 export type LadderPoint = { x: number; y: number; low?: number; high?: number };
@@ -41,8 +41,8 @@ export type LadderPlot = {
 };
 
 export type LadderTable = {
-  columns: { title: string; unit?: string }[];
-  /** `details` is a second line for each cell. */
+  columns: { title: string; unit: string; detailTitle?: string }[];
+  /** `details` holds the sample size or interval of each cell. */
   rows: { cells: string[]; details: string[] }[];
 };
 
@@ -129,10 +129,11 @@ export const createLadderTable = (results: readonly ChargeResult[], units: UnitF
   const chargeTexts = listChargeTexts(results, units);
   return {
     columns: [
-      { title: "Charge", unit: units.getUnit("weight").symbol },
-      { title: "Shots" },
-      ...["Avg", "SD", "ES"].map((title) => ({ title, unit: velocitySymbol })),
-      { title: "Group", unit: groupUnit.symbol },
+      { title: "Charge", unit: units.getUnit("weight").symbol, detailTitle: "Velocities" },
+      { title: "Avg", unit: velocitySymbol, detailTitle: "95%" },
+      { title: "SD", unit: velocitySymbol, detailTitle: "95%" },
+      { title: "ES", unit: velocitySymbol },
+      { title: "Group", unit: groupUnit.symbol, detailTitle: "Holes" },
     ],
     rows: results.map((result, index) => {
       const { shotCount, velocityCount, meanInterval, deviationInterval, group } = result;
@@ -140,15 +141,13 @@ export const createLadderTable = (results: readonly ChargeResult[], units: UnitF
       return {
         cells: [
           chargeTexts[index]!,
-          String(velocityCount),
           formatValue("velocity", result.avgFps),
           formatValue("velocitySpread", result.sdFps),
           formatValue("velocity", result.esFps),
           units.formatNumber(groupSize && convertToUnit(groupSize, groupUnit), groupUnit.fractionDigits),
         ],
         details: [
-          "",
-          shotCount > velocityCount ? `of ${shotCount}` : "",
+          shotCount > velocityCount ? `${velocityCount} of ${shotCount}` : formatCount(shotCount, "shot"),
           meanInterval ? `±${formatValue("velocity", meanInterval.upper - meanInterval.value)}` : "",
           deviationInterval
             ? `${formatValue("velocitySpread", deviationInterval.lower)}-${formatValue("velocitySpread", deviationInterval.upper)}`

@@ -12,7 +12,8 @@ export const renderLadderChart = (plot: LadderPlot, width: number, height: numbe
   const [left, right, top, bottom] = [36, width - 4, 22, height - 44];
   const yValues = [...estimates, ...shots].flatMap(({ y, low = y, high = y }) => [low, high]);
   const [minimum, maximum] = [isZeroBased ? 0 : Math.min(...yValues), Math.max(...yValues)];
-  const scaleY = scaleLinear([minimum, maximum > minimum ? maximum : minimum + 1], [bottom, top]).nice(5);
+  const tickCount = Math.round((bottom - top) / (2.5 * FONT_SIZE));
+  const scaleY = scaleLinear([minimum, maximum > minimum ? maximum : minimum + 1], [bottom, top]).nice(tickCount);
   const inset = (right - left) / ticks.length / 2;
   const scaleX = scaleLinear([ticks[0]!.x, ticks.at(-1)!.x], [left + inset, right - inset]);
 
@@ -40,7 +41,7 @@ export const renderLadderChart = (plot: LadderPlot, width: number, height: numbe
   >
     <g font-weight="bold">${drawText(0, FONT_SIZE + 1, "start", plot.yTitle)}</g>
     ${scaleY
-      .ticks(5)
+      .ticks(tickCount)
       .map((value) => [
         html`<path d="M${left} ${scaleY(value)}H${right}" stroke="#ccc" stroke-width="0.5" />`,
         drawText(left - 4, scaleY(value) + 3, "end", units.formatTrimmedNumber(value, 3)),

@@ -57,7 +57,8 @@ export const renderLadderReport = (report: LadderReport, units: UnitFormatter): 
   const { ladderTest, load, results } = report;
   const { columns, rows } = createLadderTable(results, units);
   const charts = renderCharts(results, units);
-  const renderCell = (text: string, detail: string | undefined): Html => html`${text} <small>${detail}</small>`;
+  const renderCells = (index: number, text: string, detail: string | undefined): (string | Html)[] =>
+    columns[index]?.detailTitle ? [text, html`<small>${detail}</small>`] : [text];
   const setup = renderRecipeFacts([
     ["Recipe", load?.recipe.name],
     ["Caliber", load?.recipe.caliber],
@@ -73,15 +74,17 @@ export const renderLadderReport = (report: LadderReport, units: UnitFormatter): 
       <div class="half">${load && renderRecipeFacts(listRecipeFacts(load, units))}</div>
       <h2>Charges</h2>
       ${renderTable(
-        columns.map(({ title, unit }) => renderCell(title, unit)),
-        rows.map(({ cells, details }) => cells.map((cell, index) => renderCell(cell, details[index]))),
+        columns.flatMap(({ title, unit, detailTitle }, index) => renderCells(index, `${title} (${unit})`, detailTitle)),
+        rows.map(({ cells, details }) => cells.flatMap((cell, index) => renderCells(index, cell, details[index]))),
       )}
       <p><small>${charts.length > 0 && INTERVAL_EXPLANATION} ${LOAD_DATA_NOTICE}</small></p>
       ${charts}
       ${
         ladderTest.notes &&
-        html`<h2>Notes</h2>
-          <p class="notes">${ladderTest.notes}</p>`
+        html`<div class="half">
+          <h2>Notes</h2>
+          <p class="notes">${ladderTest.notes}</p>
+        </div>`
       }`,
   );
 };

@@ -33,10 +33,10 @@ export const ChargeGrid = ({ summaries }: Props): ReactNode => {
                 role="button"
                 aria-label={`${chargeText}, ${status}${isRecording ? ", recording" : ""}`}
                 onPress={() => openStep(step)}
-                className={`min-h-14 items-center justify-center border-2 border-foreground py-1 active:opacity-60 ${isRecording ? "bg-foreground" : shotString ? "bg-surface" : ""}`}
+                className={`min-h-14 grow items-center justify-center border-2 border-foreground py-1 active:opacity-60 ${isRecording ? "bg-foreground" : shotString ? "bg-surface" : ""}`}
               >
                 <AppText tone={isRecording ? "inverse" : "primary"}>{chargeText}</AppText>
-                <AppText size="help" tone={isRecording ? "inverse" : "primary"}>
+                <AppText size="help" className="text-center" tone={isRecording ? "inverse" : "primary"}>
                   {status}
                 </AppText>
               </Pressable>

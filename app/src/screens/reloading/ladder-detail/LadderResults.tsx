@@ -65,11 +65,11 @@ export const LadderResults = ({ ladderTestId, summaries }: Props): ReactNode => 
       {estimates.length === 0 ? (
         <AppText tone="secondary">{EMPTY_PLOT_MESSAGES[metric]}</AppText>
       ) : (
-        // No line joins the charges, because a line would draw chance differences as plateaus.
+        // Shots sit beside their interval. No line joins the charges, because it would draw chance as a plateau.
         <Chart
           label={`${yTitle} by charge`}
           series={[
-            { kind: "dots", points: shots },
+            { kind: "dots", points: shots.map(({ x, y }) => ({ x: x + marginX / 2, y })) },
             { kind: "markers", points: estimates },
           ]}
           xAxis={{

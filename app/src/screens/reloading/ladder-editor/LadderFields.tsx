@@ -77,7 +77,7 @@ export const LadderFields = ({ editor: { control, form } }: Props): ReactNode =>
           />
         )}
         {chargeTexts.length > 0 && (
-          <Banner message={`${chargeTexts.length} charges: ${chargeTexts.join(" • ")} ${symbol}`} />
+          <Banner message={`${chargeTexts.length} charges, in ${symbol}:\n${chargeTexts.join("  ")}`} />
         )}
         <AppText size="help" tone="secondary">
           Cloverleaf never checks a charge. Follow a published manual.

@@ -25,7 +25,7 @@ export const SheetPreview = ({ photo, captions }: Props): ReactNode => {
         return (
           <View
             key={groupId}
-            className="absolute -ml-16 mb-1 w-32 items-center"
+            className="absolute -ml-16 mb-2 w-32 items-center"
             style={{ left: `${100 * centerX}%`, bottom: `${100 * (1 - topY)}%` }}
           >
             <AppText size="help" className="bg-background px-1">

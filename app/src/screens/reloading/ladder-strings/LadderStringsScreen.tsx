@@ -3,7 +3,8 @@ import { View } from "react-native";
 import { AppText, IconButton, LinkRow, MissingRecordScreen, Screen, ScreenModal, Section } from "../../../components";
 import { useCommit, useLogbookQuery, useRow, useSession, useUnits, type ScreenProps } from "../../../hooks";
 import { getRecipeAmmoId } from "../../../services/reloading";
-import { describeDatedString, listStepSummaries, type StepSummary } from "../reloading-text";
+import { getStringName } from "../../../services/trips";
+import { listStepSummaries, type StepSummary } from "../reloading-text";
 import { StringChoices } from "./StringChoices";
 
 export const LadderStringsScreen = ({ route }: ScreenProps<"LadderStrings">): ReactNode => {
@@ -43,7 +44,7 @@ export const LadderStringsScreen = ({ route }: ScreenProps<"LadderStrings">): Re
               <View className="flex-1">
                 <LinkRow
                   label={chargeText}
-                  value={shotString ? describeDatedString(store, shotString, units).title : "No string"}
+                  value={shotString ? getStringName(store, shotString) : "No string"}
                   onPress={() => setOpenStepId(step.id)}
                 />
               </View>

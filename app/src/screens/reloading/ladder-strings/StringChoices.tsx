@@ -2,8 +2,10 @@ import type { Row } from "@cloverleaf/core/schema";
 import type { ReactNode } from "react";
 import { CardList, Screen } from "../../../components";
 import { showDialog, useCommit, useLogbookQuery, useSession, useUnits } from "../../../hooks";
+import { getStockWarnings } from "../../../services/inventory";
 import { linkLadderString, listLinkableStrings } from "../../../services/reloading";
 import { describeDatedString, type StepSummary } from "../reloading-text";
+import { showStockWarnings } from "../stock/stock-text";
 
 type Props = { summary: StepSummary; summaries: readonly StepSummary[]; ammoId: string; onLinked(): void };
 
@@ -30,7 +32,10 @@ export const StringChoices = ({ summary: { step, chargeText }, summaries, ammoId
         undoMessage: `Linked to ${chargeText}`,
       },
     );
-    if (result) onLinked();
+    if (!result) return;
+    onLinked();
+    // A low-stock toast would replace Undo.
+    showStockWarnings({ ...getStockWarnings(store, [shotString.id]), lowItems: [] }, units);
   };
 
   return (

@@ -23,7 +23,8 @@ export const useRecipeHistory = (recipeId: string): RecipeHistory => {
     items: useLogbookQuery((logbook) => listRecipeHistory(logbook, recipeId), [recipeId]),
     describeItem: (entry) => {
       if (entry.kind === "string") {
-        const content = describeDatedString(store, entry.shotString, units);
+        // Every card would repeat the name of the recipe.
+        const content = describeDatedString(store, { ...entry.shotString, ammoId: null }, units);
         const lines = [content.quantity, ...listStringGroups(store, entry.id).map(formatGroup)];
         return { ...content, quantity: lines.filter(Boolean).join("\n") };
       }
