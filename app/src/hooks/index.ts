@@ -7,6 +7,7 @@ export * from "./useEditor";
 export * from "./useHardwareBack";
 export * from "./useIsTopmost";
 export * from "./useLogbook";
+export * from "./useRecorder";
 export * from "./useRuntime";
 export * from "./useStoredValue";
 export * from "./useSyncSummary";

@@ -13,3 +13,4 @@ const unitPreferencesSchema = z.object({
 export const UNITS_PREFERENCE = defineStoredValue("units", unitPreferencesSchema.nullable(), null);
 export const THEME_PREFERENCE = defineStoredValue("theme", z.enum(THEME_NAMES), "phosphor");
 export const SCANLINES_PREFERENCE = defineStoredValue("scanlines", z.boolean(), true);
+export const SPEECH_PREFERENCE = defineStoredValue("speech", z.boolean(), false);

@@ -62,7 +62,13 @@ export const impactSchema = baseRowSchema.extend({
   source: z.enum(["manual", "camera", "photo"]),
   groupId: idSchema.nullish(),
   shotId: idSchema.nullish(),
+  /** For an unpaired hit, a shot of unknown time that already counts its round. It need not have made this hole. */
+  countedShotId: idSchema.nullish(),
   detectedAt: timestampSchema.nullish(),
+  /** Arrival time of the last camera frame without this hole. */
+  previousFrameAt: timestampSchema.nullish(),
+  /** `shotId` is one of several shots that could have made this hole. */
+  isPairingUncertain: z.boolean().nullish(),
 });
 
 export type ImagePoint = z.infer<typeof imagePointSchema>;

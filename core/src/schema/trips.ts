@@ -57,4 +57,8 @@ export const shotSchema = baseRowSchema.extend({
   /** Out of the statistics, but still a round fired. */
   isExcluded: z.boolean().nullish(),
   source: z.enum(["chrono", "manual", "camera", "photo"]),
+  /** The round is known only from its hit. Its reading replaces this row, and deleting the hit deletes it. */
+  isHitOnly: z.boolean().nullish(),
+  /** `firedAt` preserves only the firing order, so the shot is never paired automatically. */
+  isTimeEstimated: z.boolean().nullish(),
 });

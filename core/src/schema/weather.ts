@@ -9,7 +9,7 @@ export const weatherSchema = z.object({
   windMph: createRangeSchema(0, 100).nullish(),
   /** Origin of the wind, clockwise from the line of fire: 0 is a headwind, 90 is from the right. */
   windDirDeg: createRangeSchema(0, 360).nullish(),
-  source: z.enum(["manual", "location"]).nullish(),
+  source: z.enum(["manual", "location", "meter"]).nullish(),
 });
 
 export type Weather = z.infer<typeof weatherSchema>;

@@ -2,7 +2,7 @@ import type { Weather } from "@cloverleaf/core/schema";
 import { createUnit, formatWeather } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { useServices, useUnits, type Editor } from "../../hooks";
+import { useRecorder, useServices, useUnits, type Editor } from "../../hooks";
 import { fetchWeather } from "../../services/weather";
 import { Banner } from "../banner/Banner";
 import { Button } from "../button/Button";
@@ -30,6 +30,7 @@ export const WeatherFields = <Values extends WithWeather>({
 }: Props<Values>): ReactNode => {
   const { control, form } = editor as unknown as Editor<WithWeather>;
   const services = useServices();
+  const { weatherMeter } = useRecorder();
   const units = useUnits();
   const weather = useWatch({ control, name: "weather" });
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
@@ -39,7 +40,7 @@ export const WeatherFields = <Values extends WithWeather>({
 
   const fillFromSensors = async (): Promise<void> => {
     setIsFetching(true);
-    const fetched = await fetchWeather(services);
+    const fetched = await fetchWeather(services, weatherMeter);
     for (const [field, value] of Object.entries(fetched.weather))
       form.setValue(`weather.${field as keyof Weather}`, value, { shouldValidate: true });
     const remainingNames = Object.entries(FIELD_NAMES).flatMap(([field, name]) =>

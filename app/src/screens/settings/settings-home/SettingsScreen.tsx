@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Checkbox, LinkRow, RadioInput, Screen, Section } from "../../../components";
 import { SCANLINES_PREFERENCE, THEME_PREFERENCE, useAppNavigation, useDeviceValue, useUnits } from "../../../hooks";
+import { DevicesSection } from "../../recording/devices/DevicesSection";
 import { AccountSection } from "../account/AccountSection";
 import { SignedOutAccounts } from "../account/SignedOutAccounts";
 import { PrivacySection } from "../privacy/PrivacySection";
@@ -26,6 +27,7 @@ export const SettingsScreen = (): ReactNode => {
           onPress={() => navigation.navigate("Units")}
         />
       </Section>
+      <DevicesSection />
       <Section title="Appearance" isCompact>
         <RadioInput isLabelHidden label="Theme" options={THEME_OPTIONS} value={themeName} onChange={setThemeName} />
         <Checkbox

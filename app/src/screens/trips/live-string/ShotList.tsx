@@ -1,40 +1,62 @@
+import { findOutlierIndexes } from "@cloverleaf/core/statistics";
 import { FlashList } from "@shopify/flash-list";
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { AppText } from "../../../components";
 import { useChildRows } from "../../../hooks";
+import type { Shot, ShotString } from "../../../services/recording";
+import { PairingChooser } from "../../recording/live-target/PairingChooser";
+import { useHitsByShotId } from "../../recording/useHitsByShotId";
 import { ShotRow } from "./ShotRow";
 
-type Props = { stringId: string; header: ReactElement };
+const findOutlierIds = (shots: readonly Shot[]): Set<string> => {
+  const measuredShots = shots.filter(({ velocityFps, isExcluded }) => velocityFps !== null && !isExcluded);
+  const indexes = findOutlierIndexes(measuredShots.map(({ velocityFps }) => velocityFps!));
+  return new Set(indexes.map((index) => measuredShots[index]!.id));
+};
+
+type Props = { shotString: ShotString; header: ReactElement; footer: ReactElement | null };
 
 /** Lists the shots newest first, so that the latest is always beside the statistics. */
-export const ShotList = ({ stringId, header }: Props): ReactNode => {
-  const shots = useChildRows("shots", stringId);
+export const ShotList = ({ shotString, header, footer }: Props): ReactNode => {
+  const shots = useChildRows("shots", shotString.id);
   const newestFirst = useMemo(() => [...shots].reverse(), [shots]);
+  const hitsByShotId = useHitsByShotId(shotString.tripId);
+  const deferredShots = useDeferredValue(shots);
+  const outlierIds = useMemo(() => findOutlierIds(deferredShots), [deferredShots]);
   const [expandedShotId, setExpandedShotId] = useState<string | null>(null);
+  const [pairingShotId, setPairingShotId] = useState<string | null>(null);
+  const pairingHit = hitsByShotId.get(pairingShotId ?? "");
   const toggleShot = useCallback(
     (shotId: string) => setExpandedShotId((current) => (current === shotId ? null : shotId)),
     [],
   );
   return (
-    <FlashList
-      data={newestFirst}
-      keyExtractor={(shot) => shot.id}
-      renderItem={({ item, index }) => (
-        <ShotRow
-          shot={item}
-          shotNumber={shots.length - index}
-          isExpanded={item.id === expandedShotId}
-          onToggle={toggleShot}
-        />
-      )}
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        <AppText tone="secondary" className="p-4">
-          No shots listed.
-        </AppText>
-      }
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-    />
+    <>
+      <FlashList
+        data={newestFirst}
+        keyExtractor={(shot) => shot.id}
+        renderItem={({ item, index }) => (
+          <ShotRow
+            shot={item}
+            hit={hitsByShotId.get(item.id)}
+            shotNumber={shots.length - index}
+            isOutlier={outlierIds.has(item.id)}
+            isExpanded={item.id === expandedShotId}
+            onToggle={toggleShot}
+            onChangePairing={setPairingShotId}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        ListEmptyComponent={
+          <AppText tone="secondary" className="px-4 py-2">
+            No shots listed.
+          </AppText>
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+      />
+      {pairingHit && <PairingChooser shotString={shotString} hit={pairingHit} onClose={() => setPairingShotId(null)} />}
+    </>
   );
 };

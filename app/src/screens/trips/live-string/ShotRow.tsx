@@ -1,20 +1,36 @@
-import type { Row } from "@cloverleaf/core/schema";
 import { joinMetadata } from "@cloverleaf/core/units";
 import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { AppText, Button, ButtonRow, SwipeToDelete } from "../../../components";
-import { useCommit, useUnits } from "../../../hooks";
+import { AppText, Button, ButtonRow, SwipeToDelete, Tag } from "../../../components";
+import { useCommit, useLogbookQuery, useSession, useUnits } from "../../../hooks";
+import { deleteRound, type Hit, type Shot } from "../../../services/recording";
+import { formatHitOffset, formatShotVelocity } from "../../recording/recording-text";
 
-type Props = { shot: Row<"shots">; shotNumber: number; isExpanded: boolean; onToggle(shotId: string): void };
+type Props = {
+  shot: Shot;
+  hit: Hit | undefined;
+  shotNumber: number;
+  isOutlier: boolean;
+  isExpanded: boolean;
+  onToggle(shotId: string): void;
+  onChangePairing(shotId: string): void;
+};
 
-export const ShotRow = memo(({ shot, shotNumber, isExpanded, onToggle }: Props): ReactNode => {
+export const ShotRow = memo((props: Props): ReactNode => {
+  const { shot, hit, shotNumber, isOutlier, isExpanded, onToggle, onChangePairing } = props;
+  const { store } = useSession();
   const units = useUnits();
   const commit = useCommit();
-  const velocityText = shot.velocityFps === null ? "No reading" : units.formatQuantity("velocity", shot.velocityFps);
+  const velocityText = formatShotVelocity(shot, units);
+  const impactText = useLogbookQuery(
+    (logbook) =>
+      hit ? joinMetadata([formatHitOffset(logbook, hit, units), hit.isPairingUncertain && "check pairing"]) : null,
+    [hit, units],
+  );
   const details = joinMetadata([shot.isExcluded && "excluded", shot.source]);
 
   const deleteShot = (): unknown =>
-    commit("Delete shot", (transaction) => transaction.deleteRow("shots", shot), {
+    commit("Delete shot", (transaction) => deleteRound(transaction, store, shot), {
       undoMessage: `Deleted shot ${shotNumber}`,
     });
   const toggleExclusion = (): unknown =>
@@ -27,7 +43,9 @@ export const ShotRow = memo(({ shot, shotNumber, isExpanded, onToggle }: Props):
       <SwipeToDelete onDelete={deleteShot}>
         <Pressable
           role="button"
-          aria-label={`Shot ${shotNumber}, ${velocityText}, ${details}`}
+          aria-label={[`Shot ${shotNumber}`, velocityText, details, isOutlier && "outlier", impactText]
+            .filter(Boolean)
+            .join(", ")}
           aria-expanded={isExpanded}
           onPress={() => onToggle(shot.id)}
           className="min-h-12 flex-row items-center gap-3 bg-background px-4 active:bg-surface"
@@ -35,12 +53,26 @@ export const ShotRow = memo(({ shot, shotNumber, isExpanded, onToggle }: Props):
           <AppText tone="secondary" className="min-w-6">
             {shotNumber}
           </AppText>
-          <AppText size="input" className={shot.isExcluded ? "line-through" : ""}>
-            {velocityText}
-          </AppText>
-          <AppText size="help" tone="secondary" className="flex-1 text-right">
-            {details}
-          </AppText>
+          <View className="flex-1 py-0.5">
+            <View className="flex-row items-center gap-2">
+              <AppText size="input" className={shot.isExcluded ? "line-through" : ""}>
+                {velocityText}
+              </AppText>
+              {isOutlier && (
+                <View>
+                  <Tag label="Outlier" />
+                </View>
+              )}
+              <AppText size="help" tone="secondary" className="flex-1 text-right">
+                {details}
+              </AppText>
+            </View>
+            {impactText !== null && (
+              <AppText size="help" tone="secondary">
+                {impactText}
+              </AppText>
+            )}
+          </View>
         </Pressable>
       </SwipeToDelete>
       {isExpanded && (
@@ -49,6 +81,7 @@ export const ShotRow = memo(({ shot, shotNumber, isExpanded, onToggle }: Props):
             {shot.velocityFps !== null && (
               <Button label={shot.isExcluded ? "Include in stats" : "Exclude from stats"} onPress={toggleExclusion} />
             )}
+            {hit && <Button label="Change pairing" onPress={() => onChangePairing(shot.id)} />}
             <Button variant="destructive" label="Delete shot" onPress={deleteShot} />
           </ButtonRow>
         </View>

@@ -1,9 +1,10 @@
 import { velocityFpsSchema } from "@cloverleaf/core/schema";
 import { parseNumber } from "@cloverleaf/core/units";
-import { memo, useCallback, useRef, useState, type PropsWithChildren, type ReactNode } from "react";
+import { memo, useCallback, useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { AppText, Icon, PromptInput } from "../../../components";
-import { useUnits } from "../../../hooks";
+import { useLogbookQuery, useUnits } from "../../../hooks";
+import { findTypedShotIndex } from "../../../services/recording";
 import { getFieldRules } from "../../../validation/field-rules";
 
 const VELOCITY_RULES = getFieldRules(velocityFpsSchema);
@@ -57,11 +58,23 @@ const KeyGrid = memo(({ onEdit, onSubmit, onAddShot }: GridProps): ReactNode => 
   );
 });
 
-/** `onAddShot` returns false when the shot was not saved, which keeps the typed text. */
-type Props = { onAddShot(velocityFps: number | null): boolean };
+type Props = {
+  stringId: string;
+  /** Returns false when the shot was not saved, which keeps the typed text. */
+  onAddShot(velocityFps: number | null): boolean;
+  onDraftChange(hasDraft: boolean): void;
+};
 
-export const VelocityKeypad = memo(({ onAddShot }: Props): ReactNode => {
+export const VelocityKeypad = memo(({ stringId, onAddShot, onDraftChange }: Props): ReactNode => {
   const unit = useUnits().getUnit("velocity");
+  const placeholder = useLogbookQuery(
+    (logbook) => {
+      const shots = logbook.listChildRows("shots", stringId);
+      const shotIndex = findTypedShotIndex(shots);
+      return shotIndex < shots.length ? `Velocity of shot ${shotIndex + 1}` : "Velocity";
+    },
+    [stringId],
+  );
   const [{ text, error }, setEntry] = useState<{ text: string; error?: string }>({ text: "" });
   // The keys read the text through a ref, so that a key press does not render the grid.
   const textRef = useRef("");
@@ -70,6 +83,12 @@ export const VelocityKeypad = memo(({ onAddShot }: Props): ReactNode => {
     textRef.current = edit(textRef.current);
     setEntry({ text: textRef.current });
   }, []);
+
+  const hasDraft = text !== "";
+  useEffect(() => {
+    onDraftChange(hasDraft);
+    return () => onDraftChange(false);
+  }, [hasDraft, onDraftChange]);
 
   const submitText = useCallback((): void => {
     const result = parseNumber(textRef.current, { ...VELOCITY_RULES, unit });
@@ -87,7 +106,7 @@ export const VelocityKeypad = memo(({ onAddShot }: Props): ReactNode => {
       )}
       <PromptInput
         label="Velocity"
-        placeholder="Velocity"
+        placeholder={placeholder}
         value={text}
         onChangeText={(nextText) => editText(() => nextText)}
         onSubmitEditing={submitText}

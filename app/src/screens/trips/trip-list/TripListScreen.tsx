@@ -13,6 +13,7 @@ import {
   useUnits,
 } from "../../../hooks";
 import { ACTIVE_STRING_ID, listTripsNewestFirst } from "../../../services/trips";
+import { UnassignedShotsLink } from "../../recording/unassigned-shots/UnassignedShotsLink";
 import { describeTrip } from "../trip-text";
 import { filterTrips, getTripSearchText, type TripFilters } from "./trip-filters";
 import { TripFilterSection } from "./TripFilterSection";
@@ -44,6 +45,7 @@ export const TripListScreen = (): ReactNode => {
           fraction={pullProgress.receivedRowCount / pullProgress.totalRowCount}
         />
       )}
+      <UnassignedShotsLink />
       {activeString?.state === "recording" && (
         <Banner
           message="A string is recording."

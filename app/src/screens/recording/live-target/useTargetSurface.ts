@@ -1,0 +1,47 @@
+import type { ImagePoint } from "@cloverleaf/core/schema";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import type { CanvasBackground } from "../../../components";
+import { useSession, useUnits } from "../../../hooks";
+import type { CameraWatch, LiveTarget, ShotString } from "../../../services/recording";
+import { useCameraState } from "../useCameraState";
+import { computeGridSize, createGridGeometry, createPhotoGeometry, type TargetGeometry } from "./target-geometry";
+
+const ZERO_OFFSET: ImagePoint = { x: 0, y: 0 };
+
+type TargetSurface = TargetGeometry & { background: CanvasBackground; frameOffset: ImagePoint; caption: string | null };
+
+/** Returns what hits are drawn on: the newest frame of `watch`, else the stored photo, else a grid. */
+export const useTargetSurface = (
+  shotString: ShotString,
+  { photo, hits }: LiveTarget,
+  watch: CameraWatch | null,
+): TargetSurface => {
+  const { media } = useSession();
+  const units = useUnits();
+  const isFocused = useIsFocused();
+  const { frame } = useCameraState(isFocused ? watch?.camera : undefined, (state) => state);
+  const [storedImage, setStoredImage] = useState<{ fileRef: string; bytes: Uint8Array | null } | null>(null);
+  const fileRef = frame ? undefined : photo?.fileRef;
+  useEffect(() => {
+    if (fileRef) void media.readImage(fileRef).then((bytes) => setStoredImage({ fileRef, bytes }));
+  }, [fileRef, media]);
+
+  if (!photo) {
+    const { cellSizeIn, cellCount } = computeGridSize(shotString.distanceYd, units.preferences.length !== "in", hits);
+    return {
+      ...createGridGeometry(shotString.id, cellSizeIn * cellCount),
+      background: { kind: "grid", cellCount },
+      frameOffset: ZERO_OFFSET,
+      caption: `1 square = ${units.formatQuantity("length", cellSizeIn, 0)}`,
+    };
+  }
+  const frameOffset = frame && watch ? watch.getFrameOffset() : ZERO_OFFSET;
+  const jpegBytes = frame?.bytes ?? (storedImage?.fileRef === photo.fileRef ? storedImage.bytes : null);
+  return {
+    ...createPhotoGeometry(photo.id, frameOffset),
+    background: { kind: "photo", jpegBytes, widthPx: photo.widthPx, heightPx: photo.heightPx },
+    frameOffset,
+    caption: null,
+  };
+};

@@ -1,0 +1,92 @@
+import { formatCount, formatDateTime } from "@cloverleaf/core/units";
+import { FlashList } from "@shopify/flash-list";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { AppText, Button, ButtonRow, Checkbox, EmptyMessage, Screen } from "../../../components";
+import { useChildRows, useCommit, useSession, useUnits, type ScreenProps } from "../../../hooks";
+import { assignShots } from "../../../services/recording";
+import { formatShotVelocity } from "../recording-text";
+import { StringChooser } from "./StringChooser";
+
+export const UnassignedShotsScreen = ({ navigation }: ScreenProps<"UnassignedShots">): ReactNode => {
+  const { store } = useSession();
+  const units = useUnits();
+  const commit = useCommit();
+  const shots = useChildRows("shots", null);
+  // A reading that arrives while the screen is open starts unselected, so that it is not discarded unseen.
+  const [selectedIds, setSelectedIds] = useState(() => new Set(shots.map(({ id }) => id)));
+  const [isChoosing, setIsChoosing] = useState(false);
+  const selectedShots = shots.filter(({ id }) => selectedIds.has(id));
+  const countText = formatCount(selectedShots.length, "reading");
+
+  const selectShot = (shotId: string, isSelected: boolean): void =>
+    setSelectedIds((ids) => new Set(isSelected ? [...ids, shotId] : [...ids].filter((id) => id !== shotId)));
+  const discardShots = (): unknown =>
+    commit("Discard readings", (transaction) => selectedShots.forEach((shot) => transaction.deleteRow("shots", shot)), {
+      undoMessage: `Discarded ${countText}`,
+    });
+  const assignToString = (stringId: string | null): void => {
+    setIsChoosing(false);
+    const assignment = commit(
+      "Assign readings",
+      (transaction) => assignShots(transaction, store, selectedShots, stringId),
+      {
+        undoMessage: `Assigned ${countText}`,
+      },
+    );
+    if (assignment && selectedShots.length === shots.length)
+      navigation.popTo("LiveString", { stringId: assignment.result.id });
+  };
+
+  if (shots.length === 0) {
+    return (
+      <Screen title="Tray">
+        <EmptyMessage
+          title="The tray is empty"
+          message="A reading waits here when no string is recording."
+          action={{ label: "Done", onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
+
+  const isSelectionEmpty = selectedShots.length === 0;
+  const footer = (
+    <ButtonRow>
+      <Button variant="destructive" label="Discard" isDisabled={isSelectionEmpty} onPress={discardShots} />
+      <Button
+        variant="primary"
+        label={`Assign ${countText}`}
+        isDisabled={isSelectionEmpty}
+        onPress={() => setIsChoosing(true)}
+      />
+    </ButtonRow>
+  );
+  return (
+    <Screen title="Tray" isScrollable={false} footer={footer}>
+      <View className="border-b-2 border-foreground px-4">
+        <AppText tone="secondary">These readings are in no string yet.</AppText>
+        <Checkbox
+          label="All readings"
+          isChecked={selectedShots.length === shots.length}
+          onChange={(isChecked) => setSelectedIds(new Set(isChecked ? shots.map(({ id }) => id) : []))}
+        />
+      </View>
+      <FlashList
+        data={shots}
+        keyExtractor={(shot) => shot.id}
+        renderItem={({ item: shot }) => (
+          <View className="border-b border-surface px-4">
+            <Checkbox
+              label={formatShotVelocity(shot, units)}
+              help={`${shot.isTimeEstimated ? "Recovered " : ""}${formatDateTime(shot.firedAt)}`}
+              isChecked={selectedIds.has(shot.id)}
+              onChange={(isChecked) => selectShot(shot.id, isChecked)}
+            />
+          </View>
+        )}
+      />
+      {isChoosing && <StringChooser onChoose={assignToString} onClose={() => setIsChoosing(false)} />}
+    </Screen>
+  );
+};

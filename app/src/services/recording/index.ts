@@ -1,0 +1,10 @@
+export type { CameraWatch } from "./camera-watcher";
+export * from "./edit-rounds";
+export * from "./live-target";
+export * from "./manual-entry";
+export * from "./record-reading";
+export * from "./recorder";
+export { getAimPoint, getImagePoint } from "./sheet-groups";
+export * from "./trip-rounds";
+export * from "./unassigned-shots";
+export * from "./watched-sheet";

@@ -1,0 +1,124 @@
+import fc from "fast-check";
+import { correctPairing, deleteHit, deleteRound, moveAimPoint } from ".";
+import { listStringGroups } from "../targets";
+import { advanceTime, createWatchedFixture } from "./test-support/recorder-fixture";
+
+beforeEach(() => jest.useFakeTimers({ now: new Date(2026, 4, 1, 12) }));
+afterEach(() => jest.clearAllTimers());
+
+test("a reading and a hit are one round in either order, and each alone is a round", async () => {
+  const { fireShot, listRounds, shotString } = await createWatchedFixture();
+  await fireShot(2700, 0.1);
+  await fireShot(undefined, 0.2, 1500);
+  await fireShot(2710);
+  await fireShot(undefined, 0.3);
+  await fireShot(2730);
+  expect(listRounds(shotString).flat()).toEqual([2700, 0.1, 2710, 0.2, null, 0.3, 2730, null]);
+});
+
+test("a reading gives up an earlier hole for a nearer one", async () => {
+  const { fireShot, listRounds, shotString } = await createWatchedFixture();
+  await fireShot(undefined, 0.1, 1500);
+  await fireShot(2700, 0.2);
+  expect(listRounds(shotString).flat()).toEqual([null, 0.1, 2700, 0.2]);
+});
+
+test.each([
+  [100, 2],
+  [1500, 1],
+])("at %d yd, a hole 3 s after the reading gives %d round(s)", async (distanceYd, expectedCount) => {
+  const { fireShot, listRounds, shotString } = await createWatchedFixture("blipr", distanceYd);
+  await fireShot(2700, undefined, 3000);
+  await fireShot(undefined, 0.2);
+  expect(listRounds(shotString)).toHaveLength(expectedCount);
+});
+
+test("round-robin holes that appear at once go to the string with the nearest aim point", async () => {
+  const { store, write, range, fireShot, startString, activateString, getPhoto, listRounds, listHits, shotString } =
+    await createWatchedFixture();
+  await fireShot(2700, 0.45);
+  const secondString = startString();
+  write((transaction) => moveAimPoint(transaction, store, getPhoto(), secondString.id, { x: 0.8, y: 0.5 }));
+  range.isCameraLinkUp = false;
+  await fireShot(2750, 0.85);
+  activateString(shotString);
+  await fireShot(2710, 0.55);
+  range.isCameraLinkUp = true;
+  await advanceTime(3000);
+  await fireShot(2720, 0.5, 100);
+  activateString(secondString);
+  await advanceTime(3000);
+  expect(listRounds(shotString).flat()).toEqual([2700, 0.45, 2710, 0.55, 2720, 0.5]);
+  expect(listRounds(secondString)).toEqual([[2750, 0.85]]);
+  expect([shotString, secondString].map(({ id }) => listStringGroups(store, id)[0].holeCount)).toEqual([3, 1]);
+  expect(
+    listHits()
+      .flatMap((hit) => (hit.isPairingUncertain ? hit.x : []))
+      .sort(),
+  ).toEqual([0.55, 0.85]);
+});
+
+test("a reading without a time counts once and stays unpaired", async () => {
+  const { bluetooth, fireShot, listRounds, listHits, shotString } = await createWatchedFixture("blipr");
+  bluetooth.dropLink();
+  await fireShot(2700, 0.1);
+  await fireShot(2710, 0.2);
+  bluetooth.restoreLink();
+  await advanceTime(15_000);
+  expect(listRounds(shotString).flat()).toEqual([2700, null, 2710, null]);
+  expect(listHits().map(({ shotId }) => shotId)).toEqual([null, null]);
+});
+
+test("pairings are merged, swapped and split, and deletions keep the count right", async () => {
+  const { store, write, trip, fireShot, listRounds, listHits, shotString } = await createWatchedFixture();
+  const getHit = (x) => listHits().find((hit) => hit.x === x);
+  const getShot = (index) => store.listChildRows("shots", shotString.id)[index];
+  const pairHit = (x, shot) => write((transaction) => correctPairing(transaction, store, shotString, getHit(x), shot));
+  await fireShot(2700, 0.1);
+  await fireShot(2710);
+  await fireShot(undefined, 0.2);
+
+  pairHit(0.1, getShot(2));
+  expect(listRounds(shotString).flat()).toEqual([2700, 0.2, 2710, null, null, 0.1]);
+  pairHit(0.1, getShot(1));
+  pairHit(0.1, getShot(1));
+  expect(listRounds(shotString).flat()).toEqual([2700, 0.2, 2710, 0.1]);
+  pairHit(0.2, null);
+  expect(listRounds(shotString).flat()).toEqual([2700, null, 2710, 0.1, null, 0.2]);
+  write((transaction) => deleteHit(transaction, store, trip.id, getHit(0.2)));
+  write((transaction) => deleteRound(transaction, store, getShot(1)));
+  expect([listRounds(shotString), listHits()]).toEqual([[[2700, null]], []]);
+});
+
+test("every physical shot is one round and one hit, whatever was dropped, typed or marked", async () => {
+  const stepArbitrary = fc.record({
+    isBluetoothUp: fc.boolean(),
+    isCameraUp: fc.boolean(),
+    isTyped: fc.boolean(),
+    isMarked: fc.boolean(),
+  });
+  const modelArbitrary = fc.constantFrom("athlon-rangecraft", "blipr", "fx-true-ballistic");
+  await fc.assert(
+    fc.asyncProperty(modelArbitrary, fc.array(stepArbitrary, { minLength: 1, maxLength: 6 }), async (model, steps) => {
+      jest.clearAllTimers();
+      jest.setSystemTime(new Date(2026, 4, 1, 12));
+      const { bluetooth, range, fireShot, typeVelocity, markHit, listRounds, listHits, shotString } =
+        await createWatchedFixture(model);
+      const setLinks = async ({ isBluetoothUp, isCameraUp }) => {
+        bluetooth[isBluetoothUp ? "restoreLink" : "dropLink"]();
+        range.isCameraLinkUp = isCameraUp;
+        await advanceTime(13_000);
+      };
+      for (const [index, step] of steps.entries()) {
+        const [velocityFps, x] = [2700 + 3 * index, 0.1 + index / 10];
+        await setLinks(step);
+        await fireShot(velocityFps, x);
+        if (step.isTyped && !step.isBluetoothUp) typeVelocity(shotString, velocityFps);
+        if (step.isMarked && !step.isCameraUp) markHit(shotString, x + 0.03);
+      }
+      await setLinks({ isBluetoothUp: true, isCameraUp: true });
+      expect([listRounds(shotString).length, listHits().length]).toEqual([steps.length, steps.length]);
+    }),
+    { seed: 5, numRuns: 120 },
+  );
+}, 60_000);

@@ -1,0 +1,96 @@
+import { assignShots, getHitOffset } from ".";
+import { listStringGroups } from "../targets";
+import { advanceTime, createRecorderFixture, createWatchedFixture } from "./test-support/recorder-fixture";
+
+beforeEach(() => jest.useFakeTimers({ now: new Date(2026, 4, 1, 12) }));
+afterEach(() => jest.clearAllTimers());
+
+test("a reading joins the active string only while it records, and can be assigned later", async () => {
+  const { store, write, fireShot, startString, endString, listRounds } = await createRecorderFixture();
+  await fireShot(2600);
+  const shotString = startString();
+  await fireShot(2700);
+  endString(shotString);
+  await fireShot(2800);
+  expect(listRounds(shotString)).toEqual([[2700, null]]);
+  expect(listRounds(null).flat()).toEqual([2600, null, 2800, null]);
+
+  const [firstShot, secondShot] = store.listChildRows("shots", null);
+  expect(write((transaction) => assignShots(transaction, store, [firstShot], shotString.id)).state).toBe("recording");
+  const newString = write((transaction) => assignShots(transaction, store, [secondShot], null));
+  expect(newString.tripId).toBe(shotString.tripId);
+  expect([shotString, newString, null].map((owner) => listRounds(owner).length)).toEqual([2, 1, 0]);
+});
+
+test.each([
+  ["athlon-rangecraft", "the string that was active when it was fired", [1, 1, 0]],
+  ["blipr", "no string when the active one changed", [0, 0, 2]],
+])("a shot recovered from %s joins %s", async (model, _name, expectedCounts) => {
+  const { bluetooth, fireShot, startString, listRounds } = await createRecorderFixture(model);
+  const firstString = startString();
+  bluetooth.dropLink();
+  await fireShot(2700);
+  const secondString = startString();
+  await advanceTime(3000);
+  await fireShot(2750);
+  bluetooth.restoreLink();
+  await advanceTime(15_000);
+  expect([firstString, secondString, null].map((owner) => listRounds(owner).length)).toEqual(expectedCounts);
+});
+
+test("resuming reconnects both devices at once and pairs the missed shot", async () => {
+  const { bluetooth, fireShot, setLifecycleState, listRounds, shotString } = await createWatchedFixture();
+  setLifecycleState("background");
+  bluetooth.dropLink();
+  await fireShot(2700, 0.3, 17_000);
+  expect(listRounds(shotString)).toEqual([]);
+  bluetooth.restoreLink();
+  setLifecycleState("active");
+  await advanceTime(1000);
+  expect(listRounds(shotString)).toEqual([[2700, 0.3]]);
+});
+
+test("a failed save is reported, and the shot is recovered", async () => {
+  const { store, events, fireShot, startString, listRounds, restartApp } = await createRecorderFixture();
+  const shotString = startString();
+  jest.spyOn(store, "commit").mockImplementationOnce(() => {
+    throw new Error("Storage is full");
+  });
+  await fireShot(2700);
+  expect(events.map(({ kind }) => kind)).toEqual(["reading-failed"]);
+  await restartApp();
+  expect(listRounds(shotString)).toEqual([[2700, null]]);
+});
+
+test("a restart resumes the sheet without repeating its holes", async () => {
+  const { range, fireShot, restartApp, listRounds, shotString } = await createWatchedFixture();
+  await fireShot(2700, 0.3);
+  range.isCameraLinkUp = false;
+  await fireShot(2710, 0.31);
+  range.isCameraLinkUp = true;
+  await restartApp();
+  expect(listRounds(shotString).flat()).toEqual([2700, 0.3, 2710, 0.31]);
+});
+
+test("ending a string saves the last frame with its marks moved along, and the last string stops the camera", async () => {
+  const fixture = await createWatchedFixture();
+  const { store, range, images, fireShot, endString, getPhoto, listHits, shotString, recorder } = fixture;
+  await fireShot(2700, 0.3);
+  await fireShot(2710, 0.4);
+  const secondString = fixture.startString();
+  range.viewOffset = { x: 0.05, y: 0 };
+  await advanceTime(1000);
+  endString(shotString);
+  await advanceTime(1000);
+  expect(images.get(getPhoto().fileRef)).toEqual(Uint8Array.of(2));
+
+  await fireShot(2720, 0.6);
+  endString(secondString);
+  await advanceTime(1000);
+  expect(images.get(getPhoto().fileRef)).toEqual(Uint8Array.of(3));
+  const hits = listHits().toSorted((first, second) => first.x - second.x);
+  expect(hits.map(({ x }) => x)).toEqual([0.35, 0.45, 0.65].map((x) => expect.closeTo(x)));
+  expect(hits.map((hit) => getHitOffset(store, hit).x)).toEqual([-2, -1, 1].map((xIn) => expect.closeTo(xIn)));
+  expect(listStringGroups(store, shotString.id)[0].sizeIn).toBeCloseTo(1);
+  expect(recorder.cameraLink.savedCamera.getState().camera.state.getState().connection.status).toBe("disconnected");
+});

@@ -1,0 +1,205 @@
+import type { Page } from "@playwright/test";
+import { computeLayout, convertToViewPoint, FULL_VIEWPORT } from "../../app/src/components/target-canvas/viewport";
+import { startFakeHttpCamera } from "../../dev/src/camera/fake-http-camera";
+import {
+  enterVelocities,
+  expect,
+  expectValue,
+  fillFields,
+  getButton,
+  getField,
+  getText,
+  pressButton,
+  selectTab,
+  signIn,
+  startTripAndString,
+  test,
+} from "../support";
+
+test.use({ viewport: { width: 360, height: 640 } });
+
+const fireShot = (page: Page, velocityFps: number) =>
+  page.evaluate((fps) => window.cloverleafDev.bluetooth.fireShot(fps), velocityFps);
+const readControl = (page: Page, name: string) => page.evaluate((key) => window.cloverleafDev[key], name);
+const expectTab = (page: Page, name: string) => expect(page.getByRole("tab", { name, exact: true })).toBeVisible();
+const getCanvas = (page: Page) => page.getByRole("img", { name: /^(Target with|Camera picture)/ });
+const expectHitCount = (page: Page, hitCount: number) =>
+  expect(getCanvas(page)).toHaveAccessibleName(new RegExp(`^Target with ${hitCount} hit`));
+
+const pairDevice = async (page: Page, scanLabel: string, deviceName: RegExp) => {
+  await selectTab(page, "Settings");
+  await pressButton(page, "Chronograph, camera and Kestrel");
+  await pressButton(page, scanLabel);
+  await pressButton(page, deviceName);
+};
+
+const returnToTrips = async (page: Page) => {
+  await pressButton(page, "Back");
+  await selectTab(page, "Trips");
+};
+
+/** Taps the image fraction `start`, or drags from it to `end`. */
+const touchCanvas = async (page: Page, aspectRatio: number, start, end?) => {
+  await getCanvas(page).hover({ trial: true });
+  const box = await getCanvas(page).boundingBox();
+  const moveMouse = (point, steps) => {
+    const { x, y } = convertToViewPoint(computeLayout(box, aspectRatio), FULL_VIEWPORT, point);
+    return page.mouse.move(box.x + x, box.y + y, { steps });
+  };
+  await moveMouse(start, 1);
+  await page.mouse.down();
+  if (end) await moveMouse(end, 4);
+  await page.mouse.up();
+};
+
+test("acceptance 5: a chronograph reading appears within 2 seconds with source chrono", async ({ page, account }) => {
+  await signIn(page, account);
+  await pairDevice(page, "Scan for chronographs", /^Athlon Rangecraft/);
+  await page.getByRole("checkbox", { name: "Speak each velocity" }).click();
+  await returnToTrips(page);
+  await startTripAndString(page);
+  await expectTab(page, "Shots, Chrono: connected");
+
+  await fireShot(page, 2712);
+  await expect(getButton(page, "Shot 1, 2712 fps, chrono")).toBeInViewport({ timeout: 2000 });
+  await expectValue(page, "Last velocity", "2712");
+  expect(await readControl(page, "spokenTexts")).toEqual(["2712"]);
+  expect(await readControl(page, "hapticPatterns")).toEqual(["tick"]);
+  expect(await readControl(page, "keepAwakeLockCount")).toBe(1);
+
+  await test.step("a dropped link opens the keypad, and the recovered shot replaces the typed one", async () => {
+    await page.evaluate(() => window.cloverleafDev.bluetooth.dropLink());
+    await expectTab(page, "Shots, Chrono: link lost");
+    await fireShot(page, 2700);
+    await enterVelocities(page, [2700]);
+    await page.evaluate(() => window.cloverleafDev.bluetooth.restoreLink());
+    await expect(getButton(page, /^Shot \d, 2700 fps, chrono$/)).toBeVisible();
+    for (const velocityFps of [2706, 2695, 2709, 2400]) await fireShot(page, velocityFps);
+    await expect(getButton(page, "Shot 6, 2400 fps, chrono, outlier")).toBeVisible();
+  });
+
+  await test.step("later readings wait in the tray through a restart", async () => {
+    await pressButton(page, "End string");
+    await expect.poll(() => readControl(page, "keepAwakeLockCount")).toBe(0);
+    for (const velocityFps of [2650, 900]) await fireShot(page, velocityFps);
+    await expect(getButton(page, "2 readings in the tray")).toBeVisible();
+    await page.reload();
+    await pressButton(page, "2 readings in the tray");
+    await page.getByRole("checkbox", { name: "2650 fps" }).click();
+    await pressButton(page, "Discard");
+    await page.getByRole("checkbox", { name: "All readings" }).click();
+    await pressButton(page, "Assign 1 reading");
+    await pressButton(page, "New string");
+    await expectTab(page, "Shots, Chrono: connected");
+    await pressButton(page, "Back");
+    await fireShot(page, 2660);
+    await pressButton(page, "Resume string");
+    await expectValue(page, "Average", "2655");
+  });
+});
+
+test("five shots pair with five hits from the HTTP camera across a dropped link", async ({ page, account }) => {
+  const camera = await startFakeHttpCamera({ port: 0, credentials: { username: "range", password: "secret" } });
+  page.on("close", () => void camera.close());
+  const fireAtTarget = async (velocityFps: number) => {
+    await fireShot(page, velocityFps);
+    camera.fireShot();
+  };
+  await signIn(page, account);
+  await pairDevice(page, "Scan for chronographs", /^BLIPR/);
+  await returnToTrips(page);
+  await startTripAndString(page);
+  await selectTab(page, "Target, Camera: off");
+  await pressButton(page, "Use camera");
+  await pressButton(page, "Add camera");
+  await fillFields(page, { "Camera address": camera.snapshotUrl, "User name": "range", "Camera password": "wrong" });
+  await pressButton(page, "Save camera");
+  await expect(getText(page, "Wrong camera user name or password.")).toBeVisible();
+  await pressButton(page, "Edit camera");
+  await fillFields(page, { "Camera password": "secret" });
+  await pressButton(page, "Save camera");
+
+  await fillFields(page, { "Mark distance": "10", "Bullet diameter": ".308" });
+  await touchCanvas(page, 4 / 3, { x: 0.3, y: 0.5 }, { x: 150 / 800, y: 0.5 });
+  await touchCanvas(page, 4 / 3, { x: 0.7, y: 0.5 }, { x: 650 / 800, y: 0.5 });
+  await pressButton(page, "Next");
+  await pressButton(page, "Next");
+  await pressButton(page, "Start watching");
+  await expectTab(page, "Target, Camera: watching");
+  for (const [index, velocityFps] of [2700, 2710].entries()) {
+    await fireAtTarget(velocityFps);
+    await expectHitCount(page, index + 1);
+  }
+
+  camera.setLinkUp(false);
+  await expect(page.getByRole("alert")).toContainText("Camera link lost");
+  await fireAtTarget(2690);
+  await touchCanvas(page, 4 / 3, { x: 0.6, y: 0.4 });
+  await expectHitCount(page, 3);
+  await fireAtTarget(2705);
+  await fireAtTarget(2695);
+  const restoredAt = Date.now();
+  camera.setLinkUp(true);
+  await expectHitCount(page, 5);
+  await expect(page.getByRole("group", { name: /^Group size: 1\.[23]\d in$/ })).toBeVisible();
+
+  await page.reload();
+  await pressButton(page, "Resume string");
+  await expectTab(page, "Target, Camera: watching");
+  await pressButton(page, /^Shot 5, 2695 fps, chrono, .* low.*check pairing$/);
+  await pressButton(page, "Change pairing");
+  await pressButton(page.getByRole("dialog"), /^Shot 4/);
+  await pressButton(page, "End string");
+  await expectValue(page, "Rounds", "5");
+  await pressButton(page, "Done");
+  await pressButton(page, /1 string/);
+  await expect(getButton(page, /^Target 1: 1\.[23]\d in, 5 shots$/)).toBeVisible();
+
+  await expect.poll(async () => (await account.listRows("targetPhotos"))[0].takenAt).toBeGreaterThan(restoredAt);
+  const [shots, impacts] = [await account.listRows("shots"), await account.listRows("impacts")];
+  expect(shots.map(({ velocityFps }) => Math.round(velocityFps)).sort()).toEqual([2690, 2695, 2700, 2705, 2710]);
+  expect(impacts.map(({ shotId }) => shotId).sort()).toEqual(shots.map(({ id }) => id).sort());
+});
+
+test("a Kestrel fills the weather, and without Bluetooth permission shots are typed and marked by hand", async ({
+  page,
+  account,
+}) => {
+  await signIn(page, account);
+  await pairDevice(page, "Scan for a Kestrel", /^Kestrel 2451093/);
+  await pressButton(page, "Scan for chronographs");
+  await pressButton(page, /^FX Pocket Pro/);
+  await expectValue(page, "Status", "connected");
+  await returnToTrips(page);
+  await pressButton(page, "New Trip");
+  await pressButton(page, "Fetch weather");
+  await expect(getText(page, "Read from the Kestrel. Left to type: wind direction.")).toBeVisible();
+  await pressButton(page, "Save trip");
+  await expect
+    .poll(async () => (await account.listRows("trips"))[0]?.weather)
+    .toEqual({ tempF: 63.5, pressureInHg: 28.6, humidityPct: 42, windMph: 6.9, source: "meter" });
+
+  await page.evaluate(() => {
+    window.cloverleafDev.bluetooth.availability = "permission-denied";
+    window.cloverleafDev.bluetooth.dropLink();
+  });
+  await pressButton(page, "Start string");
+  await expectTab(page, "Shots, Manual entry only");
+  await enterVelocities(page, [2700]);
+  await expect(getButton(page, "Shot 1, 2700 fps, manual")).toBeInViewport();
+  await selectTab(page, "Target, Camera: off");
+  await touchCanvas(page, 1, { x: 0.4, y: 0.6 });
+  await expectHitCount(page, 1);
+  await touchCanvas(page, 1, { x: 0.6, y: 0.6 });
+  await expectHitCount(page, 2);
+  await touchCanvas(page, 1, { x: 0.6, y: 0.6 }, { x: 0.7, y: 0.6 });
+  await expectValue(page, "Group size", "3.00 in");
+  await touchCanvas(page, 1, { x: 0.2, y: 0.2 });
+  await expectHitCount(page, 3);
+  await pressButton(page, "Delete hit");
+  await selectTab(page, "Shots, Manual entry only");
+  await expect(getField(page, "Velocity")).toHaveAttribute("placeholder", "Velocity of shot 2");
+  await enterVelocities(page, [2720]);
+  await expect(getButton(page, "Shot 2, 2720 fps, manual, 1.00 in low, 2.00 in right")).toBeVisible();
+  await expectValue(page, "Rounds", "2");
+});
