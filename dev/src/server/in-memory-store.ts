@@ -5,6 +5,7 @@ type Account = { user: UserRecord; tokenHashes: Set<string>; data: UserData };
 
 export const createInMemoryStore = (): ServerStore => {
   const accounts = new Map<string, Account>();
+  const deletedUserIds = new Set<string>();
   const findUser = (isMatch: (account: Account) => boolean): UserRecord | undefined =>
     [...accounts.values()].find(isMatch)?.user;
 
@@ -36,7 +37,10 @@ export const createInMemoryStore = (): ServerStore => {
       account.user = { ...account.user, isDisabled };
       if (isDisabled) account.tokenHashes.clear();
     },
-    deleteUser: async (userId) => void accounts.delete(userId),
+    deleteUser: async (userId) => {
+      if (accounts.delete(userId)) deletedUserIds.add(userId);
+    },
+    wasUserDeleted: async (userId) => deletedUserIds.has(userId),
     insertSession: async ({ id, passwordHash }, tokenHash) => {
       const account = accounts.get(id);
       if (account?.user.passwordHash !== passwordHash || account.user.isDisabled) return false;

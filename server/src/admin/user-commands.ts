@@ -1,5 +1,5 @@
 import { hashPassword } from "../accounts/passwords";
-import { createUser, findUser } from "../accounts/users";
+import { createUser, findUser, validateNewEmail } from "../accounts/users";
 import type { AccountStore, UserRecord } from "../store/server-store";
 import { confirmAction, readNewPassword } from "./prompts";
 
@@ -13,7 +13,7 @@ const getUser = async (store: AccountStore, email: string): Promise<UserRecord> 
 };
 
 const addUser: UserAction = async (store, email) => {
-  const user = await createUser(store, email, await readNewPassword());
+  const user = await createUser(store, await validateNewEmail(store, email), await readNewPassword());
   return `Created ${user.email}.`;
 };
 

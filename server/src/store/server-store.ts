@@ -93,8 +93,9 @@ export type AccountStore = {
   setPasswordHash(userId: string, passwordHash: string, keptTokenHash?: string): Promise<void>;
   /** Disabling also deletes the user's sessions. */
   setUserDisabled(userId: string, isDisabled: boolean): Promise<void>;
-  /** Also deletes all of the user's data. */
+  /** Also deletes all of the user's data. Only the id is kept. */
   deleteUser(userId: string): Promise<void>;
+  wasUserDeleted(userId: string): Promise<boolean>;
   /** Returns false when the user is disabled or deleted, or `user.passwordHash` is no longer current. */
   insertSession(user: UserRecord, tokenHash: string): Promise<boolean>;
   deleteSession(tokenHash: string): Promise<void>;

@@ -27,10 +27,10 @@ export const runStatement = async (url: string, text: string, values?: unknown[]
 export type TestDatabase = { url: string; drop(): Promise<void> };
 
 /** Creates an empty database with a random name. Rejects with one sentence when PostgreSQL is unavailable. */
-export const createTestDatabase = async (): Promise<TestDatabase> => {
+export const createTestDatabase = async (options = "ENCODING 'UTF8'"): Promise<TestDatabase> => {
   const maintenanceUrl = getMaintenanceUrl();
   const name = `cloverleaf_test_${randomBytes(8).toString("hex")}`;
-  await runStatement(maintenanceUrl, `CREATE DATABASE ${name} ENCODING 'UTF8' TEMPLATE template0`).catch((error) => {
+  await runStatement(maintenanceUrl, `CREATE DATABASE ${name} ${options} TEMPLATE template0`).catch((error) => {
     throw new Error(
       `The tests need PostgreSQL: start a local server on which you may create databases, or set TEST_DATABASE_URL (${error.message || error.code}).`,
     );

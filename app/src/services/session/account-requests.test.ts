@@ -45,6 +45,25 @@ describe("deleteAccount", () => {
     expectEmptyDevice(client.device);
   });
 
+  it("is not undone by another device that signs in to a new account with the same email", async () => {
+    const { server, credentials } = await startTestServer();
+    const [client, otherClient] = [await createSignedInClient(credentials), await createSignedInClient(credentials)];
+    addNote(otherClient.session, "Deleted");
+    await addPhoto(otherClient.session);
+    await otherClient.syncAll();
+    await client.manager.deleteAccount(credentials.password);
+    const { id } = await server.createUser(credentials.email, credentials.password);
+
+    await otherClient.manager.signIn(credentials);
+    await otherClient.syncAll();
+
+    expect(listNoteTitles(otherClient.session)).toEqual([]);
+    expect(await server.store.listUsers()).toContainEqual(
+      expect.objectContaining({ id, rowByteCount: 0, mediaByteCount: 0 }),
+    );
+    expect(await otherClient.manager.listSignedOutAccounts()).toHaveLength(1);
+  });
+
   it("changes nothing unless the server confirms", async () => {
     const { credentials } = await startTestServer();
     const client = await createSignedInClient(credentials);

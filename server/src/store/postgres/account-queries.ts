@@ -60,7 +60,14 @@ export const createAccountQueries = (database: Database): AccountStore => ({
       if (isDisabled) await transaction.deleteFrom("sessions").where("userId", "=", userId).execute();
     }),
 
-  deleteUser: async (userId) => void (await database.deleteFrom("users").where("id", "=", userId).execute()),
+  deleteUser: (id) =>
+    database.transaction().execute(async (transaction) => {
+      const deletedUser = await transaction.deleteFrom("users").where("id", "=", id).returning("id").executeTakeFirst();
+      if (deletedUser) await transaction.insertInto("deletedUsers").values(deletedUser).execute();
+    }),
+
+  wasUserDeleted: async (id) =>
+    (await database.selectFrom("deletedUsers").select("id").where("id", "=", id).execute()).length > 0,
 
   insertSession: async ({ id, passwordHash }, tokenHash) => {
     // The share lock orders this insert against a concurrent revocation, which updates the same row first.

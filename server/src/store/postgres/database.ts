@@ -15,6 +15,7 @@ type Tables = {
     writeToken: Generated<string>;
     rowByteCount: Generated<number>;
   };
+  deletedUsers: { id: string };
   sessions: { tokenHash: string; userId: string };
   writes: { userId: string; number: number; token: string };
   logbookRows: {

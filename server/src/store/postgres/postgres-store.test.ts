@@ -1,5 +1,6 @@
 import { execFileSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
+import { createUser } from "../../accounts/users";
 import {
   createChange,
   createChanges,
@@ -51,6 +52,18 @@ test("a restore keeps rows, photos and tokens, and a client that is ahead of it 
   const results = await restored.pushChanges(...afterBackup.rows);
   expect(results.map((result) => result.status)).toEqual(["applied", "applied", "applied"]);
   expect(new Set((await restored.pullAll()).rows)).toEqual(new Set([...afterBackup.rows, ...foreignChanges]));
+});
+
+test("an account that a restore lost gets its id again", async () => {
+  const { email, userId } = await context.createMember();
+  const emptyStore = await openStore(await createEmptyDatabase());
+  expect((await createUser(emptyStore, email, PASSWORD)).id).toBe(userId);
+});
+
+test("a database whose encoding cannot hold every character is refused", async () => {
+  const database = await createTestDatabase("ENCODING 'LATIN1' LOCALE 'C'");
+  context.addCleanup(database.drop);
+  await expect(openStore(database.url)).rejects.toHaveProperty("cause.message", expect.stringContaining("LATIN1"));
 });
 
 test("a push that another write overtakes is resolved again, against that write", async () => {

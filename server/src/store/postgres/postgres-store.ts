@@ -3,11 +3,18 @@ import type { Logger } from "pino";
 import { DEFAULT_CONFIG } from "../../config";
 import type { ServerStore } from "../server-store";
 import { createAccountQueries } from "./account-queries";
-import { connectDatabase } from "./database";
+import { connectDatabase, type Database } from "./database";
 import { createMediaQueries } from "./media-queries";
 import { migrateDatabase } from "./migrations";
 import { readPage } from "./pull-query";
 import { runOptimistically, runWithLock } from "./user-transaction";
+
+/** In another encoding, one character that it lacks would fail every push of its member. SQL_ASCII converts nothing. */
+const assertEncoding = async (database: Database): Promise<void> => {
+  const { rows } = await sql<{ serverEncoding: string }>`SHOW server_encoding`.execute(database);
+  const encoding = rows[0]?.serverEncoding;
+  if (encoding !== "UTF8" && encoding !== "SQL_ASCII") throw new Error(`its encoding must be UTF8, not ${encoding}`);
+};
 
 /** Connects to `databaseUrl` and applies the pending migrations. */
 export const openPostgresStore = async (
@@ -15,10 +22,13 @@ export const openPostgresStore = async (
   logger: Logger = DEFAULT_CONFIG.logger,
 ): Promise<ServerStore> => {
   const database = connectDatabase(databaseUrl, logger);
-  await migrateDatabase(database).catch(async (error: unknown) => {
+  try {
+    await assertEncoding(database);
+    await migrateDatabase(database);
+  } catch (error) {
     await database.destroy();
     throw new Error("Cannot open the database", { cause: error });
-  });
+  }
   return {
     ...createAccountQueries(database),
     ...createMediaQueries(database),

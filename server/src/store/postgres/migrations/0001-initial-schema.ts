@@ -13,6 +13,8 @@ export const initialSchema: Migration = {
         row_byte_count bigint NOT NULL DEFAULT 0
       );
 
+      CREATE TABLE deleted_users (id uuid PRIMARY KEY);
+
       CREATE TABLE sessions (
         token_hash text PRIMARY KEY,
         user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE
