@@ -91,6 +91,17 @@ test("responses forbid caching and type sniffing", async () => {
   await member.sendPull().expect("Cache-Control", "no-store").expect("X-Content-Type-Options", "nosniff");
 });
 
+test("responses set no HTTPS policy for the rest of their site", async () => {
+  expect((await member.sendPull()).headers).not.toHaveProperty("strict-transport-security");
+});
+
+test("only a long sync response is compressed", async () => {
+  const client = await context.createMember();
+  expect((await client.sendPush(createChanges(1))).headers).not.toHaveProperty("content-encoding");
+  await client.sendPush(createChanges(50)).expect("Content-Encoding", "gzip");
+  await client.sendPull().expect("Content-Encoding", "gzip");
+});
+
 test("health reports an unreachable store", async () => {
   const url = await context.startServer({}, { checkConnection: () => Promise.reject(new Error("refused")) });
   expect((await request(url).get("/health").expect(503)).body.error.code).toBe("unavailable");

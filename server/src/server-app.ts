@@ -1,7 +1,4 @@
-import compression from "compression";
 import express, { type Express } from "express";
-import helmet from "helmet";
-import { constants as zlibConstants } from "node:zlib";
 import { ApiError } from "./api-error";
 import { DEFAULT_CONFIG, type ServerConfig } from "./config";
 import { createAuthentication } from "./middleware/authentication";
@@ -13,22 +10,22 @@ import { addMediaRoutes } from "./routes/media";
 import { addSyncRoutes } from "./routes/sync";
 import type { ServerStore } from "./store/server-store";
 
-/** Most of a compressed page is random ids, which higher levels cannot shrink. */
-const COMPRESSION_OPTIONS = {
-  threshold: 4_096,
-  level: zlibConstants.Z_BEST_SPEED,
-  brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
-};
+/** There is no Strict-Transport-Security, because it would also bind the site under whose path the server runs. */
+const RESPONSE_HEADERS = new Map([
+  // A phone's HTTP cache is not encrypted and outlives the session.
+  ["Cache-Control", "no-store"],
+  ["Content-Security-Policy", "default-src 'none'; frame-ancestors 'none'"],
+  ["X-Content-Type-Options", "nosniff"],
+]);
 
 export const createServerApp = (store: ServerStore, overrides: Partial<ServerConfig> = {}): Express => {
   const config = { ...DEFAULT_CONFIG, ...overrides };
   const app = express();
   app.set("trust proxy", config.trustProxy);
   app.set("etag", false);
-  app.use(createRequestLogging(config.logger), helmet(), compression(COMPRESSION_OPTIONS));
-  app.use((_request, response, next) => {
-    // A phone's HTTP cache is not encrypted and outlives the session.
-    response.set("Cache-Control", "no-store");
+  app.disable("x-powered-by");
+  app.use(createRequestLogging(config.logger), (_request, response, next) => {
+    response.setHeaders(RESPONSE_HEADERS);
     next();
   });
 

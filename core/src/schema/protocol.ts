@@ -65,7 +65,12 @@ export const pushResultSchema = z.object({
   losingRow: changeSchema.optional(),
   message: z.string().optional(),
 });
-export const pushResponseSchema = z.object({ cursor: z.string(), results: z.array(pushResultSchema) });
+export const pushResponseSchema = z.object({
+  cursor: z.string(),
+  results: z.array(pushResultSchema),
+  /** Set when `results` hold every row that a pull would return: the cursor after that pull. */
+  pullCursor: z.string().optional(),
+});
 
 export const mediaUploadResponseSchema = z.object({ fileRef: idSchema });
 

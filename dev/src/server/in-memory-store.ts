@@ -6,17 +6,20 @@ type Account = { user: UserRecord; tokenHashes: Set<string>; data: UserData };
 export const createInMemoryStore = (): ServerStore => {
   const accounts = new Map<string, Account>();
   const deletedUserIds = new Set<string>();
-  const findUser = (isMatch: (account: Account) => boolean): UserRecord | undefined =>
-    [...accounts.values()].find(isMatch)?.user;
+  const findAccount = (isMatch: (account: Account) => boolean): Account | undefined =>
+    [...accounts.values()].find(isMatch);
 
   return {
     insertUser: async (user) => {
-      if (findUser((account) => account.user.email === user.email)) return false;
+      if (findAccount((account) => account.user.email === user.email)) return false;
       accounts.set(user.id, { user, tokenHashes: new Set(), data: createUserData() });
       return true;
     },
-    findUserByEmail: async (email) => findUser(({ user }) => user.email === email),
-    findUserBySession: async (tokenHash) => findUser(({ tokenHashes }) => tokenHashes.has(tokenHash)),
+    findUserByEmail: async (email) => findAccount(({ user }) => user.email === email)?.user,
+    findUserBySession: async (tokenHash) => {
+      const account = findAccount(({ tokenHashes }) => tokenHashes.has(tokenHash));
+      return account && { ...account.user, latestMarker: account.data.latestMarker };
+    },
     listUsers: async () =>
       [...accounts.values()]
         .map(({ user: { id, email, isDisabled }, data }) => {

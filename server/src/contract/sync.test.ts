@@ -28,6 +28,26 @@ describeEachStore(({ createMember }) => {
     expect((await member.pullAll(body.cursor)).rows).toEqual([foreignChange, ownChange]);
   });
 
+  test("a push offers a pull cursor only when its results hold every row that the client lacks", async () => {
+    const member = await createMember();
+    const { pullCursor } = (await member.sendPush([createChange()])).body;
+    const [foreignChange, ownChange] = createChanges(2);
+    await member.pushChanges(foreignChange);
+    expect((await member.sendPush([ownChange], pullCursor)).body).not.toHaveProperty("pullCursor");
+    expect((await member.pullAll(pullCursor)).rows).toEqual([foreignChange, ownChange]);
+  });
+
+  test("an absent, empty or null cursor starts at the first row", async () => {
+    const member = await createMember();
+    const changes = createChanges(1);
+    for (const cursor of [undefined, "", null]) {
+      await member.sendRequest("post", "/sync").send({ cursor, changes }).expect(200);
+    }
+    for (const query of ["", "?since", "?since=", "?since=null"]) {
+      expect((await member.sendRequest("get", `/sync${query}`)).body).toMatchObject({ rows: changes, hasMore: false });
+    }
+  });
+
   test.each([
     ["row count", () => createChanges(2_100)],
     [

@@ -1,14 +1,14 @@
 import type { StorageQuotas } from "../config";
 import { saveMedia } from "../media/media-upload";
-import type { DataStore } from "../store/server-store";
+import type { DataStore, SessionUser } from "../store/server-store";
 import { pullChanges } from "../sync/pull";
 import { pushChanges } from "../sync/push";
 import type { Logbook } from "./logbook";
 
-export const createMemberLogbook = (store: DataStore, userId: string, quotas: StorageQuotas): Logbook => ({
-  pullChanges: (cursor) => pullChanges(store, userId, cursor),
-  pushChanges: (cursor, changes) => pushChanges(store, userId, { cursor, changes }, quotas.maxRowStorageBytes),
-  saveMedia: (mediaId, file) => saveMedia(store, userId, { mediaId, file }, quotas.maxMediaStorageBytes),
-  findMediaInfo: (mediaId) => store.findMediaInfo(userId, mediaId),
-  readMediaBytes: (mediaId) => store.readMediaBytes(userId, mediaId),
+export const createMemberLogbook = (store: DataStore, user: SessionUser, quotas: StorageQuotas): Logbook => ({
+  pullChanges: (cursor) => pullChanges(store, user, cursor),
+  pushChanges: (cursor, changes) => pushChanges(store, user.id, { cursor, changes }, quotas.maxRowStorageBytes),
+  saveMedia: (mediaId, file) => saveMedia(store, user.id, { mediaId, file }, quotas.maxMediaStorageBytes),
+  findMediaInfo: (mediaId) => store.findMediaInfo(user.id, mediaId),
+  readMediaBytes: (mediaId) => store.readMediaBytes(user.id, mediaId),
 });

@@ -1,6 +1,7 @@
 import sharp from "sharp";
 import { ApiError, createUnauthorizedError } from "../api-error";
-import type { DataStore, MediaFile } from "../store/server-store";
+import { INITIAL_WRITE_MARKER, type DataStore, type MediaFile, type UserTransaction } from "../store/server-store";
+import { createNextMarker } from "../sync/cursor";
 
 /** JPEG, PNG and WebP. Tested first, so that an upload never reaches sharp's other decoders. */
 const IMAGE_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
@@ -14,6 +15,14 @@ export const identifyImage = async (bytes: Buffer): Promise<MediaFile> => {
   if (!IMAGE_SIGNATURE.test(bytes.toString("latin1", 0, 12))) refuseFile();
   const { format } = await sharp(bytes).metadata().catch(refuseFile);
   return { contentType: `image/${format}`, bytes };
+};
+
+/** An upload counts as a write, so that clients also detect the restore of a backup that lacks only a file. */
+const advanceWriteMarker = async (transaction: UserTransaction): Promise<void> => {
+  const emptyQuery = { marker: INITIAL_WRITE_MARKER, rowKeys: [], changeIds: [], maxByteCount: 0 };
+  const { latestMarker, rowByteCount } = await transaction.readPushContext(emptyQuery);
+  const marker = createNextMarker(latestMarker, 0);
+  await transaction.saveWrite({ baseNumber: latestMarker.number, marker, rows: [], receipts: [], rowByteCount });
 };
 
 /** Stores `file` under `mediaId`. A repeat keeps the first bytes and restarts the grace period of a released file. */
@@ -34,6 +43,7 @@ export const saveMedia = async (
     const usedByteCount = activeByteCount + Math.max(0, releasedByteCount - maxStorageBytes);
     if (usedByteCount + file.bytes.length > maxStorageBytes) return false;
     await transaction.insertMedia(mediaId, file, releasedAt);
+    await advanceWriteMarker(transaction);
     return true;
   });
   if (isStored === undefined) throw createUnauthorizedError();

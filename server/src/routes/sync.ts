@@ -7,6 +7,7 @@ import { createJsonParser } from "../middleware/body-parsing";
 import { createBufferLimit } from "../middleware/buffer-limit";
 import { checkChange, type CheckedChange } from "../sync/change-validation";
 import { decodeCursor, type Cursor } from "../sync/cursor";
+import { sendJsonText } from "../sync/response-sending";
 import { serializePullResponse, serializePushResponse } from "../sync/response-serialization";
 
 const pullQuerySchema = z.object({ since: z.string().optional() });
@@ -27,12 +28,12 @@ export const addSyncRoutes = (router: IRouter, authenticate: RequestHandler): vo
   router.get("/sync", authenticate, async (request, response) => {
     const { since } = pullQuerySchema.parse(request.query);
     const outcome = await getPrincipal(response).logbook.pullChanges(decodeCursor(since));
-    response.type("json").send(serializePullResponse(outcome));
+    sendJsonText(response, serializePullResponse(outcome));
   });
 
   router.post("/sync", authenticate, createBufferLimit(), parseBody, async (request, response) => {
     const { cursor, changes } = consumePushBody(request);
     const outcome = await getPrincipal(response).logbook.pushChanges(cursor, changes);
-    response.type("json").send(serializePushResponse(outcome));
+    sendJsonText(response, serializePushResponse(outcome));
   });
 };

@@ -1,9 +1,11 @@
 export type UserRecord = { id: string; email: string; passwordHash: string; isDisabled: boolean };
 export type UserSummary = Omit<UserRecord, "passwordHash"> & { rowByteCount: number; mediaByteCount: number };
 
-/** Identifies one committed push. `number` is the last sequence value it used, and 0 before the first push. */
+/** Identifies one committed push or upload. `number` is the last sequence value it used, and 0 before the first. */
 export type WriteMarker = { number: number; token: string };
 export const INITIAL_WRITE_MARKER: WriteMarker = { number: 0, token: "" };
+
+export type SessionUser = UserRecord & { latestMarker: WriteMarker };
 
 /** Every id that is passed to a store is in lower case. */
 export type RowKey = { table: string; rowId: string };
@@ -86,7 +88,7 @@ export type AccountStore = {
   /** Returns false when the email is taken. */
   insertUser(user: UserRecord): Promise<boolean>;
   findUserByEmail(email: string): Promise<UserRecord | undefined>;
-  findUserBySession(tokenHash: string): Promise<UserRecord | undefined>;
+  findUserBySession(tokenHash: string): Promise<SessionUser | undefined>;
   /** Ordered by email. */
   listUsers(): Promise<UserSummary[]>;
   /** Also deletes the user's sessions, except `keptTokenHash`. */

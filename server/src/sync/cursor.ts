@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { ApiError } from "../api-error";
 import { INITIAL_WRITE_MARKER, type WriteMarker } from "../store/server-store";
 
@@ -13,11 +14,21 @@ export const encodeCursor = ({ position, marker }: Cursor): string => `${positio
 
 /** A malformed `text` raises `cursor_invalid`, from which a client recovers without losing data. */
 export const decodeCursor = (text: string | null | undefined): Cursor => {
-  if (!text) return { position: 0, marker: INITIAL_WRITE_MARKER };
+  // A client that interpolates its first cursor into the URL sends "null".
+  if (!text || text === "null") return { position: 0, marker: INITIAL_WRITE_MARKER };
   const [, position, number, token] = CURSOR_PATTERN.exec(text) ?? [];
   if (token === undefined || Number(position) > Number(number)) throw createCursorError();
   return { position: Number(position), marker: { number: Number(number), token } };
 };
+
+/** Returns the cursor of a client that has every row up to the write `marker`. */
+export const createEndCursor = (marker: WriteMarker): Cursor => ({ position: marker.number, marker });
+
+/** Returns the marker of the write after `latestMarker`, which uses one sequence value even when `rowCount` is 0. */
+export const createNextMarker = (latestMarker: WriteMarker, rowCount: number): WriteMarker => ({
+  number: latestMarker.number + Math.max(1, rowCount),
+  token: randomUUID(),
+});
 
 /** Raises `cursor_invalid` when the client has seen a write that the store lacks. */
 export const assertCursorKnown = ({ marker }: Cursor, hasMarker: boolean): void => {

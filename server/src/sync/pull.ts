@@ -1,21 +1,26 @@
 import { createUnauthorizedError } from "../api-error";
 import { BYTES_PER_MEBIBYTE } from "../config";
-import type { DataStore } from "../store/server-store";
-import { assertCursorKnown, type Cursor } from "./cursor";
+import type { DataStore, SessionUser } from "../store/server-store";
+import { assertCursorKnown, createEndCursor, encodeCursor, type Cursor } from "./cursor";
 
 /** Small enough for a slow connection to deliver a page within the client's timeout. */
 const PAGE_LIMITS = { maxRowCount: 2_000, maxByteCount: BYTES_PER_MEBIBYTE };
 
 export type PullOutcome = { cursor: Cursor; changeJsons: readonly string[]; remainingRowCount: number };
 
-export const pullChanges = async (store: DataStore, userId: string, cursor: Cursor): Promise<PullOutcome> => {
-  const page = await store.readPage(userId, { ...cursor, ...PAGE_LIMITS });
+export const pullChanges = async (store: DataStore, user: SessionUser, cursor: Cursor): Promise<PullOutcome> => {
+  // Most pulls find nothing new, which the session lookup has already shown.
+  const isCurrent = encodeCursor(cursor) === encodeCursor(createEndCursor(user.latestMarker));
+  if (isCurrent) return { cursor, changeJsons: [], remainingRowCount: 0 };
+
+  const page = await store.readPage(user.id, { ...cursor, ...PAGE_LIMITS });
   if (!page) throw createUnauthorizedError();
   assertCursorKnown(cursor, page.hasMarker);
   const { position, latestMarker, changeJsons, lastSequence } = page;
+  const remainingRowCount = Math.max(0, lastSequence - position);
   return {
-    cursor: { position, marker: latestMarker },
+    cursor: remainingRowCount > 0 ? { position, marker: latestMarker } : createEndCursor(latestMarker),
     changeJsons,
-    remainingRowCount: Math.max(0, lastSequence - position),
+    remainingRowCount,
   };
 };

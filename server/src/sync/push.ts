@@ -1,17 +1,16 @@
 import { MAX_JSON_BODY_BYTES } from "@cloverleaf/core/schema";
-import { randomBytes } from "node:crypto";
 import { ApiError, createUnauthorizedError } from "../api-error";
 import { updateMediaRetention } from "../media/media-retention";
 import type { DataStore, PushContext, StoredRow, UserTransaction, WriteMarker } from "../store/server-store";
 import type { CheckedChange } from "./change-validation";
 import { formatRowKey, resolveBatch, type BatchResolution, type ChangeOutcome } from "./conflict-resolution";
-import { assertCursorKnown, type Cursor } from "./cursor";
+import { assertCursorKnown, createEndCursor, createNextMarker, type Cursor } from "./cursor";
 
 /** Approximate size of a receipt and its index entry. */
 const RECEIPT_BYTE_COUNT = 100;
 
 type Push = { cursor: Cursor; changes: readonly CheckedChange[] };
-export type PushOutcome = { cursor: Cursor; outcomes: ChangeOutcome[] };
+export type PushOutcome = { cursor: Cursor; pullCursor?: Cursor; outcomes: ChangeOutcome[] };
 
 const measureGrowthBytes = ({ replacements, newReceipts }: BatchResolution): number => {
   let byteCount = newReceipts.length * RECEIPT_BYTE_COUNT;
@@ -37,10 +36,7 @@ const saveResolution = async (
 ): Promise<WriteMarker> => {
   const { replacements, newReceipts } = resolution;
   if (newReceipts.length === 0) return latestMarker;
-  const marker = {
-    number: latestMarker.number + Math.max(1, replacements.length),
-    token: randomBytes(12).toString("base64url"),
-  };
+  const marker = createNextMarker(latestMarker, replacements.length);
   await transaction.saveWrite({
     baseNumber: latestMarker.number,
     marker,
@@ -71,8 +67,10 @@ const applyPush = async (
   const growthBytes = measureGrowthBytes(requested);
   const isOverQuota = growthBytes > 0 && context.rowByteCount + growthBytes > maxStorageBytes;
   const accepted = isOverQuota ? resolveBatch(selectDeletions(changes, context.rows), context) : requested;
+  const marker = await saveResolution(transaction, context, accepted);
   return {
-    cursor: { position: cursor.position, marker: await saveResolution(transaction, context, accepted) },
+    cursor: { position: cursor.position, marker },
+    pullCursor: cursor.position === context.latestMarker.number ? createEndCursor(marker) : undefined,
     outcomes: requested.outcomes,
     isComplete: accepted.newReceipts.length === requested.newReceipts.length,
   };

@@ -11,8 +11,10 @@ const serializeOutcome = ({ id, status, message, currentChangeJson, losingChange
   (message === undefined ? "}" : `,"message":${JSON.stringify(message)}}`);
 
 /** Returns the JSON of a `PushResponse`. */
-export const serializePushResponse = ({ cursor, outcomes }: PushOutcome): string =>
-  `{"cursor":"${encodeCursor(cursor)}","results":[${outcomes.map(serializeOutcome).join(",")}]}`;
+export const serializePushResponse = ({ cursor, pullCursor, outcomes }: PushOutcome): string =>
+  `{"cursor":"${encodeCursor(cursor)}",` +
+  (pullCursor ? `"pullCursor":"${encodeCursor(pullCursor)}",` : "") +
+  `"results":[${outcomes.map(serializeOutcome).join(",")}]}`;
 
 /** Returns the JSON of a `PullResponse`. */
 export const serializePullResponse = ({ cursor, changeJsons, remainingRowCount }: PullOutcome): string =>

@@ -10,11 +10,14 @@ const createSessionLookup = (database: Database): AccountStore["findUserBySessio
   const sessions = database
     .selectFrom("sessions")
     .innerJoin("users", "id", "userId")
-    .select([...USER_COLUMNS, "tokenHash"]);
+    .select([...USER_COLUMNS, "tokenHash", "writeNumber", "writeToken"]);
   const findUsers = async (tokenHashes: readonly string[]) => {
     const records = await sessions.where("tokenHash", "=", sql<string>`ANY (${tokenHashes})`).execute();
-    const users = new Map(records.map(({ tokenHash, ...user }) => [tokenHash, user]));
-    return tokenHashes.map((tokenHash) => users.get(tokenHash));
+    const users = new Map(records.map((user) => [user.tokenHash, user]));
+    return tokenHashes.map((tokenHash) => {
+      const user = users.get(tokenHash);
+      return user && { ...user, latestMarker: { number: user.writeNumber, token: user.writeToken } };
+    });
   };
   const loader = new DataLoader(findUsers, { cache: false, batchScheduleFn: setImmediate });
   return (tokenHash) => loader.load(tokenHash);

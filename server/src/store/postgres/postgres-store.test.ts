@@ -27,19 +27,25 @@ const openStore = async (databaseUrl) => {
   return store;
 };
 
+const createBackup = () => execFileSync("pg_dump", ["--format=custom", context.databaseUrl]);
+
+const serveBackup = async (backup) => {
+  const restoredUrl = await createEmptyDatabase();
+  execFileSync("pg_restore", ["--no-owner", "--single-transaction", "--dbname", restoredUrl], { input: backup });
+  return context.startServer({}, await openStore(restoredUrl));
+};
+
 test("a restore keeps rows, photos and tokens, and a client that is ahead of it is told to push again", async () => {
   const [member, mediaId, bytes] = [await context.createMember(), randomUUID(), await createImage()];
   const [photo, note] = [createPhotoChange(mediaId), createChange("notes", { title: "nul\0 \ud800 🎯" })];
   await member.pushChanges(photo, note);
   await member.uploadMedia(mediaId, bytes);
   const beforeBackup = await member.pullAll();
-  const backup = execFileSync("pg_dump", ["--format=custom", context.databaseUrl]);
+  const backup = createBackup();
   await member.pushChanges(createEdit(note, { title: "After the backup" }), createChange());
   const afterBackup = await member.pullAll();
 
-  const restoredUrl = await createEmptyDatabase();
-  execFileSync("pg_restore", ["--no-owner", "--single-transaction", "--dbname", restoredUrl], { input: backup });
-  const restored = createApiClient(await context.startServer({}, await openStore(restoredUrl)), member.token);
+  const restored = createApiClient(await serveBackup(backup), member.token);
   expect(await restored.pullAll()).toEqual(beforeBackup);
   await restored.downloadMedia(mediaId).expect(200, bytes);
 
@@ -52,6 +58,15 @@ test("a restore keeps rows, photos and tokens, and a client that is ahead of it 
   const results = await restored.pushChanges(...afterBackup.rows);
   expect(results.map((result) => result.status)).toEqual(["applied", "applied", "applied"]);
   expect(new Set((await restored.pullAll()).rows)).toEqual(new Set([...afterBackup.rows, ...foreignChanges]));
+});
+
+test("a restore that lacks only a photo's file is detected", async () => {
+  const [member, mediaId] = [await context.createMember(), randomUUID()];
+  await member.pushChanges(createPhotoChange(mediaId));
+  const backup = createBackup();
+  await member.uploadMedia(mediaId, await createImage()).expect(200);
+  const { cursor } = await member.pullAll();
+  await createApiClient(await serveBackup(backup), member.token).sendPull(cursor).expect(409);
 });
 
 test("an account that a restore lost gets its id again", async () => {
