@@ -44,6 +44,38 @@ describe("createApiClient", () => {
     expect(await client.uploadMedia(createId(), new Blob([JPEG_BYTES]))).toEqual(expectedResult);
   });
 
+  it.each(["http", "fetch"])("follows no redirect with a password through the %s adapter", async (adapter) => {
+    const handleRedirectedRequest = jest.fn((_request, response) => sendBody(response, 200, { ok: true }));
+    const redirectUrl = await startLoopbackServer(handleRedirectedRequest);
+    const sendRedirect = (_request, response) => response.writeHead(307, { Location: redirectUrl }).end();
+    const client = await createClient(sendRedirect, { adapter });
+
+    const results = await Promise.all([
+      client.logIn("ann@example.org", "password"),
+      client.changePassword("password", "new password"),
+      client.deleteAccount("password"),
+    ]);
+
+    expect(results).toEqual(Array(3).fill({ kind: "unexpected-response", status: 307 }));
+    expect(handleRedirectedRequest).not.toHaveBeenCalled();
+  });
+
+  it("accepts every image type that the server stores", async () => {
+    const bytes = Uint8Array.of(0x89, 0x50, 0x4e, 0x47);
+    const client = await createClient((_request, response) =>
+      response.writeHead(200, { "Content-Type": "image/png" }).end(bytes),
+    );
+
+    expect(await client.downloadMedia(createId())).toEqual({ kind: "ok", value: bytes });
+    expect(await client.hasMedia(createId())).toEqual({ kind: "ok", value: true });
+  });
+
+  it("does not take a server error for a missing file", async () => {
+    const client = await createClient((_request, response) => sendBody(response, 502, "Bad gateway"));
+
+    expect(await client.hasMedia(createId())).toEqual({ kind: "unexpected-response", status: 502 });
+  });
+
   it("reports a server that never answers as unreachable", async () => {
     const client = await createClient(() => {}, { timeoutMs: 50 });
 

@@ -50,6 +50,14 @@ export const createApiClient = (options: ApiClientOptions): ApiClient => {
   const postJson = <Value>(url: string, data: object, schema: z.ZodType<Value>) =>
     requestJson({ method: "post", url, data }, schema);
 
+  /** A redirect could carry the password to a public HTTP host. XMLHttpRequest always follows one; `fetch` need not. */
+  const postPassword = <Value>(url: string, data: object, schema: z.ZodType<Value>) => {
+    const adapters = [httpClient.defaults.adapter ?? []].flat().filter((candidate) => candidate !== "xhr");
+    // React Native's `Request` drops `redirect`, so axios must also pass it as an option of `fetch`.
+    const fetchOptions = { redirect: "manual" };
+    return requestJson({ method: "post", url, data, adapter: adapters, maxRedirects: 0, fetchOptions }, schema);
+  };
+
   return {
     checkHealth: async () => {
       const response = await sendRequest({ url: "/health" });
@@ -58,12 +66,12 @@ export const createApiClient = (options: ApiClientOptions): ApiClient => {
       const responseUrl = getResponseUrl(response) ?? `${serverUrl}/health`;
       return result.kind === "ok" ? { kind: "ok", value: { ...result.value, responseUrl } } : result;
     },
-    logIn: (email, password) => postJson("/auth/login", { email, password }, loginResponseSchema),
+    logIn: (email, password) => postPassword("/auth/login", { email, password }, loginResponseSchema),
     logInAsGuest: () => postJson("/auth/guest", {}, loginResponseSchema),
     logOut: () => postJson("/auth/logout", {}, acknowledgementSchema),
     changePassword: (currentPassword, newPassword) =>
-      postJson("/auth/password", { currentPassword, newPassword }, acknowledgementSchema),
-    deleteAccount: (password) => postJson("/auth/delete-account", { password }, acknowledgementSchema),
+      postPassword("/auth/password", { currentPassword, newPassword }, acknowledgementSchema),
+    deleteAccount: (password) => postPassword("/auth/delete-account", { password }, acknowledgementSchema),
     pullChanges: (cursor) => requestJson({ url: "/sync", params: { since: cursor ?? undefined } }, compiledPullSchema),
     pushChanges: (request) => postJson("/sync", request, compiledPushSchema),
     ...createMediaApi(httpClient, timeoutMs, signal),

@@ -74,6 +74,18 @@ describe("signIn", () => {
     expect(client.requests).toEqual(["get /health"]);
   });
 
+  it("names a redirect of the login alone", async () => {
+    const { server, credentials } = await startTestServer();
+    const address = await startLoopbackServer(({ url }, response) =>
+      url === "/health" ? sendBody(response, 200, HEALTH) : response.writeHead(308, { Location: server.url + url }).end(),
+    );
+    const { manager } = await createTestClient();
+
+    expect(await manager.signIn({ ...credentials, address })).toMatchObject({
+      message: expect.stringContaining("redirects the sign-in"),
+    });
+  });
+
   it("signs in at the address that /health redirects to", async () => {
     const { server, credentials } = await startTestServer();
     const redirectedPaths = [];

@@ -25,6 +25,15 @@ const ADDRESS_MESSAGES: Record<AddressProblem, string> = {
   "public-http": "Plain HTTP works only on a private network. Use an https:// address.",
 };
 
+const LOGIN_REDIRECTED = createFailure(
+  "This address redirects the sign-in, which is not safe. Tell the server’s owner.",
+  "address",
+);
+
+/** A browser reports a redirect that it did not follow as status 0. */
+const isRedirect = (result: ApiResult<unknown>): boolean =>
+  result.kind === "unexpected-response" && (result.status === 0 || (result.status >= 300 && result.status < 400));
+
 /** Checks `/health` and returns the URL that answered, so that no later request depends on a redirect. */
 const resolveServer = async (
   address: string,
@@ -75,7 +84,8 @@ export const authenticateMember = async (
   const email = typedEmail.trim().toLowerCase();
   if (!loginRequestSchema.safeParse({ email, password }).success) return WRONG_CREDENTIALS;
   const api = createApiClient({ ...transport, serverUrl: server.serverUrl });
-  return createLoginResult(server, await api.logIn(email, password));
+  const response = await api.logIn(email, password);
+  return isRedirect(response) ? LOGIN_REDIRECTED : createLoginResult(server, response);
 };
 
 export const authenticateGuest = async (
