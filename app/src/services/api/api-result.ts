@@ -21,7 +21,7 @@ export type MediaApi = {
   /** `filePart` comes from `MediaDirectory.getUploadPart`. Repeating a `mediaId` succeeds. */
   uploadMedia(mediaId: string, filePart: Blob): Promise<ApiResult<{ fileRef: string }>>;
   downloadMedia(mediaId: string): Promise<ApiResult<Uint8Array>>;
-  /** Transfers no body. Any response other than the file's headers gives false. */
+  /** Transfers no body. Only a 404 gives false. */
   hasMedia(mediaId: string): Promise<ApiResult<boolean>>;
 };
 

@@ -6,6 +6,10 @@ import { hasJpegSignature } from "./jpeg-signature";
 
 const getMediaPath = (mediaId: string): string => `/media/${encodeURIComponent(mediaId)}`;
 
+/** The app makes JPEG files, but the server also stores the PNG and WebP files of other clients. */
+const hasImageType = ({ headers }: AxiosResponse): boolean =>
+  /^image\/(jpeg|png|webp)$/.test(String(headers["content-type"]));
+
 const parseJsonBytes = (bytes: Uint8Array): unknown => {
   try {
     return JSON.parse(new TextDecoder().decode(bytes));
@@ -60,7 +64,7 @@ export const createMediaApi = (httpClient: AxiosInstance, stallTimeoutMs: number
       const response = await sendTransfer<ArrayBuffer>({ url: getMediaPath(mediaId), responseType: "arraybuffer" });
       if (!response) return { kind: "unreachable" };
       const bytes = new Uint8Array(response.data);
-      return response.status === 200 && hasJpegSignature(bytes)
+      return response.status === 200 && (hasJpegSignature(bytes) || hasImageType(response))
         ? { kind: "ok", value: bytes }
         : classifyFailure(response.status, parseJsonBytes(bytes));
     },
@@ -68,7 +72,9 @@ export const createMediaApi = (httpClient: AxiosInstance, stallTimeoutMs: number
     hasMedia: async (mediaId) => {
       const response = await sendTransfer({ method: "head", url: getMediaPath(mediaId) });
       if (!response) return { kind: "unreachable" };
-      return { kind: "ok", value: response.status === 200 && response.headers["content-type"] === "image/jpeg" };
+      const { status } = response;
+      if (status === 404) return { kind: "ok", value: false };
+      return status === 200 && hasImageType(response) ? { kind: "ok", value: true } : classifyFailure(status, null);
     },
   };
 };

@@ -1,5 +1,6 @@
 import {
   addPhoto,
+  addPhotoRow,
   createSignedInClient,
   failRequest,
   startTestServer,
@@ -42,6 +43,26 @@ describe("downloads", () => {
 
     await waitForState(media.status, ({ fileVersion }) => fileVersion === 1);
     expect(await receiver.device.listMediaIds()).toEqual([fileRef]);
+  });
+
+  it("stop polling for a file that never arrives, and ask again on return to the app", async () => {
+    const { receiver, media } = await createClientPair();
+    addPhotoRow(receiver.session);
+    await receiver.syncAll();
+    const data = Buffer.from(JSON.stringify({ error: { code: "not_found", message: "Missing" } }));
+    receiver.interceptor = async () => ({ status: 404, data });
+    receiver.session.syncEngine.stop();
+    jest.useFakeTimers();
+    try {
+      await media.syncNow();
+      await jest.advanceTimersByTimeAsync(600_000);
+      receiver.requests.length = 0;
+      receiver.device.events.emit("lifecycle", "active");
+      await jest.advanceTimersByTimeAsync(3_600_000);
+      expect(receiver.requests).toHaveLength(1);
+    } finally {
+      jest.useRealTimers();
+    }
   });
 
   it("save nothing from a captive portal, and report a full device", async () => {

@@ -4,6 +4,9 @@ import type { MediaFailure } from "./media-service";
 import { createRetryLoop, type RetryLoop } from "./retry-loop";
 import { UNKNOWN_ROW_VERSION } from "./upload-records";
 
+/** With the backoff this is about 4 minutes. After it only an event, such as a return to the app, repeats the request. */
+const MAX_TIMED_NOT_FOUND_COUNT = 8;
+
 export type Downloader = RetryLoop & {
   getStatus(): { pendingCount: number; failure: MediaFailure | null };
   /** Downloads one file ahead of the others, sharing a request that is already running. Never rejects. */
@@ -15,6 +18,7 @@ export const createDownloader = (context: MediaContext, onFileSaved: () => void)
   const { api, syncEngine, localFiles, uploadRecords, getReferences, signal } = context;
   const runningDownloads = new Map<string, Promise<MediaFailure | null>>();
   const failureCounts = new Map<string, number>();
+  const notFoundCounts = new Map<string, number>();
   let failure: MediaFailure | null = null;
 
   const listMissingFiles = (): string[] =>
@@ -60,14 +64,17 @@ export const createDownloader = (context: MediaContext, onFileSaved: () => void)
       if (localFiles.fileRefs.has(fileRef) || !getReferences().has(fileRef)) continue;
       const result = await downloadFile(fileRef);
       // A row arrives before its file, so `not_found` is normal until the other device has uploaded.
-      failure = result?.kind === "server-error" && hasErrorCode(result, "not_found") ? null : result;
+      const isNotFound = result?.kind === "server-error" && hasErrorCode(result, "not_found");
+      if (isNotFound) notFoundCounts.set(fileRef, (notFoundCounts.get(fileRef) ?? 0) + 1);
+      failure = isNotFound ? null : result;
       if (failure) {
         failureCounts.set(fileRef, (failureCounts.get(fileRef) ?? 0) + 1);
         break;
       }
     }
     context.publishStatus();
-    return signal.aborted || listMissingFiles().length === 0 ? "done" : "retry";
+    const needsRetry = (fileRef: string) => failure || (notFoundCounts.get(fileRef) ?? 0) <= MAX_TIMED_NOT_FOUND_COUNT;
+    return !signal.aborted && listMissingFiles().some(needsRetry) ? "retry" : "done";
   };
 
   return {

@@ -30,9 +30,11 @@ export const subscribeToTriggers = (context: MediaContext, { uploader, downloade
     }),
 
     syncEngine.status.subscribe((syncStatus, previousStatus) => {
+      if (syncStatus.isSyncing && !previousStatus.isSyncing) uploader?.handleSyncStart();
       if (previousStatus.failure && !syncStatus.failure) runTransfers();
       if (syncStatus.pendingEntryCount > 0) return;
       const hasCompletedSync = syncStatus.lastSyncedAt !== previousStatus.lastSyncedAt;
+      if (hasCompletedSync) uploader?.handleSyncCompletion();
       if (hasCompletedSync || previousStatus.pendingEntryCount > 0) uploader?.requestRun();
       if (hasCompletedSync) void collector?.collectFiles();
     }),

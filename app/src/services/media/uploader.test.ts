@@ -58,6 +58,43 @@ describe("uploads", () => {
     expect(media.status.getState().pendingUploadCount).toBe(1);
   });
 
+  it("do not wait for a blocked row queue", async () => {
+    const { client, isOnServer } = await createClient({ maxRowStorageBytes: 1 });
+    const { fileRef } = await addPhoto(client.session);
+
+    await client.syncAll();
+
+    expect(client.session.syncEngine.status.getState().pendingEntryCount).toBe(1);
+    expect(await isOnServer(fileRef)).toBe(true);
+  });
+
+  it("are repeated when the server lost the file before the next sync", async () => {
+    const { client, media, interceptUploads, isOnServer } = await createClient();
+    interceptUploads(failRequest);
+    const { fileRef } = await addPhoto(client.session);
+    await client.syncAll();
+    // An upload that is acknowledged but not stored equals one that a restore erased.
+    interceptUploads(async () => ({ status: 200, data: { fileRef } }));
+    await media.syncNow();
+    expect(media.status.getState().pendingUploadCount).toBe(0);
+
+    client.interceptor = null;
+    await client.restartApp();
+    await client.syncAll();
+
+    expect(await isOnServer(fileRef)).toBe(true);
+  });
+
+  it("cost one upload and one check", async () => {
+    const { client } = await createClient();
+    const { fileRef } = await addPhoto(client.session);
+
+    for (let index = 0; index < 4; index++) await client.syncAll();
+
+    const mediaRequests = client.requests.filter((request) => request.includes("/media"));
+    expect(mediaRequests).toEqual(["post /media", `head /media/${fileRef}`]);
+  });
+
   it.each([
     ["a lost request", failRequest, "unreachable"],
     ["a captive portal", async () => ({ status: 200, data: "<html>Wi-Fi</html>" }), "unexpected-response"],
@@ -176,6 +213,6 @@ describe("uploads", () => {
 
     await waitForState(client.manager.state, ({ status }) => status === "signed-out");
 
-    expect(await client.manager.listSignedOutAccounts()).toMatchObject([{ pendingChangeCount: 1 }]);
+    expect(await client.manager.listSignedOutAccounts()).toMatchObject([{ pendingChangeCount: 2 }]);
   });
 });
