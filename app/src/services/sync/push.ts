@@ -26,7 +26,11 @@ const draftConflictNotice: NoticeDrafter = (result, change, { database, notices 
 };
 
 /** The queue shrinks last, so that after a crash at any earlier write the batch is sent again. */
-const acknowledgeBatch = (context: SyncContext, batch: readonly Change[], { cursor, results }: PushResponse): void => {
+const acknowledgeBatch = (
+  context: SyncContext,
+  batch: readonly Change[],
+  { cursor, pullCursor, results }: PushResponse,
+): void => {
   const { database, notices, state } = context;
   database.view.applyWrite(batch, () => {
     database.serverRows.saveRows(
@@ -39,7 +43,7 @@ const acknowledgeBatch = (context: SyncContext, batch: readonly Change[], { curs
     for (const draftNotice of [draftRejectionNotice, draftConflictNotice]) {
       notices.raiseNotices(results.flatMap((result, index) => draftNotice(result, batch[index]!, context) ?? []));
     }
-    state.saveCursor(cursor);
+    state.saveCursor(pullCursor ?? cursor);
     database.queue.removeChanges(batch.length);
   });
 };
@@ -47,25 +51,30 @@ const acknowledgeBatch = (context: SyncContext, batch: readonly Change[], { curs
 const answersBatch = ({ results }: PushResponse, batch: readonly Change[]): boolean =>
   results.length === batch.length && results.every(({ id }, index) => id === batch[index]?.id);
 
-/** Returns a function that sends the queue in order, and resolves with the failure that interrupted it or null. */
-export const createQueuePusher = (context: SyncContext): (() => Promise<ApiFailure | null>) => {
+/** `failure` interrupted the push. `isUpToDate` means that the last response left nothing to pull. */
+type PushOutcome = { failure?: ApiFailure; isUpToDate?: boolean };
+
+/** Returns a function that sends the queue in order. */
+export const createQueuePusher = (context: SyncContext): (() => Promise<PushOutcome>) => {
   const { api, database, state } = context;
   let batchSize = MAX_PUSH_CHANGE_COUNT;
 
   return async () => {
+    let isUpToDate = false;
     for (;;) {
       const batch = database.queue.peekChanges(batchSize).map(getOriginalChange);
       if (batch.length === 0) {
         // Discards any entry that has no readable change.
         database.queue.removeChanges(0);
         batchSize = MAX_PUSH_CHANGE_COUNT;
-        return null;
+        return { isUpToDate };
       }
 
       const result = await context.awaitUnlessStopped(api.pushChanges({ cursor: state.getCursor(), changes: batch }));
       if (result.kind === "ok") {
-        if (!answersBatch(result.value, batch)) return { kind: "unexpected-response", status: 200 };
+        if (!answersBatch(result.value, batch)) return { failure: { kind: "unexpected-response", status: 200 } };
         acknowledgeBatch(context, batch, result.value);
+        isUpToDate = result.value.pullCursor !== undefined;
         context.publishStatus({ failure: null });
         batchSize = Math.min(MAX_PUSH_CHANGE_COUNT, Math.ceil(batchSize * BATCH_GROWTH_FACTOR));
         continue;
@@ -73,7 +82,7 @@ export const createQueuePusher = (context: SyncContext): (() => Promise<ApiFailu
 
       // On a slow connection a full batch would time out on every attempt.
       if (isTooLarge(result) || result.kind === "unreachable") batchSize = Math.ceil(batch.length / 2);
-      if (!isTooLarge(result) || batch.length === 1) return result;
+      if (!isTooLarge(result) || batch.length === 1) return { failure: result };
     }
   };
 };

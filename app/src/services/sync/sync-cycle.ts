@@ -18,10 +18,10 @@ export const createSyncCycle = (
   let scannedVersions: object | undefined;
 
   const exchangeChanges = async (): Promise<ApiFailure | null> => {
-    const pushFailure = await pushQueue();
+    const { failure: pushFailure = null, isUpToDate } = await pushQueue();
     // A size limit can block the queue for long, and must not also hold back the other devices' changes.
     if (pushFailure && !isTooLarge(pushFailure) && !hasErrorCode(pushFailure, "quota_exceeded")) return pushFailure;
-    const pullFailure = (await pullRows(context)) ?? (await pullMissingRows(context));
+    const pullFailure = (isUpToDate ? null : await pullRows(context)) ?? (await pullMissingRows(context));
     if (pullFailure) return pullFailure;
 
     // Only after the last page, because a row also seems orphaned while its own tombstone is still to come.

@@ -34,6 +34,19 @@ describe("sync", () => {
     expect(listVelocities(second.store, shotString.id)).toEqual([2700, 2710, 2690]);
   });
 
+  it("pulls after a push only when another device has written", async () => {
+    const sendRequest = jest.fn(server.sendRequest);
+    const [device, otherDevice] = [openDevice({}, sendRequest), openDevice()];
+    addGun(device.store);
+    await syncDevices(device);
+    expect(sendRequest).toHaveBeenCalledTimes(1);
+
+    for (const { store } of [otherDevice, device]) addGun(store);
+    await syncDevices(otherDevice, device);
+    expect(sendRequest).toHaveBeenCalledTimes(3);
+    expect(device.store.listRows("guns")).toHaveLength(3);
+  });
+
   it("notifies no reader when the device's own changes come back", async () => {
     const device = openDevice();
     const { trip, shotString } = addTrip(device.store);

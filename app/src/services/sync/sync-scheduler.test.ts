@@ -48,6 +48,16 @@ it("syncs at start, on reconnection and on foreground", async () => {
   expect(jest.getTimerCount()).toBe(0);
 });
 
+it.each([
+  ["a success", undefined, 1],
+  ["a failure", { kind: "unreachable" }, 2],
+])("after %s, a repeated connection event syncs only if needed", async (_outcome, failure, expectedRequestCount) => {
+  const { events, pullChanges } = await startEngine(failure);
+  events.emit("connection", true);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(pullChanges).toHaveBeenCalledTimes(expectedRequestCount);
+});
+
 it("sends a burst of commits in one request", async () => {
   const { store, pushChanges, syncEngine } = await startEngine();
   for (const name of ["First", "Second"]) addGun(store, name);

@@ -30,6 +30,8 @@ export const createSyncScheduler = ({ network, lifecycle, runSync, onDisconnect 
   /** Runs are chained, so that one request is in flight at a time. At most one run waits. */
   let lastRun = Promise.resolve();
   let isRunWaiting = false;
+  /** The platform also reports a connection that it never lost, as on subscription. */
+  let wasConnected = true;
 
   const clearTimers = (): void => {
     clearTimeout(commitTimer);
@@ -65,9 +67,13 @@ export const createSyncScheduler = ({ network, lifecycle, runSync, onDisconnect 
   };
 
   const handleConnectionChange = (isConnected: boolean): void => {
-    if (isConnected) return syncWithoutBackoff();
-    onDisconnect();
-    scheduleRetry();
+    if (!isConnected) {
+      onDisconnect();
+      scheduleRetry();
+    } else if (!wasConnected || lastOutcome === "failed") {
+      syncWithoutBackoff();
+    }
+    wasConnected = isConnected;
   };
 
   return {
