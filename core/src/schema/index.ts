@@ -4,6 +4,7 @@ export * from "./ids";
 export * from "./load-profiles";
 export * from "./protocol";
 export * from "./reloading";
+export * from "./row-defaults";
 export * from "./tables";
 export * from "./targets";
 export * from "./trips";

@@ -7,7 +7,7 @@ import { checkChange } from "./change-validation";
 const note = createChange();
 
 test.each([
-  ["a missing field", createChange("guns", { name: "Rifle" }), /^type:/],
+  ["a missing field", createChange("guns", { type: "rifle" }), /^name:/],
   ["a value out of range", createChange("ranges", { name: "Club", lat: 91 }), /^lat:/],
   ["a long field", createEdit(note, { body: "x".repeat(MAX_NOTES_LENGTH + 1) }), /^body:/],
   ["a large unknown field", createEdit(note, { extra: "x".repeat(MAX_CHANGE_BYTES) }), /larger than 128 KB/],
@@ -21,6 +21,19 @@ test.each([
     id: change.id,
     message: expect.stringMatching(expectedMessage),
   });
+});
+
+test.each([
+  ["guns", { name: "Rifle", caliber: ".308", twistDir: "R", roundCount: 0, zeroYd: 100 }],
+  ["ammo", { name: "Match", bc: 0.4, bcModel: "G1", velocityFps: 2_600 }],
+  ["shotStrings", { tripId: note.rowId, state: "ended", startedAt: "2027-01-01T10:00:00.000Z" }],
+  ["shots", { stringId: note.rowId, index: 1, source: "manual" }],
+  ["targetPhotos", { tripId: note.rowId, fileRef: note.id, pxPerInch: 100 }],
+  ["groups", { photoId: note.rowId, shotIds: [] }],
+  ["ladderTests", { recipeId: note.rowId, stringIds: [] }],
+])("a row of %s without the app's own fields is stored as sent", (table, fields) => {
+  const change = createChange(table, fields);
+  expect(checkChange(change)).toMatchObject({ isValid: true, row: { changeJson: JSON.stringify(change) } });
 });
 
 test("the longest note fits even when every character is escaped", () => {

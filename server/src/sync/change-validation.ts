@@ -1,5 +1,6 @@
 import {
   changeSchema,
+  completeRow,
   isTableName,
   MAX_CHANGE_BYTES,
   MEDIA_TABLES,
@@ -15,6 +16,12 @@ const MAX_NESTING_DEPTH = 32;
 export type ValidChange = { isValid: true; changeId: string; change: Omit<Change, "payload">; row: StoredRow };
 export type InvalidChange = { isValid: false; id: string; rowKey?: { table: string; rowId: string }; message: string };
 export type CheckedChange = ValidChange | InvalidChange;
+
+/** An image's size has no default, so a photo without one is stored although the app cannot show it. */
+const PUSHED_ROW_SCHEMAS = {
+  ...ROW_SCHEMAS,
+  targetPhotos: ROW_SCHEMAS.targetPhotos.partial({ widthPx: true, heightPx: true }),
+};
 
 const identifiedSchema = z.object({ id: z.string() });
 const rowKeySchema = changeSchema.pick({ table: true, rowId: true });
@@ -41,7 +48,7 @@ export const checkChange = (input: unknown): CheckedChange => {
   const { payload, ...change } = data;
   const { table, rowId } = change;
   if (!isTableName(table)) return rejectChange(input, "This kind of record is unknown. The server may need an update.");
-  const payloadError = ROW_SCHEMAS[table].safeParse(payload).error;
+  const payloadError = PUSHED_ROW_SCHEMAS[table].safeParse(completeRow(table, payload)).error;
   if (payloadError) return rejectChange(input, describeValidationError(payloadError));
   if (payload.id !== rowId) return rejectChange(input, "payload.id must equal rowId.");
   if (exceedsDepth(input, MAX_NESTING_DEPTH)) {

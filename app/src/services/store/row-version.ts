@@ -1,4 +1,4 @@
-import { type Change, isTableName, ROW_SCHEMAS } from "@cloverleaf/core/schema";
+import { type Change, completeRow, isTableName, ROW_SCHEMAS } from "@cloverleaf/core/schema";
 import type { RecordGuard } from "./record-storage";
 
 /**
@@ -13,8 +13,11 @@ export const isRowVersion: RecordGuard<RowVersion> = ({ id, table, rowId, payloa
 const hasValidPayload = ({ table, rowId, payload }: Change): boolean =>
   !isTableName(table) || (payload.id === rowId && ROW_SCHEMAS[table].safeParse(payload).success);
 
-export const validateServerRow = (change: Change): RowVersion =>
-  hasValidPayload(change) ? change : { ...change, needsValidation: true };
+export const validateServerRow = (change: Change): RowVersion => {
+  if (!isTableName(change.table) || hasValidPayload(change)) return change;
+  const completedChange = { ...change, payload: completeRow(change.table, change.payload) };
+  return hasValidPayload(completedChange) ? completedChange : { ...change, needsValidation: true };
+};
 
 export const getOriginalChange = (version: RowVersion): Change => {
   if (!version.needsValidation) return version;

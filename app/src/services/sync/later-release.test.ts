@@ -36,3 +36,22 @@ it("shows the rows of a later release that it can read, and sends all of them ba
   expect(changes.slice(0, 3)).toEqual(rows);
   expect(changes[3].payload).toMatchObject({ name: "Renamed", trigger: { pullOz: 24 } });
 });
+
+it("shows the rows of a client that omits the app's own fields", async () => {
+  const trip = createServerRow("trips", { date: "2027-01-01" });
+  const startedAt = "2027-01-01T10:00:00+01:00";
+  const shotString = createServerRow("shotStrings", { tripId: trip.rowId, state: "ended", startedAt });
+  const shot = createServerRow("shots", { stringId: shotString.rowId, source: "manual" });
+  const value = {
+    rows: [createServerRow("guns", { name: "Tikka" }), trip, shotString, shot],
+    cursor: "4",
+    hasMore: false,
+  };
+  const api = { pullChanges: async () => ({ kind: "ok", value }), pushChanges: jest.fn() };
+  const { store, syncEngine } = createTestReplica({ api });
+  await syncEngine.syncNow();
+
+  expect(store.listRows("guns")).toMatchObject([{ name: "Tikka", type: "rifle" }]);
+  expect(store.getRow("shotStrings", shotString.rowId).startedAt).toBe(Date.UTC(2027, 0, 1, 9));
+  expect(store.getShotSummary(shotString.rowId).shotCount).toBe(1);
+});

@@ -1,6 +1,6 @@
 import { type Change, MAX_PUSH_CHANGE_COUNT, type PushResponse, type PushResult } from "@cloverleaf/core/schema";
 import type { ApiFailure } from "../api/api-result";
-import { getOriginalChange } from "../store/row-version";
+import { getOriginalChange, validateServerRow } from "../store/row-version";
 import { haveSameContent } from "../store/transaction";
 import type { NoticeDraft } from "./notice-list";
 import { selectNewVersions, type SyncContext } from "./sync-context";
@@ -22,7 +22,7 @@ const draftConflictNotice: NoticeDrafter = (result, change, { database, notices 
   const isPreserved =
     currentRow &&
     (notices.skipRejectedChanges(currentRow.baseChangeId) === losingRow.id || haveSameContent(currentRow, losingRow));
-  return isPreserved ? undefined : { id: losingRow.id, kind: "conflict", change: losingRow };
+  return isPreserved ? undefined : { id: losingRow.id, kind: "conflict", change: validateServerRow(losingRow) };
 };
 
 /** The queue shrinks last, so that after a crash at any earlier write the batch is sent again. */
