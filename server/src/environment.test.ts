@@ -30,3 +30,11 @@ test.each([
 ])("%s=%s is refused by name", (name, text) => {
   expect(() => parseEnvironment({ DATABASE_URL, [name]: text })).toThrow(`${name}: `);
 });
+
+test.each([
+  [{ DATABASE_URL: "postgresql://club:12/secret@localhost/cloverleaf" }, /^DATABASE_URL: In a password, write/],
+  [{ DATABASE_URL: "postgresql://club:sec#ret@localhost/cloverleaf" }, /^DATABASE_URL: In a password, write/],
+  [{ DATABASE_URL: "postgresql://localhost:5432/db?user=a@b", TRUST_PROXY: "true" }, /^TRUST_PROXY: Expected/],
+])("%j is refused with its cause", (variables, expectedMessage) => {
+  expect(() => parseEnvironment(variables)).toThrow(expectedMessage);
+});

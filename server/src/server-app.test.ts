@@ -67,6 +67,13 @@ test.each([
   await member.downloadMedia(mediaId).expect(404);
 });
 
+test("a JSON body is read under any content type", async () => {
+  await request(context.url)
+    .post("/auth/login")
+    .send(JSON.stringify({ email: member.email, password: PASSWORD }))
+    .expect(200);
+});
+
 test("a photo of exactly the size limit is accepted", async () => {
   await member.uploadMedia(randomUUID(), padImage(MAX_MEDIA_BYTES)).expect(200);
 });

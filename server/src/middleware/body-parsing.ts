@@ -20,8 +20,9 @@ const guardParser =
     });
   };
 
+/** Ignores the content type, which `curl -d` and `fetch` do not set to JSON. No route relies on a cookie. */
 export const createJsonParser = (maxByteCount: number): RequestHandler =>
-  guardParser(express.json({ limit: maxByteCount }), maxByteCount, {
+  guardParser(express.json({ limit: maxByteCount, type: () => true }), maxByteCount, {
     tooLarge: `The request body is larger than ${maxByteCount} bytes.`,
     malformed: "The request body is not valid JSON.",
   });

@@ -1,3 +1,4 @@
+import { spawnSync } from "node:child_process";
 import { randomBytes } from "node:crypto";
 import { existsSync } from "node:fs";
 import { userInfo } from "node:os";
@@ -21,6 +22,17 @@ export const runStatement = async (url: string, text: string, values?: unknown[]
     return (await client.query(text, values)).rows;
   } finally {
     await client.end();
+  }
+};
+
+/** Rejects with one sentence unless `pg_dump` and `pg_restore` have the major version of the server at `url`. */
+export const assertBackupPrograms = async (url: string): Promise<void> => {
+  const [{ version }] = await runStatement(url, "SELECT current_setting('server_version_num')::int / 10000 AS version");
+  for (const program of ["pg_dump", "pg_restore"]) {
+    const { stdout } = spawnSync(program, ["--version"], { encoding: "utf8" });
+    if (Number(/\d+/.exec(stdout ?? "")?.[0]) !== version) {
+      throw new Error(`The tests need ${program} of PostgreSQL ${version}, the server's version, on PATH.`);
+    }
   }
 };
 
