@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { createUser } from "../accounts/users";
-import { createChange, createPhotoChange } from "../test-support";
+import { createPhotoChange } from "../test-support";
 import { createImage, PASSWORD, sendLogin, signIn } from "../test-support/api-client";
 import { describeEachStore } from "../test-support/store-contract";
 

@@ -77,7 +77,9 @@ describe("signIn", () => {
   it("names a redirect of the login alone", async () => {
     const { server, credentials } = await startTestServer();
     const address = await startLoopbackServer(({ url }, response) =>
-      url === "/health" ? sendBody(response, 200, HEALTH) : response.writeHead(308, { Location: server.url + url }).end(),
+      url === "/health"
+        ? sendBody(response, 200, HEALTH)
+        : response.writeHead(308, { Location: server.url + url }).end(),
     );
     const { manager } = await createTestClient();
 

@@ -66,7 +66,9 @@ test("a restore that lacks only a photo's file is detected", async () => {
   const backup = createBackup();
   await member.uploadMedia(mediaId, await createImage()).expect(200);
   const { cursor } = await member.pullAll();
-  await createApiClient(await serveBackup(backup), member.token).sendPull(cursor).expect(409);
+  await createApiClient(await serveBackup(backup), member.token)
+    .sendPull(cursor)
+    .expect(409);
 });
 
 test("an account that a restore lost gets its id again", async () => {
