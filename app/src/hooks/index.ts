@@ -2,6 +2,7 @@ export * from "./feedback";
 export * from "./preferences";
 export * from "./useAppNavigation";
 export * from "./useCommit";
+export * from "./useCurrency";
 export * from "./useDiscardGuard";
 export * from "./useEditor";
 export * from "./useHardwareBack";

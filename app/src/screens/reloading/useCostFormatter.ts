@@ -1,9 +1,9 @@
-import { useServices, useUnits } from "../../hooks";
+import { useCurrency, useUnits } from "../../hooks";
 import { formatCost, type Cost } from "../../services/inventory";
 
-/** Returns a formatter for a cost or a plain amount, in the currency of the phone's region. */
+/** Returns a formatter for a cost or a plain amount, in the chosen currency. */
 export const useCostFormatter = (): ((cost: Cost | number | null | undefined) => string) => {
-  const { currencyCode } = useServices().locale;
+  const [currencyCode] = useCurrency();
   const units = useUnits();
   return (cost) =>
     formatCost(typeof cost === "number" ? { amount: cost, isPartial: false } : cost, currencyCode, units);

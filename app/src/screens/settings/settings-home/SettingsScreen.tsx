@@ -4,6 +4,7 @@ import { SCANLINES_PREFERENCE, THEME_PREFERENCE, useAppNavigation, useDeviceValu
 import { DevicesSection } from "../../recording/devices/DevicesSection";
 import { AccountSection } from "../account/AccountSection";
 import { SignedOutAccounts } from "../account/SignedOutAccounts";
+import { CurrencyInput } from "../currency/CurrencyInput";
 import { PrivacySection } from "../privacy/PrivacySection";
 import { UnitPresetInput } from "../units/UnitPresetInput";
 
@@ -26,6 +27,7 @@ export const SettingsScreen = (): ReactNode => {
           value={`${distance}, ${velocity}, ${weight}, ${angle}`}
           onPress={() => navigation.navigate("Units")}
         />
+        <CurrencyInput />
       </Section>
       <DevicesSection />
       <Section title="Appearance" isCompact>
