@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from "react";
-import { Button, ScreenModal } from "../../../components";
+import { Button, PhotoCapture, ScreenModal } from "../../../components";
 import { useAppNavigation, useCommit, useSession } from "../../../hooks";
 import type { JpegPhoto } from "../../../services/platform";
-import { PhotoCapture } from "./PhotoCapture";
 
 type Props = { tripId: string };
 
@@ -32,7 +31,7 @@ export const AddPhotoButton = ({ tripId }: Props): ReactNode => {
       <Button label="Add photo" onPress={() => setIsOpen(true)} />
       {isOpen && (
         <ScreenModal label="Add photo" onClose={() => setIsOpen(false)}>
-          <PhotoCapture onPhoto={savePhoto} />
+          <PhotoCapture hint="Hold the phone upright and square to the whole sheet" onPhoto={savePhoto} />
         </ScreenModal>
       )}
     </>

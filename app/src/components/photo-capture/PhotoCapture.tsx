@@ -1,9 +1,15 @@
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { AppText, Banner, Button, ButtonRow, EmptyMessage, Screen, useScanlineSuppression } from "../../../components";
-import { useServices } from "../../../hooks";
-import { MediaError } from "../../../services/media";
-import { PHOTO_LIMITS, type CameraHandle, type JpegPhoto, type PhotoService } from "../../../services/platform";
+import { useServices } from "../../hooks";
+import { MediaError } from "../../services/media";
+import { PHOTO_LIMITS, type CameraHandle, type JpegPhoto, type PhotoService } from "../../services/platform";
+import { AppText } from "../app-text/AppText";
+import { Banner } from "../banner/Banner";
+import { Button } from "../button/Button";
+import { ButtonRow } from "../button/ButtonRow";
+import { EmptyMessage } from "../empty-message/EmptyMessage";
+import { useScanlineSuppression } from "../scanlines/Scanlines";
+import { Screen } from "../screen/Screen";
 
 const REFUSAL_MESSAGES = {
   "not-an-image": "That file is not a photo. Choose a JPEG, PNG or HEIC picture.",
@@ -18,9 +24,9 @@ const CAMERA_PROBLEMS = {
   failed: { title: "No camera", message: "The camera did not start. Choose a photo from the library." },
 };
 
-type Props = { onPhoto(photo: JpegPhoto): Promise<void> };
+type Props = { hint?: string; onPhoto(photo: JpegPhoto): Promise<void> };
 
-export const PhotoCapture = ({ onPhoto }: Props): ReactNode => {
+export const PhotoCapture = ({ hint, onPhoto }: Props): ReactNode => {
   useScanlineSuppression();
   const { photos } = useServices();
   const camera = useRef<CameraHandle>(null);
@@ -76,7 +82,7 @@ export const PhotoCapture = ({ onPhoto }: Props): ReactNode => {
         <EmptyMessage {...problem} />
       ) : (
         <>
-          <AppText className="px-2 pb-1 text-center">Hold the phone upright and square to the whole sheet</AppText>
+          {hint ? <AppText className="px-2 pb-1 text-center">{hint}</AppText> : null}
           <View className="flex-1 bg-surface">
             {cameraState !== "requesting" && (
               <photos.CameraPreview
