@@ -22,11 +22,19 @@ test("deletes the file of a storage that is not open", async () => {
 
 test("clears an open storage without freeing it, and applies the next key", async () => {
   const database = createKeyValueDatabase();
-  const instance = await database.openStorage("account", "first-key");
+  await database.openStorage("account", "first-key");
+  const instance = createMMKV.mock.results[0].value;
   await database.deleteStorage("account");
   expect(instance.clearAll).toHaveBeenCalled();
   expect(deleteMMKV).not.toHaveBeenCalled();
 
   await database.openStorage("account", "second-key");
   expect(instance.encrypt).toHaveBeenCalledWith("second-key", "AES-256");
+});
+
+test("reports a failed removal, but not the removal of an absent key", async () => {
+  createMMKV.mockReturnValueOnce({ remove: () => false, contains: (key) => key === "present" });
+  const storage = await createKeyValueDatabase().openStorage("account");
+  expect(() => storage.remove("absent")).not.toThrow();
+  expect(() => storage.remove("present")).toThrow('"present"');
 });

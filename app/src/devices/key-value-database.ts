@@ -1,7 +1,17 @@
 import { createMMKV, deleteMMKV, type MMKV } from "react-native-mmkv";
-import type { KeyValueDatabase } from "../services/platform";
+import type { KeyValueDatabase, KeyValueStorage } from "../services/platform";
 
 const ENCRYPTION_TYPE = "AES-256";
+
+const wrapInstance = (instance: MMKV): KeyValueStorage => ({
+  getString: (key) => instance.getString(key),
+  getAllKeys: () => instance.getAllKeys(),
+  set: (key, value) => instance.set(key, value),
+  remove: (key) => {
+    // MMKV returns false both for an absent key and for a failed write.
+    if (!instance.remove(key) && instance.contains(key)) throw new Error(`MMKV failed to remove key "${key}"`);
+  },
+});
 
 export const createKeyValueDatabase = (): KeyValueDatabase => {
   const instances = new Map<string, MMKV>();
@@ -11,7 +21,7 @@ export const createKeyValueDatabase = (): KeyValueDatabase => {
       if (openInstance) {
         // MMKV keeps the first key of an id until the process ends, also after `deleteStorage`. An equal key is a no-op.
         if (encryptionKey) openInstance.encrypt(encryptionKey, ENCRYPTION_TYPE);
-        return openInstance;
+        return wrapInstance(openInstance);
       }
       // The default recovery strategy discards the whole file after one checksum failure.
       const instance = createMMKV({
@@ -21,7 +31,7 @@ export const createKeyValueDatabase = (): KeyValueDatabase => {
         recoveryStrategy: "recover-on-error",
       });
       instances.set(id, instance);
-      return instance;
+      return wrapInstance(instance);
     },
     deleteStorage: async (id) => {
       // `deleteMMKV` frees an open native instance, which the library's AppState listeners would still dereference.
