@@ -10,6 +10,7 @@ const PANEL_HTML = `
 <style>
   #control-panel { display: none; padding: 6px; font: 13px/1.8 monospace; color: #ddd; background: #222; }
   #control-panel label { display: inline-block; margin-right: 8px; }
+  #control-panel :is(button, select) { padding: 0 6px; color: #111; background: #ddd; }
   #control-panel output { display: block; }
   #control-panel[data-forced] { display: block; }
   body:has(#control-panel[data-forced]) { display: flex; flex-direction: column; }

@@ -16,6 +16,13 @@ test("a reading and a hit are one round in either order, and each alone is a rou
   expect(listRounds(shotString).flat()).toEqual([2700, 0.1, 2710, 0.2, null, 0.3, 2730, null]);
 });
 
+test("overlapping holes in one frame are one hit when there is one reading", async () => {
+  const { fireShot, listRounds, shotString } = await createWatchedFixture();
+  await fireShot(2700, 0.1, 0);
+  await fireShot(undefined, 0.11);
+  expect(listRounds(shotString)).toEqual([[2700, expect.closeTo(0.105, 5)]]);
+});
+
 test("a reading gives up an earlier hole for a nearer one", async () => {
   const { fireShot, listRounds, shotString } = await createWatchedFixture();
   await fireShot(undefined, 0.1, 1500);

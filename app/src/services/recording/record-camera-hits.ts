@@ -20,6 +20,20 @@ export type FrameHoles = {
   previousFrameAt: number;
 };
 
+/** The detector can take a torn hole for two. Overlapping holes are one when there are too few readings for both. */
+const mergeTornHoles = ({ photo, points, holeDiameterPx }: FrameHoles, waitingShotCount: number): ImagePoint[] => {
+  let surplusCount = waitingShotCount > 0 ? points.length - waitingShotCount : 0;
+  const mergedPoints: ImagePoint[] = [];
+  for (const point of points) {
+    const index = mergedPoints.findIndex((other) => measureDistancePx(photo, point, other) < holeDiameterPx);
+    const overlap = mergedPoints[index];
+    if (overlap && surplusCount-- > 0)
+      mergedPoints[index] = { x: (overlap.x + point.x) / 2, y: (overlap.y + point.y) / 2 };
+    else mergedPoints.push(point);
+  }
+  return mergedPoints;
+};
+
 /** Moves each hand-marked hit onto the hole that it stood for, and returns the other holes. */
 const mergeManualHits = (editor: RoundEditor, frame: FrameHoles, waitingShotCount: number): ImagePoint[] => {
   const { photo, points, previousFrameAt } = frame;
@@ -72,7 +86,8 @@ export const recordCameraHits = (
     .reverse();
   const waitingShots = recentShots.filter((shot) => !editor.getHit(shot) && (isAfterOutage || !shot.isTimeEstimated));
 
-  const hits = mergeManualHits(editor, frame, waitingShots.length).map((point) =>
+  const points = mergeManualHits(editor, frame, waitingShots.length);
+  const hits = mergeTornHoles({ ...frame, points }, waitingShots.length).map((point) =>
     editor.saveHit({ ...point, photoId: photo.id, source: "camera", detectedAt, previousFrameAt }),
   );
   const expectedPoints = new Map<string | null, ImagePoint>();

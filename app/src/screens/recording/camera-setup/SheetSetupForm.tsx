@@ -13,7 +13,7 @@ import { SetupCanvas } from "./SetupCanvas";
 const INSTRUCTIONS: Record<SetupStep, string> = {
   Scale: "Drag the marks onto two points a known distance apart.",
   Aim: "Tap the point you aim at.",
-  Region: "Drag the corners around your target. Holes outside are ignored.",
+  Region: "Drag the corners around the area to watch.",
 };
 
 type Props = { shotString: ShotString; latestFrame: CameraFrame; linkProblem: string | null };

@@ -8,7 +8,7 @@ type Props = { watch: CameraWatch | null };
 
 export const CameraBanner = ({ watch }: Props): ReactNode => {
   const message = useCameraState(watch?.camera, ({ connection }) => {
-    if (connection.status === "reconnecting") return "Camera link lost. Mark hits by hand until it is back.";
+    if (connection.status === "reconnecting") return "Camera link lost.";
     return connection.status === "failed" ? CAMERA_PROBLEM_MESSAGES[connection.failure] : null;
   });
   return message === null ? null : <Banner isWarning message={message} />;

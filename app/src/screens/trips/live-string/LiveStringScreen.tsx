@@ -107,7 +107,11 @@ export const LiveStringScreen = ({ route, navigation }: ScreenProps<"LiveString"
           />
         )}
         {isRecording && isShotsTab && isConnected && !hasDraft && (
-          <Button label={hasKeypad ? "Hide keys" : "Keypad"} onPress={() => setIsKeypadRequested(!hasKeypad)} />
+          <Button
+            label={hasKeypad ? "Hide" : "Keypad"}
+            accessibleName={hasKeypad ? "Hide keypad" : "Keypad"}
+            onPress={() => setIsKeypadRequested(!hasKeypad)}
+          />
         )}
         {isRecording ? (
           <Button label="End string" onPress={() => endString(shotString)} />
