@@ -139,6 +139,62 @@ test("the quick hold, chart and table follow the conditions, and show nothing fo
   expect(await account.listRows("loadProfiles")).toEqual([]);
 });
 
+test("a handload in a left-twist gun matches an independent solver, and trues back to its velocity", async ({
+  page,
+  account,
+}) => {
+  const optic = await account.insertRow("optics", { name: "Scope", clickValue: 0.25, clickUnit: "MOA" });
+  const gunFields = { type: "rifle", sightHeightIn: 1.8, zeroYd: 100, twistInPerTurn: 8, twistDir: "L" } as const;
+  await account.insertRow("guns", { name: "Bergara", opticId: optic.id, ...gunFields });
+  const recipeFields = {
+    name: "130 Hybrid",
+    type: "rifle",
+    bcModel: "G7",
+    bulletGr: 130,
+    bulletDiameterIn: 0.264,
+  } as const;
+  const recipe = await account.insertRow("recipes", recipeFields);
+  await account.insertRow("ammo", { ...recipeFields, recipeId: recipe.id });
+  await openBallistics(page, account);
+  for (const [link, label, text, saveLabel] of [
+    ["Add BC", "BC", "0.287", "Save recipe"],
+    ["Add velocity", "Measured velocity", "2875", "Save load profile"],
+    ["Add bullet length", "Bullet length", "1.33", "Save recipe"],
+  ]) {
+    await pressButton(page, link);
+    await expect(getField(page, label)).toBeFocused();
+    await fillFields(page, { [label]: text });
+    await pressButton(page, saveLabel);
+  }
+  await pressButton(page, /^Conditions/);
+  await fillFields(page, { Temperature: "-20", Pressure: "30.5", Humidity: "60", Distance: "800", Wind: "15" });
+  await expect(getField(page, "Wind speed")).toHaveValue("15");
+  await fillFields(page, { "O'clock": "135" });
+  await expectValue(page, "Windage", "--");
+  await fillFields(page, { "O'clock": "4.5" });
+  await expect(getText(page, "With wind 15 mph from 4:30, level")).toBeVisible();
+  await selectRadio(page, "Unit", "MIL");
+  // py-ballisticcalc gives 174.206 in of drop, and 56.028 in of wind and 4.176 in of spin drift to the left.
+  await expectValue(page, "Elevation", "Up 83 clicks, Up 6.05 MIL");
+  await expectValue(page, "Windage", "Right 29 clicks, Right 2.09 MIL");
+
+  await pressButton(page, "Edit velocity and zero");
+  await fillFields(page, { "Measured velocity": "2800" });
+  await pressButton(page, "Save load profile");
+  await pressButton(page, "True velocity");
+  await selectRadio(page, "Drop unit", "in");
+  await fillFields(page, { "Observed drop": "174.21" });
+  await expectValue(page, "Corrected velocity", "2875 fps");
+
+  await account.insertRow("trips", { date: "2099-01-01", weather: { tempF: 90 } });
+  await page.reload();
+  await selectTab(page, "Ballistics");
+  await expect(getText(page, /latest trip has newer weather/)).toBeVisible();
+  await pressButton(page, "Use latest trip");
+  await expect(getButton(page, /^Conditions From the trip of 1 Jan 2099 • 90 °F/)).toBeVisible();
+  await expect(getField(page, "Wind")).toHaveValue("");
+});
+
 test("missing inputs lead to their fields, and the load profile sets the zero in metres", async ({ page, account }) => {
   const gun = await account.insertRow("guns", { name: "Slug gun", type: "shotgun", zeroYd: 50 });
   await account.insertRow("guns", { name: "Other", type: "rifle" });

@@ -63,7 +63,7 @@ export const VirtualTable = <Item extends object>({
       renderScrollComponent={renderScrollView}
       // Anchoring to a row would move the fields above it while the user types.
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
     />
   );

@@ -17,6 +17,7 @@ import {
   SAMPLES_PER_STEP,
   saveLoadProfile,
   solveRangeTable,
+  suggestAmmoId,
   suggestZerosYd,
 } from ".";
 import { createTestStore } from "../store/test-support/test-store";
@@ -64,6 +65,19 @@ test("the setup follows the latest trip until the user chooses, and drops a dele
 
   store.commit("Delete", (transaction) => transaction.deleteRow("guns", gun));
   expect(resolveSetup(store, loadIds, null)).toMatchObject({ gun: undefined, load: null });
+});
+
+test("another gun takes its own latest ammo, and never ammo of another bore", () => {
+  const { store, insertRow, loadIds } = createLogbook({ caliber: "6.5 Creedmoor" });
+  const gunId = insertRow("guns", { name: "CZ", type: "rifle", caliber: ".22 LR", zeroYd: 50, sightHeightIn: 1.5 }).id;
+  expect(suggestAmmoId(store, loadIds.gunId, loadIds.ammoId)).toBe(loadIds.ammoId);
+  expect(suggestAmmoId(store, gunId, loadIds.ammoId)).toBeNull();
+  expect(resolveSetup(store, { gunId, ammoId: null }, null).load).toBeNull();
+
+  const ammoId = insertRow("ammo", { name: "Club", type: "rifle" }).id;
+  insertRow("trips", { date: "2026-01-01", gunId, ammoId });
+  insertRow("trips", { date: "2026-06-01", ...loadIds });
+  expect(suggestAmmoId(store, gunId, loadIds.ammoId)).toBe(ammoId);
 });
 
 test("a string's average replaces a trued velocity, and is outdated by a later barrel of the same gun", () => {

@@ -56,6 +56,7 @@ export const buildDopeCard = (
   ].filter(Boolean);
   const legendSentences = [
     optic && `One click is ${units.formatTrimmedNumber(optic.clickValue, 4)} ${optic.clickUnit}.`,
+    "Elevation is for calm air.",
     calmCauses.length > 0 && `"No wind" is the windage for ${calmCauses.join(" and ")}.`,
     options.crosswindsMph.length > 0 && "For a full crosswind, go that much more into the wind.",
     rows.some((row) => row.isSubsonic) && "Starred rows are subsonic.",

@@ -8,6 +8,7 @@ import {
 } from "@cloverleaf/core/ballistics";
 import {
   convertToUnit,
+  DEGREES_PER_CLOCK_HOUR,
   formatWeather,
   joinMetadata,
   METERS_PER_FOOT,
@@ -57,8 +58,15 @@ export const formatIncline = ({ inclineDeg }: TrajectoryInputs, units: UnitForma
     ? `${units.formatTrimmedNumber(Math.abs(inclineDeg), 1)}° ${inclineDeg > 0 ? "uphill" : "downhill"}`
     : "level";
 
+/** Returns "3 o'clock", or "4:30" between the hours. */
+const formatClockDirection = (directionDeg: number): string => {
+  const minuteCount = Math.round((directionDeg / DEGREES_PER_CLOCK_HOUR) * 60);
+  const [hour, minute] = [Math.floor(minuteCount / 60) % 12 || 12, minuteCount % 60];
+  return minute === 0 ? `${hour} o'clock` : `${hour}:${String(minute).padStart(2, "0")}`;
+};
+
 export const formatWind = ({ windMph, windDirDeg }: TrajectoryInputs, units: UnitFormatter): string =>
-  windMph ? formatWeather({ windMph, windDirDeg }, units) : "no wind";
+  windMph ? `wind ${units.formatQuantity("wind", windMph)} from ${formatClockDirection(windDirDeg ?? 0)}` : "no wind";
 
 /** Returns the air and the incline that the solver uses, without the wind. */
 export const formatAirAndIncline = (inputs: TrajectoryInputs, units: UnitFormatter): string => {

@@ -1,4 +1,5 @@
 import { resolveTrajectoryInputs, type MissingField, type ResolvedInputs } from "@cloverleaf/core/ballistics";
+import { findCaliber } from "@cloverleaf/core/calibers";
 import type { Row } from "@cloverleaf/core/schema";
 import { getCalendarDate } from "@cloverleaf/core/units";
 import type { LogbookReader } from "../store";
@@ -26,6 +27,25 @@ export type BallisticsSetup = {
   load: SolvableLoad | null;
 };
 
+/** Returns false only when the gun and the ammo name known cartridges with different bullet diameters. */
+const isAmmoCompatible = (gun: Row<"guns"> | undefined, ammo: Row<"ammo">): boolean => {
+  const [gunCaliber, ammoCaliber] = [gun, ammo].map((row) => findCaliber(row?.caliber ?? ""));
+  return !gunCaliber || !ammoCaliber || gunCaliber.bulletDiameterIn === ammoCaliber.bulletDiameterIn;
+};
+
+/** Returns the ammo for a newly chosen gun: that of its latest trip, else `currentAmmoId` if it can fit, else null. */
+export const suggestAmmoId = (
+  logbook: LogbookReader,
+  gunId: string | null,
+  currentAmmoId: string | undefined,
+): string | null => {
+  const gunTrip = listTripsNewestFirst(logbook).find(
+    (trip) => trip.gunId === gunId && trip.ammoId && !logbook.isDeleted("ammo", trip.ammoId),
+  );
+  const ammo = logbook.getRow("ammo", currentAmmoId);
+  return gunTrip?.ammoId ?? (ammo && isAmmoCompatible(logbook.getRow("guns", gunId), ammo) ? ammo.id : null);
+};
+
 /** Resolves the device's choices against the logbook. A null choice follows the latest trip, else the only gun or ammo. */
 export const resolveSetup = (
   logbook: LogbookReader,
@@ -36,13 +56,14 @@ export const resolveSetup = (
   const findLiveRow = <Table extends "guns" | "ammo">(
     table: Table,
     rowId: string | null | undefined,
+    isCandidate: (row: Row<Table>) => boolean = () => true,
   ): Row<Table> | undefined => {
     if (rowId) return logbook.isDeleted(table, rowId) ? undefined : logbook.getRow(table, rowId);
     const rows = logbook.listRows(table);
-    return rows.length === 1 ? rows[0] : undefined;
+    return rows.length === 1 ? rows.find(isCandidate) : undefined;
   };
   const gun = findLiveRow("guns", (loadChoice ?? latestTrip)?.gunId);
-  const ammo = findLiveRow("ammo", (loadChoice ?? latestTrip)?.ammoId);
+  const ammo = findLiveRow("ammo", (loadChoice ?? latestTrip)?.ammoId, (row) => isAmmoCompatible(gun, row));
   const conditions = enteredConditions ?? { weather: latestTrip?.weather };
   const setup: BallisticsSetup = { latestTrip, gun, ammo, conditions, missingFields: [], load: null };
   if (!gun || !ammo) return setup;

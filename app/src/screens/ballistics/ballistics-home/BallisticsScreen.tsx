@@ -1,9 +1,9 @@
 import { catchBallisticsFailure } from "@cloverleaf/core/ballistics";
-import { useMemo, useState, type ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 import { Banner, Button, ButtonRow, Screen } from "../../../components";
-import { useAccountValue, useAppNavigation, useUnits } from "../../../hooks";
-import { describeFailure, solveRangeTable, TABLE_OPTIONS } from "../../../services/ballistics";
+import { EditorContext, useAccountValue, useAppNavigation, useUnits } from "../../../hooks";
+import { describeFailure, hasNewerTripWeather, solveRangeTable, TABLE_OPTIONS } from "../../../services/ballistics";
 import { useAngleUnit, useBallisticsSetup } from "../useBallisticsSetup";
 import { AssumptionList } from "./AssumptionList";
 import { ConditionsSection } from "./ConditionsSection";
@@ -13,6 +13,7 @@ import { MissingInputs } from "./MissingInputs";
 import { QuickHold } from "./QuickHold";
 import { RangeTable } from "./RangeTable";
 import { TableOptionsSection } from "./TableOptionsSection";
+import { useConditionsEditor } from "./useConditionsEditor";
 
 const TOOLS = [
   { label: "Compare zeros", route: "CompareZeros" },
@@ -27,8 +28,8 @@ export const BallisticsScreen = (): ReactNode => {
   const { load } = setup;
   const [angleUnit] = useAngleUnit(load);
   const [{ step, maxRange, measure }] = useAccountValue(TABLE_OPTIONS);
-  const [areConditionsValid, setAreConditionsValid] = useState(true);
-  const inputs = areConditionsValid ? load?.inputs : undefined;
+  const conditions = useConditionsEditor(setup);
+  const inputs = conditions.isValid ? load?.inputs : undefined;
 
   const table = useMemo(
     () => inputs && catchBallisticsFailure(() => solveRangeTable(inputs, { step, maxRange }, units)),
@@ -38,7 +39,13 @@ export const BallisticsScreen = (): ReactNode => {
 
   const header = (
     <View className="gap-5 px-4 pb-2">
-      {load ? <QuickHold load={load} areConditionsValid={areConditionsValid} /> : <MissingInputs setup={setup} />}
+      {hasNewerTripWeather(setup) && (
+        <Banner
+          message="Your latest trip has newer weather than these holds use."
+          action={{ label: "Use latest trip", onPress: conditions.followLatestTrip }}
+        />
+      )}
+      {load ? <QuickHold load={load} conditions={conditions} /> : <MissingInputs setup={setup} />}
       {table?.failure && <Banner isWarning message={describeFailure(table.failure, units)} />}
       {load && (
         <ButtonRow>
@@ -47,15 +54,15 @@ export const BallisticsScreen = (): ReactNode => {
               key={route}
               label={label}
               variant={route === "DopeCard" ? "primary" : "secondary"}
-              isDisabled={!areConditionsValid}
+              isDisabled={!conditions.isValid}
               onPress={() => navigation.navigate(route)}
             />
           ))}
         </ButtonRow>
       )}
       <LoadSection setup={setup} />
-      <ConditionsSection setup={setup} isValid={areConditionsValid} onValidityChange={setAreConditionsValid} />
-      {!areConditionsValid && (
+      <ConditionsSection setup={setup} {...conditions} />
+      {!conditions.isValid && (
         // A number is often invalid until its last digit. The height keeps the list from scrolling meanwhile.
         <View className="h-[600px]">
           <Banner message="Holds, chart and table return when every condition is a valid number." />
@@ -73,7 +80,9 @@ export const BallisticsScreen = (): ReactNode => {
 
   return (
     <Screen title="Ballistics" isScrollable={false}>
-      <RangeTable header={header} trajectory={trajectory} angleUnit={measure === "angle" ? angleUnit : null} />
+      <EditorContext value={conditions.editor}>
+        <RangeTable header={header} trajectory={trajectory} angleUnit={measure === "angle" ? angleUnit : null} />
+      </EditorContext>
     </Screen>
   );
 };

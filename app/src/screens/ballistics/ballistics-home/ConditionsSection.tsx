@@ -6,21 +6,19 @@ import {
   joinMetadata,
   type UnitFormatter,
 } from "@cloverleaf/core/units";
-import { useCallback, useEffect, useState, type ReactNode } from "react";
-import { Banner, Button, CollapsibleSection, ValueRow } from "../../../components";
-import { useAccountValue, useUnits } from "../../../hooks";
+import type { ReactNode } from "react";
+import { Button, CollapsibleSection, ValueRow, WeatherFields } from "../../../components";
+import { useUnits } from "../../../hooks";
 import {
-  ENTERED_CONDITIONS,
   formatConditions,
   formatDensityAltitude,
   hasNewerTripWeather,
   type BallisticsSetup,
-  type Conditions,
 } from "../../../services/ballistics";
 import { HelpText } from "../parts";
-import { ConditionsForm } from "./ConditionsForm";
+import type { ConditionsEditor } from "./useConditionsEditor";
 
-type Props = { setup: BallisticsSetup; isValid: boolean; onValidityChange(isValid: boolean): void };
+type Props = ConditionsEditor & { setup: BallisticsSetup };
 
 const describeSource = ({ conditions, latestTrip }: BallisticsSetup, units: UnitFormatter): string => {
   if (conditions.enteredAt !== undefined) return `Edited ${formatDateTime(conditions.enteredAt)}`;
@@ -29,58 +27,25 @@ const describeSource = ({ conditions, latestTrip }: BallisticsSetup, units: Unit
   return formatWeather(latestTrip.weather, units) ? `From the trip of ${date}` : `The trip of ${date} has no weather`;
 };
 
-export const ConditionsSection = ({ setup, isValid, onValidityChange }: Props): ReactNode => {
+export const ConditionsSection = ({ setup, editor, isValid, followLatestTrip }: Props): ReactNode => {
   const { conditions, latestTrip, load } = setup;
   const units = useUnits();
-  const [enteredConditions, setEnteredConditions] = useAccountValue(ENTERED_CONDITIONS);
-
-  // The form holds typed text, so it is mounted anew when the trip replaces its values or the units change.
-  const [formRevision, setFormRevision] = useState(0);
-  const [tripWeather, setTripWeather] = useState(latestTrip?.weather);
-  if (tripWeather !== latestTrip?.weather) {
-    setTripWeather(latestTrip?.weather);
-    if (!enteredConditions) setFormRevision(formRevision + 1);
-  }
-  const formKey = [formRevision, ...Object.values(units.preferences)].join();
-  useEffect(() => onValidityChange(true), [formKey, onValidityChange]);
-
-  const changeConditions = useCallback(
-    (nextConditions: Conditions | null) => {
-      if (nextConditions) setEnteredConditions({ ...nextConditions, enteredAt: Date.now() });
-      onValidityChange(nextConditions !== null);
-    },
-    [onValidityChange, setEnteredConditions],
-  );
-  const followLatestTrip = (): void => {
-    setEnteredConditions(null);
-    setFormRevision(formRevision + 1);
-  };
-
-  const isTripNewer = hasNewerTripWeather(setup);
   const source = describeSource(setup, units);
   const summary = joinMetadata([
     source,
     load ? formatConditions(load.inputs, units) : formatWeather(conditions.weather, units),
   ]);
   return (
-    <>
-      <CollapsibleSection title="Conditions" summary={isValid ? summary : "A value needs correcting."}>
-        <ConditionsForm key={formKey} initialConditions={conditions} onChange={changeConditions} />
-        <ValueRow
-          label="Density altitude"
-          value={isValid ? formatDensityAltitude(resolveAtmosphere(conditions.weather), units) : null}
-        />
-        <HelpText>{`${source}.`}</HelpText>
-        {!isTripNewer && (enteredConditions !== null || !isValid) && (
-          <Button label={latestTrip ? "Use latest trip" : "Clear conditions"} onPress={followLatestTrip} />
-        )}
-      </CollapsibleSection>
-      {isTripNewer && (
-        <Banner
-          message="Your latest trip has newer weather than these conditions."
-          action={{ label: "Use latest trip", onPress: followLatestTrip }}
-        />
+    <CollapsibleSection title="Conditions" summary={isValid ? summary : "A value needs correcting."}>
+      <WeatherFields editor={editor} isInitiallyOpen />
+      <ValueRow
+        label="Density altitude"
+        value={isValid ? formatDensityAltitude(resolveAtmosphere(conditions.weather), units) : null}
+      />
+      <HelpText>{`${source}.`}</HelpText>
+      {!hasNewerTripWeather(setup) && (conditions.enteredAt !== undefined || !isValid) && (
+        <Button label={latestTrip ? "Use latest trip" : "Clear conditions"} onPress={followLatestTrip} />
       )}
-    </>
+    </CollapsibleSection>
   );
 };

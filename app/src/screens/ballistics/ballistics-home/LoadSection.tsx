@@ -1,14 +1,15 @@
 import { joinMetadata } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { Button, CollapsibleSection, RecordPicker } from "../../../components";
-import { useAccountValue, useAppNavigation, useUnits } from "../../../hooks";
-import { formatLoadSummary, LOAD_CHOICE, type BallisticsSetup } from "../../../services/ballistics";
+import { useAccountValue, useAppNavigation, useSession, useUnits } from "../../../hooks";
+import { formatLoadSummary, LOAD_CHOICE, suggestAmmoId, type BallisticsSetup } from "../../../services/ballistics";
 import { ammoForm, getNewAmmoValues, gunForm } from "../../gear/forms";
 import { formatClickValue, getAmmoMetadata } from "../../gear/gear-text";
 import { HelpText } from "../parts";
 
 export const LoadSection = ({ setup: { gun, ammo, load } }: { setup: BallisticsSetup }): ReactNode => {
   const navigation = useAppNavigation();
+  const { store } = useSession();
   const units = useUnits();
   const [, setLoadChoice] = useAccountValue(LOAD_CHOICE);
   const summary = load
@@ -22,7 +23,7 @@ export const LoadSection = ({ setup: { gun, ammo, load } }: { setup: BallisticsS
         label="Gun"
         form={gunForm}
         value={gun?.id}
-        onChange={(gunId) => setLoadChoice({ gunId, ammoId: ammo?.id ?? null })}
+        onChange={(gunId) => setLoadChoice({ gunId, ammoId: suggestAmmoId(store, gunId, ammo?.id) })}
       />
       <RecordPicker
         isRequired

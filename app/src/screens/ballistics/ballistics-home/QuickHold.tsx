@@ -1,9 +1,9 @@
 import { catchBallisticsFailure, computeHold, solveAtRange } from "@cloverleaf/core/ballistics";
 import { distanceYdSchema } from "@cloverleaf/core/schema";
-import { joinMetadata } from "@cloverleaf/core/units";
+import { createUnit, DEGREES_PER_CLOCK_HOUR, joinMetadata } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Banner, FieldRow, NumberInput } from "../../../components";
+import { Banner, FieldRow, NumberField, NumberInput } from "../../../components";
 import { useAccountValue, useUnits } from "../../../hooks";
 import {
   describeFailure,
@@ -15,10 +15,18 @@ import {
 } from "../../../services/ballistics";
 import { AngleUnitInput, HelpText, HoldReadout, LoadName, OutdatedVelocityBanner } from "../parts";
 import { useAngleUnit } from "../useBallisticsSetup";
+import type { ConditionsEditor } from "./useConditionsEditor";
 
-type Props = { load: SolvableLoad; areConditionsValid: boolean };
+/** The conditions that change from shot to shot. */
+const SHOT_FIELDS = [
+  { name: "weather.windMph", label: "Wind", unit: "wind" },
+  { name: "weather.windDirDeg", label: "O'clock", unit: createUnit("", 0, 1 / DEGREES_PER_CLOCK_HOUR) },
+  { name: "inclineDeg", label: "Incline", unit: createUnit("°") },
+] as const;
 
-export const QuickHold = ({ load, areConditionsValid }: Props): ReactNode => {
+type Props = { load: SolvableLoad; conditions: ConditionsEditor };
+
+export const QuickHold = ({ load, conditions: { editor, isValid: areConditionsValid } }: Props): ReactNode => {
   const units = useUnits();
   const [angleUnit] = useAngleUnit(load);
   const [distanceYd, setDistanceYd] = useAccountValue(HOLD_DISTANCE_YD);
@@ -49,11 +57,18 @@ export const QuickHold = ({ load, areConditionsValid }: Props): ReactNode => {
         <AngleUnitInput load={load} />
       </FieldRow>
       <HoldReadout hold={row ? computeHold(row, angleUnit, load.optic) : null} />
+      <View className="flex-row gap-3">
+        {SHOT_FIELDS.map((field) => (
+          <View key={field.name} className={field.unit === "wind" ? "flex-[4]" : "flex-[3]"}>
+            <NumberField control={editor.control} {...field} />
+          </View>
+        ))}
+      </View>
       <View>
-        <HelpText>{describeImpact()}</HelpText>
         <HelpText>
           {areConditionsValid ? `With ${formatWind(load.inputs, units)}, ${formatIncline(load.inputs, units)}` : " "}
         </HelpText>
+        <HelpText>{describeImpact()}</HelpText>
       </View>
       {solution?.failure?.code === "distance-unreachable" && (
         <Banner isWarning message={describeFailure(solution.failure, units)} />

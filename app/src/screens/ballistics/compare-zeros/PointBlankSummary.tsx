@@ -10,12 +10,15 @@ import { AppText, KeyNumber } from "../../../components";
 import { useUnits } from "../../../hooks";
 import { describePathHeight, getLevelZeroInputs, suggestZerosYd } from "../../../services/ballistics";
 
+/** Most ranges end here. */
+const MAX_SIGHT_IN_YD = 100;
+
 type Props = { zero: PointBlankZero; inputs: TrajectoryInputs };
 
 export const PointBlankSummary = ({ zero, inputs }: Props): ReactNode => {
   const units = useUnits();
   const formatDistance = (distanceYd: number): string => units.formatQuantity("distance", distanceYd);
-  const [sightInYd] = suggestZerosYd(inputs.zeroYd, units);
+  const [sightInYd] = suggestZerosYd(Math.min(inputs.zeroYd, MAX_SIGHT_IN_YD), units);
   const sightInRow = catchBallisticsFailure(() =>
     solveAtRange(getLevelZeroInputs(inputs, zero.farZeroYd), sightInYd),
   ).value;
