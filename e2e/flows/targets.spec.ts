@@ -1,3 +1,4 @@
+import sharp from "sharp";
 import { drawSampleTarget } from "../../server/src/demo/sample-target-image";
 import {
   expect,
@@ -103,6 +104,46 @@ test("acceptance 7: a group 1 in low at 100 yd on 0.25 MOA clicks needs Up 4", a
   await expect(getText(page, /within the group's own scatter/)).toHaveCount(0);
 });
 
+test("an upside-down photo of two bulls gives the clicks of the target as it hung", async ({ page, account }) => {
+  const optic = await account.insertRow("optics", { name: "Scope", clickValue: 0.1, clickUnit: "MIL" });
+  const gun = await account.insertRow("guns", { name: "Rifle", type: "rifle", opticId: optic.id });
+  await account.insertRow("trips", { date: "2026-05-01", distanceYd: 100, gunId: gun.id });
+  const aimPoints = [
+    { x: 2.25, y: 2.5 },
+    { x: 6.25, y: 7.5 },
+  ];
+  // Each group's centre is 1.8 in low and 0.72 in right, which is 0.5 and 0.2 MIL.
+  const holes = aimPoints.flatMap(({ x, y }) =>
+    [0.12, 0.72, 1.32].map((offsetIn) => ({ x: x + offsetIn, y: y + 1.8 })),
+  );
+  const rotatePoint = ({ x, y }) => ({ x: 8.5 - x, y: 11 - y });
+  await openTrip(page, account);
+  await addTargetPhoto(
+    page,
+    await sharp(await drawSampleTarget(aimPoints, holes, 0.308))
+      .rotate(180)
+      .toBuffer(),
+  );
+  await selectRadio(page, "Scale method", "Turned");
+  await tracePointerPath(page, [{ x: 1.75, y: 5.5 }, rotatePoint({ x: 0, y: 0 })]);
+  await tracePointerPath(page, [{ x: 6.75, y: 5.5 }, rotatePoint({ x: 8.5, y: 0 })]);
+  await selectRadio(page, "Paper side", "Letter short side");
+  // The Holes step must show the whole photo again.
+  await pressButton(page, "Zoom in");
+  await pressButton(page, "Next: Holes");
+  for (const hole of holes) await tracePointerPath(page, [rotatePoint(hole)]);
+  await pressButton(page, "Next: Groups");
+  for (const aimPoint of aimPoints) await tracePointerPath(page, [rotatePoint(aimPoint)]);
+  await pressButton(page, "Next: Result");
+  await pressButton(page, "Save analysis");
+
+  await pressButton(page, /^Target 1: 1: 1\.20 in/);
+  await expectValue(page, "Clicks to the aim point", "Up 5, Left 2");
+  await expectValue(page, "Correction", "Up 0.50, Left 0.20 MIL");
+  await expect(getText(page, "All 6 shots overlaid")).toBeVisible();
+  await expectValue(page, "Size", "1.20 in (1.15 MOA)");
+});
+
 test("a photo measured and printed offline reaches a second device", async ({
   page,
   context,
@@ -124,7 +165,7 @@ test("a photo measured and printed offline reaches a second device", async ({
     { x: 4.8, y: 8 },
   ];
   await chooseLibraryFile(page, await drawSampleTarget([AIM_POINT], holes, 0.308));
-  await selectRadio(page, "Scale method", "Angled: 4 corners");
+  await selectRadio(page, "Scale method", "Angled");
   const sheetCorners = createRectangle(0, 0, 8.5, 11);
   for (const [index, mark] of createRectangle(1.25, 1.75, 7.25, 9.25).entries())
     await tracePointerPath(page, [mark, sheetCorners[index]]);

@@ -12,7 +12,7 @@ export type GroupLayout = {
   aimPoint: ImagePoint | null;
   /** The two holes that the size spans; empty for one hole. */
   sizeLine: ImagePoint[];
-  /** Just above the holes and the aim point. */
+  /** Just above the holes and the aim point in the image, however the target is turned. */
   captionPoint: ImagePoint;
   /** The corners of a square that holds the holes, the aim point and the caption. */
   closeUpCorners: ImagePoint[];
@@ -33,11 +33,17 @@ export const computeGroupLayout = (
   const [x, y] = [(left + right) / 2, (bottom + top) / 2];
   const spanIn = Math.max(right - left, top - bottom);
   const radiusIn = spanIn / 2 + Math.max(MIN_MARGIN_IN, spanIn * MARGIN_FRACTION);
+  const outlinePoints = points.flatMap((point) =>
+    [-CAPTION_GAP_IN, CAPTION_GAP_IN].flatMap((gapIn) => [
+      convertToImage({ x: point.x + gapIn, y: point.y }),
+      convertToImage({ x: point.x, y: point.y + gapIn }),
+    ]),
+  );
   return {
     center: convertToImage(centroid),
     aimPoint: aimPoint && convertToImage(aimPoint),
     sizeLine: farthestPair?.map(convertToImage) ?? [],
-    captionPoint: convertToImage({ x, y: top + CAPTION_GAP_IN }),
+    captionPoint: { x: convertToImage({ x, y }).x, y: Math.min(...outlinePoints.map((point) => point.y)) },
     closeUpCorners: [-radiusIn, radiusIn].flatMap((offsetX) =>
       [-radiusIn, radiusIn].map((offsetY) => convertToImage({ x: x + offsetX, y: y + offsetY })),
     ),

@@ -1,5 +1,6 @@
+import { ANGLE_FRACTION_DIGITS, computeHold, formatCorrection } from "../ballistics";
 import { MISSING_VALUE_TEXT, type UnitFormatter } from "../units";
-import type { GroupMeasurement } from "./measure-group";
+import type { GroupInputs, GroupMeasurement } from "./measure-group";
 
 /** Returns "0.95 MOA" in the user's angular unit, or null for one hole or an unknown distance. */
 export const formatGroupAngle = (
@@ -35,6 +36,18 @@ export const formatGroupOffset = (
     ...formatAxis(offsetXIn, offsetXIn > 0 ? "right" : "left"),
   ];
   return parts.join(", ") || "On the aim point";
+};
+
+/** Returns "Up 0.95, Left 0.24 MOA" in the optic's unit, else the user's, or null without an aim point or a distance. */
+export const formatAngleCorrection = (
+  { offsetXIn, offsetYIn, distanceYd, clickUnit }: GroupMeasurement & Pick<GroupInputs, "distanceYd" | "clickUnit">,
+  units: UnitFormatter,
+): string | null => {
+  if (offsetXIn === null || offsetYIn === null || !distanceYd) return null;
+  const impact = { rangeYd: distanceYd, dropIn: offsetYIn, totalDriftIn: offsetXIn };
+  const hold = computeHold(impact, clickUnit ?? units.preferences.angle);
+  const axes = ["elevation", "windage"] as const;
+  return `${axes.map((axis) => formatCorrection(hold[axis], axis, ANGLE_FRACTION_DIGITS, units)).join(", ")} ${hold.unit}`;
 };
 
 /** Returns the correction to dial, "Up 3, Left 2" or "No change", or null when the clicks are unknown. */

@@ -15,6 +15,19 @@ test("scales both axes of a non-square image alike, with y up", () => {
   expect(mapping.computeHoleDiameterPx(0.308)).toBeCloseTo(30.8);
 });
 
+test.each([0, 5, 90, 180, 237])("level marks undo a rotation of the photo by %d°", (rollDeg) => {
+  const roll = (rollDeg * Math.PI) / 180;
+  const projectPoint = (rightIn, upIn) => ({
+    x: 0.5 + (80 * (rightIn * Math.cos(roll) + upIn * Math.sin(roll))) / IMAGE.widthPx,
+    y: 0.5 + (80 * (rightIn * Math.sin(roll) - upIn * Math.cos(roll))) / IMAGE.heightPx,
+  });
+  const scale = { start: projectPoint(-3, 1), end: projectPoint(2, 1), lengthIn: 5, isLevel: true };
+  const { mapping } = createTargetMapping({ ...IMAGE, scale });
+  const [aimPoint, hole] = [projectPoint(0, 0), projectPoint(0.5, -2)].map(mapping.convertToTarget);
+  expect({ x: hole.x - aimPoint.x, y: hole.y - aimPoint.y }).toEqual(matchPoint({ x: 0.5, y: -2 }));
+  expect(mapping.computeHoleDiameterPx(0.25)).toBeCloseTo(20);
+});
+
 test("undoes the projection of a pinhole camera at any yaw and roll", () => {
   const inches = fc.integer({ min: 0, max: 8 });
   const property = fc.property(

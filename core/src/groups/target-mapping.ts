@@ -88,9 +88,14 @@ export const createTargetMapping = (photo: PhotoGeometry): MappingResult => {
   }
 
   if (!scale || !(scale.lengthIn > 0)) return { mapping: null, failure: "no-scale" };
-  const markDistancePx = computeDistance(convertToPixels(photo, scale.start), convertToPixels(photo, scale.end));
+  const [start, end] = [convertToPixels(photo, scale.start), convertToPixels(photo, scale.end)];
+  const markDistancePx = computeDistance(start, end);
   if (markDistancePx < MIN_MARK_DISTANCE_PX) return { mapping: null, failure: "marks-too-close" };
-  const pxPerInch = markDistancePx / scale.lengthIn;
-  const targetToImage: Homography = [pxPerInch / photo.widthPx, 0, 0, 0, -pxPerInch / photo.heightPx, 1, 0, 0, 1];
+  // The pixels that one inch to the right on the target spans along each axis of the image.
+  const stepXPx = (scale.isLevel ? end.x - start.x : markDistancePx) / scale.lengthIn;
+  const stepYPx = (scale.isLevel ? end.y - start.y : 0) / scale.lengthIn;
+  const xRow = [stepXPx / photo.widthPx, stepYPx / photo.widthPx, 0] as const;
+  const yRow = [stepYPx / photo.heightPx, -stepXPx / photo.heightPx, 1] as const;
+  const targetToImage: Homography = [...xRow, ...yRow, 0, 0, 1];
   return createMapping(photo, targetToImage, { x: 0, y: 0 });
 };

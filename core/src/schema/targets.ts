@@ -29,7 +29,15 @@ export const targetPhotoSchema = imageRowSchema.extend({
   takenAt: timestampSchema,
   distanceYd: distanceYdSchema.nullish(),
   bulletDiameterIn: bulletDiameterInSchema.nullish(),
-  scale: z.object({ start: imagePointSchema, end: imagePointSchema, lengthIn: targetLengthInSchema }).nullish(),
+  scale: z
+    .object({
+      start: imagePointSchema,
+      end: imagePointSchema,
+      lengthIn: targetLengthInSchema,
+      /** `start` to `end` is left to right on the target. Otherwise the image is upright. */
+      isLevel: z.boolean().nullish(),
+    })
+    .nullish(),
   /** Corners of a sheet of known size, clockwise from the top left. Takes precedence over `scale`. */
   sheet: z
     .object({

@@ -21,7 +21,11 @@ export const MarkerLabel = ({ marker, layout, viewport }: Props): ReactNode => {
   const positionStyle = useAnimatedStyle(() => {
     const center = convertToViewPoint(layout, viewport.get(), { x, y });
     const offset = Math.SQRT1_2 * (diameter ? (diameter * layout.content.width * viewport.get().zoom) / 2 : ringRadius);
-    return { transform: [{ translateX: center.x + offset }, { translateY: center.y - offset }] };
+    // A label changes sides where the edge of the view would cut it.
+    const isLeft = offset > 0 && center.x + offset + width > layout.view.width && center.x <= layout.view.width;
+    const isBelow = offset > 0 && center.y - offset < FONT_SIZE && center.y >= 0;
+    const translateX = center.x + (isLeft ? -offset - width : offset);
+    return { transform: [{ translateX }, { translateY: center.y + (isBelow ? offset + FONT_SIZE : -offset) }] };
   });
   const left = kind === "caption" ? -width / 2 : 0;
   return (

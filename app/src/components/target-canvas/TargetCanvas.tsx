@@ -26,6 +26,8 @@ type Props = CanvasHandlers & {
   lines?: readonly CanvasLine[];
   /** The view zooms to these points whenever their bounds change. None shows the whole background. */
   focusPoints?: readonly ImagePoint[];
+  /** A change returns the view to `focusPoints`, undoing the user's zoom. */
+  focusKey?: string;
 };
 
 /** Fills its parent with a zoomable target and its markers. */
@@ -35,6 +37,7 @@ export const TargetCanvas = ({
   markers,
   lines = [],
   focusPoints = [],
+  focusKey,
   ...handlers
 }: Props): ReactNode => {
   useScanlineSuppression();
@@ -47,7 +50,10 @@ export const TargetCanvas = ({
   const { gesture, draggedId, dragPoint, lassoPath } = useCanvasGestures(layout, viewport, markers, handlers);
 
   const { x: focusX, y: focusY, zoom: focusZoom } = fitViewport(layout, focusPoints);
-  useEffect(() => viewport.set({ x: focusX, y: focusY, zoom: focusZoom }), [viewport, focusX, focusY, focusZoom]);
+  useEffect(
+    () => viewport.set({ x: focusX, y: focusY, zoom: focusZoom }),
+    [viewport, focusX, focusY, focusZoom, focusKey],
+  );
 
   /** Centres on the selected hole, because a gloved hand pans with difficulty. */
   const multiplyZoom = (factor: number): void => {

@@ -12,9 +12,12 @@ export type DraftHole = ImagePoint & Pick<Row<"impacts">, "id" | "source"> & { g
 export type DraftGroup = Pick<Row<"groups">, "id" | "aimPoint" | "stringId" | "clickValue" | "clickUnit">;
 export type ScaleLengths = { lengthIn: number | null; sheetWidthIn: number | null; sheetHeightIn: number | null };
 
+/** Two marks on an upright photo, two marks along a level line of the target, or the sheet's four corners. */
+export type ScaleMethod = "marks" | "level-marks" | "corners";
+
 /** The editor's unsaved state. `scaleMarks` and `corners` are null until the user has placed them. */
 export type AnalysisDraft = ScaleLengths & {
-  isSheetMode: boolean;
+  scaleMethod: ScaleMethod;
   scaleMarks: [ImagePoint, ImagePoint] | null;
   corners: SheetCorners | null;
   /** Null takes the value from the string or the trip. */
@@ -29,7 +32,7 @@ export type AnalysisDraft = ScaleLengths & {
 export const loadDraft = (logbook: LogbookReader, photo: Photo, defaultLengths: ScaleLengths): AnalysisDraft => {
   const { scale, sheet } = photo;
   return {
-    isSheetMode: sheet != null,
+    scaleMethod: sheet ? "corners" : scale?.isLevel ? "level-marks" : "marks",
     scaleMarks: scale ? [scale.start, scale.end] : null,
     lengthIn: scale?.lengthIn ?? defaultLengths.lengthIn,
     corners: sheet?.corners ?? null,
@@ -47,9 +50,11 @@ export const loadDraft = (logbook: LogbookReader, photo: Photo, defaultLengths: 
 };
 
 export const getAnalyzedFields = (draft: AnalysisDraft): AnalyzedFields => {
-  const { isSheetMode, scaleMarks, lengthIn, corners, sheetWidthIn: widthIn, sheetHeightIn: heightIn } = draft;
+  const { scaleMethod, scaleMarks, lengthIn, corners, sheetWidthIn: widthIn, sheetHeightIn: heightIn } = draft;
+  const [isSheetMode, isLevel] = [scaleMethod === "corners", scaleMethod === "level-marks"];
   return {
-    scale: !isSheetMode && scaleMarks && lengthIn ? { start: scaleMarks[0], end: scaleMarks[1], lengthIn } : null,
+    scale:
+      !isSheetMode && scaleMarks && lengthIn ? { start: scaleMarks[0], end: scaleMarks[1], lengthIn, isLevel } : null,
     sheet: isSheetMode && corners && widthIn && heightIn ? { corners, widthIn, heightIn } : null,
     distanceYd: draft.distanceYd,
     bulletDiameterIn: draft.bulletDiameterIn,

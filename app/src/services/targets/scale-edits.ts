@@ -29,11 +29,11 @@ const DEFAULT_CORNERS = [
 
 /** Returns the two scale marks or the four corners, at their default positions until they are placed. */
 export const listReferenceMarks = (draft: AnalysisDraft): readonly ImagePoint[] =>
-  draft.isSheetMode ? (draft.corners ?? DEFAULT_CORNERS) : (draft.scaleMarks ?? DEFAULT_SCALE_MARKS);
+  draft.scaleMethod === "corners" ? (draft.corners ?? DEFAULT_CORNERS) : (draft.scaleMarks ?? DEFAULT_SCALE_MARKS);
 
 export const moveReferenceMark = (draft: AnalysisDraft, markIndex: number, point: ImagePoint): AnalysisDraft => ({
   ...draft,
-  [draft.isSheetMode ? "corners" : "scaleMarks"]: listReferenceMarks(draft).map((mark, index) =>
+  [draft.scaleMethod === "corners" ? "corners" : "scaleMarks"]: listReferenceMarks(draft).map((mark, index) =>
     index === markIndex ? point : mark,
   ),
 });
@@ -53,14 +53,14 @@ export const isOutlineLandscape = (photo: PhotoSize, draft: AnalysisDraft): bool
 const FAILURE_MESSAGES: Record<Exclude<MappingFailure, "no-scale">, string> = {
   "marks-too-close": "Drag the two marks farther apart.",
   "corners-degenerate": "Drag each mark to its own corner of the sheet.",
-  "corners-crossed": "The corners are out of order. Put 1 at the top left and go clockwise.",
+  "corners-crossed": "The corners are out of order. Match each mark to the corner that it names.",
   "perspective-too-steep": "The angle is too steep. Check the corners, or take the photo more square-on.",
 };
 
 /** Returns what the user must do to get a scale. */
 export const describeScaleFailure = (draft: AnalysisDraft, failure: MappingFailure): string => {
   if (failure !== "no-scale") return FAILURE_MESSAGES[failure];
-  if (draft.isSheetMode) {
+  if (draft.scaleMethod === "corners") {
     return draft.corners ? "Enter the sheet's width and height." : "Drag the four marks to the sheet's corners first.";
   }
   return draft.scaleMarks

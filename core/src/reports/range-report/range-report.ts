@@ -1,4 +1,4 @@
-import { formatClickCorrection, formatGroupOffset, formatGroupSize } from "../../groups";
+import { formatClickCorrection, formatGroupOffset, formatGroupSize, overlayGroups } from "../../groups";
 import { countRounds } from "../../statistics";
 import { formatCalendarDate, formatWeather, joinMetadata, MISSING_VALUE_TEXT, type UnitFormatter } from "../../units";
 import { renderDocument, renderTable } from "../document";
@@ -71,8 +71,14 @@ const REPORT_STYLE = html`<style>
 const GROUP_HEADINGS = ["Group", "Holes", "Distance", "Size", "Mean radius", "Offset", "Clicks"];
 
 const renderTargetSection = (target: ReportTarget, targetIndex: number, units: UnitFormatter): Html => {
-  const rows = target.groups.map((group, index) => [
-    joinMetadata([String(index + 1), group.stringName]),
+  const groups = target.groups.map((group, index) => ({
+    ...group,
+    name: joinMetadata([String(index + 1), group.stringName]),
+  }));
+  const overlay = overlayGroups(groups);
+  if (overlay) groups.push({ ...groups[0]!, ...overlay, name: "All, overlaid" });
+  const rows = groups.map((group) => [
+    group.name,
     String(group.holeCount),
     units.formatQuantity("distance", group.distanceYd),
     formatGroupSize(group, units),
@@ -85,7 +91,7 @@ const renderTargetSection = (target: ReportTarget, targetIndex: number, units: U
     "Crosshair: aim point",
     "×: group centre",
     "Line: size, centre to centre",
-    target.groups.some((group) => group.isOffsetWithinScatter) && "* Offset is within the group's own scatter",
+    groups.some((group) => group.isOffsetWithinScatter) && "* Offset is within the group's own scatter",
   ]);
   return html`<section class="unbroken">
     <h2>Target ${targetIndex + 1}</h2>

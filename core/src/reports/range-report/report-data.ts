@@ -1,7 +1,8 @@
 import type { MeasuredGroup, PhotoGeometry } from "../../groups";
 import type { ImagePoint, Row } from "../../schema";
 
-export type ReportGroup = Omit<MeasuredGroup, "group"> & { stringName?: string };
+export type ReportGroup = Omit<MeasuredGroup, "group"> &
+  Pick<Row<"groups">, "clickValue" | "clickUnit"> & { stringName?: string };
 
 export type ReportString = Pick<Row<"shotStrings">, "distanceYd" | "chargeGr" | "unmeasuredRoundCount" | "notes"> & {
   name: string;

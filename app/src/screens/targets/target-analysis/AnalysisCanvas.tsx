@@ -32,6 +32,8 @@ export const AnalysisCanvas = ({ editor }: Props): ReactNode => {
         <TargetCanvas
           label="Target photo with its marks"
           background={{ kind: "photo", jpegBytes: jpegBytes ?? null, widthPx, heightPx }}
+          // A view left zoomed on a scale mark would hide the holes that were found.
+          focusKey={editor.step === "Scale" ? "scale" : "holes"}
           {...canvasProps}
         />
         {jpegBytes === null && (

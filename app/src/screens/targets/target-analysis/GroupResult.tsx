@@ -1,3 +1,4 @@
+import { formatAngleCorrection } from "@cloverleaf/core/groups";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { AppText, Banner, KeyNumber, ValueRow } from "../../../components";
@@ -69,6 +70,7 @@ export const GroupResult = ({ editor, group }: Props): ReactNode => {
   const { sizeIn, meanRadiusIn, centerUncertaintyIn, clickValue, clickUnit } = group;
   const sizeText = units.formatQuantity("length", sizeIn);
   const angleText = formatGroupAngle(group, units);
+  const correctionText = formatAngleCorrection(group, units);
   const textSize = useFittedSize(sizeText + (angleText ?? ""));
   return (
     <>
@@ -80,6 +82,7 @@ export const GroupResult = ({ editor, group }: Props): ReactNode => {
       )}
       <Correction editor={editor} group={group} />
       <View>
+        {correctionText !== null && <ValueRow label="Correction" value={correctionText} />}
         {group.aimPoint && <ValueRow label="Offset" value={formatGroupOffset(group, units)} />}
         {sizeIn !== null && (
           <>

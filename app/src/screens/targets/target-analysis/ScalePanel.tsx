@@ -11,6 +11,11 @@ const PAPERS = {
   a3: { name: "A3", shortIn: 297 / 25.4, longIn: 420 / 25.4 },
 };
 const SHEET_PRESETS = Object.values(PAPERS);
+const METHOD_OPTIONS = [
+  { value: "marks", label: "Upright" },
+  { value: "level-marks", label: "Turned" },
+  { value: "corners", label: "Angled" },
+] as const;
 
 type Props = { editor: AnalysisEditor };
 
@@ -69,7 +74,7 @@ const SheetInputs = ({ editor }: Props): ReactNode => {
       {isOrientationDoubtful && (
         <Banner
           isWarning
-          message={`The sheet looks ${isLandscape ? "wider than tall" : "taller than wide"} in the photo.`}
+          message={`The marked sheet looks ${isLandscape ? "wider than tall" : "taller than wide"}.`}
           action={{ label: "Swap width and height", onPress: () => setSides(sheetHeightIn, sheetWidthIn) }}
         />
       )}
@@ -89,13 +94,10 @@ export const ScalePanel = ({ editor }: Props): ReactNode => (
     <RadioInput
       isLabelHidden
       label="Scale method"
-      options={[
-        { value: "marks", label: "2 marks" },
-        { value: "corners", label: "Angled: 4 corners" },
-      ]}
-      value={editor.draft.isSheetMode ? "corners" : "marks"}
-      onChange={(method) => editor.setFields({ isSheetMode: method === "corners" })}
+      options={METHOD_OPTIONS}
+      value={editor.draft.scaleMethod}
+      onChange={(scaleMethod) => editor.setFields({ scaleMethod })}
     />
-    {editor.draft.isSheetMode ? <SheetInputs editor={editor} /> : <MarkInputs editor={editor} />}
+    {editor.draft.scaleMethod === "corners" ? <SheetInputs editor={editor} /> : <MarkInputs editor={editor} />}
   </>
 );

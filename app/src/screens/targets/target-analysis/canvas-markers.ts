@@ -50,7 +50,7 @@ export const createGroupOverlay = (
       lines.push({ points: sizeLine, isSelected });
       markers.push({ ...center, kind: "center", id: `${group.id}/center` });
     } else if (aimPoint) lines.push({ points: [center, { ...aimPoint, id: group.id }], isSelected });
-    if (aimPoint) markers.push({ ...aimPoint, kind: "aim", id: group.id, isDraggable: step === "Groups" });
+    if (aimPoint) markers.push({ ...aimPoint, kind: "aim", id: group.id, isDraggable: true });
     markers.push({ ...captionPoint, kind: "caption", id: `${group.id}/caption`, label, isSelected });
   });
   return { markers, lines };

@@ -17,17 +17,28 @@ import type { AnalysisEditor } from "./useAnalysisEditor";
 /** What the canvas shows in one step, what its gestures do, and an instruction that fits one line. */
 type StepCanvas = Omit<ComponentProps<typeof TargetCanvas>, "label" | "background"> & { instruction: string | null };
 
+/** The labels name sides of the target as it hung, which tell the mapping which way is up. */
+const SCALE_PROMPTS = {
+  marks: { instruction: "Drag marks to a known length", labels: [] },
+  "level-marks": { instruction: "Mark a line that hung level", labels: ["left", "right"] },
+  corners: {
+    instruction: "Drag marks to the sheet corners",
+    labels: ["top left", "top right", "bottom right", "bottom left"],
+  },
+};
+
 const createScaleCanvas = ({ draft, editDraft }: AnalysisEditor): StepCanvas => {
-  const { isSheetMode } = draft;
+  const isSheetMode = draft.scaleMethod === "corners";
+  const { instruction, labels } = SCALE_PROMPTS[draft.scaleMethod];
   const markers = listReferenceMarks(draft).map((point, index): CanvasMarker => ({
     ...point,
     id: String(index),
     kind: isSheetMode ? "corner" : "scale",
-    label: isSheetMode ? String(index + 1) : undefined,
+    label: labels[index],
     isDraggable: true,
   }));
   return {
-    instruction: isSheetMode ? "Drag marks to the sheet corners" : "Drag marks to a known length",
+    instruction,
     markers,
     lines: [{ points: markers, isClosed: isSheetMode }],
     onMoveMarker: (markerId, point) =>
@@ -95,6 +106,7 @@ const createResultCanvas = (editor: AnalysisEditor, mapping: TargetMapping, unit
   ...createGroupOverlay(editor, mapping, units),
   instruction: null,
   focusPoints: editor.selectedGroup && computeGroupLayout(editor.selectedGroup, mapping).closeUpCorners,
+  onMoveMarker: (groupId, aimPoint) => editor.editDraft((draft) => updateGroup(draft, groupId, { aimPoint })),
   onTap: (_point, marker) => {
     const groupId = findMarkerGroupId(editor, marker);
     if (groupId) editor.setSelectedId(groupId);
