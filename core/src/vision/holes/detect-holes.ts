@@ -1,7 +1,10 @@
-import { runInTimeSlices, type SliceOptions } from "../../scheduling";
+import { runInTimeSlices, type SlicedTask, type SliceOptions } from "../../scheduling";
 import type { PixelPoint, RgbaImage } from "../image";
-import { proposeBlobs } from "./blob-proposals";
-import { packImage, resampleGrid } from "./packed-image";
+import { runCascade } from "./cascade";
+import cascadeWeights from "./cascade-weights.json";
+import { computeConfidence, selectHoles } from "./hole-selection";
+import { packImage } from "./packed-image";
+import { compileNetwork, type Network } from "./quantized-network";
 
 /** Downscaling a photo until its holes are this wide loses no accuracy. Never upscale. */
 export const PREFERRED_HOLE_DIAMETER_PX = 24;
@@ -18,23 +21,32 @@ export type HoleDetectionOptions = SliceOptions & {
   expectedHoleCount?: number;
 };
 
-/** Returns the bullet holes in `image`, most confident first. */
-export const detectHoles = async (
+const networks: Network[] = [];
+
+function* findHoles(
   image: RgbaImage,
-  { holeDiameterPx, ...sliceOptions }: HoleDetectionOptions,
-): Promise<DetectedHole[]> => {
+  { holeDiameterPx, expectedHoleCount }: HoleDetectionOptions,
+): SlicedTask<DetectedHole[]> {
+  const { data, width, height } = image;
   if (!Number.isFinite(holeDiameterPx) || holeDiameterPx < MIN_HOLE_DIAMETER_PX) {
-    throw new RangeError(`holeDiameterPx must be at least ${MIN_HOLE_DIAMETER_PX}, received ${holeDiameterPx}`);
+    throw new RangeError(
+      `holeDiameterPx must be finite and at least ${MIN_HOLE_DIAMETER_PX}, received ${holeDiameterPx}`,
+    );
   }
-  const pitch = holeDiameterPx / 6;
-  const size = { width: Math.floor(image.width / pitch), height: Math.floor(image.height / pitch) };
-  const overview = resampleGrid(packImage(image), { left: 0, top: 0, pitch, ...size });
-  const proposals = await runInTimeSlices(proposeBlobs(overview), sliceOptions);
-  const holes: DetectedHole[] = [];
-  for (const proposal of proposals.sort((first, second) => second.contrast - first.contrast)) {
-    const [x, y] = [proposal.x * pitch, proposal.y * pitch];
-    if (holes.some((hole) => Math.hypot(hole.x - x, hole.y - y) < holeDiameterPx * 0.7)) continue;
-    holes.push({ x, y, confidence: Math.tanh(proposal.contrast * 5) });
+  if (![width, height].every((side) => Number.isInteger(side) && side > 0) || data.length !== width * height * 4) {
+    throw new RangeError(
+      `image must hold 4 bytes for each of at least 1 × 1 pixels, received ${data.length} bytes for ${width} × ${height}`,
+    );
   }
-  return holes;
-};
+  for (const [index, layers] of cascadeWeights.entries()) networks[index] ??= yield* compileNetwork(layers);
+  const candidates = yield* runCascade(packImage(image), holeDiameterPx, networks);
+  return selectHoles(candidates, expectedHoleCount).map(({ x, y, score }) => ({
+    x: Math.min(width, Math.max(0, x * holeDiameterPx)),
+    y: Math.min(height, Math.max(0, y * holeDiameterPx)),
+    confidence: computeConfidence(score),
+  }));
+}
+
+/** Returns the bullet holes in `image`, most confident first. Rejects with `CancellationError` once `signal` aborts. */
+export const detectHoles = (image: RgbaImage, options: HoleDetectionOptions): Promise<DetectedHole[]> =>
+  runInTimeSlices(findHoles(image, options), options);

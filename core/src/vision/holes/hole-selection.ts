@@ -1,0 +1,17 @@
+import type { Candidate } from "./blob-proposals";
+
+/** The logit that makes a candidate a hole. */
+export const ACCEPTANCE_SCORE = 0.5;
+
+/** An expected count lowers the bar by this much until it is reached, and raises it by as much afterwards. */
+const EXPECTED_COUNT_MARGIN = 2;
+
+/** Returns the holes among `candidates`, which must be sorted best first. */
+export const selectHoles = (candidates: readonly Candidate[], expectedHoleCount = 0): Candidate[] =>
+  candidates.filter(({ score }, rank) => {
+    const margin = expectedHoleCount > 0 ? EXPECTED_COUNT_MARGIN : 0;
+    return score > ACCEPTANCE_SCORE + (rank < expectedHoleCount ? -margin : margin);
+  });
+
+/** Maps a logit to the range 0 to 1, with 0.5 at the acceptance threshold. */
+export const computeConfidence = (score: number): number => 1 / (1 + Math.exp(ACCEPTANCE_SCORE - score));

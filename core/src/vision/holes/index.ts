@@ -1,0 +1,8 @@
+// The parts of the detector that its training program shares. The app uses `detectHoles` from the parent directory.
+export * from "./blob-proposals";
+export * from "./cascade";
+export * from "./cascade-stages";
+export * from "./packed-image";
+export * from "./patch-encoding";
+export * from "./patch-symmetries";
+export * from "./quantized-network";
