@@ -1,4 +1,4 @@
-import { baseRowSchema, idSchema, notesSchema, shortTextSchema, timestampSchema } from "./fields";
+import { baseRowSchema, idSchema, notesSchema, roundCountSchema, shortTextSchema, timestampSchema } from "./fields";
 import { imageRowSchema } from "./targets";
 
 export const gunPhotoSchema = imageRowSchema.extend({ gunId: idSchema, takenAt: timestampSchema });
@@ -13,5 +13,7 @@ export const barrelChangeSchema = baseRowSchema.extend({
   gunId: idSchema,
   installedAt: timestampSchema,
   name: shortTextSchema.nullish(),
+  /** The part of the gun's `initialRoundCount` that went through this barrel. */
+  unloggedRoundCount: roundCountSchema.nullish(),
   notes: notesSchema.nullish(),
 });

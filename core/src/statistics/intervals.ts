@@ -1,5 +1,5 @@
 import jStat from "jstat";
-import { mean, sampleStandardDeviation, sum, sumNthPowerDeviations } from "simple-statistics";
+import { mean, sampleStandardDeviation, sum } from "simple-statistics";
 
 /** Every interval has 95% confidence. */
 export const SIGNIFICANCE_LEVEL = 0.05;
@@ -45,14 +45,30 @@ export const estimateMean = (values: readonly number[]): IntervalEstimate | null
 
 export type PooledEstimate = IntervalEstimate & { degreesOfFreedom: number };
 
+export type SampleSpread = { valueCount: number; standardDeviation: number | null };
+
 /** Pools the variance of each sample about its own mean. Returns null unless a sample has 2 or more values. */
-export const estimatePooledStandardDeviation = (samples: readonly (readonly number[])[]): PooledEstimate | null => {
-  const usableSamples = samples.filter((values) => values.length > 1);
+export const poolStandardDeviations = (samples: readonly SampleSpread[]): PooledEstimate | null => {
+  const usableSamples = samples.filter(({ valueCount }) => valueCount > 1);
   if (usableSamples.length === 0) return null;
-  const degreesOfFreedom = sum(usableSamples.map((values) => values.length - 1));
-  const sumOfSquares = sum(usableSamples.map((values) => sumNthPowerDeviations(values, 2)));
+  const degreesOfFreedom = sum(usableSamples.map(({ valueCount }) => valueCount - 1));
+  const sumOfSquares = sum(
+    usableSamples.map((sample) => (sample.valueCount - 1) * (sample.standardDeviation ?? 0) ** 2),
+  );
   return { ...createChiSquareInterval(Math.sqrt(sumOfSquares / degreesOfFreedom), degreesOfFreedom), degreesOfFreedom };
 };
+
+/** Like `poolStandardDeviations`, from the values of each sample. */
+export const estimatePooledStandardDeviation = (samples: readonly (readonly number[])[]): PooledEstimate | null =>
+  poolStandardDeviations(
+    samples.map((values) => ({
+      valueCount: values.length,
+      standardDeviation: values.length > 1 ? sampleStandardDeviation(values) : null,
+    })),
+  );
+
+export const doIntervalsOverlap = (first: IntervalEstimate, second: IntervalEstimate): boolean =>
+  first.lower <= second.upper && second.lower <= first.upper;
 
 /** Returns the sample standard deviation of `values` with its chi-square interval, or null for fewer than 2 values. */
 export const estimateStandardDeviation = (values: readonly number[]): IntervalEstimate | null =>

@@ -1,0 +1,3 @@
+export * from "./comparison-text";
+export * from "./fired-loads";
+export * from "./load-results";
