@@ -6,10 +6,16 @@ import { useSession } from "../../hooks";
 import { AppText } from "../app-text/AppText";
 import { useScanlineSuppression } from "../scanlines/Scanlines";
 
-type Props = { fileRef: string; label: string; contentFit?: "cover" | "contain" };
+type Props = {
+  fileRef: string;
+  label: string;
+  contentFit?: "cover" | "contain";
+  /** Replaces the message about a missing file, which does not fit a thumbnail. */
+  fallback?: ReactNode;
+};
 
 /** Fills its parent with a logbook photo, which is downloaded first when this device lacks it. */
-export const StoredPhoto = ({ fileRef, label, contentFit = "cover" }: Props): ReactNode => {
+export const StoredPhoto = ({ fileRef, label, contentFit = "cover", fallback }: Props): ReactNode => {
   useScanlineSuppression();
   const { media } = useSession();
   const [lookup, setLookup] = useState<{ fileRef: string; uri: string | null } | null>(null);
@@ -38,11 +44,12 @@ export const StoredPhoto = ({ fileRef, label, contentFit = "cover" }: Props): Re
           style={StyleSheet.absoluteFill}
         />
       ) : null}
-      {uri === null && (
-        <AppText size="help" className="p-2 text-center">
-          Photo not on this phone yet
-        </AppText>
-      )}
+      {uri === null &&
+        (fallback ?? (
+          <AppText size="help" className="p-2 text-center">
+            Photo not on this phone yet
+          </AppText>
+        ))}
     </View>
   );
 };

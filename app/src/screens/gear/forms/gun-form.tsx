@@ -1,11 +1,12 @@
 import { gunSchema, roundCountSchema } from "@cloverleaf/core/schema";
-import { UNITS } from "@cloverleaf/core/units";
-import type { ReactNode } from "react";
+import { createUnit, UNITS } from "@cloverleaf/core/units";
+import { use, type ReactNode } from "react";
 import type { z } from "zod";
 import {
   CaliberField,
   CollapsibleSection,
   FieldRow,
+  FocusedFieldContext,
   NumberField,
   RadioField,
   RecordField,
@@ -20,6 +21,8 @@ import { formatClickValue, GUN_TYPE_OPTIONS } from "../gear-text";
 import { opticForm } from "./optic-form";
 import { convertRoundCount } from "./round-count";
 
+const ROUND_UNIT = createUnit("rounds");
+
 const TWIST_DIRECTION_OPTIONS = [
   { value: "R", label: "Right" },
   { value: "L", label: "Left" },
@@ -33,6 +36,7 @@ type GunValues = z.infer<typeof gunFormSchema>;
 
 const GunFields = ({ editor: { control } }: { editor: Editor<GunValues> }): ReactNode => {
   const units = useUnits();
+  const focusedField = use(FocusedFieldContext);
   return (
     <>
       <Section title="Gun">
@@ -78,6 +82,19 @@ const GunFields = ({ editor: { control } }: { editor: Editor<GunValues> }): Reac
           help="The total so far. Each string you end adds to it."
         />
       </Section>
+      <CollapsibleSection
+        title="Upkeep"
+        isInitiallyExpanded={focusedField === "cleaningIntervalRoundCount" || focusedField === "barrelLifeRoundCount"}
+      >
+        <NumberField
+          control={control}
+          name="cleaningIntervalRoundCount"
+          label="Clean every"
+          unit={ROUND_UNIT}
+          help="Leave blank for no reminder."
+        />
+        <NumberField control={control} name="barrelLifeRoundCount" label="Expected barrel life" unit={ROUND_UNIT} />
+      </CollapsibleSection>
       <CollapsibleSection title="More">
         <TextField control={control} name="notes" label="Notes" multiline />
       </CollapsibleSection>

@@ -1,6 +1,7 @@
 import { formatCount, joinMetadata } from "@cloverleaf/core/units";
-import { Artwork } from "../../../components";
 import { countTotalRounds } from "../../../services/round-counts";
+import { GunThumbnail } from "../../upkeep/gun-photos/GunThumbnail";
+import { listDueLabels } from "../../upkeep/upkeep-text";
 import type { GearTable } from "../gear-editor/GearEditorScreen";
 import { formatBallisticCoefficient, formatClickValue, getAmmoMetadata } from "../gear-text";
 import type { GearKind } from "./GearList";
@@ -14,11 +15,15 @@ export const GEAR_KINDS = {
     noun: "gun",
     artworkName: "rifle",
     emptyMessage: "Add a gun to count its rounds and work out its holds.",
-    describeRow: (gun, logbook) => ({
-      artwork: <Artwork name={gun.type} />,
-      metadata: [gun.caliber, logbook.getRow("optics", gun.opticId)?.name],
-      quantity: formatCount(countTotalRounds(logbook, "gunId", gun), "round"),
-    }),
+    describeRow: (gun, logbook) => {
+      const dueLabels = listDueLabels(logbook, gun);
+      return {
+        artwork: <GunThumbnail gun={gun} />,
+        metadata: [gun.caliber, logbook.getRow("optics", gun.opticId)?.name],
+        quantity: joinMetadata([formatCount(countTotalRounds(logbook, "gunId", gun), "round"), ...dueLabels]),
+        tag: dueLabels.length > 0 ? "Due" : undefined,
+      };
+    },
   }),
   Ammo: defineKind({
     table: "ammo",

@@ -2,7 +2,6 @@ import { joinMetadata } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import {
   AppText,
-  Artwork,
   Button,
   DangerZone,
   KeyNumber,
@@ -16,6 +15,10 @@ import {
 import { useLogbookQuery, useRow, useUnits, type ScreenProps } from "../../../hooks";
 import { countTotalRounds } from "../../../services/round-counts";
 import { RecentTrips } from "../../trips/trip-list/RecentTrips";
+import { GunPhotos } from "../../upkeep/gun-photos/GunPhotos";
+import { AddGunPhotoRow } from "../../upkeep/gun-photos/AddGunPhotoRow";
+import { listDueLabels } from "../../upkeep/upkeep-text";
+import { UpkeepRows } from "../../upkeep/UpkeepRows";
 import { formatClickValue, GUN_TYPE_LABELS } from "../gear-text";
 
 export const GunDetailScreen = ({ route, navigation }: ScreenProps<"GunDetail">): ReactNode => {
@@ -24,6 +27,7 @@ export const GunDetailScreen = ({ route, navigation }: ScreenProps<"GunDetail">)
   const optic = useRow("optics", gun?.opticId);
   const roundCount = useLogbookQuery((logbook) => (gun ? countTotalRounds(logbook, "gunId", gun) : 0), [gun]);
   const isDeleted = useLogbookQuery((logbook) => logbook.isDeleted("guns", route.params.gunId), [route.params.gunId]);
+  const isDue = useLogbookQuery((logbook) => gun !== undefined && listDueLabels(logbook, gun).length > 0, [gun]);
   if (!gun) return <MissingRecordScreen noun="gun" />;
 
   const editGun = (): void => navigation.navigate("GearEditor", { table: "guns", rowId: gun.id });
@@ -37,10 +41,15 @@ export const GunDetailScreen = ({ route, navigation }: ScreenProps<"GunDetail">)
       <RecordHeading
         title={gun.name}
         subtitle={joinMetadata([GUN_TYPE_LABELS[gun.type], gun.caliber])}
-        tag={isDeleted ? "Deleted" : undefined}
+        tag={isDeleted ? "Deleted" : isDue ? "Due" : undefined}
       />
-      <Artwork name={gun.type} size="large" />
+      <GunPhotos gun={gun} />
       <KeyNumber label="Rounds fired" value={String(roundCount)} />
+      <Section title="Records" isCompact>
+        <LinkRow label="Compare loads" onPress={() => navigation.navigate("CompareLoads", { gunId: gun.id })} />
+        <UpkeepRows gun={gun} />
+        <AddGunPhotoRow gun={gun} />
+      </Section>
       <Section title="Sights" isCompact>
         {optic ? (
           <>

@@ -81,6 +81,7 @@ export const TripListScreen = (): ReactNode => {
         searchLabel="Search trips"
         header={header}
         empty={tripCount > 0 ? noMatches : noTrips}
+        secondaryAction={{ label: "Statistics", onPress: () => navigation.navigate("Statistics") }}
         addAction={{ label: "New Trip", onPress: () => navigation.navigate("TripEditor", {}) }}
       />
     </Screen>

@@ -1,0 +1,33 @@
+import { formatCount } from "@cloverleaf/core/units";
+import type { ReactNode } from "react";
+import { AppText, Banner, EmptyMessage, Section } from "../../../components";
+import { useLogbookQuery, useUnits } from "../../../hooks";
+import { describeRanking, rankByVelocitySpread, type FiredLoads } from "../../../services/load-comparison";
+import { IntervalRanking } from "./IntervalRanking";
+
+export const VelocityComparison = ({ loads }: FiredLoads): ReactNode => {
+  const units = useUnits();
+  const results = useLogbookQuery((logbook) => rankByVelocitySpread(logbook, loads), [loads]);
+  if (results.length === 0)
+    return (
+      <EmptyMessage title="No velocities yet" message="Record a string of two or more velocities, and name its ammo." />
+    );
+
+  return (
+    <Section title="Pooled SD">
+      <Banner message={describeRanking(results, "lowest SD")} />
+      <IntervalRanking
+        results={results}
+        symbol={units.getUnit("velocitySpread").symbol}
+        formatValue={(value) => units.formatValue("velocitySpread", value)}
+        describeResult={({ averageFps, velocityCount, stringCount }) =>
+          `Avg ${units.formatQuantity("velocity", averageFps)} • ${formatCount(velocityCount, "shot")} in ${formatCount(stringCount, "string")}`
+        }
+      />
+      <AppText size="help" tone="secondary">
+        Each bar spans the 95% interval of the true SD. Strings are pooled about their own averages, so changes between
+        days add nothing.
+      </AppText>
+    </Section>
+  );
+};
