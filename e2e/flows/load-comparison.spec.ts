@@ -33,11 +33,11 @@ test("two loads are compared by pooled SD, mean radius and temperature", async (
   await selectTab(page, "Gear");
   await pressButton(page, /^Tikka/);
   await pressButton(page, "Compare loads");
-  await expectValue(page, "Match", "10.0 fps, 95%: 6.4 to 22.0 • Avg 2710 fps • 9 shots in 3 strings");
+  await expectValue(page, "Match", "10.0 fps, 95% interval: 6.4 to 22.0, Avg 2710 fps • 9 shots in 3 strings");
   await expect(getText(page, "Match has the lowest SD, but its interval overlaps with Surplus.")).toBeVisible();
 
   await selectTab(page, "Groups");
-  await expectValue(page, "Surplus", "1.02 MOA, 95%: 0.77 to 1.51 • 12 shots in 3 groups • 100 to 300 yd");
+  await expectValue(page, "Surplus", "1.02 MOA, 95% interval: 0.77 to 1.51, 12 shots in 3 groups • 100 to 300 yd");
   await expect(getText(page, "Match has the smallest mean radius, and its interval overlaps no other.")).toBeVisible();
   await expect(page.getByRole("img", { name: "Composite of Match: 12 shots" })).toBeVisible();
 

@@ -74,7 +74,7 @@ test("a cleaning between two strings falls due as rounds are fired, and the supp
   await selectRadio(page, "When that day", "After 20 rounds");
   await pressButton(page, "Save cleaning");
   await expectValue(page, "Rounds since cleaning", "28");
-  await expect(getButton(page, "1 Jun 2026, After 1020 rounds")).toBeVisible();
+  await expect(getButton(page, "1 Jun 2026, First logged, at 1020 rounds")).toBeVisible();
   await pressButton(page, "Clean every: Not set");
   await fillFields(page, { "Clean every": "30" });
   await pressButton(page, "Save gun");

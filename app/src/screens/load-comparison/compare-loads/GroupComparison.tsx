@@ -51,8 +51,8 @@ export const GroupComparison = ({ loads, ambiguousGroupCount }: FiredLoads): Rea
               describeResult={describeResult}
             />
             <AppText size="help" tone="secondary">
-              Each bar spans the 95% interval. Groups are compared as angles, though wind and velocity spread add more
-              at long range. The radius is about the true centre, so it reads higher than on a small group.
+              Groups are compared as angles, though wind and velocity spread add more at long range. The radius is about
+              the true centre, so it reads higher than on a small group.
             </AppText>
           </Section>
           <CompositePlots results={results} />

@@ -27,13 +27,13 @@ export const IntervalRanking = <Result extends RankedLoad>({
   const renderResult = (result: Result): ReactNode => {
     const { value, lower, upper } = result.estimate;
     const valueText = `${formatValue(value)} ${symbol}`;
-    const detailText = `95%: ${formatValue(lower)} to ${formatValue(upper)} • ${describeResult(result)}`;
+    const detailLines = [`95% interval: ${formatValue(lower)} to ${formatValue(upper)}`, describeResult(result)];
     return (
       <View
         key={result.load.id}
         accessible
         role="group"
-        aria-label={`${result.load.name}: ${valueText}, ${detailText}`}
+        aria-label={`${result.load.name}: ${valueText}, ${detailLines.join(", ")}`}
         className="gap-1"
       >
         <View className="flex-row gap-3">
@@ -50,7 +50,7 @@ export const IntervalRanking = <Result extends RankedLoad>({
           <View className="absolute inset-y-0 -ml-1 w-2 bg-foreground" style={{ left: getOffset(value) }} />
         </View>
         <AppText size="help" tone="secondary">
-          {detailText}
+          {detailLines.join("\n")}
         </AppText>
       </View>
     );

@@ -25,8 +25,7 @@ export const VelocityComparison = ({ loads }: FiredLoads): ReactNode => {
         }
       />
       <AppText size="help" tone="secondary">
-        Each bar spans the 95% interval of the true SD. Strings are pooled about their own averages, so changes between
-        days add nothing.
+        Strings are pooled about their own averages, so changes between days add nothing.
       </AppText>
     </Section>
   );

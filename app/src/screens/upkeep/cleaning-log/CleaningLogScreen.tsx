@@ -15,11 +15,13 @@ export const CleaningLogScreen = ({ route, navigation }: ScreenProps<"CleaningLo
   return (
     <Screen title="Cleaning" isScrollable={false}>
       <CardList
-        items={spans.flatMap(({ nextEvent, roundCount }) => (nextEvent ? { ...nextEvent, roundCount } : []))}
-        describeItem={({ cleanedAt, notes, roundCount }) => ({
+        items={spans.flatMap(({ event, nextEvent, roundCount }) =>
+          nextEvent ? { ...nextEvent, roundCount, isFirst: !event } : [],
+        )}
+        describeItem={({ cleanedAt, notes, roundCount, isFirst }) => ({
           title: formatEventDate(cleanedAt),
           metadata: [notes],
-          quantity: `After ${formatCount(roundCount, "round")}`,
+          quantity: `${isFirst ? "First logged, at" : "After"} ${formatCount(roundCount, "round")}`,
         })}
         onPressItem={({ id }) => navigation.navigate("CleaningEditor", { gunId, rowId: id })}
         header={
