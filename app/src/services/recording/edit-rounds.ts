@@ -1,3 +1,4 @@
+import type { Row } from "@cloverleaf/core/schema";
 import type { LogbookReader, Transaction } from "../store";
 import { createRoundEditor } from "./round-editor";
 import { listTripHits, type Hit, type Shot, type ShotString } from "./trip-rounds";
@@ -11,8 +12,13 @@ export const deleteRound = (transaction: Transaction, logbook: LogbookReader, sh
 };
 
 /** Deletes `hit`. Its shot stays unless the hit was the only record of that round. */
-export const deleteHit = (transaction: Transaction, logbook: LogbookReader, tripId: string, hit: Hit): void => {
-  const shot = createRoundEditor(transaction, logbook, tripId).getShot(hit);
+export const deleteHit = (
+  transaction: Transaction,
+  logbook: LogbookReader,
+  tripId: string,
+  hit: Row<"impacts">,
+): void => {
+  const shot = hit.shotId ? createRoundEditor(transaction, logbook, tripId).getShot(hit) : undefined;
   if (shot?.isHitOnly) transaction.deleteRow("shots", shot);
   transaction.deleteRow("impacts", hit);
 };

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { correctPairing, deleteHit, deleteRound, moveAimPoint } from ".";
-import { listStringGroups } from "../targets";
+import { listStringGroups, loadDraft, saveDraft } from "../targets";
 import { advanceTime, createWatchedFixture } from "./test-support/recorder-fixture";
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2026, 4, 1, 12) }));
@@ -97,6 +97,17 @@ test("pairings are merged, swapped and split, and deletions keep the count right
   expect([listRounds(shotString), listHits()]).toEqual([[[2700, null]], []]);
 });
 
+test("deleting camera hits in Target analysis keeps the velocities and deletes the hit-only rounds", async () => {
+  const { store, write, fireShot, getPhoto, listRounds, shotString } = await createWatchedFixture();
+  await fireShot(2700, 0.1);
+  await fireShot(2710, 0.2);
+  await fireShot(undefined, 0.3);
+  const base = loadDraft(store, getPhoto(), {});
+  const draft = { ...base, holes: base.holes.filter(({ x }) => x === 0.1) };
+  write((transaction) => saveDraft(transaction, store, getPhoto(), base, draft));
+  expect(listRounds(shotString).flat()).toEqual([2700, 0.1, 2710, null]);
+});
+
 test("every physical shot is one round and one hit, whatever was dropped, typed or marked", async () => {
   const stepArbitrary = fc.record({
     isBluetoothUp: fc.boolean(),
@@ -104,7 +115,7 @@ test("every physical shot is one round and one hit, whatever was dropped, typed 
     isTyped: fc.boolean(),
     isMarked: fc.boolean(),
   });
-  const modelArbitrary = fc.constantFrom("athlon-rangecraft", "blipr", "fx-true-ballistic");
+  const modelArbitrary = fc.constantFrom("athlon-rangecraft", "blipr", "fx-true-ballistic", "fx-pocket-pro");
   await fc.assert(
     fc.asyncProperty(modelArbitrary, fc.array(stepArbitrary, { minLength: 1, maxLength: 6 }), async (model, steps) => {
       jest.clearAllTimers();

@@ -1,4 +1,4 @@
-import type { RowFields } from "@cloverleaf/core/schema";
+import type { Row, RowFields } from "@cloverleaf/core/schema";
 import type { LogbookReader, Transaction } from "../store";
 import { ensureSheetGroup } from "./sheet-groups";
 import { getHitStringId, listTripHits, type Hit, type Shot } from "./trip-rounds";
@@ -11,7 +11,7 @@ export type RoundEditor = {
   /** Returns the shots that satisfy `predicate`, in firing order. */
   listShots(predicate: (shot: Shot) => unknown): Shot[];
   listHits(predicate: (hit: Hit) => unknown): Hit[];
-  getShot(hit: Hit): Shot | undefined;
+  getShot(hit: Row<"impacts">): Shot | undefined;
   getHit(shot: Shot): Hit | undefined;
   saveShot(fields: RowFields<"shots">, shotId?: string): Shot;
   deleteShot(shot: Shot): void;
@@ -23,7 +23,7 @@ export type RoundEditor = {
   addHitOnlyShot(hit: Hit, stringId: string): Hit;
 };
 
-const getRoundShotId = (hit: Hit): string => hit.shotId ?? hit.countedShotId ?? "";
+const getRoundShotId = (hit: Row<"impacts">): string => hit.shotId ?? hit.countedShotId ?? "";
 
 export const createRoundEditor = (transaction: Transaction, logbook: LogbookReader, tripId: string): RoundEditor => {
   const shotsById = new Map<string, Shot>();

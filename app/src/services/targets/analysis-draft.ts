@@ -1,5 +1,6 @@
 import type { ImagePoint, Row, RowFields } from "@cloverleaf/core/schema";
 import { pickChangedValues } from "../../validation/changed-values";
+import { deleteHit } from "../recording/edit-rounds";
 import type { LogbookReader, Transaction } from "../store";
 import { measureTarget, type LoggedGroup } from "./logged-groups";
 import { getClickSize } from "./target-setup";
@@ -102,7 +103,7 @@ export const saveDraft = (
   for (const row of logbook.listChildRows("impacts", photoId)) {
     const [baseHole, hole] = [baseHoles.get(row.id), holes.get(row.id)];
     if (baseHole && hole) transaction.updateRow("impacts", row, pickChangedValues(hole, baseHole));
-    else if (baseHole) transaction.deleteRow("impacts", row);
+    else if (baseHole) deleteHit(transaction, logbook, photo.tripId, row);
   }
   for (const hole of draft.holes) {
     if (!baseHoles.has(hole.id)) transaction.insertRow("impacts", { ...hole, photoId }, hole.id);
