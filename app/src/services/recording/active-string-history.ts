@@ -5,6 +5,7 @@ import type { KeyValueStorage } from "../platform";
 import type { LogbookReader } from "../store";
 import { defineStoredValue, openStoredValue } from "../stored-value";
 import { ACTIVE_STRING_ID } from "../trips";
+import { ignoreWriteFailure } from "./ignore-write-failure";
 
 const MAX_ENTRY_COUNT = 200;
 
@@ -14,28 +15,30 @@ const ACTIVATIONS = defineStoredValue(
   [],
 );
 
+const LAST_CONNECTED_AT = defineStoredValue("chronographConnectedAt", z.number(), 0);
+
 /** Remembers when each string was active, so that a shot reported late joins the string that it was fired in. */
 export type ActiveStringHistory = {
   startTracking(): Unsubscribe;
   /** Returns the string that was active at `time`, by default the current one, provided that it is recording. */
   findRecordingString(time?: number): Row<"shotStrings"> | undefined;
-  hasChangedSince(time: number): boolean;
+  /** Records that the chronograph was connected until now. */
+  recordConnection(): void;
+  hasChangedSinceConnection(): boolean;
 };
 
 export const createActiveStringHistory = (logbook: LogbookReader, storage: KeyValueStorage): ActiveStringHistory => {
   const activeStringId = openStoredValue(storage, ACTIVE_STRING_ID);
   const storedActivations = openStoredValue(storage, ACTIVATIONS);
+  const storedConnectedAt = openStoredValue(storage, LAST_CONNECTED_AT);
+  let connectedAt = storedConnectedAt.getState();
   // Newest first.
   let activations = storedActivations.getState();
 
   const recordActivation = (stringId: string | null): void => {
     if (stringId === (activations[0]?.stringId ?? null)) return;
     activations = [{ stringId, activatedAt: Date.now() }, ...activations].slice(0, MAX_ENTRY_COUNT);
-    try {
-      storedActivations.setValue(activations);
-    } catch {
-      // While the storage is full, the copy in memory serves this launch.
-    }
+    ignoreWriteFailure(() => storedActivations.setValue(activations));
   };
 
   return {
@@ -48,6 +51,10 @@ export const createActiveStringHistory = (logbook: LogbookReader, storage: KeyVa
       const shotString = logbook.getRow("shotStrings", activation?.stringId);
       return shotString?.state === "recording" ? shotString : undefined;
     },
-    hasChangedSince: (time) => (activations[0]?.activatedAt ?? 0) > time,
+    recordConnection: () => {
+      connectedAt = Date.now();
+      ignoreWriteFailure(() => storedConnectedAt.setValue(connectedAt));
+    },
+    hasChangedSinceConnection: () => (activations[0]?.activatedAt ?? 0) > connectedAt,
   };
 };

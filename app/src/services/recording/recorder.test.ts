@@ -1,4 +1,4 @@
-import { assignShots, getHitOffset } from ".";
+import { assignShots, deleteHit, getHitOffset } from ".";
 import { listStringGroups } from "../targets";
 import { advanceTime, createRecorderFixture, createWatchedFixture } from "./test-support/recorder-fixture";
 
@@ -16,7 +16,7 @@ test("a reading joins the active string only while it records, and can be assign
   expect(listRounds(null).flat()).toEqual([2600, null, 2800, null]);
 
   const [firstShot, secondShot] = store.listChildRows("shots", null);
-  expect(write((transaction) => assignShots(transaction, store, [firstShot], shotString.id)).state).toBe("recording");
+  expect(write((transaction) => assignShots(transaction, store, [firstShot], shotString.id)).state).toBe("ended");
   const newString = write((transaction) => assignShots(transaction, store, [secondShot], null));
   expect(newString.tripId).toBe(shotString.tripId);
   expect([shotString, newString, null].map((owner) => listRounds(owner).length)).toEqual([2, 1, 0]);
@@ -37,6 +37,43 @@ test.each([
   await advanceTime(15_000);
   expect([firstString, secondString, null].map((owner) => listRounds(owner).length)).toEqual(expectedCounts);
 });
+
+test.each([
+  ["goes to no string when the active one changed during the outage", true, 1],
+  ["joins the string that was active throughout", false, 0],
+])("after a restart, a shot without a time %s", async (_name, isStringChanged, expectedCount) => {
+  const { bluetooth, fireShot, startString, restartApp, listRounds } = await createRecorderFixture("blipr");
+  const firstString = startString();
+  await fireShot(2690);
+  bluetooth.dropLink();
+  await fireShot(2700);
+  if (isStringChanged) startString();
+  await advanceTime(1000);
+  await restartApp();
+  bluetooth.restoreLink();
+  await advanceTime(15_000);
+  expect([listRounds(firstString).length, listRounds(null).length]).toEqual([2 - expectedCount, expectedCount]);
+});
+
+test.each(["athlon-rangecraft", "blipr"])(
+  "shots from %s that another phone recorded stay as they are",
+  async (model) => {
+    const { deviceStorage, bluetooth, fireShot, startString, endString, restartApp, listRounds } =
+      await createRecorderFixture(model);
+    const secondPhoneEntries = deviceStorage.getAllKeys().map((key) => [key, deviceStorage.getString(key)]);
+    const shotString = startString();
+    await fireShot(2700);
+    await fireShot(2710);
+    endString(shotString);
+    bluetooth.dropLink();
+    await fireShot(2720);
+    for (const [key, value] of secondPhoneEntries) deviceStorage.set(key, value);
+    bluetooth.restoreLink();
+    await restartApp();
+    expect(listRounds(shotString).flat()).toEqual([2700, null, 2710, null]);
+    expect(listRounds(null)).toEqual([[2720, null]]);
+  },
+);
 
 test("resuming reconnects both devices at once and pairs the missed shot", async () => {
   const { bluetooth, fireShot, setLifecycleState, listRounds, shotString } = await createWatchedFixture();
@@ -70,6 +107,36 @@ test("a restart resumes the sheet without repeating its holes", async () => {
   range.isCameraLinkUp = true;
   await restartApp();
   expect(listRounds(shotString).flat()).toEqual([2700, 0.3, 2710, 0.31]);
+});
+
+test("a restart does not repeat a hole whose hit was deleted or moved", async () => {
+  const { store, write, trip, fireShot, restartApp, listRounds, listHits, shotString } = await createWatchedFixture();
+  await fireShot(undefined, 0.8);
+  write((transaction) => deleteHit(transaction, store, trip.id, listHits()[0]));
+  await fireShot(2700, 0.3);
+  write((transaction) => transaction.updateRow("impacts", listHits()[0], { x: 0.35 }));
+  await restartApp();
+  expect(listRounds(shotString)).toEqual([[2700, 0.35]]);
+});
+
+test("after a restart on a fresh target, a hole beside the position of an old one is a hit", async () => {
+  const { range, fireShot, restartApp, listRounds, shotString } = await createWatchedFixture();
+  await fireShot(undefined, 0.3);
+  range.holes = [];
+  await restartApp();
+  await fireShot(undefined, 0.31);
+  expect(listRounds(shotString).flat()).toEqual([null, 0.3, null, 0.31]);
+});
+
+test("a fresh target that is hung before End string does not replace the picture of the holes", async () => {
+  const { range, images, fireShot, endString, getPhoto, shotString } = await createWatchedFixture();
+  await fireShot(2700, 0.3, 60_000);
+  await fireShot(undefined, 0.4, 60_000);
+  range.holes = [];
+  await advanceTime(60_000);
+  endString(shotString);
+  await advanceTime(1000);
+  expect(images.get(getPhoto().fileRef)).toEqual(Uint8Array.of(2));
 });
 
 test("ending a string saves the last frame with its marks moved along, and the last string stops the camera", async () => {

@@ -10,6 +10,7 @@ import { createCameraWatcher, type CameraWatcher } from "./camera-watcher";
 import { recordCameraHits, type FrameHoles } from "./record-camera-hits";
 import { recordReadings, type Reading } from "./record-reading";
 import type { ShotString } from "./trip-rounds";
+import { isShotLogged } from "./unassigned-shots";
 
 /** A chronograph's clock counts whole seconds, and is set to the second. */
 const DEVICE_CLOCK_TOLERANCE_MS = 2_000;
@@ -41,7 +42,6 @@ export const createRecorder = (
   const history = createActiveStringHistory(store, session.storage);
   const cameraLink = createCameraLink(services);
   const listeners = new Set<(event: RecorderEvent) => void>();
-  let disconnectedAt = Date.now();
 
   const emitEvent = (event: RecorderEvent): void => listeners.forEach((listener) => listener(event));
   const reportCameraFailure = (error: unknown): void => emitEvent({ kind: "camera-failed", error });
@@ -50,16 +50,19 @@ export const createRecorder = (
     if (timeSource === "device-clock")
       return history.findRecordingString(firedAt) ?? history.findRecordingString(firedAt + DEVICE_CLOCK_TOLERANCE_MS);
     // A shot without a time could belong to any string that was active during the outage.
-    if (timeSource === "estimated" && history.hasChangedSince(disconnectedAt)) return undefined;
+    if (timeSource === "estimated" && history.hasChangedSinceConnection()) return undefined;
     return history.findRecordingString();
   };
 
   const handleReading: ShotListener = (velocityFps, details) => {
     const { shotId: id, firedAt, timeSource } = details;
+    const isRecovered = timeSource !== "live";
+    // Another phone may have recorded the shot. Saving it again would take it out of its string.
+    if (isRecovered && isShotLogged(store, id)) return;
+    if (!isRecovered) history.recordConnection();
     const reading: Reading = { id, firedAt, velocityFps, source: "chrono" };
     if (timeSource === "estimated") reading.isTimeEstimated = true;
     const shotString = findReadingString(details);
-    const isRecovered = timeSource !== "live";
     try {
       store.commit("Record shot", (transaction) => {
         if (shotString) recordReadings(transaction, store, shotString, [reading], { isDelayed: isRecovered });
@@ -109,7 +112,7 @@ export const createRecorder = (
         cameraWatcher.startTracking(),
         chronograph.onShot(handleReading),
         chronograph.state.subscribe((_state, previous) => {
-          if (previous.connectionState === "connected") disconnectedAt = Date.now();
+          if (previous.connectionState === "connected") history.recordConnection();
         }),
         services.lifecycle.onStateChange(handleLifecycleChange),
         chronograph.disconnectDevice,

@@ -13,6 +13,16 @@ export const listAssignableStrings = (logbook: LogbookReader): ShotString[] =>
     .slice(0, MAX_TRIP_COUNT)
     .flatMap(({ id }) => listTripStrings(logbook, id).reverse());
 
+/** Searches the unassigned shots and the latest trips, because shots are loaded by string. */
+export const isShotLogged = (logbook: LogbookReader, shotId: string): boolean => {
+  const stringIds = listTripsNewestFirst(logbook)
+    .slice(0, MAX_TRIP_COUNT)
+    .flatMap((trip) => logbook.listChildRows("shotStrings", trip.id).map(({ id }) => id));
+  return [null, ...stringIds].some((stringId) =>
+    logbook.listChildRows("shots", stringId).some(({ id }) => id === shotId),
+  );
+};
+
 const startStringOnDate = (transaction: Transaction, logbook: LogbookReader, date: string): ShotString => {
   const trip =
     listTripsNewestFirst(logbook).find((candidate) => candidate.date === date && !candidate.isClosed) ??
@@ -21,8 +31,8 @@ const startStringOnDate = (transaction: Transaction, logbook: LogbookReader, dat
 };
 
 /**
- * Moves `shots` into a string, which is reopened if it has ended. A null `stringId` starts a string in the open trip of
- * the day on which they were fired, and creates that trip if necessary.
+ * Moves `shots` into a string, recording or ended. A null `stringId` starts a string in the open trip of the day on
+ * which they were fired, and creates that trip if necessary.
  */
 export const assignShots = (
   transaction: Transaction,
@@ -30,10 +40,9 @@ export const assignShots = (
   shots: readonly Shot[],
   stringId: string | null,
 ): ShotString => {
-  const chosenString = logbook.getRow("shotStrings", stringId);
-  const shotString = chosenString
-    ? transaction.updateRow("shotStrings", chosenString, { state: "recording" })
-    : startStringOnDate(transaction, logbook, getCalendarDate(shots.at(-1)?.firedAt ?? Date.now()));
+  const shotString =
+    logbook.getRow("shotStrings", stringId) ??
+    startStringOnDate(transaction, logbook, getCalendarDate(shots.at(-1)?.firedAt ?? Date.now()));
   recordReadings(transaction, logbook, shotString, shots, { isDelayed: true });
   return shotString;
 };

@@ -13,9 +13,9 @@ export const StringChooser = ({ onChoose, onClose }: Props): ReactNode => {
   const units = useUnits();
   const shotStrings = useLogbookQuery((logbook) => listAssignableStrings(logbook), []);
   const describeChoice = (shotString: ShotString): CardContent => {
-    const { metadata = [], tag = "Reopens", ...content } = describeString(store, shotString, units);
+    const { metadata = [], ...content } = describeString(store, shotString, units);
     const trip = store.getRow("trips", shotString.tripId);
-    return { ...content, tag, metadata: [trip && formatCalendarDate(trip.date), ...metadata] };
+    return { ...content, metadata: [trip && formatCalendarDate(trip.date), ...metadata] };
   };
   return (
     <ScreenModal label="Assign to" onClose={onClose}>

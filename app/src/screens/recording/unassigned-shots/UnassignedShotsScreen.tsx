@@ -3,8 +3,11 @@ import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { AppText, Button, ButtonRow, Checkbox, EmptyMessage, Screen } from "../../../components";
-import { useChildRows, useCommit, useSession, useUnits, type ScreenProps } from "../../../hooks";
+import { useAccountValue, useChildRows, useCommit, useSession, useUnits, type ScreenProps } from "../../../hooks";
+import { getStockWarnings } from "../../../services/inventory";
 import { assignShots } from "../../../services/recording";
+import { ACTIVE_STRING_ID } from "../../../services/trips";
+import { showStockWarnings } from "../../reloading/stock/stock-text";
 import { formatShotVelocity } from "../recording-text";
 import { StringChooser } from "./StringChooser";
 
@@ -12,6 +15,7 @@ export const UnassignedShotsScreen = ({ navigation }: ScreenProps<"UnassignedSho
   const { store } = useSession();
   const units = useUnits();
   const commit = useCommit();
+  const [activeStringId] = useAccountValue(ACTIVE_STRING_ID);
   const shots = useChildRows("shots", null);
   // A reading that arrives while the screen is open starts unselected, so that it is not discarded unseen.
   const [selectedIds, setSelectedIds] = useState(() => new Set(shots.map(({ id }) => id)));
@@ -27,15 +31,22 @@ export const UnassignedShotsScreen = ({ navigation }: ScreenProps<"UnassignedSho
     });
   const assignToString = (stringId: string | null): void => {
     setIsChoosing(false);
-    const assignment = commit(
+    // Undoing a new string would delete it with the shots that it has received since.
+    const shotString = commit(
       "Assign readings",
       (transaction) => assignShots(transaction, store, selectedShots, stringId),
       {
-        undoMessage: `Assigned ${countText}`,
+        undoMessage: stringId === null ? undefined : `Assigned ${countText}`,
       },
-    );
-    if (assignment && selectedShots.length === shots.length)
-      navigation.popTo("LiveString", { stringId: assignment.result.id });
+    )?.result;
+    if (!shotString) return;
+    const isEnded = shotString.state === "ended";
+    if (isEnded) showStockWarnings(getStockWarnings(store, [shotString.id]), units);
+    if (selectedShots.length < shots.length) return;
+    // Opening a string makes it the active one, which must not redirect the next shot of a string in progress.
+    const hasActiveString = store.getRow("shotStrings", activeStringId)?.state === "recording";
+    if (isEnded || hasActiveString) navigation.goBack();
+    else navigation.popTo("LiveString", { stringId: shotString.id });
   };
 
   if (shots.length === 0) {

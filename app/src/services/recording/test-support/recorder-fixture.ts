@@ -77,7 +77,7 @@ export const createRecorderFixture = async (model = "athlon-rangecraft", distanc
   let stopRecording;
 
   const fixture = {
-    ...{ store, bluetooth, range, images, events, trip, write },
+    ...{ store, deviceStorage, bluetooth, range, images, events, trip, write },
     recorder: null,
     restartApp: async () => {
       stopRecording?.();
