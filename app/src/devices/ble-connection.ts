@@ -6,7 +6,7 @@ import { awaitWithTimeout } from "./timeout";
 const CONNECTION_TIMEOUT_MS = 10_000;
 /** Long enough to answer the system's bonding prompt. */
 const DISCOVERY_TIMEOUT_MS = 30_000;
-/** Android's default of 23 carries 20 bytes, fewer than a shot needs. iOS negotiates by itself. */
+/** Android's default of 23 carries 20 bytes, which splits or cuts a shot. iOS negotiates by itself. */
 const REQUESTED_MTU = 185;
 
 export const openConnection = async (
@@ -17,9 +17,13 @@ export const openConnection = async (
   // Cancellation rejects when the link is already down.
   const cancelConnection = (): Promise<unknown> => manager.cancelDeviceConnection(deviceId).catch(() => null);
   try {
-    await manager.connectToDevice(deviceId, { requestMTU: REQUESTED_MTU, timeout: CONNECTION_TIMEOUT_MS });
+    await manager.connectToDevice(deviceId, { timeout: CONNECTION_TIMEOUT_MS });
     const device = await awaitWithTimeout(
-      manager.discoverAllServicesAndCharacteristicsForDevice(deviceId),
+      // As an option of `connectToDevice`, a refused MTU would end the connection, and bonding would share its timeout.
+      manager
+        .requestMTUForDevice(deviceId, REQUESTED_MTU)
+        .catch(() => null)
+        .then(() => manager.discoverAllServicesAndCharacteristicsForDevice(deviceId)),
       DISCOVERY_TIMEOUT_MS,
     );
     if (!device) throw new Error(`service discovery of deviceId ${deviceId} exceeded ${DISCOVERY_TIMEOUT_MS} ms`);

@@ -23,6 +23,7 @@ beforeEach(() => {
     startDeviceScan: createAsyncMock(),
     stopDeviceScan: createAsyncMock(),
     connectToDevice: createAsyncMock(),
+    requestMTUForDevice: createAsyncMock(),
     cancelDeviceConnection: createAsyncMock(),
     discoverAllServicesAndCharacteristicsForDevice: createAsyncMock(),
   };
@@ -69,4 +70,19 @@ test("a monitor error and the disconnection that follows report one loss", async
   await new Promise(setImmediate);
   expect(onValue.mock.calls).toEqual([[Uint8Array.of(0x80, 0x1c, 0x22)]]);
   expect(onConnectionLost).toHaveBeenCalledTimes(1);
+});
+
+test("a scan reports both names of a device", () => {
+  const listener = jest.fn();
+  createBleTransport().startScan(listener);
+  manager.startDeviceScan.mock.lastCall[2](null, { id: "A", localName: "Athlon", name: "AthlonVPR1_7" });
+  expect(listener.mock.calls.map(([{ name }]) => name)).toEqual(["Athlon", "AthlonVPR1_7"]);
+});
+
+test("a refused MTU request keeps the connection", async () => {
+  manager.requestMTUForDevice.mockRejectedValue(new Error("MTU change failed"));
+  await createBleTransport().connectDevice("A", jest.fn());
+  expect(manager.connectToDevice.mock.lastCall[1]).not.toHaveProperty("requestMTU");
+  expect(manager.requestMTUForDevice).toHaveBeenCalledWith("A", 185);
+  expect(manager.cancelDeviceConnection).not.toHaveBeenCalled();
 });

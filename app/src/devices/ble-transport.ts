@@ -15,7 +15,7 @@ const AVAILABILITY_BY_STATE: Partial<Record<State, BleAvailability>> = {
 };
 
 const checkAndroidPermissions = async (shouldPrompt: boolean): Promise<boolean> => {
-  // The library's manifest marks scans `neverForLocation`, so API 31 and later need no location permission.
+  // RxAndroidBle's merged manifest marks scans `neverForLocation`, so API 31 and later need no location permission.
   const permissions: Permission[] =
     Number(Platform.Version) >= 31
       ? ["android.permission.BLUETOOTH_SCAN", "android.permission.BLUETOOTH_CONNECT"]
@@ -56,9 +56,10 @@ export const createBleTransport = (): BleTransport => {
     getManager().startDeviceScan(null, { scanMode: ScanMode.LowLatency }, (_error, device) => {
       if (!device) return failScans();
       const serviceUuids = device.serviceUUIDs?.map((uuid) => uuid.toLowerCase()) ?? [];
-      scans.forEach((scan) =>
-        scan.onAdvertisement({ deviceId: device.id, name: device.localName ?? device.name, serviceUuids }),
-      );
+      // `localName` may be shortened and `name` may be cached, so either can be the one that identifies the device.
+      for (const name of new Set([device.localName ?? device.name, device.name ?? device.localName])) {
+        scans.forEach((scan) => scan.onAdvertisement({ deviceId: device.id, name, serviceUuids }));
+      }
     });
 
   return {

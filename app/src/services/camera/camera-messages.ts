@@ -10,4 +10,5 @@ export const CAMERA_PROBLEM_MESSAGES: Record<CameraAddressProblem | CameraFailur
   "wrong-password": "Wrong camera user name or password.",
   "digest-unsupported": "This camera asks for Digest sign-in. Switch it to Basic in the camera's settings.",
   "not-a-camera": "That address sends no camera pictures. Check its port and path.",
+  "frame-too-large": "The camera's pictures are too large. Lower its resolution.",
 };

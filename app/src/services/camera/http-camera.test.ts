@@ -139,3 +139,26 @@ test("doubles the retry delay up to its limit, and stops on disconnect", async (
   expect(requestTimes).toEqual([0, 500, 1_500, 3_500, 7_500, 12_500, 17_500]);
   expect(jest.getTimerCount()).toBe(0);
 });
+
+test("fails, naming the cause, when frames are over the pixel limit", async () => {
+  const { streamUrl } = await startFakeCamera();
+  const photos = { ...nodeCameraPlatform.photos, getImageSize: () => ({ width: 8000, height: 6000 }) };
+  const camera = createHttpCamera(
+    { ...nodeCameraPlatform, photos },
+    { url: streamUrl, credentials: null },
+    { frameTimeoutMs: 2000 },
+  );
+  cleanups.push(camera.disconnect);
+  camera.connect();
+  await waitUntil(() => camera.state.getState().connection.failure);
+  expect(camera.state.getState().connection).toEqual({ status: "failed", failure: "frame-too-large" });
+});
+
+test("retries when a response of unknown type breaks off before its first frame", async () => {
+  const url = await startServer((_request, response) => {
+    response.writeHead(200, { "content-type": "application/octet-stream" }).write("-", () => response.destroy());
+  });
+  const { camera } = connectCamera(url);
+  await waitUntil(() => camera.state.getState().connection.failure);
+  expect(camera.state.getState().connection).toEqual({ status: "reconnecting", failure: "unreachable" });
+});

@@ -1,3 +1,4 @@
+import { FrameTooLargeError } from "@cloverleaf/core/mjpeg";
 import { createStore } from "zustand/vanilla";
 import type { FetchStream } from "../platform/fetch-stream";
 import type { PhotoService } from "../platform/photos";
@@ -61,7 +62,10 @@ export const createHttpCamera = (
     });
     const acceptFrame = (bytes: Uint8Array): boolean => {
       const size = photos.getImageSize(bytes);
-      if (!size || size.width * size.height > MAX_FRAME_PIXELS) return false;
+      if (!size) return false;
+      if (size.width * size.height > MAX_FRAME_PIXELS) {
+        throw new FrameTooLargeError(`frame of ${size.width}x${size.height} exceeds ${MAX_FRAME_PIXELS} pixels`);
+      }
       retryDelayMs = timing.initialRetryDelayMs;
       publishFrame({ bytes, width: size.width, height: size.height, receivedAt: Date.now() });
       const isNewConnection = !signal.aborted && state.getState().connection.status !== "connected";
@@ -75,7 +79,8 @@ export const createHttpCamera = (
       if (signal.aborted) return;
       if (failure) {
         // Another network's sign-in page may answer for a camera that worked. Retried passwords lock some cameras.
-        const canRetry = failure === "unreachable" || (failure === "not-a-camera" && state.getState().frame !== null);
+        const isUnreadable = failure === "not-a-camera" || failure === "frame-too-large";
+        const canRetry = failure === "unreachable" || (isUnreadable && state.getState().frame !== null);
         state.setState({ connection: { status: canRetry ? "reconnecting" : "failed", failure } });
         if (!canRetry) return;
         await waitForDelay(retryDelayMs, signal);

@@ -1,10 +1,10 @@
-import { createFrameExtractor } from "@cloverleaf/core/mjpeg";
+import { createFrameExtractor, FrameTooLargeError } from "@cloverleaf/core/mjpeg";
 import { fromByteArray } from "base64-js";
 import type { FetchStream, StreamResponse } from "../platform/fetch-stream";
 import type { CameraFailure, CameraSource } from "./target-camera";
 
 export type RequestTimeouts = {
-  /** Until the response headers arrive. */
+  /** Until the first chunk of the body arrives. */
   connectionTimeoutMs: number;
   /** Between two chunks of the body. */
   stallTimeoutMs: number;
@@ -17,12 +17,13 @@ type FrameRequest = {
   source: CameraSource;
   timeouts: RequestTimeouts;
   signal: AbortSignal;
-  /** Returns false when `bytes` is not a readable image. */
+  /** Returns false when `bytes` is not a readable image. May throw `FrameTooLargeError`. */
   acceptFrame(bytes: Uint8Array): boolean;
 };
 
 const createHeaders = ({ credentials }: CameraSource): Record<string, string> => {
-  const headers = { "Cache-Control": "no-cache" };
+  // `no-cache` alone still lets the platform write every snapshot to its disk cache.
+  const headers = { "Cache-Control": "no-cache, no-store" };
   if (!credentials) return headers;
   // `expo/fetch` answers no authentication challenge, so the header goes with the first request.
   const token = fromByteArray(new TextEncoder().encode(`${credentials.username}:${credentials.password}`));
@@ -44,13 +45,14 @@ export const requestFrames = async (request: FrameRequest): Promise<CameraFailur
   signal.addEventListener("abort", abortRequest);
   let progressTimer = setTimeout(abortRequest, timeouts.connectionTimeoutMs);
   let frameTimer = setTimeout(abortRequest, timeouts.frameTimeoutMs);
-  let failure: CameraFailure = "unreachable";
+  let isCamera = true;
+  const getEndFailure = (): CameraFailure => (isCamera ? "unreachable" : "not-a-camera");
   try {
     const response = await fetchStream(source.url, { headers: createHeaders(source), signal: controller.signal });
     if (response.status !== 200) return classifyRefusal(response);
     // Cameras mislabel their responses, so the type counts only until a frame arrives.
-    if (!/jpe?g|multipart/i.test(response.headers.get("content-type") ?? "")) failure = "not-a-camera";
-    if (!response.body) return failure;
+    isCamera = /jpe?g|multipart/i.test(response.headers.get("content-type") ?? "");
+    if (!response.body) return getEndFailure();
 
     const reader = response.body.getReader();
     // A pending read must end on abort even where the platform only cancels the connection.
@@ -61,14 +63,14 @@ export const requestFrames = async (request: FrameRequest): Promise<CameraFailur
       clearTimeout(progressTimer);
       progressTimer = setTimeout(abortRequest, timeouts.stallTimeoutMs);
       if (!extractor.appendChunk(chunk.value).reverse().some(acceptFrame)) continue;
-      hasFrame = true;
-      failure = "unreachable";
+      hasFrame = isCamera = true;
       clearTimeout(frameTimer);
       frameTimer = setTimeout(abortRequest, timeouts.frameTimeoutMs);
     }
-    return hasFrame && !controller.signal.aborted ? null : failure;
-  } catch {
-    return failure;
+    return hasFrame && !controller.signal.aborted ? null : getEndFailure();
+  } catch (error) {
+    if (!(error instanceof FrameTooLargeError)) return "unreachable";
+    return isCamera ? "frame-too-large" : "not-a-camera";
   } finally {
     clearTimeout(progressTimer);
     clearTimeout(frameTimer);

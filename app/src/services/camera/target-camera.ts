@@ -5,7 +5,8 @@ export type CameraCredentials = { username: string; password: string };
 /** `url` serves either one JPEG for each request or an MJPEG stream. */
 export type CameraSource = { url: string; credentials: CameraCredentials | null };
 
-export type CameraFailure = "unreachable" | "wrong-password" | "digest-unsupported" | "not-a-camera";
+export type CameraFailure =
+  "unreachable" | "wrong-password" | "digest-unsupported" | "not-a-camera" | "frame-too-large";
 
 /** `reconnecting` retries with backoff, also when the first attempt failed. `failed` lasts until `connect` is called. */
 export type CameraConnection =

@@ -43,7 +43,8 @@ export const createAthlonAssembler = (): ((notification: Uint8Array, receivedAt:
   return (notification, receivedAt) => {
     const content = notification.join();
     const isExpired = receivedAt - previous.receivedAt > FRAME_TIMEOUT_MS;
-    if (!isExpired && content === previous.content) return [];
+    // Zero padding can fill several notifications in a row.
+    if (!isExpired && content === previous.content && notification.some(Boolean)) return [];
     previous = { content, receivedAt };
 
     // A frame whose end was lost must not consume the start of the next one.

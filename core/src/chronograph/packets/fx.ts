@@ -5,7 +5,6 @@ import { createDataView } from "./data-view";
 const MAX_VELOCITY_FPS = 10_000;
 const SPEED_OF_LIGHT_MPS = 299_792_458;
 const RADAR_FREQUENCY_HZ = 24.08e9;
-const PACKET_LENGTHS_BY_TYPE: Record<number, number> = { 0x0a: 20, 0x0b: 9, 0x0c: 19 };
 /** Velocity, angle, BC and drag model. */
 const POCKET_PRO_PATTERN = /^\s*(\d+(?:\.\d+)?)\s*(?:,[^,\0]*){3}[\0\s]*$/;
 
@@ -14,9 +13,13 @@ const TRUE_BALLISTIC_FPS_PER_HZ = SPEED_OF_LIGHT_MPS / (2 * RADAR_FREQUENCY_HZ) 
 const validateVelocity = (velocityFps: number): number | null =>
   velocityFps > 0 && velocityFps <= MAX_VELOCITY_FPS ? velocityFps : null;
 
+/** Only the simple packet, type `0x0a`, has an exact length. */
+const hasTrueBallisticLayout = ({ 0: type, length }: Uint8Array): boolean =>
+  (type === 0x0a && length === 20) || (type === 0x0b && length >= 9) || (type === 0x0c && length >= 19);
+
 /** Returns the muzzle velocity in fps, or null for an idle or malformed packet. */
 export const decodeTrueBallisticVelocity = (packet: Uint8Array): number | null =>
-  packet.length >= (PACKET_LENGTHS_BY_TYPE[packet[0] ?? 0] ?? Infinity)
+  hasTrueBallisticLayout(packet)
     ? validateVelocity((createDataView(packet).getUint32(0) & 0xffffff) * TRUE_BALLISTIC_FPS_PER_HZ)
     : null;
 

@@ -79,6 +79,7 @@ test.each([
   ["0B 02 34 C7 3E A1 47 AE 03", expect.closeTo(2952.8, 1)],
   [`0C 02 04 6E${" 00".repeat(15)}`, expect.closeTo(2700, 1)],
   [`0A 02 04 6E${" 00".repeat(16)}`, expect.closeTo(2700, 1)],
+  [`0A 02 04 6E${" 00".repeat(17)}`, null],
   ["0B 00 00 00 00 00 00 00 03", null],
   ["0B FF FF FF 00 00 00 00 03", null],
   ["0D 02 34 C7 3E A1 47 AE 03", null],
@@ -121,4 +122,11 @@ test("a Kestrel packet decodes to stored units, with null for missing values", (
   });
   expect(packets.decodeKestrelReading(new Uint8Array(20))).toBeNull();
   expect(packets.decodeKestrelReading(parseHex("BB 08 F3"))).toBeNull();
+});
+
+test("Athlon padding that fills two notifications is not a repeat", () => {
+  const padding = new Uint8Array(20);
+  const lastFragment = ATHLON_FRAGMENTS[3].with(1, 0x0b + 2 * padding.length);
+  const messages = assembleMessages([...ATHLON_FRAGMENTS.slice(0, 3), lastFragment, padding, padding]);
+  expect(messages.flatMap(packets.decodeAthlonString)).toMatchObject([{ shotNumber: 1 }, { shotNumber: 2 }]);
 });

@@ -17,6 +17,8 @@ const COMMAND_INTERVAL_MS = 30;
 /** Replies are lost until the user has answered the bonding prompt, so the request is repeated for 30 s. */
 const REPLY_TIMEOUT_MS = 2_000;
 const MAX_REQUEST_COUNT = 15;
+/** iOS queues the notifications of a suspended app. One that arrives later than this is not live. */
+const MAX_LIVE_DELAY_MS = 2_000;
 /** A string holds at most 255 shots. */
 const MAX_KEY_COUNT = 300;
 
@@ -24,7 +26,7 @@ const stateSchema = z.object({
   /** False until the first string reply, whose shots predate the pairing. */
   hasBaseline: z.boolean(),
   seenShotKeys: z.array(z.string()),
-  /** Phone time minus device time at the last live shot. */
+  /** Phone time minus device time at the last live shot, or 0 if the clock was set since. */
   clockOffsetMs: z.number(),
 });
 
@@ -39,16 +41,22 @@ export const athlonDriver: ChronographDriver = {
   startSession: async ({ connection, emitShot, loadState, saveState }) => {
     const state = loadState(stateSchema) ?? { hasBaseline: false, seenShotKeys: [] as string[], clockOffsetMs: 0 };
     let hasReply = false;
+    let hasMeasuredOffset = false;
 
-    const deliverShot = (shot: AthlonShot, firedAt: number, timeSource: DriverShot["timeSource"]): void => {
+    const deliverShot = (shot: AthlonShot, timeSource: DriverShot["timeSource"]): void => {
+      const firedAt = Math.min(shot.deviceTime + state.clockOffsetMs, Date.now());
       const shotKey = getShotKey(shot);
       if (emitShot({ velocityFps: shot.velocityFps, firedAt, timeSource, shotKey })) state.seenShotKeys.push(shotKey);
     };
 
     const handleLiveShot = (shot: AthlonShot): void => {
       if (state.seenShotKeys.includes(getShotKey(shot))) return;
-      state.clockOffsetMs = Date.now() - shot.deviceTime;
-      deliverShot(shot, Date.now(), "live");
+      const offsetMs = Date.now() - shot.deviceTime;
+      if (hasMeasuredOffset && offsetMs - state.clockOffsetMs > MAX_LIVE_DELAY_MS)
+        return deliverShot(shot, "device-clock");
+      state.clockOffsetMs = offsetMs;
+      hasMeasuredOffset = hasReply;
+      deliverShot(shot, "live");
     };
 
     const handleString = (shots: AthlonShot[]): void => {
@@ -57,8 +65,10 @@ export const athlonDriver: ChronographDriver = {
       for (const shot of shots) {
         if (seenPrefixes.has(getKeyPrefix(shot))) state.hasBaseline = true;
         else if (!state.hasBaseline) state.seenShotKeys.push(getShotKey(shot));
-        else deliverShot(shot, Math.min(shot.deviceTime + state.clockOffsetMs, Date.now()), "device-clock");
+        else deliverShot(shot, "device-clock");
       }
+      // The clock command precedes each request, so an earlier offset is obsolete.
+      if (!hasReply) state.clockOffsetMs = 0;
       state.hasBaseline = hasReply = true;
     };
 

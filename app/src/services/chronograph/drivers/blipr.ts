@@ -106,7 +106,8 @@ export const bliprDriver: ChronographDriver = {
     subscribeToJson(SHOTS, decodeBliprShot, handleShot);
     subscribeToJson(STATUS, decodeBliprStatus, handleStatus);
     await sendCommand(`TIME ${Math.floor(Date.now() / 1000)}`);
-    const status = decodeBliprStatus(await connection.readValue(STATUS));
+    // The read only saves the wait for the next notification.
+    const status = await connection.readValue(STATUS).then(decodeBliprStatus, () => null);
     if (status) handleStatus(status);
   },
 };

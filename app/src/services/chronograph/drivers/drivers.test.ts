@@ -145,3 +145,45 @@ test("BLIPR's simulated shots are not rounds", async () => {
   await fixture.fireShots(2700, 2710);
   expect(fixture.listVelocities()).toEqual([2710]);
 });
+
+test("BLIPR stays connected when its status can only be notified", async () => {
+  const { connectDevice } = fixture.transport;
+  const connectSpy = jest.spyOn(fixture.transport, "connectDevice").mockImplementation(async (...parameters) => ({
+    ...(await connectDevice(...parameters)),
+    readValue: () => Promise.reject(new Error("characteristic is not readable")),
+  }));
+  await fixture.pairModel("blipr", 3000);
+  await fixture.fireShots(2700, 2710);
+  expect(fixture.listVelocities()).toEqual([2700, 2710]);
+  expect(connectSpy).toHaveBeenCalledTimes(1);
+});
+
+describe("Athlon firing times", () => {
+  /** Sets the BCD hour and minute of each shot event. */
+  const setEventTime = (hour, minute) => (value) => [value[2] === 0x22 ? value.with(7, hour).with(8, minute) : value];
+
+  test("come from the device for a shot that was queued while the app was suspended", async () => {
+    await fixture.pairModel("athlon-rangecraft");
+    await fixture.fireShots(2700);
+    await advanceTime(120_000);
+    fixture.controls.transformNotification = setEventTime(0x10, 0x01);
+    await fixture.fireShots(2710);
+    expect(fixture.shots[1]).toMatchObject({ firedAt: Date.now() - 60_000, timeSource: "device-clock" });
+  });
+
+  test("ignore the error that the clock had before the app set it", async () => {
+    await fixture.pairModel("athlon-rangecraft");
+    fixture.controls.transformNotification = setEventTime(0x15, 0x00);
+    await fixture.fireShots(2700);
+    fixture.controls.dropLink();
+    fixture.controls.restartDevices();
+    fixture.controls.restoreLink();
+    await advanceTime(10_000);
+    fixture.controls.dropLink();
+    await fixture.fireShots(2710);
+    const firedAt = Date.now();
+    fixture.controls.restoreLink();
+    await advanceTime(10_000);
+    expect(fixture.shots[1]).toMatchObject({ firedAt, timeSource: "device-clock" });
+  });
+});
