@@ -15,7 +15,14 @@ import {
   test,
   waitForSync,
 } from "../support";
-import { addTargetPhoto, chooseLibraryFile, setLetterScale, tracePointerPath } from "../support/targets";
+import {
+  addTargetPhoto,
+  chooseLibraryFile,
+  getTargetCanvas,
+  locateSheetPoint,
+  setLetterScale,
+  tracePointerPath,
+} from "../support/targets";
 
 const AIM_POINT = { x: 4.25, y: 5.5 };
 
@@ -102,6 +109,25 @@ test("acceptance 7: a group 1 in low at 100 yd on 0.25 MOA clicks needs Up 4", a
   await selectTab(page, "Result");
   await expectValue(page, "Clicks to the aim point", "Up 38");
   await expect(getText(page, /within the group's own scatter/)).toHaveCount(0);
+
+  // A symmetric pinch that starts on a scale mark, and ends one finger at a time, must not move the mark.
+  await selectTab(page, "Scale");
+  await getTargetCanvas(page).hover({ trial: true });
+  const { x, y } = await locateSheetPoint(page, { x: 0, y: 5.5 });
+  const devTools = await page.context().newCDPSession(page);
+  const dispatchTouches = (type, offsetsPx) =>
+    devTools.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: offsetsPx.map((offsetPx, id) => ({ id, x: x + offsetPx, y })),
+    });
+  await dispatchTouches("touchStart", [0]);
+  await dispatchTouches("touchStart", [0, 80]);
+  for (let spreadPx = 4; spreadPx <= 32; spreadPx += 4) await dispatchTouches("touchMove", [-spreadPx, 80 + spreadPx]);
+  await devTools.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [{ id: 1, x: x + 112, y }] });
+  for (const offsetPx of [-10, 10, 30]) await dispatchTouches("touchMove", [offsetPx]);
+  await dispatchTouches("touchEnd", []);
+  await selectTab(page, "Result");
+  await expectValue(page, "Clicks to the aim point", "Up 38");
 });
 
 test("an upside-down photo of two bulls gives the clicks of the target as it hung", async ({ page, account }) => {

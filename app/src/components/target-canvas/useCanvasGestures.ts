@@ -119,7 +119,10 @@ export const useCanvasGestures = (
     .onTouchesMove(({ allTouches }) => {
       const first = allTouches[0];
       const second = allTouches[1];
-      if (first && second) focalPoint.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+      if (!first || !second) return;
+      // A symmetric pinch activates the pan only once a finger lifts, so the pan never sees both fingers.
+      resetPanMode();
+      focalPoint.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
     })
     .onChange(({ scaleChange }) => {
       viewport.set(zoomViewport(layout, viewport.get(), scaleChange, focalPoint.get()));
