@@ -29,6 +29,8 @@ export type TableLayout = {
 export const SUMMARY_LABEL_PATTERN =
   /^(?:avg|average|mean|median|s[-.]?d|std?\.? ?dev|standard dev|es|ext(?:reme|\.)? spread|spread|min|max|high|low|count|total)(?:imum|est|iation)?(?: velocity| speed)?\b/i;
 
+export const DATE_LABEL_PATTERN = /date|datum/i;
+
 const SHOT_NUMBER_PATTERN = /^(?:shot ?)?#?\d+(?:[.,]0*)?$/i;
 const FAILED_READING_PATTERN = /^(?:[-–—]*|nan|n\/a|err(?:or)?)$/i;
 
@@ -108,17 +110,21 @@ export const readReadings = (table: ShotTable): Reading[] => {
 
 /** Returns the first shot's date. `monthFirstPattern` matches the spelling that the device itself writes. */
 export const readDateColumn = ({ header, shotRows }: ShotTable, monthFirstPattern?: RegExp): CalendarDate | null => {
-  const text = shotRows[0]?.cells[findColumn(header, /date|datum/i)] ?? "";
+  const text = shotRows[0]?.cells[findColumn(header, DATE_LABEL_PATTERN)] ?? "";
   return parseDate(text, monthFirstPattern?.test(text));
 };
 
 /** Returns each value of the column labelled `labelPattern` with its part of `table`; without that column, one part. */
-export const splitByColumn = (table: ShotTable, labelPattern: RegExp): [string, ShotTable][] => {
+export const splitByColumn = (
+  table: ShotTable,
+  labelPattern: RegExp,
+  getValue = (cell: string): string => cell,
+): [string, ShotTable][] => {
   const columnIndex = findColumn(table.header, labelPattern);
   const parts = new Map<string, ShotTable>();
   let value = "";
   for (const row of table.shotRows) {
-    value = row.cells[columnIndex] || value;
+    value = getValue(row.cells[columnIndex] ?? "") || value;
     if (!parts.has(value)) parts.set(value, { ...table, shotRows: [] });
     parts.get(value)!.shotRows.push(row);
   }

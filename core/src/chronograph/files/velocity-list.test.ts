@@ -23,10 +23,22 @@ test.each([
 test.each([
   "41.0 gr\n2700\n2710\n\n41.5 gr\n2750",
   "41.0 gr: 2700, 2710\n41.5 gr: 2750",
+  "41.0 gr:2700, 2710\n41.5 gr:\t2750",
   "Charge,Velocity\n41.0 gr,2700\n,2710\n41.5 gr,2750",
 ])("%j is two named strings", (text) => {
   expect(listVelocities(text)).toEqual([[2700, 2710], [2750]]);
   expect(parseChronographText(text).shotStrings.map(({ name }) => name)).toEqual(["41.0 gr", "41.5 gr"]);
+});
+
+test.each([
+  "Low: 2700 2710\nHigh: 2750, 2760\nHigh: 2760",
+  "Load,Charge,Velocity\nH4350,41,2700\nH4350,41,2710\nH4350,42,2750\nH4350,42,2760",
+  "Date,Velocity\n2025-01-02 10:00,2700\n2025-01-02 10:01,2710\n2025-03-04 09:00,2750\n2025-03-04 09:01,2760",
+])("%j keeps its two strings apart", (text) => {
+  expect(listVelocities(text)).toEqual([
+    [2700, 2710],
+    [2750, 2760],
+  ]);
 });
 
 test("a year in a title is not taken for a velocity", () => {
@@ -43,6 +55,9 @@ test.each([
   ["823,824", /one velocity or two/],
   ["823,0,824,0", /not a velocity/],
   ["2700\t2719\n2710\t2739", /several columns/],
+  ["41.0 2701 2710\n41.5 2744 2751", /Line 1: 41 is far below .* put a colon/],
+  ["2701\n2710\n\n41.5\n2744", /Line 4: 41.5 is far below/],
+  ["41.0gr 41.5gr\n2701 2744\n2710 2751", /several columns/],
   ["2700\n27l0\n2690", /Line 2: "27l0"/],
   ["2710 cold bore\n2700", /Line 1: "2710 cold bore"/],
   ["Velocity\nabout 2700\n2710", /Line 2: "about 2700"/],

@@ -6,12 +6,19 @@ type ListLine = { index: number; text: string };
 type ListBlock = { title?: ListLine; lines: ListLine[] };
 
 const MAX_TITLE_LINE_COUNT = 5;
+const MAX_CHARGE_GR = 100;
 const SHOT_LABEL_PATTERN = /^(?:(?:shot ?#?|#) ?\d+[\s.):=,-]+|\d{1,3}(?:\)|[.:]\s)|[-*•]\s)/i;
 /** A word, a date or a time. */
 const TITLE_PATTERN = /\p{L}|\d[-./]\d+[-./]\d|\d:\d/u;
 
 const createAmbiguityError = ({ index }: ListLine, explanation: string): ChronographFileError =>
   new ChronographFileError("ambiguous", `Line ${index + 1}: ${explanation}`);
+
+/** "High: 2810" is a summary, whereas "High: 2800 2810" and "Max load" name a string. */
+const isSummaryLine = (line: string): boolean => {
+  const remainder = line.replace(SUMMARY_LABEL_PATTERN, "");
+  return remainder !== line && !/\p{L}{4}|^:.*\d{3}\S*\s+[\d.,]*\d{3}/u.test(remainder.replace(UNIT_PATTERN, ""));
+};
 
 /** Groups the lines of numbers under their titles. A later title follows a blank line or ends in a colon. */
 const splitBlocks = (sourceLines: readonly string[]): ListBlock[] => {
@@ -41,8 +48,8 @@ const splitBlocks = (sourceLines: readonly string[]): ListBlock[] => {
 
   sourceLines.forEach((sourceLine, index) => {
     const line = sourceLine.replaceAll('"', " ").trim().replace(SHOT_LABEL_PATTERN, "");
-    if (SUMMARY_LABEL_PATTERN.test(line) && !/\p{L}{4}/u.test(line.replace(SUMMARY_LABEL_PATTERN, ""))) return;
-    const [, label, values = ""] = /^([^:]+):(?: (?=\d{3}|\d[.,]\d{3})(.*))?$/.exec(line) ?? [];
+    if (isSummaryLine(line)) return;
+    const [, label, values = ""] = /^([^:]+):(?:\s*(?=\d{3}|\d[.,]\d{3})(.*))?$/.exec(line) ?? [];
     if (label === undefined || TITLE_PATTERN.test(values.replace(UNIT_PATTERN, ""))) return addLine(line, index);
     addLine(label, index, true);
     addLine(values, index);
@@ -84,11 +91,26 @@ const parseLine = (line: ListLine): number[] => {
   });
 };
 
+/** The 41.0 of "41.0 2701 2710" is a valid velocity on its own, but not beside the others. */
+const checkUnlabelledCharges = (lines: readonly ListLine[], velocityRows: readonly number[][]): void => {
+  const threshold = Math.min(MAX_CHARGE_GR, velocityRows.flat().reduce((left, right) => Math.max(left, right), 0) / 4);
+  velocityRows.forEach((velocities, rowIndex) => {
+    const charge = velocities.find((velocity) => velocity > 0 && velocity < threshold);
+    if (charge === undefined) return;
+    throw createAmbiguityError(
+      lines[rowIndex]!,
+      `${charge} is far below the other velocities. If it is a charge, put a colon after it. Otherwise remove it.`,
+    );
+  });
+};
+
 const readVelocities = ({ title, lines }: ListBlock): number[] => {
   const valueLines = removeShotNumbers(lines);
-  const velocities = valueLines.flatMap((line) => {
+  const titleChargeCount = title?.text.match(/\d[.,]\d+ ?gr/gi)?.length;
+  const velocityRows = valueLines.map((line) => {
     const lineVelocities = parseLine(line);
-    if (lineVelocities.length > 1 && lines.length > 1 && (valueLines !== lines || !line.text.includes(" "))) {
+    const isTabular = valueLines !== lines || !line.text.includes(" ") || lineVelocities.length === titleChargeCount;
+    if (lineVelocities.length > 1 && lines.length > 1 && isTabular) {
       throw createAmbiguityError(
         line,
         'there are several columns of numbers. Head one of them "Velocity", or keep only that one.',
@@ -96,6 +118,8 @@ const readVelocities = ({ title, lines }: ListBlock): number[] => {
     }
     return lineVelocities;
   });
+  checkUnlabelledCharges(valueLines, velocityRows);
+  const velocities = velocityRows.flat();
   // "2710 cold bore" above 2700 is a shot with a note, whereas "308 Win" is a title.
   const titleVelocity = parseVelocity(/^[\d.,]*\d(?= |$)/.exec(title?.text.replace(/o/gi, "0") ?? "")?.[0] ?? "") ?? 0;
   if (title && Math.abs(titleVelocity / velocities[0]! - 1) < 0.1) throw createValueError(title.index, title.text);
