@@ -1,0 +1,2 @@
+export * from "./export-csv";
+export { SHEET_TITLES } from "./sheets";
