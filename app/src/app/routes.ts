@@ -1,5 +1,7 @@
 import type { ScreenRegistry } from "../hooks";
 import { BALLISTICS_SCREENS } from "../screens/ballistics/routes";
+import { CHRONOGRAPH_IMPORT_SCREENS } from "../screens/chronograph-import/routes";
+import { EXPORT_SCREENS } from "../screens/export/routes";
 import { GEAR_SCREENS } from "../screens/gear/routes";
 import { LOAD_COMPARISON_SCREENS } from "../screens/load-comparison/routes";
 import { RELOADING_SCREENS } from "../screens/reloading/routes";
@@ -15,6 +17,8 @@ import { HomeTabs } from "./HomeTabs";
 export const STACK_SCREENS: Required<ScreenRegistry> = {
   Home: () => HomeTabs,
   ...BALLISTICS_SCREENS,
+  ...CHRONOGRAPH_IMPORT_SCREENS,
+  ...EXPORT_SCREENS,
   ...GEAR_SCREENS,
   ...LOAD_COMPARISON_SCREENS,
   ...RELOADING_SCREENS,

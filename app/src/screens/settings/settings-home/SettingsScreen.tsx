@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Checkbox, LinkRow, RadioInput, Screen, Section } from "../../../components";
 import { SCANLINES_PREFERENCE, THEME_PREFERENCE, useAppNavigation, useDeviceValue, useUnits } from "../../../hooks";
 import { DevicesSection } from "../../recording/devices/DevicesSection";
+import { ExportSection } from "../../export/ExportSection";
 import { AccountSection } from "../account/AccountSection";
 import { SignedOutAccounts } from "../account/SignedOutAccounts";
 import { CurrencyInput } from "../currency/CurrencyInput";
@@ -39,6 +40,7 @@ export const SettingsScreen = (): ReactNode => {
           onChange={setHasScanlines}
         />
       </Section>
+      <ExportSection />
       <PrivacySection />
       <AccountSection />
       <SignedOutAccounts />

@@ -32,6 +32,7 @@ export const TripStrings = ({ tripId }: Props): ReactNode => {
       ))}
       <ButtonRow>
         {!isClosed && <Button label="Log rounds" onPress={() => navigation.navigate("StringEditor", { tripId })} />}
+        <Button label="Import" onPress={() => navigation.navigate("ChronographImport", { tripId })} />
       </ButtonRow>
     </Section>
   );

@@ -1,0 +1,77 @@
+import { summarizeShots } from "@cloverleaf/core/statistics";
+import {
+  createUnitFormatter,
+  formatCalendarDate,
+  formatCount,
+  formatDateTime,
+  IMPERIAL_UNITS,
+  joinMetadata,
+} from "@cloverleaf/core/units";
+import type { PropsWithChildren, ReactNode } from "react";
+import { View } from "react-native";
+import { AppText, Checkbox, Tag } from "../../components";
+import { useRow, useUnits } from "../../hooks";
+import type { ImportCandidate } from "../../services/chronograph-import";
+
+const MAX_LISTED_SHOT_COUNT = 30;
+
+type Props = PropsWithChildren<{
+  candidate: ImportCandidate;
+  isSelected: boolean;
+  onChange(isSelected: boolean): void;
+}>;
+
+export const CandidateCard = ({ candidate, isSelected, onChange, children }: Props): ReactNode => {
+  const { name, shots, startedAt, existingString, source } = candidate;
+  const { decimalSeparator } = useUnits();
+  // The source's own unit, so that the numbers can be compared with the chronograph's. Without one, fps converts nothing.
+  const units = createUnitFormatter({ ...IMPERIAL_UNITS, velocity: source.unit ?? "fps" }, decimalSeparator);
+  const existingTrip = useRow("trips", existingString?.tripId);
+  const { shotCount, velocityCount, avgFps, sdFps, esFps } = summarizeShots(shots);
+  const metadata = joinMetadata([
+    startedAt !== null && formatDateTime(startedAt),
+    formatCount(shotCount, "shot"),
+    velocityCount < shotCount && formatCount(shotCount - velocityCount, "failed reading"),
+  ]);
+  const velocityTexts = shots
+    .slice(0, MAX_LISTED_SHOT_COUNT)
+    .map((shot) => units.formatValue("velocity", shot.velocityFps));
+  if (shotCount > MAX_LISTED_SHOT_COUNT) velocityTexts.push(`and ${shotCount - MAX_LISTED_SHOT_COUNT} more`);
+
+  if (existingString) {
+    return (
+      <View role="group" aria-label={name} className="gap-1 border-2 border-surface p-3">
+        <Tag label="Already imported" />
+        <AppText tone="secondary">{name}</AppText>
+        <AppText size="help" tone="secondary">
+          {joinMetadata([
+            formatCount(shotCount, "shot"),
+            existingTrip && `in the trip of ${formatCalendarDate(existingTrip.date)}`,
+          ])}
+        </AppText>
+      </View>
+    );
+  }
+  return (
+    <View
+      role="group"
+      aria-label={name}
+      className={`gap-1 border-2 p-3 ${isSelected ? "border-foreground" : "border-surface"}`}
+    >
+      <Checkbox label={name} help={metadata} isChecked={isSelected} onChange={onChange} />
+      {avgFps !== null && (
+        <AppText>
+          {joinMetadata([
+            source.unit ? units.formatQuantity("velocity", avgFps) : units.formatValue("velocity", avgFps),
+            sdFps !== null && `SD ${units.formatValue("velocitySpread", sdFps)}`,
+            esFps !== null && `ES ${units.formatValue("velocity", esFps)}`,
+          ])}
+        </AppText>
+      )}
+      <AppText size="help" tone="secondary">
+        {velocityTexts.join(" ")}
+      </AppText>
+      {children}
+    </View>
+  );
+};

@@ -1,0 +1,134 @@
+import { parseChronographText } from "@cloverleaf/core/chronograph/files";
+import { writeRecipeAmmo } from "../reloading";
+import { createTestStore } from "../store/test-support";
+import { listVelocities } from "../store/test-support/sample-rows";
+import { listTripStrings } from "../trips";
+import { assignSteps, listFreeSteps, listImportCandidates, selectCandidates, writeImportedStrings } from ".";
+
+const TABLE = `String,Date,Time,Shot,Velocity (fps)
+B,2026-05-01,10:30:00,1,2750
+A,2026-05-01,10:00:00,1,2700
+A,2026-05-01,10:00:40,2,0
+Old,2026-04-01,09:00:00,1,2600`;
+const LIST = "41,5 gr: 2750 2751 2752\n41,0 gr: 2700 2701 2702";
+
+const createSource = (text, fileName = null) => ({
+  id: String(fileName),
+  fileName,
+  unit: "fps",
+  content: parseChronographText(text),
+});
+const addTrip = (store, date = "2026-05-01") =>
+  store.commit("Add", ({ insertRow }) => insertRow("trips", { date })).result;
+
+const importSources = async (store, trip, sources, { setup = {}, steps = [] } = {}) => {
+  const candidates = selectCandidates(listImportCandidates(store, trip.id, sources), trip.date);
+  const stringImport = { trip, candidates, setup, stepAssignment: assignSteps(candidates, steps) };
+  await store.commitInSlices("Import", (transaction) => writeImportedStrings(transaction, store, stringImport));
+  return candidates.map(({ id }) => store.getRow("shotStrings", id));
+};
+
+const addLadder = (store) =>
+  store.commit("Add", (transaction) => {
+    const primer = transaction.insertRow("components", { kind: "primer", name: "Primer", unit: "count" });
+    const recipe = transaction.insertRow("recipes", { name: "Load", chargeGr: 40, primerId: primer.id });
+    writeRecipeAmmo(transaction, store, recipe);
+    const { id: ladderTestId } = transaction.insertRow("ladderTests", { name: "Ladder", recipeId: recipe.id });
+    for (const chargeGr of [41, 41.5]) transaction.insertRow("ladderSteps", { ladderTestId, chargeGr });
+    return { ladderTestId, primerId: primer.id };
+  }).result;
+
+test("imports the strings of the trip's date once, with their own times, failed readings and recipe", async () => {
+  const store = createTestStore();
+  const { primerId } = addLadder(store);
+  const trip = addTrip(store);
+  const sources = [createSource(TABLE, "a.csv"), createSource(TABLE, "copy.csv")];
+  const [first] = await importSources(store, trip, sources, { setup: { ammoId: store.listRows("ammo")[0].id } });
+  expect(listTripStrings(store, trip.id).map(({ name }) => name)).toEqual(
+    ["A", "B"].map((name) => expect.stringContaining(name)),
+  );
+  const startedAt = new Date(2026, 4, 1, 10).getTime();
+  expect(first).toMatchObject({ state: "ended", startedAt, endedAt: startedAt + 40_000, chargeGr: 40, primerId });
+  expect(listVelocities(store, first.id)).toEqual([2700, null]);
+  expect(await importSources(store, addTrip(store), sources)).toEqual([]);
+});
+
+test("a pasted list is a duplicate only within its trip, and a list file in any trip", async () => {
+  const store = createTestStore();
+  const [first, second, third] = [addTrip(store), addTrip(store), addTrip(store)];
+  const [pasted, file] = [[createSource(LIST)], [createSource(LIST, "list.txt")]];
+  const counts = [];
+  for (const [trip, sources] of [
+    [first, pasted],
+    [first, pasted],
+    [first, file],
+    [second, file],
+    [second, pasted],
+    [third, file],
+    [third, pasted],
+  ])
+    counts.push((await importSources(store, trip, sources)).length);
+  expect(counts).toEqual([2, 0, 0, 2, 0, 0, 2]);
+  expect(listTripStrings(store, first.id).map(({ name }) => name)).toEqual(["41,5 gr", "41,0 gr"]);
+});
+
+test("links strings to charges, and a deleted import returns without its edits or links", async () => {
+  const store = createTestStore();
+  const { ladderTestId, primerId } = addLadder(store);
+  const [trip, otherTrip] = [addTrip(store), addTrip(store)];
+  const sources = [createSource(LIST, "list.txt")];
+  const shotStrings = await importSources(store, trip, sources, { steps: listFreeSteps(store, ladderTestId) });
+  expect(shotStrings).toMatchObject([{ chargeGr: 41.5, primerId }, { chargeGr: 41 }]);
+  expect(listFreeSteps(store, ladderTestId)).toEqual([]);
+
+  store.commit("Edit and delete", ({ updateRow, deleteRow }) => {
+    updateRow("shotStrings", shotStrings[0], { unmeasuredRoundCount: 9 });
+    updateRow("shots", store.listChildRows("shots", shotStrings[0].id)[0], { isExcluded: true });
+    deleteRow("trips", trip);
+  });
+  const [shotString] = await importSources(store, otherTrip, sources);
+  expect(shotString).toMatchObject({
+    tripId: otherTrip.id,
+    unmeasuredRoundCount: null,
+    chargeGr: null,
+    primerId: null,
+  });
+  expect(store.getShotSummary(shotString.id)).toMatchObject({ shotCount: 3, velocityCount: 3 });
+  expect(listFreeSteps(store, ladderTestId)).toHaveLength(2);
+});
+
+test.each([
+  [
+    ["Series 1", "Series 2", "Series 3"],
+    ["light", "heavy", null],
+  ],
+  [
+    ["Series 40", "Series 41"],
+    ["light", "heavy"],
+  ],
+  [
+    ["Foulers", "H4350 41.5gr", "41,0"],
+    [null, "heavy", "light"],
+  ],
+  [
+    ["Dasher 10:40", "Dasher 10:41"],
+    ["light", "heavy"],
+  ],
+  [
+    ["From 41", "From 41"],
+    ["light", "heavy"],
+  ],
+])("proposes charges for %j", (names, expectedStepIds) => {
+  const steps = [
+    { id: "light", chargeGr: 41 },
+    { id: "heavy", chargeGr: 41.5 },
+  ];
+  expect(
+    Object.values(
+      assignSteps(
+        names.map((name, index) => ({ key: `s${index}`, name })),
+        steps,
+      ),
+    ),
+  ).toEqual(expectedStepIds);
+});

@@ -1,0 +1,3 @@
+export * from "./candidates";
+export * from "./ladder-proposal";
+export * from "./write-strings";

@@ -1,0 +1,79 @@
+import type { SlicedTask } from "@cloverleaf/core/scheduling";
+import { deriveId, type Row } from "@cloverleaf/core/schema";
+import { getRecipeAmmoId, linkLadderString } from "../reloading";
+import type { LogbookReader, Transaction } from "../store";
+import { getEndedFields, getNewStringFields } from "../trips";
+import type { ImportCandidate } from "./candidates";
+import type { StepAssignment } from "./ladder-proposal";
+
+type ShotString = Row<"shotStrings">;
+
+export type StringImport = {
+  trip: Row<"trips">;
+  candidates: readonly ImportCandidate[];
+  setup: Pick<ShotString, "gunId" | "ammoId" | "distanceYd">;
+  stepAssignment: StepAssignment;
+};
+
+const writeLinks = (
+  transaction: Transaction,
+  logbook: LogbookReader,
+  shotStrings: readonly ShotString[],
+  { trip, candidates, stepAssignment }: StringImport,
+): void => {
+  const stringIdsByStepId = new Map<string, string>();
+  for (const [index, shotString] of shotStrings.entries()) {
+    const step = logbook.getRow("ladderSteps", stepAssignment[candidates[index]!.key]);
+    const ladderTest = logbook.getRow("ladderTests", step?.ladderTestId);
+    if (!step || !ladderTest) continue;
+    linkLadderString(transaction, logbook, { step, shotString, ammoId: getRecipeAmmoId(logbook, ladderTest.recipeId) });
+    stringIdsByStepId.set(step.id, shotString.id);
+  }
+
+  // Steps and groups keep the id of a deleted string, and importing it again would revive those links.
+  const stringIds = new Set<unknown>(shotStrings.map(({ id }) => id));
+  for (const step of logbook.listRows("ladderSteps")) {
+    if (stringIds.has(step.stringId))
+      transaction.updateRow("ladderSteps", step, { stringId: stringIdsByStepId.get(step.id) ?? null });
+  }
+  for (const group of logbook.listRows("groups")) {
+    if (stringIds.has(group.stringId) && logbook.getRow("targetPhotos", group.photoId)?.tripId !== trip.id)
+      transaction.updateRow("groups", group, { stringId: null });
+  }
+};
+
+/** Adds `candidates` to `trip` as ended strings. Every id is derived, so two devices import a file to the same rows. */
+export function* writeImportedStrings(
+  transaction: Transaction,
+  logbook: LogbookReader,
+  stringImport: StringImport,
+): SlicedTask<void> {
+  const { trip, candidates, setup } = stringImport;
+  // `insertRow` merges with the tombstone of a deleted import, so the optional fields are reset.
+  const commonFields = getNewStringFields(logbook, trip, { ...setup, unmeasuredRoundCount: null, notes: null });
+  const shotStrings: ShotString[] = [];
+  for (const { id, name, shots, source, startedAt, endedAt } of candidates) {
+    const fields = {
+      ...commonFields,
+      name,
+      endedAt,
+      startedAt: startedAt ?? commonFields.startedAt + shotStrings.length,
+    };
+    shotStrings.push(transaction.insertRow("shotStrings", { ...fields, ...getEndedFields(logbook, fields) }, id));
+    for (const [index, { velocityFps, firedAt }] of shots.entries()) {
+      transaction.insertRow(
+        "shots",
+        {
+          stringId: id,
+          velocityFps,
+          firedAt: firedAt ?? fields.startedAt + index,
+          isExcluded: false,
+          source: source.content.brand ? "chrono" : "manual",
+        },
+        deriveId(id, String(index)),
+      );
+      yield;
+    }
+  }
+  writeLinks(transaction, logbook, shotStrings, stringImport);
+}
