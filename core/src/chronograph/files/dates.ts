@@ -16,6 +16,8 @@ const MONTH_PATTERNS = [
   "d[eéi][cz]",
 ].map((prefixes) => new RegExp(`(?:^|[\\s-])(?:${prefixes})`, "i"));
 
+/** A spreadsheet's unformatted date: days since 30 December 1899. */
+const SERIAL_DATE_PATTERN = /^[3-6]\d{4}$/;
 const TIME_PATTERN = /(?:^|[\sT])([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?\s?m\.?)?$/i;
 
 /** Returns the seconds since midnight of the time that ends `text`, or null. */
@@ -32,6 +34,10 @@ const createDate = (year: number, month: number, day: number): CalendarDate | nu
 
 /** Returns the date in `text`, or null if there is none or its day and month could be swapped, as in "01/02/2024". */
 export const parseDate = (text = "", isMonthFirst = false): CalendarDate | null => {
+  if (SERIAL_DATE_PATTERN.test(text)) {
+    const date = new Date(1899, 11, 30 + Number(text));
+    return createDate(date.getFullYear(), date.getMonth() + 1, date.getDate());
+  }
   const numericMatch = /^(\d{1,4})[-./](\d\d?)[-./](\d{1,4})(?!\d)/.exec(text);
   if (numericMatch) {
     const [first = 0, second = 0, third = 0] = numericMatch.slice(1).map(Number);

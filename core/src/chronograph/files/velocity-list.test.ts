@@ -41,6 +41,11 @@ test.each([
   ]);
 });
 
+test("reads a spreadsheet's serial date", () => {
+  const [{ startedAt }] = parseChronographText("Date,Time,Velocity\n45730,10:01:05,2700").shotStrings;
+  expect(startedAt).toBe(new Date(2025, 2, 14, 10, 1, 5).getTime());
+});
+
 test("a year in a title is not taken for a velocity", () => {
   expect(listVelocities("2025-05-17\n2030")).toEqual([[2030]]);
 });
