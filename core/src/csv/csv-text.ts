@@ -17,6 +17,21 @@ const formatCell = (cell: CsvCell, decimalSeparator: string): string => {
   return cell.replace(FORMULA_START_PATTERN, "'");
 };
 
+/** Most cells repeat the one above, so its text is reused. */
+const createColumnFormatter = <Item>(
+  { getCell }: CsvColumn<Item>,
+  decimalSeparator: string,
+): ((item: Item) => string) => {
+  let previousCell: CsvCell;
+  let text = "";
+  return (item) => {
+    const cell = getCell(item);
+    if (cell !== previousCell) text = formatCell(cell, decimalSeparator);
+    previousCell = cell;
+    return text;
+  };
+};
+
 /** Yields the file in chunks. Regions with a decimal comma get semicolons, as their spreadsheets expect. */
 export function* encodeCsv<Item>(
   columns: readonly CsvColumn<Item>[],
@@ -26,9 +41,10 @@ export function* encodeCsv<Item>(
   const delimiter = decimalSeparator === "," ? ";" : ",";
   const formatRows = (rows: string[][]): string => `${Papa.unparse(rows, { delimiter })}\r\n`;
   yield strToU8(BYTE_ORDER_MARK + formatRows([columns.map(({ header }) => header)]));
+  const formatters = columns.map((column) => createColumnFormatter(column, decimalSeparator));
   const rows: string[][] = [];
   for (const item of items) {
-    rows.push(columns.map((column) => formatCell(column.getCell(item), decimalSeparator)));
+    rows.push(formatters.map((formatColumn) => formatColumn(item)));
     if (rows.length === CHUNK_ROW_COUNT) yield strToU8(formatRows(rows.splice(0)));
   }
   if (rows.length > 0) yield strToU8(formatRows(rows));

@@ -22,13 +22,22 @@ export const exportSheet = (
   options?: SliceOptions,
 ): Promise<void> => runInTimeSlices(writeSheet(SHEET_FACTORIES[title]!(context), writeChunk), options);
 
+function* createSheets(context: SheetContext): SlicedTask<(Sheet & { title: string })[]> {
+  const sheets = [];
+  for (const [title, createSheet] of Object.entries(SHEET_FACTORIES)) {
+    sheets.push({ title, ...createSheet(context) });
+    yield;
+  }
+  return sheets;
+}
+
 /** Writes a zip file with one CSV file for each sheet. */
 export const exportAllSheets = async (
   context: SheetContext,
   writeChunk: ChunkWriter,
   { signal, onProgress }: SliceOptions = {},
 ): Promise<void> => {
-  const sheets = Object.entries(SHEET_FACTORIES).map(([title, createSheet]) => ({ title, ...createSheet(context) }));
+  const sheets = await runInTimeSlices(createSheets(context), { signal });
   const totalCount = sheets.reduce((sum, { parentCount }) => sum + parentCount, 0);
   const zip = createZipWriter(writeChunk, signal);
   let completedCount = 0;

@@ -27,8 +27,8 @@ export const createSheet = <Parent, Item>(
 
 export const sortRows = <Item>(rows: readonly Item[], ...fields: readonly (keyof Item)[]): Item[] =>
   [...rows].sort((first, second) => {
-    const field = fields.find((candidate) => first[candidate] !== second[candidate]);
-    return field === undefined ? 0 : first[field] < second[field] ? -1 : 1;
+    for (const field of fields) if (first[field] !== second[field]) return first[field] < second[field] ? -1 : 1;
+    return 0;
   });
 
 /** One line for each row of `table`, archived ones included. */
