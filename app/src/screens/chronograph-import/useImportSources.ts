@@ -24,7 +24,7 @@ export type ImportSources = {
   chooseFiles(): Promise<void>;
   /** Replaces the earlier pasted text. Returns an error message, or null on success. */
   addPastedText(text: string): string | null;
-  chooseUnit(source: LoadedSource, unit: VelocityUnit): void;
+  chooseUnit(source: LoadedSource, unit: VelocityUnit): Promise<void>;
   removeSource(source: LoadedSource): void;
 };
 
@@ -95,8 +95,13 @@ export const useImportSources = (assumedDate: string): ImportSources => {
         return describeError(error);
       }
     },
-    chooseUnit: (source, unit) => {
+    chooseUnit: async (source, unit) => {
+      if (source.fileName !== null) {
+        setProgress({ label: `Reading ${source.fileName}`, fraction: 0 });
+        await waitForRender();
+      }
       const content = source.parse?.(unit) ?? source.content;
+      setProgress(null);
       setSources((previous) =>
         previous.map((other) => (other.id === source.id ? { ...source, unit, content } : other)),
       );
