@@ -50,11 +50,13 @@ test("imports chronograph files once, with their own times, and again after a de
   await pressButton(page, "Import");
   await chooseFiles(page, "Choose files", files);
   await expect(page.getByRole("group", { name: "Bergara, 41,5 gr" })).toContainText("Already imported");
+  await page.getByRole("checkbox", { name: "Series 42" }).click();
   await pressButton(page, "Import 1 string");
   await pressButton(page, "Undo");
   await expect(getButton(page, /3 rounds/)).toHaveCount(0);
   await pressButton(page, "Import");
   await chooseFiles(page, "Choose files", files);
+  await page.getByRole("checkbox", { name: "Series 42" }).click();
   await pressButton(page, "Import 1 string");
   await expect(getButton(page, /3 rounds, 2847 fps/)).toBeVisible();
 
