@@ -23,9 +23,9 @@ type Props = PropsWithChildren<{
 
 export const CandidateCard = ({ candidate, isSelected, onChange, children }: Props): ReactNode => {
   const { name, shots, startedAt, existingString, source } = candidate;
-  const { decimalSeparator } = useUnits();
-  // The source's own unit, so that the numbers can be compared with the chronograph's. Without one, fps converts nothing.
-  const units = createUnitFormatter({ ...IMPERIAL_UNITS, velocity: source.unit ?? "fps" }, decimalSeparator);
+  const preferredUnits = useUnits();
+  // Until its unit is chosen, a list is read as fps, so formatting it as fps shows the numbers as they were written.
+  const units = source.unit ? preferredUnits : createUnitFormatter(IMPERIAL_UNITS, preferredUnits.decimalSeparator);
   const existingTrip = useRow("trips", existingString?.tripId);
   const { shotCount, velocityCount, avgFps, sdFps, esFps } = summarizeShots(shots);
   const metadata = joinMetadata([
@@ -63,8 +63,8 @@ export const CandidateCard = ({ candidate, isSelected, onChange, children }: Pro
         <AppText>
           {joinMetadata([
             source.unit ? units.formatQuantity("velocity", avgFps) : units.formatValue("velocity", avgFps),
-            sdFps !== null && `SD ${units.formatValue("velocitySpread", sdFps)}`,
-            esFps !== null && `ES ${units.formatValue("velocity", esFps)}`,
+            sdFps !== null && `SD\u00a0${units.formatValue("velocitySpread", sdFps)}`,
+            esFps !== null && `ES\u00a0${units.formatValue("velocity", esFps)}`,
           ])}
         </AppText>
       )}

@@ -40,7 +40,7 @@ export const ImportSetup = ({ editor: { control, form }, hasFreeSteps, children 
       {ladderTestId ? (
         <AppText size="help" tone="secondary">
           {hasFreeSteps
-            ? "Check the charge of each string below. A string with a charge takes the ladder's recipe."
+            ? "Check the charge of each string above. A string with a charge takes the ladder's recipe."
             : "Every charge of this ladder already has a string. Unlink one in the ladder first."}
         </AppText>
       ) : null}
