@@ -67,6 +67,7 @@ export function* writeImportedStrings(
           stringId: id,
           velocityFps,
           firedAt: firedAt ?? fields.startedAt + index,
+          isTimeEstimated: firedAt === null,
           isExcluded: false,
           source: source.content.brand ? "chrono" : "manual",
         },
