@@ -1,8 +1,9 @@
 import type { SlicedTask } from "../../scheduling";
-import { BLACK_OFFSET, estimateIllumination, type Illumination, isEvenlyLit } from "./illumination";
+import { estimateIllumination, type Illumination, isEvenlyLit } from "./illumination";
 import { getLocalRange, GRAY_LEVEL, type Plane } from "./plane";
 import { getQuantile } from "./quantile";
 import type { Tile, TileGrid } from "./tiles";
+import { BLACK_OFFSET } from "./tone-curve";
 import { type AlignedFrame, clipToView } from "./warp";
 
 type FramePair = { grid: TileGrid; reference: Plane; frame: AlignedFrame; illumination: Illumination };
@@ -36,6 +37,7 @@ const QUARTILES_PER_TOLERANCE = 2.6;
 const measureTolerances = function* ({ grid, reference, frame, illumination }: FramePair): SlicedTask<Tolerances> {
   const bandErrors = Array.from({ length: BAND_COUNT }, (): number[] => []);
   const edgeErrors: number[] = [];
+  const edgeRanges: number[] = [];
   const step = Math.ceil(grid.tiles.length / 150);
   for (const { index: tileIndex, samples } of grid.tiles) {
     const lighting = illumination.tiles[tileIndex]!;
@@ -47,18 +49,26 @@ const measureTolerances = function* ({ grid, reference, frame, illumination }: F
       const error = Math.abs(frame.data[cell]! + BLACK_OFFSET - gain * illumination.exposureTable[value]!);
       const range = getLocalRange(reference, cell);
       if (range < MIN_EDGE_RANGE) bandErrors[value >> BAND_SHIFT]!.push(error);
-      else if (texture === "matched") edgeErrors.push(error / (range * gain * illumination.exposure.gain));
+      else if (texture === "matched") {
+        edgeErrors.push(error);
+        edgeRanges.push(range * gain * illumination.exposureGain);
+      }
     }
     yield;
   }
   const commonErrors = bandErrors.reduce((longest, errors) => (errors.length > longest.length ? errors : longest));
   const getTolerance = (errors: number[]) => QUARTILES_PER_TOLERANCE * (getQuantile(errors, 0.75) ?? 0);
   const commonTolerance = getTolerance(commonErrors);
+  // On a faint edge most of the error is noise, which has its own tolerance.
+  const noiseError = commonTolerance / QUARTILES_PER_TOLERANCE;
+  const edgeFractions = edgeErrors.map(
+    (error, index) => Math.sqrt(Math.max(0, error ** 2 - noiseError ** 2)) / edgeRanges[index]!,
+  );
   return {
     noiseTolerances: bandErrors.map((errors) =>
       Math.hypot(MIN_NOISE_TOLERANCE, errors.length >= MIN_BAND_SAMPLES ? getTolerance(errors) : commonTolerance),
     ),
-    edgeTolerance: Math.max(MIN_EDGE_TOLERANCE, getTolerance(edgeErrors)),
+    edgeTolerance: Math.max(MIN_EDGE_TOLERANCE, getTolerance(edgeFractions)),
   };
 };
 
@@ -70,7 +80,7 @@ const compareTile = (map: ChangeMap, tile: Tile): void => {
   const lighting = illumination.tiles[tile.index]!;
   const minGain = Math.round(1024 * lighting.minGain * (1 - GAIN_TOLERANCE));
   const maxGain = Math.round(1024 * lighting.maxGain * (1 + GAIN_TOLERANCE));
-  const edgeTolerance = map.edgeTolerance * lighting.gain * illumination.exposure.gain;
+  const edgeTolerance = map.edgeTolerance * lighting.gain * illumination.exposureGain;
   const minTolerance = Math.floor(Math.min(...noiseTolerances));
   const { left, top, right, bottom } = clipToView(tile, tile, map.frame);
   const blackOffset = BLACK_OFFSET;

@@ -1,8 +1,9 @@
 import type { SlicedTask } from "../../scheduling";
-import { getDifferences, getDiscArea } from "./blob-measures";
+import { getDifferences, getDiscArea, isRound, measureOutline, sumExcess } from "./blob-measures";
 import { type Blob, getCenter, getExtent } from "./blobs";
 import type { ChangeMap } from "./change-map";
 import { isExplainedByMirage, isExplainedByReference } from "./displaced-print";
+import { type KnownHole, widensKnownHole } from "./known-holes";
 import { expandBounds, getLocalRange, listCells, type Plane } from "./plane";
 import { getMedian } from "./quantile";
 import {
@@ -13,8 +14,8 @@ import {
   type Transition,
 } from "./removed-holes";
 
-/** What is known of the holes: their diameter in cells, and how the latest ones changed the brightness. */
-export type HoleModel = { holeDiameter: number; transitions: readonly Transition[] };
+/** The expected diameter in cells, and the latest holes. */
+export type HoleModel = { holeDiameter: number; knownHoles: readonly KnownHole[] };
 
 /**
  * `removed-hole` is a mark that the reference has and the frame lacks: a patched hole, or one on a replaced target.
@@ -26,15 +27,20 @@ export type BlobKind = "noise" | "hole" | "old-hole" | "removed-hole" | "filled-
 const MIN_AREA_FRACTION = 0.14;
 /** How far the cells of the smallest blob must exceed their tolerance, as a fraction of it. Larger blobs may be fainter. */
 const MIN_MEAN_EXCESS = 0.7;
+/** Nothing else moves in a frame with a single change, so that one may be this much smaller and fainter. */
+const SOLE_AREA_RATIO = 0.6;
+const SOLE_EXCESS_RATIO = 0.25;
+const MIN_WHOLE_WIDTH_FRACTION = 0.6;
 const MAX_EXTENT_IN_HOLES = 5;
 const MAX_AREA_IN_HOLES = 6;
 const RING_ANGLES = Array.from({ length: 17 }, (_, index) => (2 * Math.PI * index) / 17);
 
-export const isSignificant = ({ cells }: Blob, { significance }: ChangeMap, holeDiameter: number): boolean => {
+export const isSignificant = (blob: Blob, map: ChangeMap, holeDiameter: number, isSoleChange: boolean): boolean => {
   const minArea = Math.max(3, MIN_AREA_FRACTION * getDiscArea(holeDiameter + 2));
-  let excess = 0;
+  const [areaRatio, excessRatio] = isSoleChange ? [SOLE_AREA_RATIO, SOLE_EXCESS_RATIO] : [1, 1];
   return (
-    cells.length >= minArea && cells.some((cell) => (excess += significance[cell]! - 1) >= MIN_MEAN_EXCESS * minArea)
+    blob.cells.length >= Math.max(3, areaRatio * minArea) &&
+    sumExcess(blob, map) >= MIN_MEAN_EXCESS * Math.max(3, excessRatio * minArea)
   );
 };
 
@@ -45,10 +51,16 @@ export const isOversized = (blob: Blob, holeDiameter: number): boolean =>
 
 export const getMaxHoleExtent = (holeDiameter: number): number => 1.3 * holeDiameter + 2;
 
-/** True for a compact blob of one hole's size. A disc fills 79% of its bounding square. */
-export const isWholeHole = (blob: Blob, holeDiameter: number): boolean =>
-  getExtent(blob) <= getMaxHoleExtent(holeDiameter) + 2 &&
-  blob.cells.length >= Math.max(0.65 * getDiscArea(holeDiameter), 0.55 * getExtent(blob) ** 2);
+/** True for a round and solid blob of about one hole's size. */
+export const isWholeHole = (blob: Blob, map: ChangeMap, holeDiameter: number): boolean => {
+  if (isOversized(blob, holeDiameter)) return false;
+  const outline = measureOutline(blob, map);
+  return (
+    isRound(outline) &&
+    outline.width >= MIN_WHOLE_WIDTH_FRACTION * holeDiameter &&
+    outline.length <= getMaxHoleExtent(holeDiameter) + 2
+  );
+};
 
 /** False when the change continues past the blob, as at the tip of a shadow or a limb. */
 const isIsolated = (blob: Blob, map: ChangeMap, holeDiameter: number): boolean => {
@@ -90,18 +102,21 @@ const isInsideOldHole = (
 export const classifyBlob = function* (
   blob: Blob,
   map: ChangeMap,
-  { holeDiameter, transitions }: HoleModel,
+  { holeDiameter, knownHoles }: HoleModel,
+  isSoleChange: boolean,
 ): SlicedTask<BlobKind> {
-  if (yield* isExplainedByMirage(blob, map, holeDiameter)) return "noise";
-  if (yield* isExplainedByReference(blob, map)) return "noise";
+  const widensHole = isSoleChange && widensKnownHole(blob, map, knownHoles);
+  // Mirage changes many places at once.
+  if (!isSoleChange && isExplainedByMirage(blob, map, holeDiameter)) return "noise";
+  if (!widensHole && (yield* isExplainedByReference(blob, map))) return "noise";
   const { before, after } = measureTransition(blob, map);
   if (isInsideOldHole(blob, { before, after }, map.reference, holeDiameter)) return "old-hole";
   if (!isIsolated(blob, map, holeDiameter)) return "obstruction";
   yield;
-  const isKnownChange = includesTransition(transitions, before, after);
-  const isReversal = includesTransition(transitions, after, before);
+  const isKnownChange = includesTransition(knownHoles, before, after);
+  const isReversal = includesTransition(knownHoles, after, before);
   const outlineLoss = measureOutlineLoss(blob, map);
-  if (outlineLoss > 0.5 && isReversal && !isKnownChange && isWholeHole(blob, holeDiameter)) return "removed-hole";
+  if (outlineLoss > 0.5 && isReversal && !isKnownChange && isWholeHole(blob, map, holeDiameter)) return "removed-hole";
   if (outlineLoss <= 2) return "hole";
   const paperFraction = getSimilarFraction(blob, map.frame, map, holeDiameter);
   const isBlank = paperFraction > 0.8;

@@ -1,18 +1,22 @@
 import { sum } from "simple-statistics";
 import type { SlicedTask } from "../../scheduling";
-import { getDifferences, getDiscArea, getTileGain } from "./blob-measures";
+import { getDifferences, getTileGain, measureOutline } from "./blob-measures";
 import type { Blob } from "./blobs";
 import type { ChangeMap } from "./change-map";
-import { BLACK_OFFSET } from "./illumination";
 import { clamp, expandBounds, listCells, sampleCells } from "./plane";
 import { fitBrightness, MIN_MATCH_CORRELATION, readCells } from "./regression";
 
-/** By the measured edge tolerance: how far mirage moves an edge, in cells, and how much of a hole must lie beyond that. */
-const MIRAGE_LEVELS = [
-  { minEdgeTolerance: 0.7, radius: 2, minAreaFraction: 0.28 },
-  { minEdgeTolerance: 0.42, radius: 1, minAreaFraction: 0.28 },
-  { minEdgeTolerance: 0.33, radius: 1, minAreaFraction: 0.12 },
-];
+/** Shake on fine print also reaches this tolerance, so up to the next one a crescent may still be a hole. */
+const MIN_UNSTEADY_EDGE_TOLERANCE = 0.55;
+const MIN_MIRAGE_EDGE_TOLERANCE = 0.7;
+/** Covers the distance that mirage moves a line, in cells. */
+const MIRAGE_MARGIN = 2;
+const MIN_NET_CHANGE_FRACTION = 0.6;
+const MAX_CRESCENT_ELONGATION = 2.5;
+const MIN_MIRAGE_SOLIDITY = 0.7;
+const MIN_MIRAGE_WIDTH_FRACTION = 0.5;
+
+export const hasMirage = ({ edgeTolerance }: ChangeMap): boolean => edgeTolerance > MIN_MIRAGE_EDGE_TOLERANCE;
 
 /** True when the reference, displaced and with another contrast, reproduces the blob: mirage, or light in an old hole. */
 export const isExplainedByReference = function* (blob: Blob, map: ChangeMap): SlicedTask<boolean> {
@@ -39,7 +43,7 @@ export const isExplainedByReference = function* (blob: Blob, map: ChangeMap): Sl
       yield;
     }
   }
-  const contrastRatio = best.gain / (map.illumination.exposure.gain * getTileGain(blob, map));
+  const contrastRatio = best.gain / (map.illumination.exposureGain * getTileGain(blob, map));
   if (contrastRatio < 0.4 || best.correlation < MIN_MATCH_CORRELATION || contrastRatio > 3) return false;
   const maxResidualRatio = isBalanced && best.correlation > 0.92 ? 0.55 : 0.3;
   const fittedValues = sampleCells(reference, blob.cells, best);
@@ -47,28 +51,17 @@ export const isExplainedByReference = function* (blob: Blob, map: ChangeMap): Sl
   return Math.hypot(...residuals) < maxResidualRatio * Math.hypot(...differences);
 };
 
-/** True when nearly every cell has a value that occurs within the mirage's reach in the other image, both ways. */
-export const isExplainedByMirage = function* (blob: Blob, map: ChangeMap, holeDiameter: number): SlicedTask<boolean> {
-  const { frame, reference, illumination } = map;
-  const level = MIRAGE_LEVELS.find(({ minEdgeTolerance }) => map.edgeTolerance > minEdgeTolerance);
-  if (!level) return false;
-  const { radius, minAreaFraction } = level;
-  const cellOffsets = listCells({ left: -radius, top: -radius, right: radius + 1, bottom: radius + 1 }, frame.width);
-  const gain = getTileGain(blob, map);
-  const relight = (value: number) => gain * illumination.exposureTable[value]! - BLACK_OFFSET;
-  const isWithin = (value: number, min: number, max: number) =>
-    Math.abs(value - clamp(value, min, max)) <= Math.min(...map.noiseTolerances) + 0.15 * (max - min);
-  const minUnexplainedCount = minAreaFraction * getDiscArea(holeDiameter);
-  let unexplainedCount = 0;
-  for (const cell of blob.cells) {
-    const nearbyCells = cellOffsets.map((offset) => cell + offset);
-    const before = readCells(reference.data, nearbyCells).sort();
-    const after = readCells(frame.data, nearbyCells).sort();
-    const isExplained =
-      isWithin(frame.data[cell]!, relight(before[0]!), relight(before[before.length - 1]!)) &&
-      isWithin(relight(reference.data[cell]!), after[0]!, after[after.length - 1]!);
-    if (!isExplained && ++unexplainedCount >= minUnexplainedCount) return false;
-    yield;
-  }
-  return true;
+/** A displacement moves ink without adding any, so the differences around it cancel out. Those of a hole do not. */
+export const hasNetChange = (blob: Blob, map: ChangeMap): boolean => {
+  const nearbyCells = listCells(expandBounds(blob, MIRAGE_MARGIN, map.frame), map.frame.width);
+  return sum(getDifferences(blob, map, nearbyCells)) / sum(getDifferences(blob, map)) >= MIN_NET_CHANGE_FRACTION;
+};
+
+export const isExplainedByMirage = (blob: Blob, map: ChangeMap, holeDiameter: number): boolean => {
+  if (map.edgeTolerance <= MIN_UNSTEADY_EDGE_TOLERANCE) return false;
+  if (!hasNetChange(blob, map)) return true;
+  // The displaced edge of a large shape does not cancel out, but it leaves only a sliver.
+  const { length, width, solidity } = measureOutline(blob, map);
+  if (!hasMirage(map)) return length > MAX_CRESCENT_ELONGATION * width;
+  return width < MIN_MIRAGE_WIDTH_FRACTION * holeDiameter || solidity < MIN_MIRAGE_SOLIDITY;
 };

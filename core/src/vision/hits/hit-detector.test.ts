@@ -160,3 +160,18 @@ test.each([
   await detector.processFrame(drawTarget(width, height));
   expect(await detector.processFrame(drawTarget(width, height))).toEqual([]);
 });
+
+test("finds a hole of which only a crescent is new", async () => {
+  const overlapping = { x: ON_PAPER.x + 2.5, y: ON_PAPER.y };
+  const expectHits = await startSequence();
+  await expectHits(drawHoles([ON_PAPER]), [ON_PAPER]);
+  await expectHits(drawHoles([ON_PAPER, overlapping]), [overlapping]);
+  await expectHits(drawHoles([ON_PAPER, overlapping]), []);
+});
+
+test("counts an overlapping hole once when holeDiameterPx is 30% too small", async () => {
+  const overlapping = { x: ON_PAPER.x + 8, y: ON_PAPER.y };
+  const expectHits = await startSequence(BLANK_TARGET, { holeDiameterPx: 0.7 * HOLE_DIAMETER_PX });
+  await expectHits(drawHoles([ON_PAPER]), [ON_PAPER]);
+  await expectHits(drawHoles([ON_PAPER, overlapping]), [overlapping]);
+});

@@ -1,7 +1,7 @@
 import { runInTimeSlices, type SlicedTask } from "../../scheduling";
 import type { PixelPoint, RgbaImage } from "../image";
 import { clamp } from "./plane";
-import { samplePlane, type Sampling } from "./sample-plane";
+import { samplePlane, type Sampling, selectOverlap } from "./sample-plane";
 import { createSceneTracker, type SceneTracker } from "./scene-tracker";
 
 export type HitDetectorOptions = {
@@ -39,7 +39,13 @@ const planSampling = (image: RgbaImage, { holeDiameterPx, region }: HitDetectorO
   const heightPx = clamp(Math.ceil(bounds.y + bounds.height + marginPx), y + 1, image.height) - y;
   const minCellSizePx = Math.ceil(Math.sqrt((widthPx * heightPx) / MAX_CELL_COUNT));
   const cellSizePx = Math.min(widthPx, heightPx, Math.max(minCellSizePx, Math.round(holeDiameterPx / CELLS_PER_HOLE)));
-  return { x, y, cellSizePx, width: Math.floor(widthPx / cellSizePx), height: Math.floor(heightPx / cellSizePx) };
+  const overlapPx = Math.min(
+    selectOverlap(widthPx * heightPx, cellSizePx),
+    widthPx - cellSizePx,
+    heightPx - cellSizePx,
+  );
+  const countCells = (lengthPx: number) => Math.floor((lengthPx - overlapPx) / cellSizePx);
+  return { x, y, cellSizePx, overlapPx, width: countCells(widthPx), height: countCells(heightPx) };
 };
 
 const assertPositive = (name: string, value: number): void => {
@@ -73,8 +79,8 @@ export const createHitDetector = (options: HitDetectorOptions): HitDetector => {
     if (size !== scene.size) throw new RangeError(`image size must be ${scene.size}, received ${size}`);
     const { sampling, tracker } = scene;
     const convertToPixels = (x: number, y: number): PixelPoint => ({
-      x: sampling.x + (x + 0.5) * sampling.cellSizePx,
-      y: sampling.y + (y + 0.5) * sampling.cellSizePx,
+      x: sampling.x + sampling.overlapPx / 2 + (x + 0.5) * sampling.cellSizePx,
+      y: sampling.y + sampling.overlapPx / 2 + (y + 0.5) * sampling.cellSizePx,
     });
     const holes = yield* tracker.findNewHoles(yield* samplePlane(image, sampling));
     return holes

@@ -24,6 +24,15 @@ export const measureAxes = (points: PixelPoint[]): { length: number; width: numb
   return { length: Math.sqrt(8 * (xx + yy + anisotropy)), width: Math.sqrt(8 * (xx + yy - anisotropy)) };
 };
 
+/** Returns the disc whose diameter joins two points that are about the farthest apart. */
+export const findSpanningDisc = (points: PixelPoint[]): { center: PixelPoint; diameter: number } => {
+  const findFarthest = (origin: PixelPoint) =>
+    points.reduce((best, next) => (getSquaredDistance(next, origin) > getSquaredDistance(best, origin) ? next : best));
+  const start = findFarthest(getCentroid(points));
+  const end = findFarthest(start);
+  return { center: getCentroid([start, end]), diameter: Math.sqrt(getSquaredDistance(start, end)) + 0.5 };
+};
+
 /** One step of k-means with k + 1 clusters, seeded at the point that is farthest from its centre. */
 export const addCluster = function* (clusters: PixelPoint[][]): SlicedTask<PixelPoint[][]> {
   const points = clusters.flat();

@@ -12,7 +12,7 @@ export const measureTransition = (blob: Blob, map: ChangeMap): Transition => {
   const differences = getDifferences(blob, map);
   const peak = differences.reduce((best, next) => (Math.abs(next) > Math.abs(best) ? next : best));
   const before = map.reference.data[blob.cells[differences.indexOf(peak)]!]!;
-  return { before, after: before + peak / (map.illumination.exposure.gain * getTileGain(blob, map)) };
+  return { before, after: before + peak / (map.illumination.exposureGain * getTileGain(blob, map)) };
 };
 
 export const includesTransition = (transitions: readonly Transition[], before: number, after: number): boolean =>
@@ -23,7 +23,7 @@ export const includesTransition = (transitions: readonly Transition[], before: n
 
 /** Returns the ratio of lost to gained edges. A new hole adds an outline; a removed hole leaves smooth paper. */
 export const measureOutlineLoss = (blob: Blob, map: ChangeMap): number => {
-  const gain = map.illumination.exposure.gain * getTileGain(blob, map);
+  const gain = map.illumination.exposureGain * getTileGain(blob, map);
   const noiseRange = 2 * Math.min(...map.noiseTolerances);
   let addedEdges = 0;
   let removedEdges = 0;

@@ -4,20 +4,30 @@ import type { PixelPoint, RgbaImage } from "../image";
 import { createPlane, GRAY_LEVEL, type Plane } from "./plane";
 
 /** The source position of a plane's first cell, the cell's side in pixels, and the plane's size in cells. */
-export type Sampling = PixelPoint & { cellSizePx: number; width: number; height: number };
+export type Sampling = PixelPoint & {
+  cellSizePx: number;
+  /** The diagonal offset of a second square that each cell also averages, or 0 for none. */
+  overlapPx: number;
+  width: number;
+  height: number;
+};
 
-const MAX_SAMPLED_PIXELS = 1_100_000;
+const MAX_SAMPLED_PIXELS = 800_000;
 /** Shifts each row of a sparse lattice, so that every pixel row and column is read and no thin line is skipped. */
 const LATTICE_SHEAR = 11;
 
+/** A single square snaps a thin line to its cell, so shake looks like change. A second one, half a cell on, cancels that. */
+export const selectOverlap = (pixelCount: number, cellSizePx: number): number =>
+  2 * pixelCount <= MAX_SAMPLED_PIXELS ? cellSizePx >> 1 : 0;
+
 /** Returns the offsets of the pixels that are averaged in each cell. */
-const listTaps = ({ cellSizePx, width, height }: Sampling, imageWidth: number): number[] => {
+const listTaps = ({ cellSizePx, overlapPx, width, height }: Sampling, imageWidth: number): number[] => {
   const stride = Math.ceil((width * height * cellSizePx ** 2) / MAX_SAMPLED_PIXELS);
   const taps: number[] = [];
   for (let y = 0; y < cellSizePx; y++) {
     for (let x = (LATTICE_SHEAR * y) % stride; x < cellSizePx; x += stride) taps.push((y * imageWidth + x) | 0);
   }
-  return taps;
+  return overlapPx > 0 ? [...taps, ...taps.map((tap) => tap + overlapPx * (imageWidth + 1))] : taps;
 };
 
 /** Adds red, green and blue at `taps` to `sums`. Four taps share a loop, whose overhead dominates without a JIT. */

@@ -2,12 +2,12 @@ import type { SlicedTask } from "../../scheduling";
 import type { PixelPoint } from "../image";
 import { alignFrame, buildPyramid, createKeyframe, hasEdges, type Keyframe, NO_MOTION } from "./alignment";
 import { compareFrames, type Comparison } from "./compare-frames";
+import { estimateHoleDiameter, type KnownHole } from "./known-holes";
 import type { Plane } from "./plane";
-import type { Transition } from "./removed-holes";
-import { estimateTileOffsets, getRigidOffsets } from "./tile-flow";
+import { estimateTileOffsets, getRigidOffsets, type ObstructedView } from "./tile-flow";
 import { createTileGrid } from "./tiles";
 import { updateReference } from "./update-reference";
-import { type AlignedFrame, type PartialAlignment, warpTiles } from "./warp";
+import { type AlignedFrame, warpTiles } from "./warp";
 
 /** Positions are cells of the first frame. */
 export type SceneTracker = {
@@ -20,7 +20,7 @@ const MIN_TILE_SIZE = 16;
 /** Keeps a hole to a small part of a tile, so that the tile's medians ignore it. */
 const TILE_SIZE_IN_HOLES = 2.5;
 const MIN_ALIGNMENT_SCORE = 0.35;
-const MAX_TRANSITION_COUNT = 16;
+const MAX_KNOWN_HOLE_COUNT = 16;
 const MAX_PROVISIONAL_HOLES = 3;
 /** An obstruction that is still for this many frames becomes part of the reference. */
 const MAX_STILL_FRAME_COUNT = 240;
@@ -39,21 +39,15 @@ export const createSceneTracker = function* (firstFrame: Plane, holeDiameter: nu
   /** The reference with its holes but without averaging. */
   let anchor = reference.data.slice();
   let keyframe = yield* createKeyframe(reference);
-  /** The previous frame, kept only while part of the reference is obstructed. */
-  let provisionalReference: AlignedFrame | null = null;
-  let provisionalTiles = new Set<number>();
+  let obstructedView: ObstructedView | null = null;
   let stillFrameCount = 0;
-  let transitions: Transition[] = [];
+  let knownHoles: KnownHole[] = [];
 
-  const compareWith = function* (
-    plane: Plane,
-    frame: Plane,
-    partial: PartialAlignment | null = null,
-  ): SlicedTask<Comparison> {
-    offsets = yield* estimateTileOffsets(grid.tiles, plane, frame, motion, partial?.tileIndices);
-    const aligned = yield* warpTiles(frame, grid.tiles, offsets, partial);
-    return yield* compareFrames(grid, plane, aligned, { holeDiameter, transitions });
-  };
+  const compareWith = (plane: Plane, frame: AlignedFrame): SlicedTask<Comparison> =>
+    compareFrames(grid, plane, frame, {
+      holeDiameter: estimateHoleDiameter(holeDiameter, knownHoles),
+      knownHoles: plane === reference ? knownHoles : [],
+    });
 
   /** Updates `motion` and returns true when the frame shows the scene of `candidate`. */
   const trackMotion = function* (candidate: Keyframe, pyramid: Plane[]): SlicedTask<boolean> {
@@ -63,12 +57,9 @@ export const createSceneTracker = function* (firstFrame: Plane, holeDiameter: nu
   };
 
   /** Revises `main` against the previous frame. A hole in a still obstruction makes the frame the new reference. */
-  const reviseHoles = function* (plane: Plane, frame: Plane, main: Comparison | null): SlicedTask<PixelPoint[]> {
-    const partial = main && {
-      tileIndices: new Set([...provisionalTiles, ...main.obstructedTiles]),
-      base: main.map.frame,
-    };
-    const { holes, wholeHoles, obstructedTiles, map } = yield* compareWith(plane, frame, partial);
+  const reviseHoles = function* (plane: Plane, frame: AlignedFrame, main: Comparison | null): SlicedTask<PixelPoint[]> {
+    const comparison = yield* compareWith(plane, frame);
+    const { holes, distinctHoles, obstructedTiles } = comparison;
     const isHidden = (index: number) => !main || main.obstructedTiles.has(index);
     const hiddenCount = main?.obstructedTiles.size ?? grid.tiles.length;
     const isStill =
@@ -78,8 +69,7 @@ export const createSceneTracker = function* (firstFrame: Plane, holeDiameter: nu
     if (!isStill) return mainHoles;
     const includesPoint = (points: PixelPoint[], hole: PixelPoint) =>
       points.some(({ x, y }) => Math.hypot(hole.x - x, hole.y - y) < holeDiameter);
-    const credibleHoles = holes.length > 1 ? wholeHoles : holes;
-    const newHoles = credibleHoles.filter(
+    const newHoles = distinctHoles.filter(
       (hole) => isHidden(grid.getTileAt(hole).index) && !includesPoint(mainHoles, hole),
     );
     // A mark that the previous frame also shows is moved print at the edge of the obstruction.
@@ -88,10 +78,11 @@ export const createSceneTracker = function* (firstFrame: Plane, holeDiameter: nu
     );
     if (newHoles.length > 0 || stillFrameCount >= MAX_STILL_FRAME_COUNT) {
       stillFrameCount = 0;
-      const nextKeyframe = yield* createKeyframe(map.frame);
+      const nextKeyframe = yield* createKeyframe(frame);
       // A covered lens is no target, however long it stays.
       if (newHoles.length > 0 || hasEdges(nextKeyframe)) {
-        [keyframe, reference, anchor] = [nextKeyframe, map.frame, map.frame.data.slice()];
+        [keyframe, reference, anchor] = [nextKeyframe, { ...frame, data: frame.data.slice() }, frame.data.slice()];
+        knownHoles = comparison.knownHoles;
       }
     }
     return [...confirmedHoles, ...newHoles];
@@ -99,25 +90,28 @@ export const createSceneTracker = function* (firstFrame: Plane, holeDiameter: nu
 
   const findNewHoles = function* (frame: Plane): SlicedTask<PixelPoint[]> {
     const pyramid = yield* buildPyramid(frame);
-    const main = (yield* trackMotion(keyframe, pyramid)) ? yield* compareWith(reference, frame) : null;
+    const showsReference = yield* trackMotion(keyframe, pyramid);
+    const previousFrame = obstructedView?.frame;
+    const isTracked =
+      showsReference || (previousFrame && (yield* trackMotion(yield* createKeyframe(previousFrame), pyramid)));
+    offsets = yield* estimateTileOffsets(grid.tiles, reference, frame, motion, obstructedView);
+    const aligned = yield* warpTiles(frame, grid.tiles, offsets);
+    const main = showsReference ? yield* compareWith(reference, aligned) : null;
     if (main) yield* updateReference(main, anchor);
-    transitions = [...transitions, ...(main?.transitions ?? [])].slice(-MAX_TRANSITION_COUNT);
+    knownHoles = [...knownHoles, ...(main?.knownHoles ?? [])].slice(-MAX_KNOWN_HOLE_COUNT);
     let holes = main?.holes ?? [];
     if (main?.obstructedTiles.size === 0) {
-      provisionalReference = null;
+      obstructedView = null;
       stillFrameCount = 0;
       return holes;
     }
-    if (provisionalReference && (main || (yield* trackMotion(yield* createKeyframe(provisionalReference), pyramid)))) {
-      holes = yield* reviseHoles(provisionalReference, frame, main);
-    }
-    provisionalTiles = main?.obstructedTiles ?? new Set(grid.tiles.keys());
-    provisionalReference = yield* warpTiles(
-      frame,
-      grid.tiles,
-      getRigidOffsets(grid.tiles, frame, motion),
-      main && { tileIndices: provisionalTiles, base: main.map.frame },
-    );
+    if (previousFrame && isTracked) holes = yield* reviseHoles(previousFrame, aligned, main);
+    else stillFrameCount = 0;
+    const tileIndices = main?.obstructedTiles ?? new Set(grid.tiles.keys());
+    // A hidden tile may have matched the reference by chance, so its own offset would distort the view.
+    const hiddenTiles = grid.tiles.filter(({ index }) => tileIndices.has(index));
+    const view = yield* warpTiles(frame, hiddenTiles, getRigidOffsets(grid.tiles, frame, motion), aligned);
+    obstructedView = { frame: view, tileIndices };
     return holes;
   };
 

@@ -7,7 +7,7 @@ import type { Tile } from "./tiles";
 /** Whether a tile shows the same print in two images. It is `unknown` for blank paper and for a partial match. */
 export type TextureMatch = "matched" | "changed" | "unknown";
 
-const MAX_CHANGED_CORRELATION = 0.5;
+const MAX_CHANGED_CORRELATION = 0.3;
 const MIN_DETAIL_DEVIATION = 1.5 * GRAY_LEVEL;
 
 /** A high-pass filter, which removes the slope of a soft shadow. */

@@ -1,6 +1,6 @@
 import type { SlicedTask } from "../../scheduling";
 import type { PixelPoint } from "../image";
-import { getDisplacement, type Motion } from "./alignment";
+import { getDisplacement, type Motion, NO_MOTION } from "./alignment";
 import { getCenter } from "./blobs";
 import { type Plane, sampleCells } from "./plane";
 import { getMedian } from "./quantile";
@@ -27,33 +27,44 @@ const getMedianFlow = (flows: (PixelPoint | undefined)[]): PixelPoint | undefine
 export const getRigidOffsets = (tiles: Tile[], frame: Plane, motion: Motion): PixelPoint[] =>
   tiles.map((tile) => getDisplacement(motion, getCenter(tile), frame));
 
-/** Returns each tile's displacement in `frame`: `motion` plus the local flow from mirage and moving paper. */
+/** The previous frame, and the tiles in which it did not show the reference. */
+export type ObstructedView = { frame: Plane; tileIndices: Set<number> };
+
+/**
+ * Returns each tile's displacement in `frame`: `motion` plus the local flow from mirage and moving paper.
+ * A tile follows `obstructedView` where that matches clearly better than `reference`.
+ */
 export const estimateTileOffsets = function* (
   tiles: Tile[],
   reference: Plane,
   frame: Plane,
   motion: Motion,
-  trackedTiles?: Set<number>,
+  obstructedView: ObstructedView | null,
 ): SlicedTask<PixelPoint[]> {
   const origins = getRigidOffsets(tiles, frame, motion);
   const flows = new Array<Match | undefined>(tiles.length).fill(undefined);
+  const planes = tiles.map(() => reference);
   const getNeighborFlow = (tile: Tile) => getMedianFlow(tile.neighbors.map((index) => flows[index]));
 
   /** Returns false for a tile without texture. */
-  const measureFlow = (tile: Tile, initialFlow: PixelPoint): boolean => {
+  const measureFlow = (tile: Tile, initialFlow: PixelPoint, plane = planes[tile.index]!): boolean => {
     const origin = origins[tile.index]!;
-    const match = trackTile(tile, reference, frame, { x: origin.x + initialFlow.x, y: origin.y + initialFlow.y });
+    const match = trackTile(tile, plane, frame, { x: origin.x + initialFlow.x, y: origin.y + initialFlow.y });
     if (!match) return false;
     const flow = { x: match.x - origin.x, y: match.y - origin.y, correlation: match.correlation };
     const minCorrelation = (flows[tile.index]?.correlation ?? MIN_MATCH_CORRELATION) - CORRELATION_TOLERANCE;
-    if (flow.correlation >= minCorrelation && Math.hypot(flow.x, flow.y) <= MAX_FLOW) flows[tile.index] = flow;
+    if (flow.correlation >= minCorrelation && Math.hypot(flow.x, flow.y) <= MAX_FLOW) {
+      flows[tile.index] = flow;
+      planes[tile.index] = plane;
+    }
     return true;
   };
 
   const texturedTiles: Tile[] = [];
   for (const tile of tiles) {
-    if (trackedTiles && !trackedTiles.has(tile.index)) continue;
-    if (measureFlow(tile, { x: 0, y: 0 })) texturedTiles.push(tile);
+    const hasObstructionTexture =
+      obstructedView?.tileIndices.has(tile.index) && measureFlow(tile, NO_MOTION, obstructedView.frame);
+    if (measureFlow(tile, NO_MOTION, reference) || hasObstructionTexture) texturedTiles.push(tile);
     yield;
   }
   const commonFlow = getMedianFlow(flows) ?? { x: 0, y: 0 };
@@ -64,7 +75,7 @@ export const estimateTileOffsets = function* (
     const { x, y } = getNeighborFlow(tile) ?? commonFlow;
     if (Math.hypot((flow?.x ?? 0) - x, (flow?.y ?? 0) - y) <= MAX_FLOW_DISAGREEMENT) return false;
     const actualValues = sampleCells(frame, tile.samples, { x: origin.x + x, y: origin.y + y });
-    const { correlation } = fitBrightness(readCells(reference.data, tile.samples), actualValues);
+    const { correlation } = fitBrightness(readCells(planes[tile.index]!.data, tile.samples), actualValues);
     if (flow && correlation >= flow.correlation - CORRELATION_TOLERANCE) {
       flows[tile.index] = { x, y, correlation };
       return false;

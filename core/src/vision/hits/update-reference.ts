@@ -2,11 +2,17 @@ import type { SlicedTask } from "../../scheduling";
 import { getCenter } from "./blobs";
 import type { ChangeMap } from "./change-map";
 import type { Comparison } from "./compare-frames";
-import { BLACK_OFFSET, isEvenlyLit } from "./illumination";
+import { hasMirage } from "./displaced-print";
+import { isEvenlyLit } from "./illumination";
 import { type Bounds, expandBounds, listCells, MAX_BRIGHTNESS, type Plane } from "./plane";
+import { BLACK_OFFSET } from "./tone-curve";
 import { clipToView } from "./warp";
 
 const BLEND_WEIGHT = 0.25;
+/** Mirage can hide a hole for several frames, so what differs from the reference enters it slowly. */
+const MIRAGE_BLEND_WEIGHT = 1 / 16;
+/** Takes in the faint rim of a hole too, which could otherwise be reported on a later frame. */
+const HOLE_MARGIN = 3;
 
 /** Each blend repeats the exposure fit's small error. A pull of 1/16 toward `anchor` keeps it from accumulating. */
 const pullToAnchor = ({ data, width }: Plane, anchor: Int16Array, { left, top, right, bottom }: Bounds): void => {
@@ -18,19 +24,19 @@ const pullToAnchor = ({ data, width }: Plane, anchor: Int16Array, { left, top, r
 };
 
 /** Moves the reference within `bounds` toward the frame by `weight`, with the frame's light undone. */
-const blendBounds = ({ reference, frame, illumination, grid }: ChangeMap, bounds: Bounds, weight: number): void => {
-  const { exposure } = illumination;
+const blendBounds = (map: ChangeMap, bounds: Bounds, weight: number, changedCellWeight = weight): void => {
+  const { reference, frame, illumination, grid, significance } = map;
+  const { inverseTable } = illumination;
   const tileGain = illumination.tiles[grid.getTileAt(getCenter(bounds)).index]!.gain;
-  const referenceWeight = Math.round(4096 * (1 - weight));
-  const frameWeight = Math.round((4096 * weight) / (tileGain * exposure.gain));
-  const bias = (4096 * ((weight * (BLACK_OFFSET / tileGain - BLACK_OFFSET - exposure.bias)) / exposure.gain + 0.5)) | 0;
+  const inverseGain = Math.round(4096 / tileGain);
+  const [steadyFactor, changedFactor] = [(16 * weight) | 0, (16 * changedCellWeight) | 0];
   const { data, width } = reference;
   const frameData = frame.data;
-  const maxValue = MAX_BRIGHTNESS;
+  const blackOffset = BLACK_OFFSET;
   for (let y = bounds.top; y < bounds.bottom; y++) {
     for (let cell = y * width + bounds.left, endCell = y * width + bounds.right; cell < endCell; cell++) {
-      const value = (referenceWeight * data[cell]! + frameWeight * frameData[cell]! + bias) >> 12;
-      data[cell] = value < 0 ? 0 : value > maxValue ? maxValue : value;
+      const value = inverseTable[((frameData[cell]! + blackOffset) * inverseGain + 2048) >> 12] ?? MAX_BRIGHTNESS;
+      data[cell]! += ((value - data[cell]!) * (significance[cell] ? changedFactor : steadyFactor) + 8) >> 4;
     }
   }
 };
@@ -43,10 +49,15 @@ export const updateReference = function* (
   for (const tile of map.grid.tiles) {
     if (obstructedTiles.has(tile.index) || !isEvenlyLit(map.illumination.tiles[tile.index]!)) continue;
     pullToAnchor(map.reference, anchor, tile);
-    yield blendBounds(map, clipToView(tile, tile, map.frame), BLEND_WEIGHT);
+    yield blendBounds(
+      map,
+      clipToView(tile, tile, map.frame),
+      BLEND_WEIGHT,
+      hasMirage(map) ? MIRAGE_BLEND_WEIGHT : BLEND_WEIGHT,
+    );
   }
   for (const blob of permanentChanges) {
-    const bounds = expandBounds(blob, 2, map.frame);
+    const bounds = expandBounds(blob, HOLE_MARGIN, map.frame);
     yield blendBounds(map, bounds, 1);
     for (const cell of listCells(bounds, map.frame.width)) anchor[cell] = map.reference.data[cell]!;
   }

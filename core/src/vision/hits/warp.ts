@@ -59,22 +59,19 @@ const filterColumns = (rows: Int32Array, tile: Tile, offsetY: number, { data, wi
   }
 };
 
-/** The tiles to align anew, and an alignment of the same frame that supplies all the others. */
-export type PartialAlignment = { tileIndices: Set<number>; base: AlignedFrame };
-
-/** Resamples each tile of `frame` at its entry in `offsets`. Cells outside the frame repeat its border. */
+/** Resamples `tiles` of `frame` at `offsets`, over a copy of `base`. Cells outside the frame repeat its border. */
 export const warpTiles = function* (
   frame: Plane,
   tiles: Tile[],
   offsets: PixelPoint[],
-  partial: PartialAlignment | null = null,
+  base?: Plane,
 ): SlicedTask<AlignedFrame> {
   const aligned = { ...createPlane(frame.width, frame.height), offsets };
-  if (partial) aligned.data.set(partial.base.data);
-  // The first tile is the largest.
-  const rows = new Int32Array(tiles[0]!.right * (tiles[0]!.bottom + 3));
+  if (base) aligned.data.set(base.data);
+  const rows = new Int32Array(
+    Math.max(...tiles.map(({ left, top, right, bottom }) => (right - left) * (bottom - top + 3))),
+  );
   for (const tile of tiles) {
-    if (partial && !partial.tileIndices.has(tile.index)) continue;
     const offset = offsets[tile.index]!;
     filterRows(frame, tile, offset, rows);
     filterColumns(rows, tile, offset.y, aligned);
