@@ -46,3 +46,21 @@ test.each([
 ])("formats powder kept in %s: %d gr is %s", (unit, quantity, expected) => {
   expect(formatStockQuantity({ kind: "powder", unit }, quantity, createUnitFormatter(IMPERIAL_UNITS))).toBe(expected);
 });
+
+test("the quantity from merged usage equals the balance of the last history line", () => {
+  const timestamp = fc.nat(12);
+  const event = fc.record({
+    id: fc.uuid(),
+    kind: fc.constantFrom("purchase", "count", "usage", "usage", "usage"),
+    recordedAt: timestamp,
+    quantity: fc.nat(500).map((tenths) => tenths / 10),
+    usageCutoffAt: fc.option(timestamp, { freq: 2 }),
+  });
+  fc.assert(
+    fc.property(fc.array(event, { maxLength: 20, size: "max" }), (events) => {
+      const { quantity, lines } = replayStock(events);
+      expect(quantity).toBe(lines.at(-1)?.balance ?? 0);
+    }),
+    { seed: 6, numRuns: 500 },
+  );
+});

@@ -47,8 +47,7 @@ const sortEvents = (events: readonly StockEvent[]): StockEvent[] => {
 /** Removes floating-point residue, which would report an exactly emptied container as a shortfall. */
 export const roundQuantity = (quantity: number): number => Math.round(quantity * 1e6) / 1e6;
 
-/** Replays `events` in time order, clamping at 0. Usage before the first purchase or count predates the tracking. */
-export const replayStock = (events: readonly StockEvent[]): StockLedger => {
+const replayEvents = (events: readonly StockEvent[]): StockLedger => {
   const lines: LedgerLine[] = [];
   const prices: StockLedger["prices"][number][] = [];
   let quantity = 0;
@@ -75,6 +74,39 @@ export const replayStock = (events: readonly StockEvent[]): StockLedger => {
   return { quantity: roundQuantity(quantity), lines, prices };
 };
 
+/** Sums the usage between consecutive entry and cutoff times. Clamping a sum equals clamping each of its terms. */
+const mergeUsage = (events: readonly StockEvent[]): StockEvent[] => {
+  const entries = events.filter((event) => event.kind !== "usage");
+  const startTimes = new Set(entries.flatMap((entry) => [entry.recordedAt, entry.usageCutoffAt ?? entry.recordedAt]));
+  const totals = [-Infinity, ...startTimes]
+    .sort((first, second) => first - second)
+    .map((recordedAt): StockEvent => ({ id: "", kind: "usage", recordedAt, quantity: 0 }));
+  let index = 0;
+  events.forEach(({ kind, recordedAt, quantity }) => {
+    if (kind !== "usage") return;
+    while (totals[index]!.recordedAt > recordedAt) index--;
+    while (index + 1 < totals.length && totals[index + 1]!.recordedAt <= recordedAt) index++;
+    totals[index]!.quantity += quantity;
+  });
+  return [...entries, ...totals.filter(({ quantity }) => quantity > 0)];
+};
+
+/**
+ * Replays `events` in time order, clamping at 0. Usage before the first purchase or count predates the tracking.
+ * `lines` is computed at its first use, because lists need only `quantity` and `prices`.
+ */
+export const replayStock = (events: readonly StockEvent[]): StockLedger => {
+  const { quantity, prices } = replayEvents(mergeUsage(events));
+  let lines: StockLedger["lines"] | undefined;
+  return {
+    quantity,
+    prices,
+    get lines() {
+      return (lines ??= replayEvents(events).lines);
+    },
+  };
+};
+
 /** Returns the price of one unit at `timestamp`. The first known price also applies before its purchase. */
 export const getUnitPrice = (ledger: StockLedger | undefined, timestamp = Infinity): number | null => {
   if (!ledger) return null;
@@ -89,5 +121,5 @@ const sumShortfalls = (lines: readonly LedgerLine[]): number => lines.reduce((su
 export const computeAddedShortfall = ({ lines }: StockLedger, eventIds: ReadonlySet<string>): number => {
   const otherEvents = lines.filter(({ event }) => !eventIds.has(event.id)).map(({ event }) => event);
   if (otherEvents.length === lines.length) return 0;
-  return roundQuantity(sumShortfalls(lines) - sumShortfalls(replayStock(otherEvents).lines));
+  return roundQuantity(sumShortfalls(lines) - sumShortfalls(replayEvents(otherEvents).lines));
 };

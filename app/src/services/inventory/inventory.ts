@@ -5,42 +5,22 @@ import {
   type Inventory,
   type ItemUsage,
   type StockEvent,
-  type StockLedger,
 } from "@cloverleaf/core/inventory";
 import type { Row } from "@cloverleaf/core/schema";
 import { countStringRounds, isStringCounted } from "../round-counts";
 import type { LogbookReader } from "../store";
 import { groupValues } from "../store/maps";
-import { createIdentityCache, memoizeQuery } from "./memoize-query";
+import { memoizeQuery } from "./memoize-query";
 
 type ShotString = Row<"shotStrings">;
-type UsageEvent = StockEvent & { itemId: string };
-
-const usageByString = new WeakMap<ShotString, { roundCount: number; events: UsageEvent[] }>();
-const getCachedLedger = createIdentityCache<StockLedger>();
 
 export const getUsageTimestamp = ({ startedAt, endedAt }: ShotString): number => endedAt ?? startedAt;
 
-/** The events keep their identity while the string is unchanged, so that only the ledgers it affects are replayed. */
-const listUsageEvents = (logbook: LogbookReader, shotString: ShotString): UsageEvent[] => {
-  const roundCount = countStringRounds(logbook, shotString);
-  const cachedUsage = usageByString.get(shotString);
-  if (cachedUsage?.roundCount === roundCount) return cachedUsage.events;
-  if (roundCount === 0) return [];
-
-  const { id, ammoId } = shotString;
-  const recordedAt = getUsageTimestamp(shotString);
-  const roundUsage = listRoundUsage(shotString);
-  if (ammoId) roundUsage.push({ itemId: ammoId, quantity: 1 });
-  const events = roundUsage.map(({ itemId, quantity }): UsageEvent => ({
-    id,
-    kind: "usage",
-    itemId,
-    recordedAt,
-    quantity: quantity * roundCount,
-  }));
-  usageByString.set(shotString, { roundCount, events });
-  return events;
+/** Returns what one round of `shotString` consumes: its components, or a round of its factory ammo. */
+const listStringUsage = (shotString: ShotString): ItemUsage[] => {
+  const usage = listRoundUsage(shotString);
+  if (shotString.ammoId) usage.push({ itemId: shotString.ammoId, quantity: 1 });
+  return usage;
 };
 
 /** Returns the counted strings that use a tracked item. The shot summaries of the others are never loaded. */
@@ -69,21 +49,25 @@ export const getInventory: (logbook: LogbookReader) => Inventory = memoizeQuery(
       logbook.listRows("stockEntries"),
       ({ itemId }) => itemId,
     );
-    for (const shotString of listConsumingStrings(logbook)) {
-      for (const event of listUsageEvents(logbook, shotString)) eventsByItem.get(event.itemId)?.push(event);
-    }
-    return new Map(
-      Array.from(eventsByItem, ([itemId, events]) => [
-        itemId,
-        getCachedLedger(events[0]!, events, () => replayStock(events)),
-      ]),
-    );
+    listConsumingStrings(logbook).forEach((shotString) => {
+      const roundCount = countStringRounds(logbook, shotString);
+      if (roundCount === 0) return;
+      const { id } = shotString;
+      const recordedAt = getUsageTimestamp(shotString);
+      listStringUsage(shotString).forEach(({ itemId, quantity }) =>
+        eventsByItem.get(itemId)?.push({ id, kind: "usage", recordedAt, quantity: quantity * roundCount }),
+      );
+    });
+    return new Map(Array.from(eventsByItem, ([itemId, events]) => [itemId, replayStock(events)]));
   },
 );
 
 export const listUsedItemIds = (logbook: LogbookReader, stringIds: readonly string[]): string[] => {
-  const shotStrings = stringIds.flatMap((stringId) => logbook.getRow("shotStrings", stringId) ?? []);
-  return [...new Set(shotStrings.flatMap((row) => listUsageEvents(logbook, row)).map(({ itemId }) => itemId))];
+  const usage = stringIds
+    .flatMap((stringId) => logbook.getRow("shotStrings", stringId) ?? [])
+    .filter((shotString) => countStringRounds(logbook, shotString) > 0)
+    .flatMap(listStringUsage);
+  return [...new Set(usage.map(({ itemId }) => itemId))];
 };
 
 /** Returns the quantity by which the counted strings `stringIds` exceed the stock of each item. */
