@@ -1,4 +1,4 @@
-import { getInventory, getRoundCost, getStringCosts, listShortfalls } from ".";
+import { getInventory, getRoundCost, getStringCosts, listShortfalls, trackShortfalls } from ".";
 import { appendManualShot } from "../trips";
 import { createRecipeLogbook } from "./test-support/stocked-logbook";
 
@@ -67,4 +67,17 @@ test("a string costs the average price of the stock on hand at its time", () => 
   expect([...shotStrings, unpricedString].map(({ id }) => costs.get(id)?.amount)).toEqual([10, 10, 20, undefined]);
   expect(getStringCosts(store)).toBe(costs);
   expect(listQuantities(store, [factoryAmmo])).toEqual([10]);
+});
+
+test("an edit reports a shortfall only when it causes or increases one", () => {
+  const { store, write, addEntry, addString, primer } = createRecipeLogbook();
+  addEntry(primer, "count", 6, 1);
+  const shotString = addString(5, 2);
+  const editString = (fields) =>
+    trackShortfalls(store, [shotString.id], () =>
+      write((transaction) => transaction.updateRow("shotStrings", shotString, fields)),
+    ).shortfalls;
+  expect(editString({ unmeasuredRoundCount: 9 })).toMatchObject([{ item: { id: primer.id }, quantity: 3 }]);
+  expect(editString({ notes: "Mirage" })).toEqual([]);
+  expect(editString({ unmeasuredRoundCount: 8 })).toEqual([]);
 });

@@ -63,3 +63,15 @@ export const getStockWarnings = (logbook: LogbookReader, stringIds: readonly str
     lowItems: levels.filter(({ status }) => status === "low" || status === "depleted"),
   };
 };
+
+/** Runs `editStrings`, and returns its result with the shortfalls of `stringIds` that it caused or increased. */
+export const trackShortfalls = <Result>(
+  logbook: LogbookReader,
+  stringIds: readonly string[],
+  editStrings: () => Result,
+): { result: Result; shortfalls: StockWarnings["shortfalls"] } => {
+  const previous = new Map(listShortfalls(logbook, stringIds).map(({ itemId, quantity }) => [itemId, quantity]));
+  const result = editStrings();
+  const { shortfalls } = getStockWarnings(logbook, stringIds);
+  return { result, shortfalls: shortfalls.filter(({ item, quantity }) => quantity > (previous.get(item.id) ?? 0)) };
+};

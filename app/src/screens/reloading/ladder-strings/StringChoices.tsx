@@ -1,18 +1,17 @@
 import type { Row } from "@cloverleaf/core/schema";
 import type { ReactNode } from "react";
 import { CardList, Screen } from "../../../components";
-import { showDialog, useCommit, useLogbookQuery, useSession, useUnits } from "../../../hooks";
-import { getStockWarnings } from "../../../services/inventory";
+import { showDialog, useLogbookQuery, useSession, useUnits } from "../../../hooks";
 import { linkLadderString, listLinkableStrings } from "../../../services/reloading";
 import { describeDatedString, type StepSummary } from "../reloading-text";
-import { showStockWarnings } from "../stock/stock-text";
+import { useStringEditCommit } from "../stock/useStringEditCommit";
 
 type Props = { summary: StepSummary; summaries: readonly StepSummary[]; ammoId: string; onLinked(): void };
 
 export const StringChoices = ({ summary: { step, chargeText }, summaries, ammoId, onLinked }: Props): ReactNode => {
   const { store } = useSession();
   const units = useUnits();
-  const commit = useCommit();
+  const commit = useStringEditCommit();
   const { ladderTestId } = step;
   const shotStrings = useLogbookQuery(
     (logbook) => listLinkableStrings(logbook, ladderTestId, ammoId),
@@ -25,17 +24,12 @@ export const StringChoices = ({ summary: { step, chargeText }, summaries, ammoId
       const message = `It is logged with ${previousAmmo.name}. Linking changes it to this ladder's recipe, and stock follows.`;
       if (!(await showDialog({ title: "Change the string's ammo?", message, confirmLabel: "Link" }))) return;
     }
-    const result = commit(
+    const isLinked = commit(
       "Link string to ladder",
       (transaction) => linkLadderString(transaction, store, { step, shotString, ammoId }),
-      {
-        undoMessage: `Linked to ${chargeText}`,
-      },
+      { stringIds: [shotString.id], undoMessage: `Linked to ${chargeText}` },
     );
-    if (!result) return;
-    onLinked();
-    // A low-stock toast would replace Undo.
-    showStockWarnings({ ...getStockWarnings(store, [shotString.id]), lowItems: [] }, units);
+    if (isLinked) onLinked();
   };
 
   return (
@@ -47,6 +41,7 @@ export const StringChoices = ({ summary: { step, chargeText }, summaries, ammoId
           tag: summaries.some((other) => other.shotString === shotString) ? "Linked" : undefined,
         })}
         onPressItem={linkString}
+        searchLabel="Search strings"
         empty={{ title: "No strings yet", message: "Record or import strings in a trip, then link them here." }}
       />
     </Screen>

@@ -12,10 +12,11 @@ import {
   Section,
   TextField,
 } from "../../../components";
-import { useAppNavigation, useCommit, useEditor, useRow, useSession, type ScreenProps } from "../../../hooks";
+import { useAppNavigation, useEditor, useRow, useSession, type ScreenProps } from "../../../hooks";
 import { findMountedSuppressorId, getNewStringFields, getRecipeSnapshot, getStringName } from "../../../services/trips";
 import { pickChangedValues } from "../../../validation/changed-values";
 import { GunAmmoFields, suppressorForm } from "../../gear/forms";
+import { useStringEditCommit } from "../../reloading/stock/useStringEditCommit";
 import { useStringActions } from "../useStringActions";
 
 const editSchema = shotStringSchema.pick({
@@ -38,7 +39,7 @@ type Props = { trip: Row<"trips">; shotString: Row<"shotStrings"> | undefined };
 const StringForm = ({ trip, shotString }: Props): ReactNode => {
   const { store } = useSession();
   const navigation = useAppNavigation();
-  const commit = useCommit();
+  const commit = useStringEditCommit();
   const { logEndedString } = useStringActions();
   const [initialValues] = useState(() => shotString ?? getNewStringFields(store, trip));
   const editor = useEditor<StringValues>(shotString ? editSchema : roundCountSchema, initialValues);
@@ -56,16 +57,20 @@ const StringForm = ({ trip, shotString }: Props): ReactNode => {
     form.setValue("chargeGr", chargeGr, { shouldValidate: true });
   };
 
-  const updateString = (row: Row<"shotStrings">, values: StringValues): unknown =>
-    commit("Edit string", (transaction) => {
-      const changedValues = pickChangedValues(values, initialValues);
-      const snapshot = "ammoId" in changedValues && {
-        ...getRecipeSnapshot(store, values.ammoId),
-        chargeGr: values.chargeGr,
-      };
-      editor.writeStagedRecords(transaction);
-      transaction.updateRow("shotStrings", row, { ...snapshot, ...changedValues });
-    });
+  const updateString = (row: Row<"shotStrings">, values: StringValues): boolean =>
+    commit(
+      "Edit string",
+      (transaction) => {
+        const changedValues = pickChangedValues(values, initialValues);
+        const snapshot = "ammoId" in changedValues && {
+          ...getRecipeSnapshot(store, values.ammoId),
+          chargeGr: values.chargeGr,
+        };
+        editor.writeStagedRecords(transaction);
+        transaction.updateRow("shotStrings", row, { ...snapshot, ...changedValues });
+      },
+      { stringIds: [row.id] },
+    );
 
   const saveString = (values: StringValues, allowLeaving: () => void): void => {
     if (

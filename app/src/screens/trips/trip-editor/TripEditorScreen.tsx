@@ -12,9 +12,10 @@ import {
   WeatherFields,
   type RecordForm,
 } from "../../../components";
-import { showToast, useCommit, useSession, type ScreenProps } from "../../../hooks";
+import { showToast, useSession, type ScreenProps } from "../../../hooks";
 import { getNewTripFields, listSetupUpdates, moveStringsToTripDate } from "../../../services/trips";
 import { GunAmmoFields, rangeForm } from "../../gear/forms";
+import { useStringEditCommit } from "../../reloading/stock/useStringEditCommit";
 
 const tripForm: RecordForm<"trips", RowFields<"trips">> = {
   table: "trips",
@@ -44,7 +45,7 @@ const tripForm: RecordForm<"trips", RowFields<"trips">> = {
 
 export const TripEditorScreen = ({ route, navigation }: ScreenProps<"TripEditor">): ReactNode => {
   const { store } = useSession();
-  const commit = useCommit();
+  const commit = useStringEditCommit();
   const [previousTrip] = useState(() => store.getRow("trips", route.params.tripId));
 
   // A changed setup may be a correction or the setup of the next string, and only the user knows which.
@@ -53,13 +54,15 @@ export const TripEditorScreen = ({ route, navigation }: ScreenProps<"TripEditor"
       const trip = store.getRow("trips", tripId);
       return trip && previousTrip ? listSetupUpdates(store, trip, previousTrip) : [];
     };
-    const applyUpdates = (): unknown =>
+    const applyUpdates = (): void => {
+      const updates = listUpdates();
       commit(
         "Edit strings",
         (transaction) =>
-          listUpdates().forEach(({ shotString, fields }) => transaction.updateRow("shotStrings", shotString, fields)),
-        { undoMessage: "Earlier strings updated." },
+          updates.forEach(({ shotString, fields }) => transaction.updateRow("shotStrings", shotString, fields)),
+        { stringIds: updates.map(({ shotString }) => shotString.id), undoMessage: "Earlier strings updated." },
       );
+    };
     const stringCount = listUpdates().length;
     if (stringCount > 0)
       showToast(`Change ${formatCount(stringCount, "earlier string")} too?`, {
