@@ -24,6 +24,7 @@ export const AmmoDetailScreen = ({ route, navigation }: ScreenProps<"AmmoDetail"
   const units = useUnits();
   const ammo = useRow("ammo", ammoId);
   const roundCount = useLogbookQuery((logbook) => countLoggedRounds(logbook, "ammoId", ammoId), [ammoId]);
+  const isDeleted = useLogbookQuery((logbook) => logbook.isDeleted("ammo", ammoId), [ammoId]);
   if (!ammo) return <MissingRecordScreen noun="ammo" />;
   if (ammo.recipeId) return <RecipeDetail recipeId={ammo.recipeId} />;
 
@@ -39,7 +40,11 @@ export const AmmoDetailScreen = ({ route, navigation }: ScreenProps<"AmmoDetail"
         />
       }
     >
-      <RecordHeading title={ammo.name} subtitle={joinMetadata(getAmmoMetadata(ammo, units))} />
+      <RecordHeading
+        title={ammo.name}
+        subtitle={joinMetadata(getAmmoMetadata(ammo, units))}
+        tag={isDeleted ? "Deleted" : undefined}
+      />
       <Artwork name="ammo" size="large" />
       <KeyNumber label="Rounds fired" value={String(roundCount)} />
       <Section title="Ballistics" isCompact>
@@ -53,13 +58,15 @@ export const AmmoDetailScreen = ({ route, navigation }: ScreenProps<"AmmoDetail"
       </Section>
       <StockSections itemId={ammoId} />
       <RecentTrips field="ammoId" gearId={ammoId} />
-      <DangerZone
-        noun="ammo"
-        recordName={ammo.name}
-        consequence="It leaves your lists. Old trips still name it."
-        deleteRecord={(transaction) => transaction.deleteRow("ammo", ammo)}
-        onDeleted={navigation.goBack}
-      />
+      {!isDeleted && (
+        <DangerZone
+          noun="ammo"
+          recordName={ammo.name}
+          consequence="It leaves your lists. Old trips still name it."
+          deleteRecord={(transaction) => transaction.deleteRow("ammo", ammo)}
+          onDeleted={navigation.goBack}
+        />
+      )}
     </Screen>
   );
 };

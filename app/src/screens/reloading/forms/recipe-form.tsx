@@ -94,5 +94,5 @@ export const recipeForm: RecordForm<"recipes", RowFields<"recipes">> = {
   Fields: RecipeFields,
   getNewValues: () => ({ type: "rifle", bcModel: "G1" }),
   saveRecord: (transaction, submission) =>
-    writeRecipeAmmo(transaction, submission.logbook, saveRecordRow(transaction, "recipes", submission)),
+    writeRecipeAmmo(transaction, submission.logbook, saveRecordRow(transaction, "recipes", submission), false),
 };
