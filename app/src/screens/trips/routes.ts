@@ -1,5 +1,6 @@
 import type { ScreenRegistry } from "../../hooks";
 import { LiveStringScreen } from "./live-string/LiveStringScreen";
+import { NextStringScreen } from "./string-editor/NextStringScreen";
 import { StringEditorScreen } from "./string-editor/StringEditorScreen";
 import { TripDetailScreen } from "./trip-detail/TripDetailScreen";
 import { TripEditorScreen } from "./trip-editor/TripEditorScreen";
@@ -8,6 +9,7 @@ declare module "../../hooks/useAppNavigation" {
   interface RouteParams {
     TripEditor: { tripId?: string };
     TripDetail: { tripId: string };
+    NextString: { tripId: string };
     LiveString: { stringId: string };
     /** Without `stringId`, logs a plain round count as an ended string. */
     StringEditor: { tripId: string; stringId?: string };
@@ -17,6 +19,7 @@ declare module "../../hooks/useAppNavigation" {
 export const TRIP_SCREENS = {
   TripEditor: () => TripEditorScreen,
   TripDetail: () => TripDetailScreen,
+  NextString: () => NextStringScreen,
   LiveString: () => LiveStringScreen,
   StringEditor: () => StringEditorScreen,
 } satisfies ScreenRegistry;

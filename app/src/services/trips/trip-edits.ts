@@ -29,17 +29,40 @@ export const moveStringsToTripDate = (
   }
 };
 
-/** Returns the updates that apply a changed gun, ammo or distance to the strings that had those of `previousTrip`. */
+/**
+ * Returns the updates that apply a changed gun, ammo or distance to the strings that had those of `previousTrip`.
+ * A ladder's string keeps the ladder's recipe and its step's charge.
+ */
 export const listSetupUpdates = (logbook: LogbookReader, trip: Trip, previousTrip: Trip): StringUpdate[] =>
   logbook.listChildRows("shotStrings", trip.id).flatMap((shotString) => {
     const isOutdated = (field: "gunId" | "ammoId" | "distanceYd"): boolean => {
       const value = shotString[field] ?? null;
       return value === (previousTrip[field] ?? null) && value !== (trip[field] ?? null);
     };
+    const isInLadder = logbook.listRows("ladderSteps").some((step) => step.stringId === shotString.id);
     const fields = {
       ...(isOutdated("gunId") && { gunId: trip.gunId, suppressorId: findMountedSuppressorId(logbook, trip.gunId) }),
-      ...(isOutdated("ammoId") && { ammoId: trip.ammoId, ...getRecipeSnapshot(logbook, trip.ammoId) }),
+      ...(isOutdated("ammoId") && !isInLadder && { ammoId: trip.ammoId, ...getRecipeSnapshot(logbook, trip.ammoId) }),
       ...(isOutdated("distanceYd") && { distanceYd: trip.distanceYd }),
     };
     return Object.keys(fields).length > 0 ? [{ shotString, fields }] : [];
   });
+
+/** Sets the defaults of the next strings. A photo that took its distance from `trip` keeps that distance. */
+export const changeTripSetup = (
+  transaction: Transaction,
+  logbook: LogbookReader,
+  trip: Trip,
+  setup: Pick<Trip, "gunId" | "ammoId" | "distanceYd">,
+): Trip => {
+  const updatedTrip = transaction.updateRow("trips", trip, setup);
+  if (updatedTrip.distanceYd === trip.distanceYd) return updatedTrip;
+  for (const photo of logbook.listChildRows("targetPhotos", trip.id)) {
+    const hasStringDistance = logbook
+      .listChildRows("groups", photo.id)
+      .some(({ stringId }) => logbook.getRow("shotStrings", stringId)?.distanceYd != null);
+    if (photo.distanceYd == null && !hasStringDistance)
+      transaction.updateRow("targetPhotos", photo, { distanceYd: trip.distanceYd });
+  }
+  return updatedTrip;
+};

@@ -1,6 +1,7 @@
 import { getCalendarDate } from "@cloverleaf/core/units";
 import {
   appendManualShot,
+  changeTripSetup,
   getEndedFields,
   getNewStringFields,
   getNewTripFields,
@@ -86,4 +87,11 @@ test("a trip's changed setup applies only to the fields that strings took from i
     [ownDistance.id]: { gunId, suppressorId: null },
   });
   expect(listSetupUpdates(store, { ...trip, notes: "Windy" }, trip)).toEqual([]);
+});
+
+test("a photo keeps its distance when the trip moves to another", () => {
+  const { store, write, insertRow, trip } = createLogbook();
+  const photo = insertRow("targetPhotos", { tripId: trip.id, fileRef: trip.id, widthPx: 9, heightPx: 9, takenAt: 1 });
+  expect(write((transaction) => changeTripSetup(transaction, store, trip, { distanceYd: 600 })).distanceYd).toBe(600);
+  expect(store.getRow("targetPhotos", photo.id).distanceYd).toBe(200);
 });

@@ -1,4 +1,4 @@
-import { formatCalendarDate, formatWeather } from "@cloverleaf/core/units";
+import { formatCalendarDate, formatWeather, joinMetadata } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import {
   AppText,
@@ -6,6 +6,7 @@ import {
   ButtonRow,
   DangerZone,
   KeyNumber,
+  LinkRow,
   MissingRecordScreen,
   RecordHeading,
   Screen,
@@ -37,6 +38,11 @@ export const TripDetailScreen = ({ route, navigation }: ScreenProps<"TripDetail"
   );
   if (!trip) return <MissingRecordScreen noun="trip" />;
 
+  const setupText = joinMetadata([
+    trip.distanceYd != null && units.formatQuantity("distance", trip.distanceYd),
+    gun?.name,
+    ammo?.name,
+  ]);
   const reopenTrip = (): unknown =>
     commit("Reopen trip", (transaction) => transaction.updateRow("trips", trip, { isClosed: false }));
   const footer = (
@@ -61,6 +67,13 @@ export const TripDetailScreen = ({ route, navigation }: ScreenProps<"TripDetail"
         tag={getTripState(trip, shotStrings.length)}
       />
       <KeyNumber label="Rounds fired" value={String(roundCount)} />
+      {!trip.isClosed && (
+        <LinkRow
+          label="Next string"
+          value={setupText || "Choose gun and distance"}
+          onPress={() => navigation.navigate("NextString", { tripId })}
+        />
+      )}
       <TripStrings tripId={tripId} />
       <TripPhotos tripId={tripId} />
       <Section title="Setup" isCompact>
