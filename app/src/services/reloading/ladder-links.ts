@@ -38,9 +38,12 @@ export const linkLadderString = (
   });
 };
 
+const getLadderTripIds = (logbook: LogbookReader, ladderTestId: string): Set<string> =>
+  new Set(listLadderStrings(logbook, ladderTestId).map(({ tripId }) => tripId));
+
 /** Returns the photos that have groups: those of the ladder's trips first, and then newest first. */
 export const listLinkablePhotos = (logbook: LogbookReader, ladderTestId: string): Row<"targetPhotos">[] => {
-  const tripIds = new Set(listLadderStrings(logbook, ladderTestId).map(({ tripId }) => tripId));
+  const tripIds = getLadderTripIds(logbook, ladderTestId);
   const measuredIds = new Set(logbook.listRows("groups").map(({ photoId }) => photoId));
   return logbook
     .listRows("targetPhotos")
@@ -49,6 +52,13 @@ export const listLinkablePhotos = (logbook: LogbookReader, ladderTestId: string)
       (first, second) =>
         Number(tripIds.has(second.tripId)) - Number(tripIds.has(first.tripId)) || second.takenAt - first.takenAt,
     );
+};
+
+/** Returns the id of the only photo with groups in the ladder's trips, or null when there is none or several. */
+export const findOnlySheetId = (logbook: LogbookReader, ladderTestId: string): string | null => {
+  const tripIds = getLadderTripIds(logbook, ladderTestId);
+  const photos = listLinkablePhotos(logbook, ladderTestId).filter(({ tripId }) => tripIds.has(tripId));
+  return photos.length === 1 ? photos[0]!.id : null;
 };
 
 /** The id of a group of one photo for each step id. */

@@ -1,6 +1,7 @@
 import { formatCharges, parseCharges } from "@cloverleaf/core/ladder";
 import { createUnitFormatter, getCalendarDate, IMPERIAL_UNITS, METRIC_UNITS } from "@cloverleaf/core/units";
 import {
+  adoptLadderCharge,
   assignSheetGroup,
   getLadderReport,
   getStepGroup,
@@ -13,8 +14,10 @@ import {
   startLadderString,
   writeLadderCharges,
 } from ".";
+import { getMuzzleVelocity, saveLoadProfile } from "../ballistics";
 import { getInventory } from "../inventory";
 import { createRecipeLogbook } from "../inventory/test-support/stocked-logbook";
+import { appendManualShot, listSetupUpdates } from "../trips";
 
 const createLadder = () => {
   const logbook = createRecipeLogbook();
@@ -113,4 +116,29 @@ test("the report names the powder that was fired after the recipe changes", () =
   startStep(0);
   write((transaction) => transaction.updateRow("recipes", recipe, { powderId: null }));
   expect(getLadderReport(store, ladderTest).load.components.powder).toEqual(powder);
+});
+
+test("an adopted charge replaces the velocities of the previous one in every gun, until it is undone", () => {
+  const { store, write, insertRow, startStep, listSteps, recipe, ammo, gun } = createLadder();
+  const guns = [gun, insertRow("guns", { name: "Carbine", type: "rifle" })];
+  const loads = guns.map(({ id }) => ({ gunId: id, ammoId: ammo.id }));
+  const listVelocities = () => loads.map((loadIds) => getMuzzleVelocity(store, loadIds));
+  write((transaction) => loads.forEach((loadIds) => saveLoadProfile(transaction, loadIds, { trueVelocityFps: 2600 })));
+  const shotString = startStep(1);
+  for (const velocityFps of [2700, 2720])
+    write((transaction) => appendManualShot(transaction, store, shotString.id, velocityFps));
+
+  const adoption = store.commit("Test", (transaction) => adoptLadderCharge(transaction, store, recipe, listSteps()[1]));
+  expect(store.getRow("recipes", recipe.id).chargeGr).toBe(41.5);
+  expect(listVelocities()).toMatchObject([{ velocityFps: 2710, source: "measured" }, { velocityFps: 2710 }]);
+  adoption.undo();
+  expect(store.getRow("recipes", recipe.id).chargeGr).toBe(40);
+  expect(listVelocities()).toMatchObject([{ velocityFps: 2600 }, { velocityFps: 2600 }]);
+});
+
+test("changing the ammo of a trip leaves its ladder's strings alone", () => {
+  const { store, insertRow, startStep } = createLadder();
+  const trip = store.getRow("trips", startStep(0).tripId);
+  const ammoId = insertRow("ammo", { name: "Factory", type: "rifle" }).id;
+  expect(listSetupUpdates(store, { ...trip, ammoId }, trip)).toEqual([]);
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import { NumberField, RecordEditor, Section, type RecordForm } from "../../../components";
 import { useRow, type ScreenProps } from "../../../hooks";
-import { recipeForm } from "../../reloading/forms/recipe-form";
+import { StoredRecipeEditor } from "../../reloading/recipe-editor/StoredRecipeEditor";
 import { ammoForm, gunForm, magazineForm, noteForm, opticForm, rangeForm, suppressorForm } from "../forms";
 
 const stockedAmmoForm: typeof ammoForm = {
@@ -38,8 +38,7 @@ export const GearEditorScreen = ({ route }: ScreenProps<"GearEditor">): ReactNod
   const { table, rowId, focusedField } = route.params;
   const recipeId = useRow("ammo", rowId)?.recipeId;
   // A recipe's ammo row is a copy, so it is edited through the recipe.
-  if (recipeId)
-    return <RecordEditor form={recipeForm} rowId={recipeId} focusedField={focusedField} canDelete={false} />;
+  if (recipeId) return <StoredRecipeEditor recipeId={recipeId} focusedField={focusedField} />;
 
   const hasDetailScreen = table === "guns" || table === "ammo";
   return (

@@ -1,5 +1,5 @@
 import { renderLadderReport } from "@cloverleaf/core/reports";
-import { formatCount, joinMetadata } from "@cloverleaf/core/units";
+import { formatCalendarDate, formatCount, joinMetadata } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import {
   AppText,
@@ -18,6 +18,7 @@ import { useStringActions } from "../../trips/useStringActions";
 import { listStepSummaries } from "../reloading-text";
 import { ChargeGrid } from "./ChargeGrid";
 import { LadderResults } from "./LadderResults";
+import { RecipeChargePicker } from "./RecipeChargePicker";
 
 export const LadderDetailScreen = ({ route, navigation }: ScreenProps<"LadderDetail">): ReactNode => {
   const { ladderTestId } = route.params;
@@ -35,6 +36,8 @@ export const LadderDetailScreen = ({ route, navigation }: ScreenProps<"LadderDet
 
   const { name, distanceYd, recipeId, notes } = ladderTest;
   const recordingStrings = summaries.flatMap(({ shotString }) => (shotString?.state === "recording" ? shotString : []));
+  const trips = new Set(summaries.flatMap(({ shotString }) => store.getRow("trips", shotString?.tripId) ?? []));
+  const isFired = summaries.some(({ step, roundCount }) => roundCount > 0 || step.groupId != null);
   const printButtons = (
     <PrintButtons
       isPrimary={recordingStrings.length === 0}
@@ -66,8 +69,17 @@ export const LadderDetailScreen = ({ route, navigation }: ScreenProps<"LadderDet
       />
       <ChargeGrid summaries={summaries} />
       <LadderResults ladderTestId={ladderTestId} summaries={summaries} />
+      {recipe && isFired && <RecipeChargePicker recipe={recipe} summaries={summaries} />}
       <Section title="Setup" isCompact>
         {notes ? <AppText>{notes}</AppText> : null}
+        {Array.from(trips, ({ id, date }) => (
+          <LinkRow
+            key={id}
+            label="Trip"
+            value={formatCalendarDate(date)}
+            onPress={() => navigation.navigate("TripDetail", { tripId: id })}
+          />
+        ))}
         <LinkRow label="Link strings" onPress={() => navigation.navigate("LadderStrings", { ladderTestId })} />
         <LinkRow label="Link groups" onPress={() => navigation.navigate("LadderSheet", { ladderTestId })} />
         <LinkRow label="Edit ladder" onPress={() => navigation.navigate("LadderEditor", { ladderTestId })} />

@@ -13,10 +13,14 @@ const createLadderForm = (units: UnitFormatter): RecordForm<"ladderTests", Ladde
   schema: createLadderFormSchema(units),
   Fields: LadderFields,
   getNewValues: (logbook) => {
-    const guns = logbook.listRows("guns");
+    const findOnlyRowId = (table: "guns" | "recipes"): string | undefined => {
+      const rows = logbook.listRows(table);
+      return rows.length === 1 ? rows[0]!.id : undefined;
+    };
     return {
       name: `Ladder ${formatCalendarDate(getCalendarDate(Date.now()))}`,
-      gunId: guns.length === 1 ? guns[0]!.id : null,
+      recipeId: findOnlyRowId("recipes"),
+      gunId: findOnlyRowId("guns"),
       chargeMode: "series",
     };
   },
@@ -40,7 +44,7 @@ export const LadderEditorScreen = ({ route, navigation }: ScreenProps<"LadderEdi
     <RecordEditor
       form={useMemo(() => createLadderForm(units), [units])}
       rowId={ladderTestId}
-      initialValues={{ recipeId }}
+      initialValues={recipeId ? { recipeId } : undefined}
       canDelete={false}
       onSaved={ladderTestId ? undefined : (rowId) => navigation.replace("LadderDetail", { ladderTestId: rowId })}
     />

@@ -11,7 +11,7 @@ import {
   Section,
   TextField,
 } from "../../../components";
-import { useUnits, type Editor } from "../../../hooks";
+import { useFormRow, useUnits, type Editor } from "../../../hooks";
 import { gunForm } from "../../gear/forms";
 import { recipeForm } from "../forms/recipe-form";
 import { resolveCharges, SERIES_FIELDS, type LadderValues } from "./ladder-form-schema";
@@ -26,6 +26,7 @@ type Props = { editor: Editor<LadderValues> };
 export const LadderFields = ({ editor: { control, form } }: Props): ReactNode => {
   const units = useUnits();
   const { symbol } = units.getUnit("weight");
+  const recipe = useFormRow("recipes", useWatch({ control, name: "recipeId" }));
   const chargeMode = useWatch({ control, name: "chargeMode" });
   const chargeTexts = useWatch({
     control,
@@ -47,7 +48,13 @@ export const LadderFields = ({ editor: { control, form } }: Props): ReactNode =>
       <Section title="Ladder test">
         <TextField control={control} name="name" label="Name" />
         <RecordField control={control} name="recipeId" label="Recipe" form={recipeForm} />
-        <RecordField control={control} name="gunId" label="Gun" form={gunForm} />
+        <RecordField
+          control={control}
+          name="gunId"
+          label="Gun"
+          form={gunForm}
+          newRecordValues={recipe && { type: recipe.type ?? "rifle", caliber: recipe.caliber }}
+        />
         <NumberField control={control} name="distanceYd" label="Distance" unit="distance" />
       </Section>
       <Section title="Charges">

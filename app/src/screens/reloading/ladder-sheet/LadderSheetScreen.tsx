@@ -3,14 +3,14 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { AppText, CardList, Screen, StoredPhoto } from "../../../components";
 import { useLogbookQuery, useSession, type ScreenProps } from "../../../hooks";
-import { listLinkablePhotos } from "../../../services/reloading";
+import { findOnlySheetId, listLinkablePhotos } from "../../../services/reloading";
 import { SheetAssignmentForm } from "./SheetAssignmentForm";
 
 export const LadderSheetScreen = ({ route, navigation }: ScreenProps<"LadderSheet">): ReactNode => {
   const { ladderTestId } = route.params;
   const { store } = useSession();
   const photos = useLogbookQuery((logbook) => listLinkablePhotos(logbook, ladderTestId), [ladderTestId]);
-  const [photoId, setPhotoId] = useState<string | null>(null);
+  const [photoId, setPhotoId] = useState(() => findOnlySheetId(store, ladderTestId));
   const openPhoto = photos.find(({ id }) => id === photoId);
   if (openPhoto) {
     return (

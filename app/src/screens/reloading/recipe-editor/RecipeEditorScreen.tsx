@@ -2,16 +2,17 @@ import type { ReactNode } from "react";
 import { RecordEditor } from "../../../components";
 import { useRow, type ScreenProps } from "../../../hooks";
 import { recipeForm } from "../forms/recipe-form";
+import { StoredRecipeEditor } from "./StoredRecipeEditor";
 
 export const RecipeEditorScreen = ({ route, navigation }: ScreenProps<"RecipeEditor">): ReactNode => {
   const template = useRow("recipes", route.params.templateId);
+  if (route.params.recipeId) return <StoredRecipeEditor recipeId={route.params.recipeId} />;
   return (
     <RecordEditor
       form={recipeForm}
-      rowId={route.params.recipeId}
       initialValues={template && { ...template, name: `${template.name} copy` }}
       canDelete={false}
-      onSaved={route.params.recipeId ? undefined : (recipeId) => navigation.replace("RecipeDetail", { recipeId })}
+      onSaved={(recipeId) => navigation.replace("RecipeDetail", { recipeId })}
     />
   );
 };
