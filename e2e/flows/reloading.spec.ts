@@ -16,11 +16,16 @@ import {
   test,
 } from "../support";
 
-const seedRecipe = async (account, primerCount: number) => {
+const seedRecipe = async (account, primerCount: number, recipeFields = {}) => {
   const primer = await account.insertRow("components", { kind: "primer", name: "Test primer", unit: "count" });
   const bullet = await account.insertRow("components", { kind: "bullet", name: "Untracked bullet", unit: "count" });
   await account.insertRow("stockEntries", { itemId: primer.id, kind: "count", quantity: primerCount, recordedAt: 1 });
-  const recipe = await account.insertRow("recipes", { name: "Test load", primerId: primer.id, bulletId: bullet.id });
+  const recipe = await account.insertRow("recipes", {
+    name: "Test load",
+    primerId: primer.id,
+    bulletId: bullet.id,
+    ...recipeFields,
+  });
   await account.insertRow(
     "ammo",
     { name: recipe.name, type: "rifle", recipeId: recipe.id },
@@ -136,7 +141,6 @@ test("an eight-charge ladder goes from the bench, round robin, to a printed char
   await selectTab(page, "Reloading");
   await selectTab(page, "Ladders");
   await pressButton(page, "Add ladder test");
-  await chooseOption(page, "Recipe", "Test load");
   await fillFields(page, { Start: "40", Step: "0,3" });
   await pressButton(page, "Save ladder");
   await expect(getText(page, "Number of charges is required.")).toBeVisible();
@@ -205,7 +209,6 @@ test("a typed ladder links a logged string and a sheet's groups, and factory sto
   await expect(getButton(page, "Factory, Factory ammo, 17 rounds")).toBeVisible();
   await selectTab(page, "Ladders");
   await pressButton(page, "Add ladder test");
-  await chooseOption(page, "Recipe", "Test load");
   await selectRadio(page, "Charge entry", "Typed list");
   await fillFields(page, { "Charge list": "41,5; 41" });
   await pressButton(page, "Save ladder");
@@ -216,7 +219,6 @@ test("a typed ladder links a logged string and a sheet's groups, and factory sto
   await expect(getButton(page, "41.0 gr: String 1")).toBeVisible();
   await pressButton(page, "Back");
   await pressButton(page, "Link groups");
-  await pressButton(page, /2 groups$/);
   await chooseOption(page, "41.0 gr", "Group 2");
   await pressButton(page, "Save links");
   await pressButton(page, "Edit ladder");
@@ -229,4 +231,36 @@ test("a typed ladder links a logged string and a sheet's groups, and factory sto
   await expect(getButton(page, "Test primer, Primer, 97 primers")).toBeVisible();
   await pressButton(page, /^Factory/);
   await expectValue(page, "On hand", "20 rounds");
+});
+
+test("saving a deleted recipe restores its ammo, and a new charge offers to clear the old velocity", async ({
+  page,
+  account,
+}) => {
+  const recipe = await seedRecipe(account, 100, { chargeGr: 40 });
+  const gun = await account.insertRow("guns", { name: "Rifle", type: "rifle" });
+  await account.insertRow("loadProfiles", {
+    gunId: gun.id,
+    ammoId: deriveRecipeAmmoId(recipe.id),
+    trueVelocityFps: 2600,
+  });
+  await account.insertRow("ladderTests", { name: "Old ladder", recipeId: recipe.id });
+  await signIn(page, account);
+  await selectTab(page, "Reloading");
+  await selectTab(page, "Ladders");
+  await pressButton(page, /^Old ladder/);
+  await pressButton(page, "Recipe: Test load");
+  await pressButton(page, "Delete recipe");
+  await pressDialogButton(page, "Delete");
+  await expect.poll(() => account.listRows("ammo")).toEqual([]);
+
+  await pressButton(page, "Recipe: Test load");
+  await expect(getText(page, /^Deleted$/)).toBeVisible();
+  await pressButton(page, "Edit recipe");
+  await fillFields(page, { Charge: "41" });
+  await pressButton(page, "Save recipe");
+  await expect(page.getByRole("alertdialog")).toContainText("measured or trued with 40 gr");
+  await pressDialogButton(page, "Clear");
+  await expect.poll(() => account.listRows("ammo")).toMatchObject([{ name: "Test load" }]);
+  await expect.poll(() => account.listRows("loadProfiles")).toMatchObject([{ trueVelocityFps: null }]);
 });
