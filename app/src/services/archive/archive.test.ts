@@ -83,6 +83,16 @@ test("replaces an older row whole", async () => {
   expect(await readContent(target)).toEqual(await readContent(source));
 });
 
+test("an import is no edit: a later archive replaces its rows, and its own export replaces none", async () => {
+  const [source, target] = [createFilledAccount(), createAccount()];
+  const olderBytes = await exportBytes(source);
+  renameGun(source.store, source.gun.id, "Newer");
+  await importBytes(target, olderBytes);
+  expect(await importBytes(source, await exportBytes(target))).toBe(0);
+  expect(await importBytes(target, await exportBytes(source))).toBe(1);
+  expect(target.store.getRow("guns", source.gun.id)).toEqual(source.store.getRow("guns", source.gun.id));
+});
+
 test("deleted rows stay deleted unless restored, and then keep their latest content", async () => {
   const account = createFilledAccount();
   const { store, trip, gun } = account;

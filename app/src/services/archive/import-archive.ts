@@ -8,10 +8,11 @@ import {
   type VerifiedArchive,
 } from "@cloverleaf/core/archive";
 import type { SlicedTask, SliceOptions } from "@cloverleaf/core/scheduling";
+import type { ListedTableName, Row, TableName } from "@cloverleaf/core/schema";
 import { hasJpegSignature } from "../api/jpeg-signature";
 import type { MediaService } from "../media";
 import type { LogbookReader, LogbookStore, Transaction } from "../store";
-import { createRowClassifier, restoreDeletedRow, writeArchiveRow, type RowOutcome } from "./merge-rows";
+import { createRowClassifier, type RowOutcome } from "./merge-rows";
 
 export type ArchivePreview = { archive: VerifiedArchive; rowCounts: Record<RowOutcome, number> };
 
@@ -59,7 +60,10 @@ export const importArchive = async (
       yield;
       const outcome = classifyRow(rowSet, row);
       if (outcome === "kept" || (outcome === "deleted" && !restoresDeletedRows)) continue;
-      (outcome === "deleted" ? restoreDeletedRow : writeArchiveRow)(transaction, store, rowSet, row);
+      // A restored row keeps the content that it last had here, which may be newer than the archive's.
+      if (outcome === "deleted" && store.isDeleted(rowSet.table as ListedTableName, row.id))
+        transaction.insertRow(rowSet.table, {}, row.id);
+      else transaction.importRow(rowSet.table, row as Row<TableName>, rowSet.isArchived);
       rowCount++;
     }
     return rowCount;

@@ -1,13 +1,7 @@
 import type { ArchiveRow, RowSet } from "@cloverleaf/core/archive";
-import {
-  PARENT_REFERENCES,
-  type ListedTableName,
-  type ParentReference,
-  type RowFields,
-  type TableName,
-} from "@cloverleaf/core/schema";
+import { PARENT_REFERENCES, type ListedTableName, type ParentReference, type TableName } from "@cloverleaf/core/schema";
 import isDeepEqual from "fast-deep-equal";
-import type { LogbookReader, Transaction } from "../store";
+import type { LogbookReader } from "../store";
 
 /** `kept`: the logbook has the same or a newer version. `deleted`: the logbook has deleted the row or an ancestor. */
 export type RowOutcome = "added" | "updated" | "kept" | "deleted";
@@ -42,31 +36,4 @@ export const createRowClassifier = (logbook: LogbookReader): RowClassifier => {
     const isSame = isDeleted === isArchived && isDeepEqual(row, { ...storedRow, updatedAt: row.updatedAt });
     return isSame ? "kept" : "updated";
   };
-};
-
-/** Makes `row` the current version. */
-export const writeArchiveRow = (
-  transaction: Transaction,
-  logbook: LogbookReader,
-  { table, isArchived }: RowSet,
-  row: ArchiveRow,
-): void => {
-  const storedRow = getStoredRow(logbook, table, row.id);
-  // `insertRow` merges, so the fields that only the stored version has are cleared.
-  const fields = storedRow
-    ? { ...Object.fromEntries(Object.keys(storedRow).map((key) => [key, undefined])), ...row }
-    : row;
-  const writtenRow = transaction.insertRow(table, fields as RowFields<TableName>, row.id);
-  if (isArchived) transaction.deleteRow(table, writtenRow);
-};
-
-/** Undeletes a row with the content that it last had in this logbook, which is at least as new as the archive's. */
-export const restoreDeletedRow = (
-  transaction: Transaction,
-  logbook: LogbookReader,
-  rowSet: RowSet,
-  row: ArchiveRow,
-): void => {
-  if (logbook.isDeleted(rowSet.table as ListedTableName, row.id)) transaction.insertRow(rowSet.table, {}, row.id);
-  else writeArchiveRow(transaction, logbook, rowSet, row);
 };

@@ -23,6 +23,8 @@ export type Transaction = {
   insertRow<Table extends TableName>(table: Table, fields: RowFields<Table>, rowId?: string): Row<Table>;
   /** Merges `fields` into the latest version of `row`. A deleted row is restored, unless it is archived. */
   updateRow<Table extends TableName>(table: Table, row: Row<Table>, fields: Partial<RowFields<Table>>): Row<Table>;
+  /** Replaces the stored row with `row` and keeps its `updatedAt`, since a copy from another logbook is no edit. */
+  importRow<Table extends TableName>(table: Table, row: Row<Table>, isArchived: boolean): void;
   /** Deletes `row` and its descendants. */
   deleteRow<Table extends TableName>(table: Table, row: Row<Table>): void;
 };

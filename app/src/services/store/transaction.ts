@@ -64,10 +64,11 @@ export const createTransaction = (
     latest: RowVersion | undefined,
     fields: Payload,
     isDeleted: boolean,
+    editedAt = currentTime,
   ): Payload => {
     const earlierEdit = latest && editsByChangeId.get(latest.id);
     const previous = earlierEdit ? earlierEdit.previous : latest;
-    const updatedAt = Math.max(currentTime, previous ? previous.updatedAt + 1 : 0);
+    const updatedAt = Math.max(editedAt, previous ? previous.updatedAt + 1 : 0);
     const row = { ...fields, id: rowId, updatedAt };
     const error = isTableName(table) ? ROW_SCHEMAS[table].safeParse(row).error : undefined;
     if (error) throw new InvalidRowError(`Invalid ${table} row ${rowId}: ${z.prettifyError(error)}`, { cause: error });
@@ -118,6 +119,8 @@ export const createTransaction = (
   return {
     insertRow: insertRow as Transaction["insertRow"],
     updateRow: updateRow as Transaction["updateRow"],
+    importRow: (table, row, isArchived) =>
+      void writeRow(table, row.id, getLatest(table, row.id), row, isArchived, row.updatedAt),
     deleteRow: (table, row) => {
       const latest = getLatest(table, row.id);
       deleteTree(table, row.id, latest, latest?.payload ?? row);
