@@ -32,3 +32,13 @@ test("a stream of frames leaves only the displayed picture allocated, and none a
   jest.runAllTimers();
   expect(mockLiveObjects.size).toBe(0);
 });
+
+test("a replaced picture stays allocated for as long as no frame is drawn", () => {
+  jest.useFakeTimers();
+  jest.spyOn(globalThis, "requestAnimationFrame").mockReturnValue(0);
+  const { result, rerender } = renderHook(usePhotoPicture, { initialProps: Uint8Array.of(0) });
+  const replacedPicture = result.current;
+  rerender(Uint8Array.of(1));
+  jest.advanceTimersByTime(60_000);
+  expect(mockLiveObjects.has(replacedPicture)).toBe(true);
+});

@@ -2,7 +2,13 @@ import { FilterMode, MipmapMode, Skia, type SkPicture } from "@shopify/react-nat
 import { useEffect, useState } from "react";
 
 /** Skia commits its tree asynchronously, so it can draw a replaced picture for a few more frames. */
-const DISPOSAL_DELAY_MS = 1_000;
+const DISPOSAL_FRAME_COUNT = 30;
+
+/** Counts frames, because on a busy thread a timer can expire before the pending draw. */
+const disposeAfterFrames = (picture: SkPicture | null, frameCount: number): void => {
+  if (frameCount === 0) picture?.dispose();
+  else requestAnimationFrame(() => disposeAfterFrames(picture, frameCount - 1));
+};
 
 /** Records the image, because Skia's `Image` element ignores mipmaps and so drops thin lines when zoomed out. */
 const recordPhoto = (jpegBytes: Uint8Array): SkPicture | null => {
@@ -27,7 +33,7 @@ export const usePhotoPicture = (jpegBytes: Uint8Array | null): SkPicture | null 
   useEffect(() => {
     const nextPicture = jpegBytes && recordPhoto(jpegBytes);
     setPicture(nextPicture);
-    return () => void setTimeout(() => nextPicture?.dispose(), DISPOSAL_DELAY_MS);
+    return () => disposeAfterFrames(nextPicture, DISPOSAL_FRAME_COUNT);
   }, [jpegBytes]);
   return picture;
 };
