@@ -65,6 +65,22 @@ test("round-robin holes that appear at once go to the string with the nearest ai
   ).toEqual([0.55, 0.85]);
 });
 
+test.each([
+  [1000, 1],
+  [6000, 2],
+])(
+  "a hole from an outage that shows %d ms after the link returns gives %d round(s)",
+  async (delayMs, expectedCount) => {
+    const { range, fireShot, listRounds, shotString } = await createWatchedFixture();
+    range.isCameraLinkUp = false;
+    await fireShot(2700);
+    range.isCameraLinkUp = true;
+    await advanceTime(delayMs);
+    await fireShot(undefined, 0.2);
+    expect(listRounds(shotString)).toHaveLength(expectedCount);
+  },
+);
+
 test("a reading without a time counts once and stays unpaired", async () => {
   const { bluetooth, fireShot, listRounds, listHits, shotString } = await createWatchedFixture("blipr");
   bluetooth.dropLink();

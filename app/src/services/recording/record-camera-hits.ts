@@ -9,7 +9,7 @@ import { getImagePoint, measureDistancePx, predictImpactPoint } from "./sheet-gr
 import type { Hit, Shot, ShotString } from "./trip-rounds";
 
 /** With frames further apart than this, a frame's arrival time no longer dates its holes. */
-const MAX_FRAME_INTERVAL_MS = 1_500;
+export const MAX_FRAME_INTERVAL_MS = 1_500;
 
 /** The new holes of one frame, as positions on `photo`. */
 export type FrameHoles = {

@@ -2,17 +2,13 @@ import type { ImagePoint, Row } from "@cloverleaf/core/schema";
 import { z } from "zod";
 import type { CameraHit, FrameRegion, TargetCamera } from "../camera";
 import type { Session } from "../session";
-import type { LogbookReader } from "../store";
 import { defineStoredValue, openStoredValue } from "../stored-value";
+import { trackFrames } from "./frame-tracker";
 import { ignoreWriteFailure } from "./ignore-write-failure";
 import { matchNearestFirst } from "./nearest-matching";
 import type { FrameHoles } from "./record-camera-hits";
 import { measureDistancePx } from "./sheet-groups";
-import { listHits } from "./trip-rounds";
 import { getImageFields, replaceSheetImage, translatePoint } from "./watched-sheet";
-
-/** Shorter than a walk to the target, so the saved frame shows neither the shooter nor a fresh sheet. */
-const MAX_PHOTO_DELAY_MS = 30_000;
 
 /** The holes as the detector reported them, which later edits and deletions of their hits do not change. */
 const REPORTED_HOLES = defineStoredValue(
@@ -21,19 +17,10 @@ const REPORTED_HOLES = defineStoredValue(
   [],
 );
 
-/** Returns the time after which a frame no longer serves as the image of `photo`. */
-const getPhotoDeadline = (logbook: LogbookReader, photo: Row<"targetPhotos">): number => {
-  const hitTimes = listHits(logbook, photo.id).map(({ detectedAt }) => detectedAt);
-  const shotTimes = logbook
-    .listChildRows("shotStrings", photo.tripId)
-    .map(({ id }) => logbook.listChildRows("shots", id).at(-1)?.firedAt ?? 0);
-  return hitTimes.length > 0 ? Math.max(...hitTimes, ...shotTimes) + MAX_PHOTO_DELAY_MS : Infinity;
-};
-
 export type SheetDetection = {
   /** Add it to a position on the stored photo to draw that position on the newest frame. */
   getFrameOffset(): ImagePoint;
-  /** Makes the newest frame within `MAX_PHOTO_DELAY_MS` of a round the image of the stored photo. */
+  /** Makes a frame that follows the last round the image of the stored photo. */
   saveLastFrame(): Promise<void>;
   stopDetection(): void;
 };
@@ -62,12 +49,7 @@ export const startSheetDetection = (
   /** From the reference frame to the stored photo. */
   let photoOffset: ImagePoint = { x: 0, y: 0 };
   let savedAt = photo.takenAt;
-  let photoView = camera.state.getState();
-
-  const updatePhotoView = (): void => {
-    const view = camera.state.getState();
-    if (view.frame && view.frame.receivedAt <= getPhotoDeadline(store, photo)) photoView = view;
-  };
+  const frames = trackFrames(store, camera, photo, receivedAt);
 
   const flushHits = (): void => {
     const hits = pendingHits.splice(0);
@@ -83,26 +65,30 @@ export const startSheetDetection = (
       .filter((hit) => !repeats.some(({ left }) => left === hit))
       .map((hit) => translatePoint(hit, photoOffset));
     const currentPhoto = store.getRow("targetPhotos", photo.id);
-    photoView = camera.state.getState();
+    frames.keepCurrentView();
     if (!currentPhoto || points.length === 0) return;
     reportedHoles.push(...points.map((point) => ({ ...point, detectedAt })));
     ignoreWriteFailure(() => storedHoles.setValue([...reportedHoles]));
-    onHoles({ photo: currentPhoto, holeDiameterPx, points, detectedAt, previousFrameAt });
+    onHoles({
+      photo: currentPhoto,
+      holeDiameterPx,
+      points,
+      detectedAt,
+      previousFrameAt: Math.min(previousFrameAt, frames.getOutageStart(previousFrameAt)),
+    });
   };
 
   const referenceFrame = { bytes: jpegBytes, width: photo.widthPx, height: photo.heightPx, receivedAt };
   camera.startDetection({ referenceFrame, holeDiameterPx, region });
   // The camera emits the hits of one frame synchronously, so a microtask collects them all.
-  const unsubscribeFromHits = camera.onHit((hit) => {
+  const unsubscribe = camera.onHit((hit) => {
     if (pendingHits.push(hit) === 1) void Promise.resolve().then(flushHits);
   });
-  const unsubscribeFromFrames = camera.state.subscribe(updatePhotoView);
 
   return {
     getFrameOffset: () => translatePoint(camera.state.getState().viewOffset, photoOffset, -1),
     saveLastFrame: async () => {
-      updatePhotoView();
-      const { frame, viewOffset } = photoView;
+      const { frame, viewOffset } = frames.getPhotoView();
       if (!frame || frame.receivedAt <= savedAt) return;
       savedAt = frame.receivedAt;
       const imageFields = getImageFields(await media.addImage(frame.bytes), frame);
@@ -114,8 +100,8 @@ export const startSheetDetection = (
       photoOffset = viewOffset;
     },
     stopDetection: () => {
-      unsubscribeFromHits();
-      unsubscribeFromFrames();
+      unsubscribe();
+      frames.stopTracking();
       camera.stopDetection();
     },
   };
