@@ -30,7 +30,7 @@ const PANEL_HTML = `
 
 export const installControlPanel = ({ bluetooth, demoServerUrl }: DevelopmentControls): void => {
   const panel = Object.assign(document.createElement("details"), { id: "control-panel", innerHTML: PANEL_HTML });
-  panel.toggleAttribute("data-forced", new URLSearchParams(window.location.search).has("controls"));
+  panel.open = panel.toggleAttribute("data-forced", new URLSearchParams(window.location.search).has("controls"));
   document.body.append(panel);
   const getInput = (name: string): HTMLInputElement => panel.querySelector(`[name=${name}]`)!;
 

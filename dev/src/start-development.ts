@@ -14,6 +14,8 @@ Cloverleaf
   Sample logbook  ${TEST_LOGINS.sample.email} / ${TEST_LOGINS.sample.password}
   Camera address  ${camera.snapshotUrl} (a 10-inch card, shot with a .308)
   Range controls  beside the app in a wide window, or at http://localhost:${APP_PORT}/?controls
+
+The page stays blank until the first bundle is built, which can take a few minutes.
 `);
   process.exit(await runExpo(["start", "--web", "--localhost", "--port", String(APP_PORT)]));
 };
