@@ -45,7 +45,7 @@ export const UnassignedShotsScreen = ({ navigation }: ScreenProps<"UnassignedSho
     if (selectedShots.length < shots.length) return;
     // Opening a string makes it the active one, which must not redirect the next shot of a string in progress.
     const hasActiveString = store.getRow("shotStrings", activeStringId)?.state === "recording";
-    if (isEnded || hasActiveString) navigation.goBack();
+    if (isEnded || (hasActiveString && stringId !== null)) navigation.goBack();
     else navigation.popTo("LiveString", { stringId: shotString.id });
   };
 

@@ -3,10 +3,11 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { AppText, Button, ButtonRow, MissingRecordScreen, Screen } from "../../../components";
+import { AppText, MissingRecordScreen, Screen } from "../../../components";
 import {
   useAccountValue,
   useCommit,
+  useDiscardGuard,
   useRecorder,
   useRow,
   useServices,
@@ -21,24 +22,23 @@ import { LadderSwitcher } from "../../reloading/ladder-switcher/LadderSwitcher";
 import { LiveTargetView } from "../../recording/live-target/LiveTargetView";
 import { UnassignedShotsLink } from "../../recording/unassigned-shots/UnassignedShotsLink";
 import { getStringMetadata } from "../trip-text";
-import { useStringActions } from "../useStringActions";
 import { CameraBanner } from "./CameraBanner";
 import { ChronographLink } from "./ChronographLink";
 import { LastVelocity } from "./LastVelocity";
 import { LiveTabs, type LiveTab } from "./LiveTabs";
 import { ShotList } from "./ShotList";
+import { StringButtons } from "./StringButtons";
 import { StringStatistics } from "./StringStatistics";
 import { VelocityChart } from "./VelocityChart";
 import { VelocityKeypad } from "./VelocityKeypad";
 
-export const LiveStringScreen = ({ route, navigation }: ScreenProps<"LiveString">): ReactNode => {
+export const LiveStringScreen = ({ route }: ScreenProps<"LiveString">): ReactNode => {
   const { stringId } = route.params;
   const { store } = useSession();
   const { keepAwake } = useServices();
   const { chronograph, cameraWatcher } = useRecorder();
   const units = useUnits();
   const commit = useCommit();
-  const { endString, reopenString } = useStringActions();
   const shotString = useRow("shotStrings", stringId);
   const isRecording = shotString?.state === "recording";
   const isConnected = useStore(chronograph.state, ({ connectionState }) => connectionState === "connected");
@@ -50,6 +50,7 @@ export const LiveStringScreen = ({ route, navigation }: ScreenProps<"LiveString"
   const [isKeypadRequested, setIsKeypadRequested] = useState(false);
   const [hasDraft, setHasDraft] = useState(false);
 
+  useDiscardGuard(hasDraft, "The typed velocity has not been added.");
   useFocusEffect(
     useCallback(() => {
       if (isRecording) setActiveStringId(stringId);
@@ -65,29 +66,31 @@ export const LiveStringScreen = ({ route, navigation }: ScreenProps<"LiveString"
 
   const isShotsTab = tab === "Shots";
   const hasKeypad = isRecording && (!isConnected || isKeypadRequested || hasDraft);
-  const sharedHeader = (
+  const heading = (
     <>
       <AppText size="help" tone="secondary" numberOfLines={isRecording ? 1 : 2}>
         {joinMetadata([getStringName(store, shotString), ...getStringMetadata(store, shotString, units)])}
       </AppText>
       <LadderSwitcher stringId={stringId} />
+    </>
+  );
+  const alerts = (
+    <>
       <CameraBanner watch={watch} />
       <UnassignedShotsLink />
     </>
   );
   const shotsHeader = (
     <View className="gap-1 border-b-2 border-foreground px-4 py-1">
-      {sharedHeader}
+      {heading}
       {isRecording && !hasKeypad && <LastVelocity stringId={stringId} />}
       <StringStatistics shotString={shotString} />
+      {alerts}
       {!hasKeypad && <VelocityChart stringId={stringId} />}
       <MeasuredVelocityAction shotString={shotString} />
       {!isRecording && shotString.notes ? <AppText>{shotString.notes}</AppText> : null}
     </View>
   );
-  const cameraAction = watch
-    ? { label: "Stop camera", onPress: cameraWatcher.stopWatching }
-    : { label: "Use camera", onPress: () => navigation.navigate("CameraSetup", { stringId }) };
   const footer = (
     <>
       {hasKeypad && (
@@ -96,30 +99,10 @@ export const LiveStringScreen = ({ route, navigation }: ScreenProps<"LiveString"
           <VelocityKeypad stringId={stringId} onAddShot={addShot} onDraftChange={setHasDraft} />
         </View>
       )}
-      <ButtonRow>
-        {isRecording && !isShotsTab ? (
-          <Button {...cameraAction} />
-        ) : (
-          <Button
-            label="Edit"
-            accessibleName="Edit string"
-            onPress={() => navigation.navigate("StringEditor", { tripId: shotString.tripId, stringId })}
-          />
-        )}
-        {isRecording && isShotsTab && isConnected && !hasDraft && (
-          <Button
-            label={hasKeypad ? "Hide" : "Keypad"}
-            accessibleName={hasKeypad ? "Hide keypad" : "Keypad"}
-            onPress={() => setIsKeypadRequested(!hasKeypad)}
-          />
-        )}
-        {isRecording ? (
-          <Button label="End string" onPress={() => endString(shotString)} />
-        ) : (
-          <Button label="Reopen" accessibleName="Reopen string" onPress={() => reopenString(shotString)} />
-        )}
-        {!isRecording && <Button variant="primary" label="Done" onPress={navigation.goBack} />}
-      </ButtonRow>
+      <StringButtons
+        {...{ shotString, tab, watch, hasKeypad, hasDraft }}
+        onToggleKeypad={isConnected && !hasDraft ? () => setIsKeypadRequested(!hasKeypad) : undefined}
+      />
     </>
   );
 
@@ -130,7 +113,10 @@ export const LiveStringScreen = ({ route, navigation }: ScreenProps<"LiveString"
         <ShotList shotString={shotString} header={shotsHeader} footer={isRecording ? <ChronographLink /> : null} />
       ) : (
         <>
-          <View className="gap-1 px-4 pt-1">{sharedHeader}</View>
+          <View className="gap-1 px-4 pt-1">
+            {heading}
+            {alerts}
+          </View>
           <LiveTargetView shotString={shotString} watch={watch} />
         </>
       )}
