@@ -4,6 +4,7 @@ import Svg, { ClipPath, Defs, G, Path, Rect, Text } from "react-native-svg";
 import { useUnits } from "../../hooks";
 import { GLYPH_WIDTH_RATIO, useGlyphWidth, useTheme } from "../../theme";
 import { AppText } from "../app-text/AppText";
+import { HelpText } from "../app-text/HelpText";
 import { findSmallestGap, layOutAxis, type ChartAxis, type ChartSeries } from "./chart-geometry";
 import { ChartLegend } from "./ChartLegend";
 import { placeSeriesLabels } from "./series-labels";
@@ -93,9 +94,7 @@ export const Chart = ({
 
   return (
     <View accessible role="img" aria-label={label}>
-      <AppText size="help" tone="secondary">
-        {yAxis.title}
-      </AppText>
+      <HelpText>{yAxis.title}</HelpText>
       <View
         style={{ height }}
         pointerEvents="box-only"

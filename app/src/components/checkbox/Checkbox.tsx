@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { AppText } from "../app-text/AppText";
+import { HelpText } from "../app-text/HelpText";
 import { Icon } from "../icon/Icon";
 
 type Props = { label: string; help?: string; isChecked: boolean; onChange(isChecked: boolean): void };
@@ -21,11 +22,7 @@ export const Checkbox = ({ label, help, isChecked, onChange }: Props): ReactNode
     </View>
     <View className="flex-1">
       <AppText>{label}</AppText>
-      {help ? (
-        <AppText size="help" tone="secondary">
-          {help}
-        </AppText>
-      ) : null}
+      {help ? <HelpText>{help}</HelpText> : null}
     </View>
   </Pressable>
 );

@@ -1,6 +1,7 @@
 import { createContext, use, useEffect, useRef, type PropsWithChildren, type ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { AppText } from "../app-text/AppText";
+import { HelpText } from "../app-text/HelpText";
 import { SectionExpansionContext } from "../section/CollapsibleSection";
 
 /** The views of the fields that show an error, for `FormScreen` to scroll to. */
@@ -44,11 +45,7 @@ export const FieldFrame = ({
           {error}
         </AppText>
       ) : null}
-      {help ? (
-        <AppText size="help" tone="secondary">
-          {help}
-        </AppText>
-      ) : null}
+      {help ? <HelpText>{help}</HelpText> : null}
     </View>
   );
 };

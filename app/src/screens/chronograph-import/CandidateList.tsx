@@ -1,6 +1,6 @@
 import { formatCount } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
-import { AppText, Banner, Button, Checkbox, Section, SelectInput } from "../../components";
+import { Banner, Button, Checkbox, HelpText, Section, SelectInput } from "../../components";
 import { useUnits } from "../../hooks";
 import { CandidateCard } from "./CandidateCard";
 import type { ImportSelection } from "./useImportSelection";
@@ -30,9 +30,7 @@ export const CandidateList = ({ selection }: Props): ReactNode => {
     <Section title="Strings">
       {newCandidates.length === 0 && <Banner message="Nothing new: every string here is already in your logbook." />}
       {notes.map((note) => (
-        <AppText key={note} size="help" tone="secondary">
-          {note}
-        </AppText>
+        <HelpText key={note}>{note}</HelpText>
       ))}
       {newCandidates.length > 1 && (
         <Checkbox

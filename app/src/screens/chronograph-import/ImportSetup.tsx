@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { AppText, NumberField, Section, SelectInput } from "../../components";
+import { HelpText, NumberField, Section, SelectInput } from "../../components";
 import { useRows, useSession, type Editor } from "../../hooks";
 import { getRecipeAmmoId } from "../../services/reloading";
 import { GunAmmoFields } from "../gear/forms";
@@ -38,11 +38,11 @@ export const ImportSetup = ({ editor: { control, form }, hasFreeSteps, children 
         />
       )}
       {ladderTestId ? (
-        <AppText size="help" tone="secondary">
+        <HelpText>
           {hasFreeSteps
             ? "Check the charge of each string above. A string with a charge takes the ladder's recipe."
             : "Every charge of this ladder already has a string. Unlink one in the ladder first."}
-        </AppText>
+        </HelpText>
       ) : null}
       {children}
     </Section>

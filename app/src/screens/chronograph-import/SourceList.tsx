@@ -1,7 +1,17 @@
 import { formatCount, joinMetadata } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { AppText, Banner, Button, ButtonRow, IconButton, ProgressBar, RadioInput, Section } from "../../components";
+import {
+  AppText,
+  Banner,
+  Button,
+  ButtonRow,
+  HelpText,
+  IconButton,
+  ProgressBar,
+  RadioInput,
+  Section,
+} from "../../components";
 import type { ImportSources } from "./useImportSources";
 
 const VELOCITY_UNITS = ["fps", "m/s"] as const;
@@ -23,9 +33,7 @@ export const SourceList = ({ importSources, showsErrors, onPaste }: Props): Reac
             <View className="flex-row items-center">
               <View className="flex-1">
                 <AppText numberOfLines={2}>{name}</AppText>
-                <AppText size="help" tone="secondary">
-                  {joinMetadata([brand, unit, formatCount(shotStrings.length, "string")])}
-                </AppText>
+                <HelpText>{joinMetadata([brand, unit, formatCount(shotStrings.length, "string")])}</HelpText>
               </View>
               <IconButton icon="close" label={`Remove ${name}`} onPress={() => removeSource(source)} />
             </View>

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
-import { Section } from "../../../components";
+import { HelpText, Section } from "../../../components";
 import { useUnits } from "../../../hooks";
 import { listAssumptions, type SolvableLoad } from "../../../services/ballistics";
-import { HelpText } from "../parts";
 import { GearFieldLink } from "./GearFieldLink";
 
 export const AssumptionList = ({ load }: { load: SolvableLoad }): ReactNode => {

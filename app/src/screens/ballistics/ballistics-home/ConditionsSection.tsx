@@ -7,7 +7,7 @@ import {
   type UnitFormatter,
 } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
-import { Button, CollapsibleSection, ValueRow, WeatherFields } from "../../../components";
+import { Button, CollapsibleSection, HelpText, ValueRow, WeatherFields } from "../../../components";
 import { useUnits } from "../../../hooks";
 import {
   formatConditions,
@@ -15,7 +15,6 @@ import {
   hasNewerTripWeather,
   type BallisticsSetup,
 } from "../../../services/ballistics";
-import { HelpText } from "../parts";
 import type { ConditionsEditor } from "./useConditionsEditor";
 
 type Props = ConditionsEditor & { setup: BallisticsSetup };

@@ -1,11 +1,10 @@
 import { joinMetadata } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
-import { Button, CollapsibleSection, RecordPicker } from "../../../components";
+import { Button, CollapsibleSection, HelpText, RecordPicker } from "../../../components";
 import { useAccountValue, useAppNavigation, useSession, useUnits } from "../../../hooks";
 import { formatLoadSummary, LOAD_CHOICE, suggestAmmoId, type BallisticsSetup } from "../../../services/ballistics";
 import { ammoForm, getNewAmmoValues, gunForm } from "../../gear/forms";
 import { formatClickValue, getAmmoMetadata } from "../../gear/gear-text";
-import { HelpText } from "../parts";
 
 export const LoadSection = ({ setup: { gun, ammo, load } }: { setup: BallisticsSetup }): ReactNode => {
   const navigation = useAppNavigation();

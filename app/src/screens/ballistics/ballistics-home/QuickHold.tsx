@@ -3,7 +3,7 @@ import { distanceYdSchema } from "@cloverleaf/core/schema";
 import { createUnit, DEGREES_PER_CLOCK_HOUR, joinMetadata } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Banner, FieldRow, NumberField, NumberInput } from "../../../components";
+import { Banner, FieldRow, HelpText, NumberField, NumberInput } from "../../../components";
 import { useAccountValue, useUnits } from "../../../hooks";
 import {
   describeFailure,
@@ -13,7 +13,7 @@ import {
   HOLD_DISTANCE_YD,
   type SolvableLoad,
 } from "../../../services/ballistics";
-import { AngleUnitInput, HelpText, HoldReadout, LoadName, OutdatedVelocityBanner } from "../parts";
+import { AngleUnitInput, HoldReadout, LoadName, OutdatedVelocityBanner } from "../parts";
 import { useAngleUnit } from "../useBallisticsSetup";
 import type { ConditionsEditor } from "./useConditionsEditor";
 

@@ -1,10 +1,9 @@
 import type { Trajectory } from "@cloverleaf/core/ballistics";
 import type { AngularUnit } from "@cloverleaf/core/schema";
 import type { ReactNode } from "react";
-import { VirtualTable } from "../../../components";
+import { HelpText, VirtualTable } from "../../../components";
 import { useUnits } from "../../../hooks";
 import { describeEarlyEnd, formatRangeRow } from "../../../services/ballistics";
-import { HelpText } from "../parts";
 
 /** A null `angleUnit` shows lengths. `header` scrolls with the rows. */
 type Props = { header: ReactNode; trajectory: Trajectory | null; angleUnit: AngularUnit | null };

@@ -1,9 +1,8 @@
 import { angularUnitSchema, type AngularUnit } from "@cloverleaf/core/schema";
 import type { ReactNode } from "react";
-import { RadioInput, Section } from "../../../components";
+import { HelpText, RadioInput, Section } from "../../../components";
 import { useAccountValue, useUnits } from "../../../hooks";
 import { MAX_RANGES, TABLE_OPTIONS, TABLE_STEPS, type SolvableLoad } from "../../../services/ballistics";
-import { HelpText } from "../parts";
 import { useAngleUnit } from "../useBallisticsSetup";
 
 export const TableOptionsSection = ({ load }: { load: SolvableLoad }): ReactNode => {

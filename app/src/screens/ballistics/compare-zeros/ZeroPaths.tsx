@@ -1,10 +1,9 @@
 import type { TrajectoryInputs } from "@cloverleaf/core/ballistics";
 import { convertToUnit, MISSING_VALUE_TEXT } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
-import { Banner, Chart, DataTable, Section } from "../../../components";
+import { Banner, Chart, DataTable, HelpText, Section } from "../../../components";
 import { useUnits } from "../../../hooks";
 import { compareZeros, describePathHeight, listPathPoints, SAMPLES_PER_STEP } from "../../../services/ballistics";
-import { HelpText } from "../parts";
 
 export type LabelledZero = { label: string; zeroYd: number };
 

@@ -3,7 +3,7 @@ import { describeDopeRow, renderDopeCard } from "@cloverleaf/core/reports";
 import { joinMetadata } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Banner, CollapsibleSection, PrintButtons, Screen, VirtualTable } from "../../../components";
+import { Banner, CollapsibleSection, HelpText, PrintButtons, Screen, VirtualTable } from "../../../components";
 import { useAccountValue, useAppNavigation, useUnits } from "../../../hooks";
 import {
   buildDopeCard,
@@ -14,7 +14,7 @@ import {
   parseCrosswindsMph,
   type SolvableLoad,
 } from "../../../services/ballistics";
-import { HelpText, LoadGuard, LoadHeading } from "../parts";
+import { LoadGuard, LoadHeading } from "../parts";
 import { useAngleUnit } from "../useBallisticsSetup";
 import { CardOptionFields } from "./CardOptionFields";
 

@@ -4,6 +4,7 @@ import {
   FieldRow,
   FocusedFieldContext,
   FormScreen,
+  HelpText,
   MissingRecordScreen,
   NumberField,
   RadioField,
@@ -21,7 +22,6 @@ import {
   type LoadProfileValues,
 } from "../../../services/ballistics";
 import { pickChangedValues } from "../../../validation/changed-values";
-import { HelpText } from "../parts";
 import { VelocityFields } from "./VelocityFields";
 
 const PERCENT = createUnit("%");

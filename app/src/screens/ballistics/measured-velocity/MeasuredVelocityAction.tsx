@@ -1,7 +1,7 @@
 import type { Row } from "@cloverleaf/core/schema";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { AppText, Button } from "../../../components";
+import { Button, HelpText } from "../../../components";
 import { useCommit, useLogbookQuery, useUnits } from "../../../hooks";
 import {
   formatMuzzleVelocity,
@@ -43,9 +43,9 @@ export const MeasuredVelocityAction = ({ shotString }: Props): ReactNode => {
     <View className="gap-1">
       {!isInUse && <Button label="Use as measured velocity" onPress={saveAverage} />}
       {velocity && (
-        <AppText size="help" tone="secondary">
+        <HelpText>
           {`${isInUse ? "Ballistics uses this average:" : "In Ballistics, this average replaces"} ${formatMuzzleVelocity(velocity, units)}.`}
-        </AppText>
+        </HelpText>
       )}
     </View>
   );

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { HelpText } from "../../../components";
 import { useUnits } from "../../../hooks";
 import { formatLoadSummary, markAssumedAir, type SolvableLoad } from "../../../services/ballistics";
-import { HelpText } from "./HelpText";
 import { LoadName } from "./LoadName";
 import { OutdatedVelocityBanner } from "./OutdatedVelocityBanner";
 

@@ -1,5 +1,4 @@
 export * from "./AngleUnitInput";
-export * from "./HelpText";
 export * from "./HoldReadout";
 export * from "./LoadGuard";
 export * from "./LoadHeading";

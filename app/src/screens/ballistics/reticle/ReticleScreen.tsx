@@ -11,7 +11,17 @@ import { angularUnitSchema, opticSchema, weatherSchema, type AngularUnit } from 
 import { joinMetadata, createUnit } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { AppText, Banner, IconButton, NumberInput, RadioInput, Screen, Section, WindClock } from "../../../components";
+import {
+  AppText,
+  Banner,
+  HelpText,
+  IconButton,
+  NumberInput,
+  RadioInput,
+  Screen,
+  Section,
+  WindClock,
+} from "../../../components";
 import { useAccountValue, useUnits, type ScreenProps } from "../../../hooks";
 import {
   describeFailure,
@@ -24,7 +34,7 @@ import {
   RETICLE_PATTERNS_BY_GUN,
   type SolvableLoad,
 } from "../../../services/ballistics";
-import { HelpText, HoldReadout, LoadGuard, LoadHeading } from "../parts";
+import { HoldReadout, LoadGuard, LoadHeading } from "../parts";
 import { useAngleUnit } from "../useBallisticsSetup";
 import { useNumberEntry } from "../useNumberEntry";
 import { ReticleDrawing } from "./ReticleDrawing";

@@ -2,10 +2,10 @@ import { rangeSchema, type RowFields } from "@cloverleaf/core/schema";
 import { createUnit } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
 import {
-  AppText,
   Button,
   CollapsibleSection,
   FieldRow,
+  HelpText,
   NumberField,
   Section,
   TextField,
@@ -38,9 +38,7 @@ const RangeFields = ({ editor: { control, form } }: { editor: Editor<RowFields<"
         <TextField control={control} name="notes" label="Notes" multiline />
       </Section>
       <CollapsibleSection title="Coordinates">
-        <AppText size="help" tone="secondary">
-          Optional. Coordinates saved here are stored on your server.
-        </AppText>
+        <HelpText>Optional. Coordinates saved here are stored on your server.</HelpText>
         <FieldRow>
           <NumberField control={control} name="lat" label="Latitude" unit={DEGREES} />
           <NumberField control={control} name="lon" label="Longitude" unit={DEGREES} />

@@ -3,7 +3,7 @@ import { scaleLinear } from "d3-scale";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
-import { AppText, ExpandableList, Section } from "../../../components";
+import { AppText, ExpandableList, HelpText, Section } from "../../../components";
 import { useUnits } from "../../../hooks";
 import type { DispersionResult } from "../../../services/load-comparison";
 import { useTheme } from "../../../theme";
@@ -59,9 +59,9 @@ export const CompositePlots = ({ results }: { results: readonly DispersionResult
 
   return (
     <Section title="All groups overlaid">
-      <AppText size="help" tone="secondary">
+      <HelpText>
         {`Grid: ${units.formatTrimmedNumber(ticks[1]! - ticks[0]!, 3)} ${units.preferences.angle}. The dashed ring is the mean radius.`}
-      </AppText>
+      </HelpText>
       <ExpandableList items={results} renderItem={renderPlot} className="-m-1 flex-row flex-wrap" />
     </Section>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View, type DimensionValue } from "react-native";
-import { AppText, ExpandableList } from "../../../components";
+import { AppText, ExpandableList, HelpText } from "../../../components";
 import type { RankedLoad } from "../../../services/load-comparison";
 
 /** The interval of two shots reaches 32 times its estimate, which would compress every other bar. */
@@ -49,9 +49,7 @@ export const IntervalRanking = <Result extends RankedLoad>({
           </View>
           <View className="absolute inset-y-0 -ml-1 w-2 bg-foreground" style={{ left: getOffset(value) }} />
         </View>
-        <AppText size="help" tone="secondary">
-          {detailLines.join("\n")}
-        </AppText>
+        <HelpText>{detailLines.join("\n")}</HelpText>
       </View>
     );
   };

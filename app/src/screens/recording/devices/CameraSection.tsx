@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { AppText, Banner, Button, ButtonRow, Section, ValueRow } from "../../../components";
+import { AppText, Banner, Button, ButtonRow, HelpText, Section, ValueRow } from "../../../components";
 import { showDialog, showToast, useAppNavigation, useRecorder } from "../../../hooks";
 import { useCameraPreview } from "../useCameraPreview";
 
@@ -20,9 +20,7 @@ export const CameraSection = (): ReactNode => {
     <Section title="Spotting camera">
       {url === null ? (
         <>
-          <AppText size="help" tone="secondary">
-            Any Wi-Fi camera that serves JPEG snapshots or MJPEG. It marks each hit as it lands.
-          </AppText>
+          <HelpText>Any Wi-Fi camera that serves JPEG snapshots or MJPEG. It marks each hit as it lands.</HelpText>
           <Button label="Add camera" onPress={openAddressForm} />
         </>
       ) : (

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactNode } from "react";
-import { AppText, Banner, Button, ListCard } from "../../../components";
+import { Banner, Button, HelpText, ListCard } from "../../../components";
 import { attemptWrite } from "../../../hooks";
 import type { ScanState } from "../../../services/bluetooth";
 import type { Unsubscribe } from "../../../services/observable";
@@ -27,9 +27,7 @@ export const DeviceScanner = <Device extends { deviceId: string; name: string }>
   const problemMessage = scan && BLUETOOTH_PROBLEM_MESSAGES[scan.status];
   return (
     <>
-      <AppText size="help" tone="secondary">
-        {help}
-      </AppText>
+      <HelpText>{help}</HelpText>
       {scan?.devices.map((device) => (
         <ListCard
           key={device.deviceId}

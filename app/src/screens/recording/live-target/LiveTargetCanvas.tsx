@@ -3,7 +3,7 @@ import type { ImagePoint } from "@cloverleaf/core/schema";
 import { formatCount } from "@cloverleaf/core/units";
 import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
-import { AppText, TargetCanvas, type CanvasMarker } from "../../../components";
+import { HelpText, TargetCanvas, type CanvasMarker } from "../../../components";
 import { useChildRows, useCommit, useSession } from "../../../hooks";
 import {
   getHoleDiameterPx,
@@ -104,9 +104,7 @@ export const LiveTargetCanvas = ({ shotString, target, watch, selectedHitId, onS
       />
       {surface.caption !== null && (
         <View pointerEvents="none" className="absolute bottom-1 left-1 bg-background px-1">
-          <AppText size="help" tone="secondary">
-            {surface.caption}
-          </AppText>
+          <HelpText>{surface.caption}</HelpText>
         </View>
       )}
     </View>

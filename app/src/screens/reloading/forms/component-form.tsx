@@ -10,7 +10,7 @@ import type { UnitFormatter } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import type { z } from "zod";
-import { AppText, FieldRow, NumberField, RadioField, Section, TextField, type RecordForm } from "../../../components";
+import { FieldRow, HelpText, NumberField, RadioField, Section, TextField, type RecordForm } from "../../../components";
 import { useUnits, type Editor } from "../../../hooks";
 import { PriceField } from "./PriceField";
 import { FRACTIONAL_COUNT_ISSUE, hasValidQuantity, StockUnitField } from "./StockUnitField";
@@ -60,11 +60,7 @@ const ComponentFields = ({ editor, editor: { control, form }, hasKindField }: Pr
         <TextField control={control} name="lot" label="Lot" />
       </Section>
       <Section title="Stock">
-        {isNew && (
-          <AppText size="help" tone="secondary">
-            Optional. With no quantity, its stock is not tracked.
-          </AppText>
-        )}
+        {isNew && <HelpText>Optional. With no quantity, its stock is not tracked.</HelpText>}
         {kind === "powder" && <StockUnitField editor={editor} />}
         {isNew && (
           <FieldRow>

@@ -1,7 +1,7 @@
 import { formatCount } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
 import { Pressable, useWindowDimensions, View } from "react-native";
-import { AppText, Section } from "../../../components";
+import { AppText, HelpText, Section } from "../../../components";
 import { useGlyphWidth } from "../../../theme";
 import type { StepSummary } from "../reloading-text";
 import { useLadderStepOpener } from "../useLadderStepOpener";
@@ -45,9 +45,7 @@ export const ChargeGrid = ({ summaries }: Props): ReactNode => {
         })}
       </View>
       {summaries.some(({ shotString }) => !shotString) && (
-        <AppText size="help" tone="secondary">
-          Tap a charge to start its string in today's trip.
-        </AppText>
+        <HelpText>Tap a charge to start its string in today's trip.</HelpText>
       )}
     </Section>
   );

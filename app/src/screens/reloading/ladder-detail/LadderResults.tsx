@@ -8,7 +8,7 @@ import {
 } from "@cloverleaf/core/ladder";
 import { formatCount } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
-import { AppText, Chart, DataTable, RadioInput, Section } from "../../../components";
+import { AppText, Chart, DataTable, HelpText, RadioInput, Section } from "../../../components";
 import { useLogbookQuery, useUnits } from "../../../hooks";
 import { listLadderResults } from "../../../services/reloading";
 import type { StepSummary } from "../reloading-text";
@@ -87,9 +87,7 @@ export const LadderResults = ({ ladderTestId, summaries }: Props): ReactNode => 
         columns={columns}
         rows={rows.map((row, index) => ({ ...row, note: describeChargeMismatch(summaries[index]) }))}
       />
-      <AppText size="help" tone="secondary">
-        {INTERVAL_EXPLANATION}
-      </AppText>
+      <HelpText>{INTERVAL_EXPLANATION}</HelpText>
     </Section>
   );
 };

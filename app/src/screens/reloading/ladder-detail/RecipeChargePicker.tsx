@@ -2,7 +2,7 @@ import type { Row } from "@cloverleaf/core/schema";
 import { formatCount } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { AppText, SelectInput } from "../../../components";
+import { HelpText, SelectInput } from "../../../components";
 import { offerUndo, useCommit, useSession, useUnits } from "../../../hooks";
 import { adoptLadderCharge } from "../../../services/reloading";
 import { describeString } from "../../trips/trip-text";
@@ -45,9 +45,9 @@ export const RecipeChargePicker = ({ recipe, summaries }: Props): ReactNode => {
         value={adoptedStepId}
         onChange={adoptCharge}
       />
-      <AppText size="help" tone="secondary">
+      <HelpText>
         Your choice becomes the recipe's charge, and its average replaces the velocities in Ballistics.
-      </AppText>
+      </HelpText>
     </View>
   );
 };

@@ -2,9 +2,9 @@ import { formatCharges } from "@cloverleaf/core/ladder";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import {
-  AppText,
   Banner,
   FieldRow,
+  HelpText,
   NumberField,
   RadioField,
   RecordField,
@@ -86,9 +86,7 @@ export const LadderFields = ({ editor: { control, form } }: Props): ReactNode =>
         {chargeTexts.length > 0 && (
           <Banner message={`${chargeTexts.length} charges, in ${symbol}:\n${chargeTexts.join("  ")}`} />
         )}
-        <AppText size="help" tone="secondary">
-          Cloverleaf never checks a charge. Follow a published manual.
-        </AppText>
+        <HelpText>Cloverleaf never checks a charge. Follow a published manual.</HelpText>
       </Section>
       <TextField control={control} name="notes" label="Notes" multiline />
     </>

@@ -1,7 +1,7 @@
 import type { Row } from "@cloverleaf/core/schema";
 import { formatCount, joinMetadata } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
-import { AppText, Button, ButtonRow, Screen, Section, SelectInput } from "../../../components";
+import { Button, ButtonRow, HelpText, Screen, Section, SelectInput } from "../../../components";
 import { useCommit, useDiscardGuard, useLogbookQuery, useSession, useUnits } from "../../../hooks";
 import { assignSheetGroup, linkSheetGroups, proposeSheetAssignment } from "../../../services/reloading";
 import { listPhotoGroups } from "../../../services/targets";
@@ -56,9 +56,7 @@ export const SheetAssignmentForm = ({ ladderTestId, photo, onChangePhoto, onSave
     <Screen title="Link groups" hasSyncBadge={false} footer={footer}>
       <SheetPreview photo={photo} captions={captions} />
       <Section title="Group of each charge">
-        <AppText size="help" tone="secondary">
-          Groups are offered in order. Check each against the sheet.
-        </AppText>
+        <HelpText>Groups are offered in order. Check each against the sheet.</HelpText>
         {summaries.map(({ step, chargeText }) => (
           <SelectInput
             key={step.id}

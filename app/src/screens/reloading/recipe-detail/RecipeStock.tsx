@@ -1,7 +1,7 @@
 import type { Row } from "@cloverleaf/core/schema";
 import { formatCount } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
-import { AppText, Section, ValueRow } from "../../../components";
+import { HelpText, Section, ValueRow } from "../../../components";
 import { useLogbookQuery, useRow } from "../../../hooks";
 import { getHandloadCost, getInventory, getStockCapacity } from "../../../services/inventory";
 import { useCostFormatter } from "../useCostFormatter";
@@ -36,11 +36,7 @@ export const RecipeStock = ({ recipe }: Props): ReactNode => {
         value={capacity && `${capacity.isPartial ? "at most " : ""}${formatCount(capacity.roundCount, "round")}`}
       />
       {limitingComponent && <ValueRow label="Runs out first" value={limitingComponent.name} />}
-      {hints.length > 0 && (
-        <AppText size="help" tone="secondary">
-          {hints.join(" ")}
-        </AppText>
-      )}
+      {hints.length > 0 && <HelpText>{hints.join(" ")}</HelpText>}
     </Section>
   );
 };

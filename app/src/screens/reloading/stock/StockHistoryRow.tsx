@@ -2,7 +2,7 @@ import { formatStockQuantity, type LedgerLine, type StockItem } from "@cloverlea
 import { formatCalendarDate, getCalendarDate, joinMetadata } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { AppText, Icon } from "../../../components";
+import { AppText, HelpText, Icon } from "../../../components";
 import { useAppNavigation, useRow, useUnits } from "../../../hooks";
 import { useCostFormatter } from "../useCostFormatter";
 
@@ -44,9 +44,7 @@ export const StockHistoryRow = ({ item, line: { event, balance, shortfall } }: P
       <View className="flex-1">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <AppText>{title}</AppText>
-          <AppText size="help" tone="secondary">
-            {date}
-          </AppText>
+          <HelpText>{date}</HelpText>
         </View>
         {metadata ? (
           <AppText size="help" tone="secondary" numberOfLines={2}>

@@ -1,7 +1,7 @@
 import { formatCount } from "@cloverleaf/core/units";
 import { useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { AppText, Button, CollapsibleSection } from "../../../components";
+import { AppText, Button, CollapsibleSection, HelpText } from "../../../components";
 import { showDialog, showToast, useRuntime } from "../../../hooks";
 import type { SignedOutAccount } from "../../../services/session";
 
@@ -40,9 +40,7 @@ export const SignedOutAccounts = (): ReactNode => {
       {accounts.map((account) => (
         <View key={account.serverUrl + account.user.id} className="gap-1">
           <AppText>{account.user.email}</AppText>
-          <AppText size="help" tone="secondary">
-            {account.serverUrl}
-          </AppText>
+          <HelpText>{account.serverUrl}</HelpText>
           <Button variant="destructive" label="Remove from this phone" onPress={() => removeData(account)} />
         </View>
       ))}

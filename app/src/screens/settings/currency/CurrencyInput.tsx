@@ -1,6 +1,6 @@
 import { data as currencies } from "currency-codes";
 import type { ReactNode } from "react";
-import { AppText, SelectInput } from "../../../components";
+import { HelpText, SelectInput } from "../../../components";
 import { useCurrency } from "../../../hooks";
 
 const CURRENCY_OPTIONS = currencies.map(({ code, currency }) => ({ id: code, title: code, metadata: [currency] }));
@@ -16,9 +16,7 @@ export const CurrencyInput = (): ReactNode => {
   return (
     <>
       <SelectInput label="Currency" options={options} value={currencyCode} onChange={setCurrencyCode} />
-      <AppText size="help" tone="secondary">
-        Labels your prices. Amounts are not converted.
-      </AppText>
+      <HelpText>Labels your prices. Amounts are not converted.</HelpText>
     </>
   );
 };

@@ -1,7 +1,7 @@
 import { formatDateTime } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { AppText, Button, ButtonRow } from "../../../components";
+import { AppText, Button, ButtonRow, HelpText } from "../../../components";
 import { attemptWrite, useLogbookQuery, useSession, useUnits } from "../../../hooks";
 import type { SyncNotice } from "../../../services/sync";
 import { describeNotice } from "./sync-text";
@@ -19,9 +19,7 @@ export const NoticeCard = ({ notice }: Props): ReactNode => {
     <View role="group" aria-label={title} className="gap-2 border-2 border-foreground p-3">
       <View>
         <AppText size="input">{title}</AppText>
-        <AppText size="help" tone="secondary">
-          {formatDateTime(notice.createdAt)}
-        </AppText>
+        <HelpText>{formatDateTime(notice.createdAt)}</HelpText>
       </View>
       <AppText>{explanation}</AppText>
       {differences.map(({ label, currentText, otherText }, index) => (

@@ -2,7 +2,7 @@ import type { MissingField } from "@cloverleaf/core/ballistics";
 import type { UnitFormatter } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { AppText, KeyNumber } from "../../../components";
+import { HelpText, KeyNumber } from "../../../components";
 import { useLogbookQuery, useUnits } from "../../../hooks";
 import {
   formatClickCorrection,
@@ -55,9 +55,7 @@ export const ZeroAdviceRows = ({ tripId, group }: Props): ReactNode => {
           value={clicksText}
         />
       )}
-      <AppText size="help" tone="secondary">
-        {explainAdvice(advice, units)}
-      </AppText>
+      <HelpText>{explainAdvice(advice, units)}</HelpText>
     </View>
   );
 };

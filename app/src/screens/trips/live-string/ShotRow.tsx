@@ -1,7 +1,7 @@
 import { joinMetadata } from "@cloverleaf/core/units";
 import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { AppText, Button, ButtonRow, SwipeToDelete, Tag } from "../../../components";
+import { AppText, Button, ButtonRow, HelpText, SwipeToDelete, Tag } from "../../../components";
 import { useCommit, useLogbookQuery, useSession, useUnits } from "../../../hooks";
 import { deleteRound, type Hit, type Shot } from "../../../services/recording";
 import { formatHitOffset, formatShotVelocity } from "../../recording/recording-text";
@@ -67,11 +67,7 @@ export const ShotRow = memo((props: Props): ReactNode => {
                 {details}
               </AppText>
             </View>
-            {impactText !== null && (
-              <AppText size="help" tone="secondary">
-                {impactText}
-              </AppText>
-            )}
+            {impactText !== null && <HelpText>{impactText}</HelpText>}
           </View>
         </Pressable>
       </SwipeToDelete>
