@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { showDialog, showToast, SPEECH_PREFERENCE, useDeviceValue, useServices, useUnits } from "../hooks";
+import { showAlert, showToast, SPEECH_PREFERENCE, useDeviceValue, useServices, useUnits } from "../hooks";
 import type { Recorder } from "../services/recording";
 
 const STORAGE_ADVICE = "If the phone's storage is full, free some space.";
@@ -13,7 +13,7 @@ export const useRecorderFeedback = (recorder: Recorder): void => {
   useEffect(() => {
     const showFailure = (title: string, advice: string, error: unknown): void => {
       haptics.playPattern("warning");
-      void showDialog({ title, message: `${advice}\n\n${String(error)}`, confirmLabel: "OK", cancelLabel: null });
+      showAlert(title, `${advice}\n\n${String(error)}`);
     };
     const describeShot = (velocityFps: number | null): string =>
       velocityFps === null ? "A shot without a reading" : units.formatQuantity("velocity", velocityFps);

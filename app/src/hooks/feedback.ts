@@ -51,3 +51,7 @@ export const showDialog = (options: DialogOptions): Promise<boolean> => {
   AccessibilityInfo.announceForAccessibility(options.title);
   return new Promise((resolve) => feedbackState.setState({ dialog: { ...options, resolve } }));
 };
+
+/** Shows a dialog whose only button is OK. */
+export const showAlert = (title: string, message: string): void =>
+  void showDialog({ title, message, confirmLabel: "OK", cancelLabel: null });

@@ -1,19 +1,20 @@
 import { useCallback } from "react";
 import type { Commit, Transaction } from "../services/store/logbook-store";
-import { showDialog, showToast } from "./feedback";
+import { showAlert, showToast } from "./feedback";
 import { useSession } from "./useRuntime";
+
+export const showWriteFailure = (title: string, error: unknown): void =>
+  showAlert(
+    title,
+    `Nothing was changed. If the phone's storage is full, free some space and try again.\n\n${String(error)}`,
+  );
 
 /** Returns the result of `write`. When it throws, tells the user and returns null. */
 export const attemptWrite = <Result>(write: () => Result): Result | null => {
   try {
     return write();
   } catch (error) {
-    void showDialog({
-      title: "Could not save",
-      message: `Nothing was changed. If the phone's storage is full, free some space and try again.\n\n${String(error)}`,
-      confirmLabel: "OK",
-      cancelLabel: null,
-    });
+    showWriteFailure("Could not save", error);
     return null;
   }
 };

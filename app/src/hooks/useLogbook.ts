@@ -54,3 +54,6 @@ export const useChildRows = <Table extends ChildTableName>(
   table: Table,
   parentId: string | null,
 ): readonly Row<Table>[] => useLogbookQuery((logbook) => logbook.listChildRows(table, parentId), [table, parentId]);
+
+export const useIsDeleted = (table: ListedTableName, rowId: string): boolean =>
+  useLogbookQuery((logbook) => logbook.isDeleted(table, rowId), [table, rowId]);

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { showDialog, useServices } from "../../hooks";
+import { showAlert, useServices } from "../../hooks";
 import type { PrintJob } from "../../services/platform";
 import { Button } from "../button/Button";
 import { ButtonRow } from "../button/ButtonRow";
@@ -29,12 +29,7 @@ export const PrintButtons = ({
     try {
       await submitJob({ html: await renderHtml(), paperSize: locale.paperSize });
     } catch (error) {
-      void showDialog({
-        title: "Could not make the document",
-        message: String(error),
-        confirmLabel: "OK",
-        cancelLabel: null,
-      });
+      showAlert("Could not make the document", String(error));
     }
     setIsBusy(false);
   };

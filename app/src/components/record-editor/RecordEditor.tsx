@@ -1,15 +1,7 @@
 import { ARCHIVED_TABLES, createId, type ListedTableName, type Row, type RowFields } from "@cloverleaf/core/schema";
 import { use, useState, type ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
-import {
-  EditorContext,
-  useAppNavigation,
-  useCommit,
-  useEditor,
-  useLogbookQuery,
-  useSession,
-  useUnits,
-} from "../../hooks";
+import { EditorContext, useAppNavigation, useCommit, useEditor, useIsDeleted, useSession, useUnits } from "../../hooks";
 import type { Transaction } from "../../services/store/logbook-store";
 import { pickChangedValues } from "../../validation/changed-values";
 import { Banner } from "../banner/Banner";
@@ -55,7 +47,7 @@ export const RecordEditor = <Table extends ListedTableName, Values extends Field
     return { rowId: storedRowId ?? createId(), row: storedRow, defaultValues: values as Partial<Values> };
   });
   const editor = useEditor(form.schema, defaultValues);
-  const isDeleted = useLogbookQuery((logbook) => logbook.isDeleted(table, rowId), [table, rowId]);
+  const isDeleted = useIsDeleted(table, rowId);
   if (storedRowId !== undefined && !row) return <MissingRecordScreen noun={noun} />;
 
   const saveValues = (values: Values, allowLeaving: () => void): void => {

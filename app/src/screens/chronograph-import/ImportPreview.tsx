@@ -4,7 +4,15 @@ import { formatCalendarDate, formatCount } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { Banner, Checkbox, FormScreen } from "../../components";
-import { offerUndo, showDialog, showToast, useAppNavigation, useSession, useUnits, type Editor } from "../../hooks";
+import {
+  offerUndo,
+  showToast,
+  showWriteFailure,
+  useAppNavigation,
+  useSession,
+  useUnits,
+  type Editor,
+} from "../../hooks";
 import { MAX_IMPORT_STRING_COUNT, writeImportedStrings } from "../../services/chronograph-import";
 import { getStockWarnings } from "../../services/inventory";
 import type { Transaction } from "../../services/store";
@@ -17,14 +25,6 @@ import { useImportSelection } from "./useImportSelection";
 import type { ImportSources } from "./useImportSources";
 
 type Props = { trip: Row<"trips">; editor: Editor<ImportValues>; importSources: ImportSources; onPaste(): void };
-
-const showFailure = (error: unknown): undefined =>
-  void showDialog({
-    title: "Could not import",
-    message: `Nothing was changed. If the phone's storage is full, free some space and try again.\n\n${String(error)}`,
-    confirmLabel: "OK",
-    cancelLabel: null,
-  });
 
 export const ImportPreview = ({ trip, editor, importSources, onPaste }: Props): ReactNode => {
   const { store } = useSession();
@@ -60,7 +60,7 @@ export const ImportPreview = ({ trip, editor, importSources, onPaste }: Props): 
     if (candidates.some(({ source }) => source.unit === null)) return setShowsErrors(true);
     const commit = await store
       .commitInSlices(`Import ${countText}`, (transaction) => writeRows(transaction, values))
-      .catch(showFailure);
+      .catch((error: unknown) => showWriteFailure("Could not import", error));
     if (!commit) return;
     allowLeaving();
     if (navigation.isFocused()) navigation.goBack();

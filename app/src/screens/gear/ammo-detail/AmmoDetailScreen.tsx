@@ -12,7 +12,7 @@ import {
   Section,
   ValueRow,
 } from "../../../components";
-import { useLogbookQuery, useRow, useUnits, type ScreenProps } from "../../../hooks";
+import { useIsDeleted, useLogbookQuery, useRow, useUnits, type ScreenProps } from "../../../hooks";
 import { countLoggedRounds } from "../../../services/round-counts";
 import { RecipeDetail } from "../../reloading/recipe-detail/RecipeDetail";
 import { StockSections } from "../../reloading/stock/StockSections";
@@ -24,7 +24,7 @@ export const AmmoDetailScreen = ({ route, navigation }: ScreenProps<"AmmoDetail"
   const units = useUnits();
   const ammo = useRow("ammo", ammoId);
   const roundCount = useLogbookQuery((logbook) => countLoggedRounds(logbook, "ammoId", ammoId), [ammoId]);
-  const isDeleted = useLogbookQuery((logbook) => logbook.isDeleted("ammo", ammoId), [ammoId]);
+  const isDeleted = useIsDeleted("ammo", ammoId);
   if (!ammo) return <MissingRecordScreen noun="ammo" />;
   if (ammo.recipeId) return <RecipeDetail recipeId={ammo.recipeId} />;
 

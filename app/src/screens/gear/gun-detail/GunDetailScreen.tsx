@@ -12,7 +12,7 @@ import {
   Section,
   ValueRow,
 } from "../../../components";
-import { useLogbookQuery, useRow, useUnits, type ScreenProps } from "../../../hooks";
+import { useIsDeleted, useLogbookQuery, useRow, useUnits, type ScreenProps } from "../../../hooks";
 import { countTotalRounds } from "../../../services/round-counts";
 import { RecentTrips } from "../../trips/trip-list/RecentTrips";
 import { GunPhotos } from "../../upkeep/gun-photos/GunPhotos";
@@ -26,7 +26,7 @@ export const GunDetailScreen = ({ route, navigation }: ScreenProps<"GunDetail">)
   const gun = useRow("guns", route.params.gunId);
   const optic = useRow("optics", gun?.opticId);
   const roundCount = useLogbookQuery((logbook) => (gun ? countTotalRounds(logbook, "gunId", gun) : 0), [gun]);
-  const isDeleted = useLogbookQuery((logbook) => logbook.isDeleted("guns", route.params.gunId), [route.params.gunId]);
+  const isDeleted = useIsDeleted("guns", route.params.gunId);
   const isDue = useLogbookQuery((logbook) => gun !== undefined && listDueLabels(logbook, gun).length > 0, [gun]);
   if (!gun) return <MissingRecordScreen noun="gun" />;
 

@@ -13,13 +13,13 @@ import {
   Section,
   sortByName,
 } from "../../../components";
-import { useLogbookQuery, useRow, useRows, type ScreenProps } from "../../../hooks";
+import { useIsDeleted, useRow, useRows, type ScreenProps } from "../../../hooks";
 import { StockSections } from "../stock/StockSections";
 
 export const ComponentDetailScreen = ({ route, navigation }: ScreenProps<"ComponentDetail">): ReactNode => {
   const { componentId } = route.params;
   const component = useRow("components", componentId);
-  const isArchived = useLogbookQuery((logbook) => logbook.isDeleted("components", componentId), [componentId]);
+  const isArchived = useIsDeleted("components", componentId);
   const allRecipes = useRows("recipes");
   if (!component) return <MissingRecordScreen noun="component" />;
 

@@ -12,7 +12,7 @@ import {
   Section,
   ValueRow,
 } from "../../../components";
-import { useAppNavigation, useLogbookQuery, useRow, useSession, useUnits } from "../../../hooks";
+import { useAppNavigation, useIsDeleted, useRow, useSession, useUnits } from "../../../hooks";
 import { archiveRecipe } from "../../../services/reloading";
 import { formatBallisticCoefficient } from "../../gear/gear-text";
 import { RecipeActivity } from "./RecipeActivity";
@@ -26,7 +26,7 @@ export const RecipeDetail = ({ recipeId }: Props): ReactNode => {
   const { store } = useSession();
   const units = useUnits();
   const recipe = useRow("recipes", recipeId);
-  const isArchived = useLogbookQuery((logbook) => logbook.isDeleted("recipes", recipeId), [recipeId]);
+  const isArchived = useIsDeleted("recipes", recipeId);
   if (!recipe) return <MissingRecordScreen noun="recipe" />;
 
   return (

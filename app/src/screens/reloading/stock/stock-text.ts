@@ -1,6 +1,6 @@
 import { formatStockQuantity, type StockItem, type StockStatus } from "@cloverleaf/core/inventory";
 import type { UnitFormatter } from "@cloverleaf/core/units";
-import { showDialog, showToast } from "../../../hooks";
+import { showAlert, showToast } from "../../../hooks";
 import type { StockWarnings } from "../../../services/inventory";
 
 export const STOCK_STATUS_TAGS: Partial<Record<StockStatus, string>> = { low: "Low", depleted: "Depleted" };
@@ -14,12 +14,10 @@ export const showStockWarnings = ({ shortfalls, lowItems }: StockWarnings, units
     const lines = shortfalls.map(
       ({ item, quantity }) => `${item.name}: ${formatStockQuantity(item, quantity, units)} short`,
     );
-    void showDialog({
-      title: "Not enough stock",
-      message: `${lines.join("\n")}\n\nYour rounds are saved, and the stock stays at 0. Add a purchase or a recount under Reloading › Inventory.`,
-      confirmLabel: "OK",
-      cancelLabel: null,
-    });
+    showAlert(
+      "Not enough stock",
+      `${lines.join("\n")}\n\nYour rounds are saved, and the stock stays at 0. Add a purchase or a recount under Reloading › Inventory.`,
+    );
   } else if (lowItems.length > 0) {
     showToast(
       `Low stock: ${lowItems.map((item) => `${item.name} (${formatStockLevel(item, item.quantity, units)})`).join(", ")}`,

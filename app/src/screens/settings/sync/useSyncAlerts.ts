@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { showDialog, showToast, useAppNavigation, useSession } from "../../../hooks";
+import { showAlert, showToast, useAppNavigation, useSession } from "../../../hooks";
 
 /** Tells the user, on any screen, of each new sync notice and of a store that had to be rebuilt. */
 export const useSyncAlerts = (): void => {
@@ -23,6 +23,6 @@ export const useSyncAlerts = (): void => {
     if (!wasStorageReset) return;
     const message =
       "This phone lost the key to its copy, so the logbook comes from your server again. Changes that were never sent are gone.";
-    void showDialog({ title: "Logbook reloaded", message, confirmLabel: "OK", cancelLabel: null });
+    showAlert("Logbook reloaded", message);
   }, [wasStorageReset]);
 };
