@@ -1,22 +1,17 @@
+import { getCalendarDate, getLocalNoon } from "@cloverleaf/core/units";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { formatISO } from "date-fns/formatISO";
-import { parseISO } from "date-fns/parseISO";
 import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { Platform } from "react-native";
 import type { DatePickerProps } from "../services/platform";
-
-/** Local noon exists on every day, unlike midnight where daylight saving time starts at 00:00. */
-const parseCalendarDate = (date: string): Date => parseISO(`${date}T12:00`);
-const formatCalendarDate = (date: Date): string => formatISO(date, { representation: "date" });
 
 const InlineCalendar = ({ value, isDark, accentColor, onPick }: DatePickerProps): ReactElement => (
   <DateTimePicker
     mode="date"
     display="inline"
-    value={parseCalendarDate(value)}
+    value={getLocalNoon(value)}
     themeVariant={isDark ? "dark" : "light"}
     accentColor={accentColor}
-    onValueChange={(_event, date) => onPick(formatCalendarDate(date))}
+    onValueChange={(_event, date) => onPick(getCalendarDate(date))}
   />
 );
 
@@ -24,12 +19,12 @@ const InlineCalendar = ({ value, isDark, accentColor, onPick }: DatePickerProps)
 const CalendarDialog = ({ value, onPick, onCancel }: DatePickerProps): null => {
   const handlePick = useEffectEvent(onPick);
   const handleCancel = useEffectEvent(onCancel);
-  const getInitialDate = useEffectEvent(() => parseCalendarDate(value));
+  const getInitialDate = useEffectEvent(() => getLocalNoon(value));
   useEffect(() => {
     DateTimePickerAndroid.open({
       mode: "date",
       value: getInitialDate(),
-      onValueChange: (_event, date) => handlePick(formatCalendarDate(date)),
+      onValueChange: (_event, date) => handlePick(getCalendarDate(date)),
       onDismiss: () => handleCancel(),
     });
     return () => void DateTimePickerAndroid.dismiss("date");

@@ -1,6 +1,6 @@
 import { selectMuzzleVelocity } from "@cloverleaf/core/ballistics";
 import type { Row } from "@cloverleaf/core/schema";
-import { formatCalendarDate, getCalendarDate } from "@cloverleaf/core/units";
+import { formatDate } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { Banner, NumberField, Section, ValueRow } from "../../../components";
@@ -25,9 +25,7 @@ export const VelocityFields = ({ editor: { control, form }, ammo, profile }: Pro
     isUnchanged[source] && isVelocityOutdated(store, profile, source);
   const describeAge = (source: "measured" | "trued", recordedAt: number | null | undefined): string | undefined => {
     if (isOutdated(source)) return "Out of date: the barrel was changed since.";
-    return isUnchanged[source] && recordedAt != null
-      ? `From ${formatCalendarDate(getCalendarDate(recordedAt))}.`
-      : undefined;
+    return isUnchanged[source] && recordedAt != null ? `From ${formatDate(recordedAt)}.` : undefined;
   };
   const velocity = selectMuzzleVelocity(ammo, { measuredVelocityFps, trueVelocityFps });
   const isKnown = velocity !== null && !Number.isNaN(velocity.velocityFps);

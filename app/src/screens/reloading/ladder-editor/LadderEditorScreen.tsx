@@ -1,5 +1,5 @@
 import { formatCharges } from "@cloverleaf/core/ladder";
-import { formatCalendarDate, getCalendarDate, type UnitFormatter } from "@cloverleaf/core/units";
+import { formatDate, type UnitFormatter } from "@cloverleaf/core/units";
 import { useMemo, type ReactNode } from "react";
 import { RecordEditor, type RecordForm } from "../../../components";
 import { useUnits, type ScreenProps } from "../../../hooks";
@@ -18,7 +18,7 @@ const createLadderForm = (units: UnitFormatter): RecordForm<"ladderTests", Ladde
       return rows.length === 1 ? rows[0]!.id : undefined;
     };
     return {
-      name: `Ladder ${formatCalendarDate(getCalendarDate(Date.now()))}`,
+      name: `Ladder ${formatDate(Date.now())}`,
       recipeId: findOnlyRowId("recipes"),
       gunId: findOnlyRowId("guns"),
       chargeMode: "series",

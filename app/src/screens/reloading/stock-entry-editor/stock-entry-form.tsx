@@ -1,5 +1,5 @@
 import { STOCK_UNITS } from "@cloverleaf/core/inventory";
-import { calendarDateSchema, componentSchema, stockEntrySchema, type RowFields } from "@cloverleaf/core/schema";
+import { componentSchema, stockEntrySchema, type RowFields } from "@cloverleaf/core/schema";
 import { formatCalendarDate, getCalendarDate } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
@@ -18,6 +18,7 @@ import {
 import { useUnits, type Editor } from "../../../hooks";
 import { getEntryTimestamp, getSameDayOrder, getStockItem, getUsageCutoff } from "../../../services/inventory";
 import { pickChangedValues } from "../../../validation/changed-values";
+import { nonFutureDateSchema } from "../../../validation/date-schemas";
 import { PriceField } from "../forms/PriceField";
 import { FRACTIONAL_COUNT_ISSUE, hasValidQuantity, StockUnitField } from "../forms/StockUnitField";
 import { formatStockLevel } from "../stock/stock-text";
@@ -33,7 +34,7 @@ const entryFormSchema = stockEntrySchema
   .pick({ itemId: true, kind: true, quantity: true, totalPrice: true, lot: true })
   .extend({
     unit: componentSchema.shape.unit,
-    date: calendarDateSchema.refine((date) => date <= getCalendarDate(Date.now()), "Choose today or an earlier date."),
+    date: nonFutureDateSchema,
     sameDayOrder: z.enum(["clock", "before", "after"]).optional(),
   })
   .refine(hasValidQuantity, FRACTIONAL_COUNT_ISSUE)

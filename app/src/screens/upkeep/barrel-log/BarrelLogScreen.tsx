@@ -1,9 +1,8 @@
-import { formatCount } from "@cloverleaf/core/units";
+import { formatCount, formatDate } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { Banner, CardList, MissingRecordScreen, Screen } from "../../../components";
 import { useLogbookQuery, useRow, type ScreenProps } from "../../../hooks";
 import { getBarrelName, listBarrelSpans, listOutdatedAmmo } from "../../../services/upkeep";
-import { formatEventDate } from "../upkeep-text";
 import { UpkeepHeader } from "../UpkeepHeader";
 
 export const BarrelLogScreen = ({ route, navigation }: ScreenProps<"BarrelLog">): ReactNode => {
@@ -20,8 +19,8 @@ export const BarrelLogScreen = ({ route, navigation }: ScreenProps<"BarrelLog">)
         describeItem={({ id, event, nextEvent, roundCount }) => ({
           title: getBarrelName(spans, id),
           metadata: [
-            event && `Fitted ${formatEventDate(event.installedAt)}`,
-            nextEvent && `Replaced ${formatEventDate(nextEvent.installedAt)}`,
+            event && `Fitted ${formatDate(event.installedAt)}`,
+            nextEvent && `Replaced ${formatDate(nextEvent.installedAt)}`,
             event?.notes,
           ],
           quantity: formatCount(roundCount, "round"),

@@ -1,9 +1,8 @@
-import { formatCount } from "@cloverleaf/core/units";
+import { formatCount, formatDate } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { CardList, MissingRecordScreen, Screen } from "../../../components";
 import { useLogbookQuery, useRow, type ScreenProps } from "../../../hooks";
 import { listCleaningSpans } from "../../../services/upkeep";
-import { formatEventDate } from "../upkeep-text";
 import { UpkeepHeader } from "../UpkeepHeader";
 
 export const CleaningLogScreen = ({ route, navigation }: ScreenProps<"CleaningLog">): ReactNode => {
@@ -19,7 +18,7 @@ export const CleaningLogScreen = ({ route, navigation }: ScreenProps<"CleaningLo
           nextEvent ? { ...nextEvent, roundCount, isFirst: !event } : [],
         )}
         describeItem={({ cleanedAt, notes, roundCount, isFirst }) => ({
-          title: formatEventDate(cleanedAt),
+          title: formatDate(cleanedAt),
           metadata: [notes],
           quantity: `${isFirst ? "First logged, at" : "After"} ${formatCount(roundCount, "round")}`,
         })}

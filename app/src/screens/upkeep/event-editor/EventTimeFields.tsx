@@ -1,4 +1,4 @@
-import { calendarDateSchema, idSchema } from "@cloverleaf/core/schema";
+import { idSchema } from "@cloverleaf/core/schema";
 import { formatCount, getCalendarDate } from "@cloverleaf/core/units";
 import { format } from "date-fns/format";
 import { useEffect, useState, type ReactNode } from "react";
@@ -7,12 +7,11 @@ import { z } from "zod";
 import { DateField, RadioField } from "../../../components";
 import { useLogbookQuery, type Editor } from "../../../hooks";
 import { listEventTimes, type EventTime } from "../../../services/upkeep";
+import { nonFutureDateSchema } from "../../../validation/date-schemas";
 
 export const eventTimeSchema = z.object({
   gunId: idSchema,
-  date: calendarDateSchema
-    .refine((date) => date <= getCalendarDate(Date.now()), "Choose today or an earlier date.")
-    .refine((date) => date >= "1971", "Choose a date after 1970."),
+  date: nonFutureDateSchema.refine((date) => date >= "1971", "Choose a date after 1970."),
   timestamp: z.number(),
 });
 

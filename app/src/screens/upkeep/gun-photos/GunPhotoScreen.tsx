@@ -1,8 +1,8 @@
+import { formatDate } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { DangerZone, MissingRecordScreen, RecordHeading, Screen, StoredPhoto } from "../../../components";
 import { useRow, type ScreenProps } from "../../../hooks";
-import { formatEventDate } from "../upkeep-text";
 
 export const GunPhotoScreen = ({ route, navigation }: ScreenProps<"GunPhoto">): ReactNode => {
   const photo = useRow("gunPhotos", route.params.photoId);
@@ -10,7 +10,7 @@ export const GunPhotoScreen = ({ route, navigation }: ScreenProps<"GunPhoto">): 
   if (!photo || !gun) return <MissingRecordScreen noun="photo" />;
   return (
     <Screen title="Photo">
-      <RecordHeading title={gun.name} subtitle={`Added ${formatEventDate(photo.takenAt)}`} />
+      <RecordHeading title={gun.name} subtitle={`Added ${formatDate(photo.takenAt)}`} />
       <View className="-mx-4" style={{ aspectRatio: photo.widthPx / photo.heightPx }}>
         <StoredPhoto fileRef={photo.fileRef} label={`Photo of ${gun.name}`} contentFit="contain" />
       </View>
