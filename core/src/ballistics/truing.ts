@@ -1,3 +1,4 @@
+import { clampValue } from "../math";
 import { velocityFpsSchema } from "../schema";
 import { convertAngle, convertInchesToAngle } from "../units";
 import { BallisticsError, catchBallisticsFailure } from "./errors";
@@ -77,7 +78,7 @@ export const solveTrueVelocity = (
   let minFps = Math.max(velocityFps * (1 - MAX_CORRECTION_FRACTION), velocityFpsSchema.minValue!);
   const maxFps = Math.min(velocityFps * (1 + MAX_CORRECTION_FRACTION), velocityFpsSchema.maxValue!);
   for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
-    const trialFps = Math.min(Math.max(velocityFps - residualMil / milPerFps, minFps), maxFps);
+    const trialFps = clampValue(velocityFps - residualMil / milPerFps, minFps, maxFps);
     if (Math.abs(residualMil) <= CONVERGENCE_TOLERANCE_MIL || trialFps === velocityFps) break;
     const trialResidualMil = catchBallisticsFailure(() => computeResidualMil(trialFps)).value;
     if (trialResidualMil === null) {

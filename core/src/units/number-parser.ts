@@ -1,3 +1,4 @@
+import { clampValue } from "../math";
 import { convertFromUnit, convertToUnit, createUnit, type Unit } from "./units";
 
 export type NumberRules = {
@@ -69,5 +70,5 @@ export const parseNumber = (text: string, rules: NumberRules = {}): NumberParseR
     return { isValid: false, message: `"${numberText}" can be read two ways. Type ${readings[1]} or ${numberText}0.` };
   }
   if (isInteger && !Number.isInteger(value)) return { isValid: false, message: "Enter a whole number." };
-  return { isValid: true, value: Math.min(Math.max(value, minimum), maximum) };
+  return { isValid: true, value: clampValue(value, minimum, maximum) };
 };

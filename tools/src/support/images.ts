@@ -1,3 +1,4 @@
+import { matchNearestFirst } from "@cloverleaf/core/math";
 import type { PixelPoint, RgbaImage } from "@cloverleaf/core/vision";
 import sharp from "sharp";
 
@@ -15,23 +16,8 @@ export const countMatches = (
   detections: readonly PixelPoint[],
   labels: readonly PixelPoint[],
   holeDiameterPx: number,
-): number => {
-  const pairs = detections
-    .flatMap((detection, detectionIndex) =>
-      labels.map((label, labelIndex) => ({
-        detectionIndex,
-        labelIndex,
-        distancePx: Math.hypot(detection.x - label.x, detection.y - label.y),
-      })),
-    )
-    .filter((pair) => pair.distancePx <= Math.max(3, holeDiameterPx / 2))
-    .sort((first, second) => first.distancePx - second.distancePx);
-  const matchedDetections = new Set<number>();
-  const matchedLabels = new Set<number>();
-  for (const { detectionIndex, labelIndex } of pairs) {
-    if (matchedDetections.has(detectionIndex) || matchedLabels.has(labelIndex)) continue;
-    matchedDetections.add(detectionIndex);
-    matchedLabels.add(labelIndex);
-  }
-  return matchedLabels.size;
-};
+): number =>
+  matchNearestFirst(detections, labels, (detection, label) => {
+    const distancePx = Math.hypot(detection.x - label.x, detection.y - label.y);
+    return distancePx <= Math.max(3, holeDiameterPx / 2) ? distancePx : null;
+  }).length;

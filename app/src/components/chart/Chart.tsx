@@ -1,3 +1,4 @@
+import { clampValue } from "@cloverleaf/core/math";
 import { useId, useState, type ReactNode } from "react";
 import { View, type GestureResponderEvent } from "react-native";
 import Svg, { ClipPath, Defs, G, Path, Rect, Text } from "react-native-svg";
@@ -90,7 +91,7 @@ export const Chart = ({
     : null;
 
   const reportTouch = ({ nativeEvent }: GestureResponderEvent): void =>
-    onTouchX?.(x.scale.invert(Math.min(Math.max(nativeEvent.locationX, left), right)));
+    onTouchX?.(x.scale.invert(clampValue(nativeEvent.locationX, left, right)));
 
   return (
     <View accessible role="img" aria-label={label}>

@@ -1,3 +1,4 @@
+import { clampValue } from "@cloverleaf/core/math";
 import { scaleLinear, type ScaleLinear } from "d3-scale";
 
 /** `low` and `high` draw an interval through the point. */
@@ -45,7 +46,7 @@ export const layOutAxis = (
   const maximum = values.reduce((first, second) => Math.max(first, second), values[0] ?? 0);
   const margin = padding || (minimum === maximum ? 1 : 0);
   const lengthPx = Math.abs(pixelRange[1] - pixelRange[0]);
-  const tickCount = Math.min(Math.max(Math.round(lengthPx / 50), 2), 8);
+  const tickCount = clampValue(Math.round(lengthPx / 50), 2, 8);
   const scale = scaleLinear(axis.domain ?? [minimum - margin, maximum + margin], pixelRange);
   if (!axis.domain && padding === 0) scale.nice(tickCount);
 

@@ -1,3 +1,5 @@
+import { clampValue } from "@cloverleaf/core/math";
+
 /** `weight` is the column's preferred share of the width. Without it, or when it would cut text, content decides. */
 export type TableColumn = { title: string; unit?: string; weight?: number };
 
@@ -56,7 +58,7 @@ export const fitTableLayout = (
   const getExtraPx = (index: number): number => maxWidthsPx[index]! - minWidthsPx[index]!;
   const widthsPx = [...minWidthsPx];
   for (const index of [...columns.keys()].sort((first, second) => getExtraPx(first) - getExtraPx(second))) {
-    widthsPx[index]! += Math.min(getExtraPx(index), Math.max(widthPx - sumValues(widthsPx), 0));
+    widthsPx[index]! += clampValue(widthPx - sumValues(widthsPx), 0, getExtraPx(index));
   }
   return createLayout("help", widthsPx);
 };

@@ -1,3 +1,4 @@
+import { clampValue } from "@cloverleaf/core/math";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "../app-text/AppText";
@@ -5,7 +6,7 @@ import { AppText } from "../app-text/AppText";
 type Props = { label: string; fraction: number };
 
 export const ProgressBar = ({ label, fraction }: Props): ReactNode => {
-  const percent = Math.round(Math.min(Math.max(fraction || 0, 0), 1) * 100);
+  const percent = Math.round(clampValue(fraction || 0, 0, 1) * 100);
   return (
     <View
       accessible

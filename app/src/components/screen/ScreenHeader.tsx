@@ -1,3 +1,4 @@
+import { clampValue } from "@cloverleaf/core/math";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { GLYPH_WIDTH_RATIO, useGlyphWidth } from "../../theme";
@@ -18,7 +19,7 @@ export const ScreenHeader = ({ title, hasSyncBadge, onBack }: Props): ReactNode 
   const badgeSlotWidth = Math.ceil(useGlyphWidth("help") * BADGE_CHARACTER_COUNT) + BADGE_PADDING;
   const slotWidth = hasSyncBadge ? badgeSlotWidth : BACK_BUTTON_SLOT_WIDTH;
   const fittedSize = (useWindowDimensions().width - 2 * slotWidth) / ((title.length + 1) * GLYPH_WIDTH_RATIO);
-  const fontSize = Math.floor(Math.min(Math.max(fittedSize, MIN_TITLE_SIZE), MAX_TITLE_SIZE));
+  const fontSize = Math.floor(clampValue(fittedSize, MIN_TITLE_SIZE, MAX_TITLE_SIZE));
   return (
     <View className="min-h-14 flex-row items-center">
       <View className="pl-1" style={{ width: slotWidth }}>

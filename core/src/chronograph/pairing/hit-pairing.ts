@@ -1,3 +1,5 @@
+import { selectNearestMatches, type Match } from "../../math";
+
 export const PAIRING_WINDOW_MS = 2_000;
 
 /**
@@ -12,7 +14,7 @@ export const pairHitsWithShots = <Hit extends { detectedAt: number }, Shot exten
   const sortedHits = [...hits].sort((first, second) => first.detectedAt - second.detectedAt);
   const sortedShots = [...shots].sort((first, second) => first.firedAt - second.firedAt);
 
-  const candidates: { hit: Hit; shot: Shot; errorMs: number }[] = [];
+  const candidates: Match<Shot, Hit>[] = [];
   let firstHitIndex = 0;
   for (const shot of sortedShots) {
     for (let hitIndex = firstHitIndex; hitIndex < sortedHits.length; hitIndex++) {
@@ -20,17 +22,11 @@ export const pairHitsWithShots = <Hit extends { detectedAt: number }, Shot exten
       const delayMs = hit.detectedAt - shot.firedAt;
       if (delayMs > PAIRING_WINDOW_MS + timeOfFlightMs) break;
       if (delayMs < -PAIRING_WINDOW_MS) firstHitIndex = hitIndex + 1;
-      else candidates.push({ hit, shot, errorMs: Math.abs(delayMs - timeOfFlightMs) });
+      else candidates.push({ left: shot, right: hit, distance: Math.abs(delayMs - timeOfFlightMs) });
     }
   }
 
-  const hitsByShot = new Map<Shot, Hit>();
-  const pairedHits = new Set<Hit>();
-  for (const { hit, shot } of candidates.sort((first, second) => first.errorMs - second.errorMs)) {
-    if (hitsByShot.has(shot) || pairedHits.has(hit)) continue;
-    hitsByShot.set(shot, hit);
-    pairedHits.add(hit);
-  }
+  const hitsByShot = new Map(selectNearestMatches(candidates).map(({ left, right }) => [left, right]));
   return sortedShots.flatMap((shot) => {
     const hit = hitsByShot.get(shot);
     return hit ? { hit, shot } : [];

@@ -1,4 +1,5 @@
 import { computeGroupLayout, createTargetMapping, formatGroupSize, type GroupLayout, type Point } from "../../groups";
+import { clampValue } from "../../math";
 import type { ImagePoint } from "../../schema";
 import type { UnitFormatter } from "../../units";
 import { html, type Html } from "../html";
@@ -58,7 +59,7 @@ export const renderTargetFigure = (target: ReportTarget, imageId: string, units:
       const inset = 0.29 * fontSize * caption.length;
       const point = convertToPixels(captionPoint);
       const position = {
-        x: Math.min(Math.max(point.x, x + inset), x + width - inset),
+        x: clampValue(point.x, x + inset, x + width - inset),
         y: Math.max(point.y - 3 * unitPx, y + fontSize),
       };
       return renderLabel(position, fontSize, caption);
