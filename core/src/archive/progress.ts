@@ -1,6 +1,4 @@
-import { CancellationError, type SliceOptions } from "../scheduling";
-
-declare const setTimeout: (callback: (value: unknown) => void, delayMs: number) => unknown;
+import { CancellationError, waitForDelay, type SliceOptions } from "../scheduling";
 
 const REPORT_INTERVAL_MS = 30;
 
@@ -18,7 +16,7 @@ export const createProgressReporter = (
     completedWeight += weight;
     if (Date.now() - reportedAt >= REPORT_INTERVAL_MS) {
       onProgress?.(completedWeight / totalWeight);
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await waitForDelay(0);
       reportedAt = Date.now();
     }
     if (signal?.aborted) throw new CancellationError("signal aborted before the transfer completed");

@@ -1,1 +1,2 @@
+export * from "./delay";
 export * from "./time-slices";

@@ -1,4 +1,4 @@
-declare const setTimeout: (callback: (value: unknown) => void, delayMs: number) => unknown;
+import { waitForDelay } from "./delay";
 
 /** Half a frame at 60 Hz, which leaves time for the step in progress and for rendering. */
 const SLICE_DURATION_MS = 8;
@@ -29,7 +29,7 @@ export const runInTimeSlices = async <Result>(
       if (typeof step.value === "number") fraction = step.value;
     } while (Date.now() < deadline);
     onProgress?.(fraction);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await waitForDelay(0);
   }
   throw new CancellationError("signal aborted before the task completed");
 };

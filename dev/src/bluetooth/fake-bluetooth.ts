@@ -1,4 +1,5 @@
 import type { BleAvailability, BleTransport } from "@cloverleaf/app/services/platform";
+import { waitForDelay } from "@cloverleaf/core/scheduling";
 import { createFakeAthlon } from "./fake-athlon";
 import { createFakeBlipr } from "./fake-blipr";
 import { fakePocketPro, fakeTrueBallistic } from "./fake-fx";
@@ -82,7 +83,7 @@ export const createFakeBluetooth = (
       return () => clearInterval(timer);
     },
     connectDevice: async (deviceId, onConnectionLost) => {
-      await new Promise((resolve) => setTimeout(resolve, CONNECTION_DELAY_MS));
+      await waitForDelay(CONNECTION_DELAY_MS);
       const peripheral = peripherals.find(({ advertisement }) => advertisement.deviceId === deviceId);
       if (!peripheral || !isInRange) throw new Error(`deviceId ${deviceId} is out of range`);
       if (links.get(peripheral)?.isOpen()) throw new Error(`deviceId ${deviceId} already has a client`);

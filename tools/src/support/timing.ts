@@ -11,6 +11,12 @@ export const measureMedianMs = async (action: (runIndex: number) => unknown, run
   return median(durationsMs);
 };
 
+/** Returns the CPU time of this process, which other processes do not inflate. */
+export const getCpuTimeMs = (): number => {
+  const { user, system } = process.cpuUsage();
+  return (user + system) / 1_000;
+};
+
 export const printTiming = (label: string, durationMs: number, budgetMs?: number): void => {
   const verdict = budgetMs === undefined ? "" : `  ${durationMs <= budgetMs ? "within" : "OVER"} ${budgetMs} ms`;
   console.log(`${label.padEnd(64)}${durationMs.toFixed(2).padStart(10)} ms${verdict}`);

@@ -6,6 +6,7 @@ import {
   encodeAthlonClockCommand,
   type AthlonShot,
 } from "@cloverleaf/core/chronograph/packets";
+import { waitForDelay } from "@cloverleaf/core/scheduling";
 import { z } from "zod";
 import type { ChronographDriver, DriverShot } from "./driver";
 
@@ -32,7 +33,6 @@ const stateSchema = z.object({
 
 const getKeyPrefix = (shot: AthlonShot): string => `${shot.timeKey}:${Math.round(shot.velocityFps * 10)}:`;
 const getShotKey = (shot: AthlonShot): string => getKeyPrefix(shot) + shot.shotNumber;
-const waitForDelay = (delayMs: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, delayMs));
 
 export const athlonDriver: ChronographDriver = {
   modelName: "Athlon Rangecraft",
