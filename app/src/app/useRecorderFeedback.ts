@@ -1,5 +1,6 @@
 import { useEffect } from "react";
-import { showAlert, showToast, SPEECH_PREFERENCE, useDeviceValue, useServices, useUnits } from "../hooks";
+import { showToast, SPEECH_PREFERENCE, useDeviceValue, useServices, useUnits } from "../hooks";
+import { showAlert } from "../hooks/feedback";
 import type { Recorder } from "../services/recording";
 
 const STORAGE_ADVICE = "If the phone's storage is full, free some space.";

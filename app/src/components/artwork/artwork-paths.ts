@@ -1,5 +1,4 @@
-const drawCircle = (x: number, y: number, radius: number): string =>
-  `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
+import { drawCircle } from "./circle-path";
 
 /** Line drawings on a 120 × 72 grid. */
 export const ARTWORK_PATHS = {

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
-import { showAlert, useServices } from "../../hooks";
+import { useServices } from "../../hooks";
+import { showAlert } from "../../hooks/feedback";
 import type { PrintJob } from "../../services/platform";
 import { Button } from "../button/Button";
 import { ButtonRow } from "../button/ButtonRow";

@@ -5,6 +5,7 @@ import type { FieldValues } from "react-hook-form";
 import type { z } from "zod";
 import type { Editor } from "../../hooks";
 import type { LogbookReader, Transaction } from "../../services/store/logbook-store";
+import { pickChangedValues } from "../../validation/changed-values";
 
 export type RecordSubmission<Table extends ListedTableName, Values> = {
   logbook: LogbookReader;
@@ -35,6 +36,15 @@ export const saveRecordRow = <Table extends ListedTableName>(
   table: Table,
   { rowId, row, values, changedValues }: RecordSubmission<Table, RowFields<Table>>,
 ): Row<Table> => (row ? transaction.updateRow(table, row, changedValues) : transaction.insertRow(table, values, rowId));
+
+/** Like `saveRecordRow`, for `fields` that are derived from the form's values. */
+export const saveRecordFields = <Table extends ListedTableName>(
+  transaction: Transaction,
+  table: Table,
+  { rowId, row }: Pick<RecordSubmission<Table, unknown>, "rowId" | "row">,
+  fields: RowFields<Table>,
+): Row<Table> =>
+  row ? transaction.updateRow(table, row, pickChangedValues(fields, row)) : transaction.insertRow(table, fields, rowId);
 
 /** Returns the `name` or `title` of `record`, if it has one. */
 export const getRecordName = (record: object): string | undefined => {

@@ -4,15 +4,8 @@ import { formatCalendarDate, formatCount } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { Banner, Checkbox, FormScreen } from "../../components";
-import {
-  offerUndo,
-  showToast,
-  showWriteFailure,
-  useAppNavigation,
-  useSession,
-  useUnits,
-  type Editor,
-} from "../../hooks";
+import { offerUndo, showToast, useAppNavigation, useSession, useUnits, type Editor } from "../../hooks";
+import { showWriteFailure } from "../../hooks/useCommit";
 import { MAX_IMPORT_STRING_COUNT, writeImportedStrings } from "../../services/chronograph-import";
 import { getStockWarnings } from "../../services/inventory";
 import type { Transaction } from "../../services/store";

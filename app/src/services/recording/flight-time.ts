@@ -1,6 +1,7 @@
-import { BallisticsError, computeTimeOfFlightS, resolveTrajectoryInputs } from "@cloverleaf/core/ballistics";
+import { catchBallisticsFailure, computeTimeOfFlightS, resolveTrajectoryInputs } from "@cloverleaf/core/ballistics";
 import { getLoadProfile } from "../ballistics/load-profiles";
 import type { LogbookReader } from "../store";
+import { getOrInsert } from "../store/maps";
 import type { ShotString } from "./trip-rounds";
 
 /** A rifle bullet's typical mean speed over a long flight, for a load that the solver cannot handle. */
@@ -14,21 +15,18 @@ const solveFlightTimeS = (logbook: LogbookReader, shotString: ShotString, distan
   const loadProfile = getLoadProfile(logbook, { gunId: gun.id, ammoId: ammo.id });
   const weather = logbook.getRow("trips", shotString.tripId)?.weather;
   const resolution = resolveTrajectoryInputs({ gun, ammo, loadProfile, weather });
-  try {
-    return resolution.isComplete ? computeTimeOfFlightS(resolution.inputs, distanceYd) : null;
-  } catch (error) {
-    if (error instanceof BallisticsError) return null;
-    throw error;
-  }
+  return resolution.isComplete
+    ? catchBallisticsFailure(() => computeTimeOfFlightS(resolution.inputs, distanceYd)).value
+    : null;
 };
 
 /** Returns the time of flight to the string's distance, or 0 when it has none. */
 export const getFlightTimeMs = (logbook: LogbookReader, shotString: ShotString): number => {
   const { distanceYd } = shotString;
   if (!distanceYd) return 0;
-  const flightTimeMs =
-    flightTimesMs.get(shotString) ??
-    1000 * (solveFlightTimeS(logbook, shotString, distanceYd) ?? distanceYd / FALLBACK_SPEED_YD_PER_S);
-  flightTimesMs.set(shotString, flightTimeMs);
-  return flightTimeMs;
+  return getOrInsert(
+    flightTimesMs,
+    shotString,
+    () => 1000 * (solveFlightTimeS(logbook, shotString, distanceYd) ?? distanceYd / FALLBACK_SPEED_YD_PER_S),
+  );
 };

@@ -1,4 +1,5 @@
 import { deriveId, type ImagePoint, type Row } from "@cloverleaf/core/schema";
+import { computeCentroid } from "@cloverleaf/core/statistics";
 import type { LogbookReader, Transaction } from "../store";
 import { getClickSize } from "../targets/target-setup";
 
@@ -51,6 +52,5 @@ export const predictImpactPoint = (logbook: LogbookReader, photoId: string, stri
     .filter(({ groupId }) => group && groupId === group.id)
     .map(getImagePoint);
   if (points.length === 0) return getAimPoint(logbook, photoId, stringId) ?? { x: 0.5, y: 0.5 };
-  const computeMean = (axis: "x" | "y"): number => points.reduce((sum, point) => sum + point[axis], 0) / points.length;
-  return { x: computeMean("x"), y: computeMean("y") };
+  return computeCentroid(points);
 };

@@ -1,6 +1,6 @@
 /** Returns the value of `key`, inserting the result of `createValue` when `map` has none. */
 export const getOrInsert = <Key, Value>(
-  map: Map<Key, Value>,
+  map: { get(key: Key): Value | undefined; set(key: Key, value: Value): unknown },
   key: Key,
   createValue: (key: Key) => NoInfer<Value>,
 ): Value => {

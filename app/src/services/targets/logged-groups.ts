@@ -1,7 +1,7 @@
 import { measureGroup, measurePhotoGroups, type MeasuredGroup, type PhotoGroupSources } from "@cloverleaf/core/groups";
 import type { Row } from "@cloverleaf/core/schema";
 import type { LogbookReader } from "../store";
-import { groupValues } from "../store/maps";
+import { getOrInsert, groupValues } from "../store/maps";
 import { getClickSize, getGunOptic, getPhotoDistanceYd, type GroupClickSize } from "./target-setup";
 
 /**
@@ -103,8 +103,7 @@ export const getLoggedGroup = (logbook: LogbookReader, groupId: string | null | 
 /** Returns the groups linked to a string and the group of its hits without a photo, the one with most holes first. */
 export const listStringGroups = (logbook: LogbookReader, stringId: string): LoggedGroup[] => {
   const groupRows = logbook.listRows("groups");
-  const rowsByStringId = stringIndexes.get(groupRows) ?? groupValues(groupRows, (group) => group.stringId);
-  stringIndexes.set(groupRows, rowsByStringId);
+  const rowsByStringId = getOrInsert(stringIndexes, groupRows, () => groupValues(groupRows, (group) => group.stringId));
   return (rowsByStringId.get(stringId) ?? [])
     .flatMap((groupRow) => getLoggedGroup(logbook, groupRow.id) ?? [])
     .concat(listGridGroups(logbook, stringId))

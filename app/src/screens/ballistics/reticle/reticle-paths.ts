@@ -1,4 +1,5 @@
 import type { Reticle } from "@cloverleaf/core/ballistics";
+import { drawCircle } from "../../../components/artwork/circle-path";
 
 /** The drawing is centred on 0, and the stadia end at `STADIA_RADIUS`. */
 export const VIEW_RADIUS = 160;
@@ -20,9 +21,6 @@ const DIRECTIONS = [
   [0, -1],
 ] as const;
 
-const drawDot = (x: number, y: number, radius: number): string =>
-  `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
-
 /** Returns one path for each kind of mark, since each SVG element is a native view. */
 export const drawReticle = ({ pattern, markSpacing, extent }: Reticle): ReticlePaths => {
   const markCount = extent / markSpacing;
@@ -38,11 +36,11 @@ export const drawReticle = ({ pattern, markSpacing, extent }: Reticle): ReticleP
     for (let markIndex = 1; markIndex <= markCount; markIndex++) {
       const offset = markIndex * pitch;
       if (pattern !== "mil-dot") paths.lines += drawTick(offset, 5) + drawTick(offset - pitch / 2, 2.5);
-      else if (markIndex < markCount) paths.dots += drawDot(dx * offset, dy * offset, DOT_RADIUS_RATIO * pitch);
+      else if (markIndex < markCount) paths.dots += drawCircle(dx * offset, dy * offset, DOT_RADIUS_RATIO * pitch);
 
       const branchDotCount = pattern === "tree" && dy === 1 ? Math.ceil(markIndex / 2) : 0;
       for (let dotIndex = 1; dotIndex <= branchDotCount; dotIndex++) {
-        paths.dots += drawDot(dotIndex * pitch, offset, 1.3) + drawDot(-dotIndex * pitch, offset, 1.3);
+        paths.dots += drawCircle(dotIndex * pitch, offset, 1.3) + drawCircle(-dotIndex * pitch, offset, 1.3);
       }
 
       if (pattern !== "mil-dot" && markIndex % 2 === 1) continue;

@@ -12,7 +12,8 @@ import {
   Section,
   ValueRow,
 } from "../../../components";
-import { useIsDeleted, useLogbookQuery, useRow, useUnits, type ScreenProps } from "../../../hooks";
+import { useLogbookQuery, useRow, useUnits, type ScreenProps } from "../../../hooks";
+import { useIsDeleted } from "../../../hooks/useLogbook";
 import { countLoggedRounds } from "../../../services/round-counts";
 import { RecipeDetail } from "../../reloading/recipe-detail/RecipeDetail";
 import { StockSections } from "../../reloading/stock/StockSections";

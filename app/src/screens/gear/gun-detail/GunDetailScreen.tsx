@@ -12,7 +12,8 @@ import {
   Section,
   ValueRow,
 } from "../../../components";
-import { useIsDeleted, useLogbookQuery, useRow, useUnits, type ScreenProps } from "../../../hooks";
+import { useLogbookQuery, useRow, useUnits, type ScreenProps } from "../../../hooks";
+import { useIsDeleted } from "../../../hooks/useLogbook";
 import { countTotalRounds } from "../../../services/round-counts";
 import { RecentTrips } from "../../trips/trip-list/RecentTrips";
 import { GunPhotos } from "../../upkeep/gun-photos/GunPhotos";

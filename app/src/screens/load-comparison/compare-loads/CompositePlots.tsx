@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 import { AppText, ExpandableList, HelpText, Section } from "../../../components";
+import { drawCircle } from "../../../components/artwork/circle-path";
 import { useUnits } from "../../../hooks";
 import type { DispersionResult } from "../../../services/load-comparison";
 import { useTheme } from "../../../theme";
@@ -25,7 +26,6 @@ export const CompositePlots = ({ results }: { results: readonly DispersionResult
   const ticks = scale.ticks(6);
   const drawRules = (offset: number): string =>
     `M${offset} ${-halfSize}V${halfSize}M${-halfSize} ${offset}H${halfSize}`;
-  const holeOutline = `a${HOLE_RADIUS} ${HOLE_RADIUS} 0 1 0 ${2 * HOLE_RADIUS} 0a${HOLE_RADIUS} ${HOLE_RADIUS} 0 1 0 ${-2 * HOLE_RADIUS} 0`;
 
   const renderPlot = ({ load, holes, estimate }: DispersionResult): ReactNode => (
     <View key={load.id} className={`gap-1 p-1 ${isSingle ? "w-full" : "w-1/2"}`}>
@@ -46,9 +46,7 @@ export const CompositePlots = ({ results }: { results: readonly DispersionResult
             strokeDasharray="5 3"
           />
           <Path
-            d={holes
-              .map(({ x, y }) => `M${(scale(x) - HOLE_RADIUS).toFixed(1)} ${scale(-y).toFixed(1)}${holeOutline}`)
-              .join("")}
+            d={holes.map(({ x, y }) => drawCircle(scale(x), scale(-y), HOLE_RADIUS)).join("")}
             fill={colors.foreground}
           />
         </Svg>

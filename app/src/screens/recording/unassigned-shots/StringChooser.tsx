@@ -1,9 +1,8 @@
-import { formatCalendarDate } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
-import { CardList, Screen, ScreenModal, type CardContent } from "../../../components";
+import { CardList, Screen, ScreenModal } from "../../../components";
 import { useLogbookQuery, useSession, useUnits } from "../../../hooks";
-import { listAssignableStrings, type ShotString } from "../../../services/recording";
-import { describeString } from "../../trips/trip-text";
+import { listAssignableStrings } from "../../../services/recording";
+import { describeDatedString } from "../../reloading/reloading-text";
 
 /** A null `stringId` asks for a new string. */
 type Props = { onChoose(stringId: string | null): void; onClose(): void };
@@ -12,17 +11,12 @@ export const StringChooser = ({ onChoose, onClose }: Props): ReactNode => {
   const { store } = useSession();
   const units = useUnits();
   const shotStrings = useLogbookQuery((logbook) => listAssignableStrings(logbook), []);
-  const describeChoice = (shotString: ShotString): CardContent => {
-    const { metadata = [], ...content } = describeString(store, shotString, units);
-    const trip = store.getRow("trips", shotString.tripId);
-    return { ...content, metadata: [trip && formatCalendarDate(trip.date), ...metadata] };
-  };
   return (
     <ScreenModal label="Assign to" onClose={onClose}>
       <Screen title="Assign to" isScrollable={false}>
         <CardList
           items={shotStrings}
-          describeItem={describeChoice}
+          describeItem={(shotString) => describeDatedString(store, shotString, units)}
           onPressItem={({ id }) => onChoose(id)}
           empty={{ title: "No strings yet", message: "A new string joins that day's trip, or starts one." }}
           addAction={{ label: "New string", onPress: () => onChoose(null) }}

@@ -13,7 +13,8 @@ import {
   Section,
   sortByName,
 } from "../../../components";
-import { useIsDeleted, useRow, useRows, type ScreenProps } from "../../../hooks";
+import { useRow, useRows, type ScreenProps } from "../../../hooks";
+import { useIsDeleted } from "../../../hooks/useLogbook";
 import { StockSections } from "../stock/StockSections";
 
 export const ComponentDetailScreen = ({ route, navigation }: ScreenProps<"ComponentDetail">): ReactNode => {

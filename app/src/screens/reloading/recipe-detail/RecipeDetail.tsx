@@ -12,7 +12,8 @@ import {
   Section,
   ValueRow,
 } from "../../../components";
-import { useAppNavigation, useIsDeleted, useRow, useSession, useUnits } from "../../../hooks";
+import { useAppNavigation, useRow, useSession, useUnits } from "../../../hooks";
+import { useIsDeleted } from "../../../hooks/useLogbook";
 import { archiveRecipe } from "../../../services/reloading";
 import { formatBallisticCoefficient } from "../../gear/gear-text";
 import { RecipeActivity } from "./RecipeActivity";

@@ -15,9 +15,9 @@ import {
   TextField,
   type RecordForm,
 } from "../../../components";
+import { saveRecordFields } from "../../../components/record-editor/record-form";
 import { useUnits, type Editor } from "../../../hooks";
 import { getEntryTimestamp, getSameDayOrder, getStockItem, getUsageCutoff } from "../../../services/inventory";
-import { pickChangedValues } from "../../../validation/changed-values";
 import { nonFutureDateSchema } from "../../../validation/date-schemas";
 import { PriceField } from "../forms/PriceField";
 import { FRACTIONAL_COUNT_ISSUE, hasValidQuantity, StockUnitField } from "../forms/StockUnitField";
@@ -122,8 +122,7 @@ const createEntryForm = (kind: RowFields<"stockEntries">["kind"]): RecordForm<"s
       recordedAt,
       usageCutoffAt: getUsageCutoff(recordedAt, sameDayOrder),
     };
-    if (row) transaction.updateRow("stockEntries", row, pickChangedValues(fields, row));
-    else transaction.insertRow("stockEntries", fields, rowId);
+    saveRecordFields(transaction, "stockEntries", { row, rowId }, fields);
   },
 });
 

@@ -1,5 +1,6 @@
 import { useEffect } from "react";
-import { showAlert, showToast, useAppNavigation, useSession } from "../../../hooks";
+import { showToast, useAppNavigation, useSession } from "../../../hooks";
+import { showAlert } from "../../../hooks/feedback";
 
 /** Tells the user, on any screen, of each new sync notice and of a store that had to be rebuilt. */
 export const useSyncAlerts = (): void => {

@@ -2,8 +2,8 @@ import { barrelChangeSchema } from "@cloverleaf/core/schema";
 import type { ReactNode } from "react";
 import type { z } from "zod";
 import { Banner, NumberField, RecordEditor, Section, TextField, type RecordForm } from "../../../components";
+import { saveRecordFields } from "../../../components/record-editor/record-form";
 import type { ScreenProps } from "../../../hooks";
-import { pickChangedValues } from "../../../validation/changed-values";
 import { EventTimeFields, eventTimeSchema, getEventTimeValues } from "./EventTimeFields";
 
 const barrelFormSchema = barrelChangeSchema
@@ -34,8 +34,7 @@ const barrelForm: RecordForm<"barrelChanges", z.infer<typeof barrelFormSchema>> 
   getStoredValues: (change) => ({ ...change, ...getEventTimeValues(change.installedAt) }),
   saveRecord: (transaction, { row, rowId, values: { gunId, timestamp, name, unloggedRoundCount, notes } }) => {
     const fields = { gunId, installedAt: timestamp, name, unloggedRoundCount, notes };
-    if (row) transaction.updateRow("barrelChanges", row, pickChangedValues(fields, row));
-    else transaction.insertRow("barrelChanges", fields, rowId);
+    saveRecordFields(transaction, "barrelChanges", { row, rowId }, fields);
   },
 };
 

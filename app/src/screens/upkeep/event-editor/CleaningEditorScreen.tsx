@@ -2,8 +2,8 @@ import { gunCleaningSchema } from "@cloverleaf/core/schema";
 import type { ReactNode } from "react";
 import type { z } from "zod";
 import { RecordEditor, Section, TextField, type RecordForm } from "../../../components";
+import { saveRecordFields } from "../../../components/record-editor/record-form";
 import type { ScreenProps } from "../../../hooks";
-import { pickChangedValues } from "../../../validation/changed-values";
 import { EventTimeFields, eventTimeSchema, getEventTimeValues } from "./EventTimeFields";
 
 const cleaningFormSchema = gunCleaningSchema.pick({ notes: true }).extend(eventTimeSchema.shape);
@@ -22,8 +22,7 @@ const cleaningForm: RecordForm<"gunCleanings", z.infer<typeof cleaningFormSchema
   getStoredValues: (cleaning) => ({ ...cleaning, ...getEventTimeValues(cleaning.cleanedAt) }),
   saveRecord: (transaction, { row, rowId, values: { gunId, timestamp, notes } }) => {
     const fields = { gunId, cleanedAt: timestamp, notes };
-    if (row) transaction.updateRow("gunCleanings", row, pickChangedValues(fields, row));
-    else transaction.insertRow("gunCleanings", fields, rowId);
+    saveRecordFields(transaction, "gunCleanings", { row, rowId }, fields);
   },
 };
 
