@@ -1,11 +1,10 @@
 import { formatCharges } from "@cloverleaf/core/ladder";
 import type { Row } from "@cloverleaf/core/schema";
-import { formatCalendarDate, type UnitFormatter } from "@cloverleaf/core/units";
+import type { UnitFormatter } from "@cloverleaf/core/units";
 import type { CardContent } from "../../components";
 import { getStepGroup, listLadderSteps } from "../../services/reloading";
 import { countStringRounds } from "../../services/round-counts";
 import type { LogbookReader } from "../../services/store";
-import { describeString } from "../trips/trip-text";
 
 export type StepSummary = {
   step: Row<"ladderSteps">;
@@ -49,15 +48,4 @@ export const describeLadder = (
     quantity: `${firedCount} of ${summaries.length} charges fired`,
     tag: summaries.some(({ shotString }) => shotString?.state === "recording") ? "Recording" : undefined,
   };
-};
-
-/** Describes a string outside its trip, so with the trip's date. */
-export const describeDatedString = (
-  logbook: LogbookReader,
-  shotString: Row<"shotStrings">,
-  units: UnitFormatter,
-): CardContent => {
-  const { metadata = [], ...content } = describeString(logbook, shotString, units);
-  const trip = logbook.getRow("trips", shotString.tripId);
-  return { ...content, metadata: [trip && formatCalendarDate(trip.date), ...metadata] };
 };

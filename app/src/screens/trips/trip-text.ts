@@ -57,3 +57,14 @@ export const describeString = (
     tag: shotString.state === "recording" ? "Recording" : undefined,
   };
 };
+
+/** Describes a string outside its trip, so with the trip's date. */
+export const describeDatedString = (
+  logbook: LogbookReader,
+  shotString: Row<"shotStrings">,
+  units: UnitFormatter,
+): CardContent => {
+  const { metadata = [], ...content } = describeString(logbook, shotString, units);
+  const trip = logbook.getRow("trips", shotString.tripId);
+  return { ...content, metadata: [trip && formatCalendarDate(trip.date), ...metadata] };
+};

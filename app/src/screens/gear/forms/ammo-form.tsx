@@ -1,4 +1,3 @@
-import { findCaliber } from "@cloverleaf/core/calibers";
 import { ammoSchema, dragModelSchema, type RowFields } from "@cloverleaf/core/schema";
 import { useState, type ReactNode } from "react";
 import {
@@ -15,15 +14,16 @@ import {
 import type { Editor } from "../../../hooks";
 import { CatalogueModal } from "../catalogue/CatalogueModal";
 import { GUN_TYPE_OPTIONS } from "../gear-text";
+import { resolveBulletDiameterIn } from "./bullet-diameter";
 
 const AmmoFields = ({ editor: { control, form } }: { editor: Editor<RowFields<"ammo">> }): ReactNode => {
   const [isCatalogueOpen, setIsCatalogueOpen] = useState(false);
 
-  const fillBulletDiameter = (caliber: string, previousCaliber: string): void => {
-    const diameterIn = form.getValues("bulletDiameterIn");
-    const isTypedByUser = diameterIn != null && diameterIn !== findCaliber(previousCaliber)?.bulletDiameterIn;
-    if (!isTypedByUser) form.setValue("bulletDiameterIn", findCaliber(caliber)?.bulletDiameterIn ?? null);
-  };
+  const fillBulletDiameter = (caliber: string, previousCaliber: string): void =>
+    form.setValue(
+      "bulletDiameterIn",
+      resolveBulletDiameterIn(form.getValues("bulletDiameterIn"), caliber, previousCaliber),
+    );
   const fillFromCatalogue = (fields: RowFields<"ammo">): void => {
     setIsCatalogueOpen(false);
     form.reset({ ...form.getValues(), ...fields }, { keepDefaultValues: true });

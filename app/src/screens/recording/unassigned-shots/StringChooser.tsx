@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { CardList, Screen, ScreenModal } from "../../../components";
 import { useLogbookQuery, useSession, useUnits } from "../../../hooks";
 import { listAssignableStrings } from "../../../services/recording";
-import { describeDatedString } from "../../reloading/reloading-text";
+import { describeDatedString } from "../../trips/trip-text";
 
 /** A null `stringId` asks for a new string. */
 type Props = { onChoose(stringId: string | null): void; onClose(): void };

@@ -1,4 +1,3 @@
-import { findCaliber } from "@cloverleaf/core/calibers";
 import { STOCK_KIND_TEXTS, type ComponentKind } from "@cloverleaf/core/inventory";
 import { dragModelSchema, recipeSchema, type RowFields } from "@cloverleaf/core/schema";
 import { use, type ReactNode } from "react";
@@ -17,14 +16,16 @@ import {
 } from "../../../components";
 import type { Editor } from "../../../hooks";
 import { writeRecipeAmmo } from "../../../services/reloading";
+import { resolveBulletDiameterIn } from "../../gear/forms/bullet-diameter";
 import { GUN_TYPE_OPTIONS } from "../../gear/gear-text";
 import { COMPONENT_FORMS } from "./component-form";
 
 const RecipeFields = ({ editor: { control, form } }: { editor: Editor<RowFields<"recipes">> }): ReactNode => {
-  const followCaliber = (...calibers: [string, string]): void => {
-    const [nextIn = null, previousIn] = calibers.map((caliber) => findCaliber(caliber)?.bulletDiameterIn);
-    if ((form.getValues("bulletDiameterIn") ?? previousIn) === previousIn) form.setValue("bulletDiameterIn", nextIn);
-  };
+  const fillBulletDiameter = (caliber: string, previousCaliber: string): void =>
+    form.setValue(
+      "bulletDiameterIn",
+      resolveBulletDiameterIn(form.getValues("bulletDiameterIn"), caliber, previousCaliber),
+    );
   const renderComponentField = (kind: ComponentKind): ReactNode => (
     <RecordField
       control={control}
@@ -41,7 +42,7 @@ const RecipeFields = ({ editor: { control, form } }: { editor: Editor<RowFields<
       <Section title="Recipe">
         <TextField control={control} name="name" label="Name" />
         <RadioField control={control} name="type" label="Type" options={GUN_TYPE_OPTIONS} />
-        <CaliberField control={control} name="caliber" onChange={followCaliber} />
+        <CaliberField control={control} name="caliber" onChange={fillBulletDiameter} />
       </Section>
       <Section title="Load">
         {renderComponentField("powder")}

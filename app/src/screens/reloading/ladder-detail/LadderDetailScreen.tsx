@@ -12,10 +12,10 @@ import {
   Screen,
   Section,
 } from "../../../components";
-import { useLogbookQuery, useRow, useSession, useUnits, type ScreenProps } from "../../../hooks";
+import { useRow, useSession, useUnits, type ScreenProps } from "../../../hooks";
 import { getLadderReport } from "../../../services/reloading";
 import { useStringActions } from "../../trips/useStringActions";
-import { listStepSummaries } from "../reloading-text";
+import { useStepSummaries } from "../useStepSummaries";
 import { ChargeGrid } from "./ChargeGrid";
 import { LadderResults } from "./LadderResults";
 import { RecipeChargePicker } from "./RecipeChargePicker";
@@ -28,10 +28,7 @@ export const LadderDetailScreen = ({ route, navigation }: ScreenProps<"LadderDet
   const ladderTest = useRow("ladderTests", ladderTestId);
   const recipe = useRow("recipes", ladderTest?.recipeId);
   const gun = useRow("guns", ladderTest?.gunId);
-  const summaries = useLogbookQuery(
-    (logbook) => listStepSummaries(logbook, ladderTestId, units),
-    [ladderTestId, units],
-  );
+  const summaries = useStepSummaries(ladderTestId);
   if (!ladderTest) return <MissingRecordScreen noun="ladder" />;
 
   const { name, distanceYd, recipeId, notes } = ladderTest;

@@ -5,7 +5,7 @@ import { Button, ButtonRow, HelpText, Screen, Section, SelectInput } from "../..
 import { useCommit, useDiscardGuard, useLogbookQuery, useSession, useUnits } from "../../../hooks";
 import { assignSheetGroup, linkSheetGroups, proposeSheetAssignment } from "../../../services/reloading";
 import { listPhotoGroups } from "../../../services/targets";
-import { listStepSummaries } from "../reloading-text";
+import { useStepSummaries } from "../useStepSummaries";
 import { SheetPreview } from "./SheetPreview";
 
 type Props = { ladderTestId: string; photo: Row<"targetPhotos">; onChangePhoto(): void; onSaved(): void };
@@ -16,10 +16,7 @@ export const SheetAssignmentForm = ({ ladderTestId, photo, onChangePhoto, onSave
   const units = useUnits();
   const commit = useCommit();
   const groups = useLogbookQuery((logbook) => listPhotoGroups(logbook, photoId), [photoId]);
-  const summaries = useLogbookQuery(
-    (logbook) => listStepSummaries(logbook, ladderTestId, units),
-    [ladderTestId, units],
-  );
+  const summaries = useStepSummaries(ladderTestId);
   const [proposedAssignment] = useState(() => proposeSheetAssignment(store, ladderTestId, photoId));
   const [assignment, setAssignment] = useState(proposedAssignment);
   const allowLeaving = useDiscardGuard(assignment !== proposedAssignment);

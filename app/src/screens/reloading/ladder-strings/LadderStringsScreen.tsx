@@ -1,22 +1,19 @@
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { AppText, IconButton, LinkRow, MissingRecordScreen, Screen, ScreenModal, Section } from "../../../components";
-import { useCommit, useLogbookQuery, useRow, useSession, useUnits, type ScreenProps } from "../../../hooks";
+import { useCommit, useRow, useSession, type ScreenProps } from "../../../hooks";
 import { getRecipeAmmoId } from "../../../services/reloading";
 import { getStringName } from "../../../services/trips";
-import { listStepSummaries, type StepSummary } from "../reloading-text";
+import type { StepSummary } from "../reloading-text";
+import { useStepSummaries } from "../useStepSummaries";
 import { StringChoices } from "./StringChoices";
 
 export const LadderStringsScreen = ({ route }: ScreenProps<"LadderStrings">): ReactNode => {
   const { ladderTestId } = route.params;
   const { store } = useSession();
-  const units = useUnits();
   const commit = useCommit();
   const ladderTest = useRow("ladderTests", ladderTestId);
-  const summaries = useLogbookQuery(
-    (logbook) => listStepSummaries(logbook, ladderTestId, units),
-    [ladderTestId, units],
-  );
+  const summaries = useStepSummaries(ladderTestId);
   const [openStepId, setOpenStepId] = useState<string | null>(null);
   if (!ladderTest) return <MissingRecordScreen noun="ladder" />;
 

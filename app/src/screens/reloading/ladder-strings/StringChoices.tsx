@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { CardList, Screen } from "../../../components";
 import { showDialog, useLogbookQuery, useSession, useUnits } from "../../../hooks";
 import { linkLadderString, listLinkableStrings } from "../../../services/reloading";
-import { describeDatedString, type StepSummary } from "../reloading-text";
+import { describeDatedString } from "../../trips/trip-text";
+import type { StepSummary } from "../reloading-text";
 import { useStringEditCommit } from "../stock/useStringEditCommit";
 
 type Props = { summary: StepSummary; summaries: readonly StepSummary[]; ammoId: string; onLinked(): void };

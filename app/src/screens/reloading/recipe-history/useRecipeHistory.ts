@@ -3,7 +3,7 @@ import type { CardContent } from "../../../components";
 import { useAppNavigation, useLogbookQuery, useSession, useUnits } from "../../../hooks";
 import { listRecipeHistory, type RecipeHistoryEntry } from "../../../services/reloading";
 import { formatGroupSize, getLoggedGroup, listStringGroups, type LoggedGroup } from "../../../services/targets";
-import { describeDatedString } from "../reloading-text";
+import { describeDatedString } from "../../trips/trip-text";
 
 type RecipeHistory = {
   items: RecipeHistoryEntry[];
