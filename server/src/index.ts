@@ -1,6 +1,5 @@
 export { createUser, findUser } from "./accounts/users";
-export { DEFAULT_CONFIG, type ServerConfig } from "./config";
-export { getSampleId } from "./demo/sample-builder";
+export type { ServerConfig } from "./config";
 export { copySampleLogbook, loadSampleLogbook } from "./demo/sample-logbook";
 export { startHttpListener } from "./http-listener";
 export { createServerApp } from "./server-app";

@@ -27,7 +27,7 @@ const PALETTES: Record<ThemeName, Palette> = {
 /** Markers on photos ignore the theme, and their outline keeps them visible on any paper. */
 export const PHOTO_MARKER_COLORS = { stroke: "#00ff00", selected: "#ffffff", outline: "#0a0a0a" } as const;
 
-const FONT_SIZES = { help: 16, body: 20, input: 24, title: 30, key: 42, display: 80 } as const;
+const FONT_SIZES = { help: 16, body: 20, input: 24, title: 30, key: 42 } as const;
 export type TextSize = keyof typeof FONT_SIZES;
 
 export type Theme = {

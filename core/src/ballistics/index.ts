@@ -1,10 +1,4 @@
-export {
-  computeDensityAltitudeFt,
-  computeDensityRatio,
-  computeSpeedOfSoundFps,
-  estimateStationPressureInHg,
-  STANDARD_ATMOSPHERE,
-} from "./atmosphere";
+export { computeDensityAltitudeFt, estimateStationPressureInHg } from "./atmosphere";
 export * from "./dope";
 export * from "./errors";
 export * from "./hold-text";
@@ -14,9 +8,9 @@ export { MIN_DOWNRANGE_SPEED_FPS } from "./integrator";
 export * from "./point-blank";
 export * from "./resolve-inputs";
 export * from "./reticle";
-export { computeStabilityFactor, estimateBulletLengthIn } from "./spin";
+export { computeStabilityFactor } from "./spin";
 export * from "./trajectory";
-export type { EarlyEnd, TrajectoryRow } from "./trajectory-row";
+export type { TrajectoryRow } from "./trajectory-row";
 export * from "./truing";
 export { removeWindAndIncline, replaceZero } from "./zero";
 export * from "./zero-correction";

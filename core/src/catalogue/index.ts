@@ -1,3 +1,3 @@
 export { findFactoryLoad, formatFactoryLoadName, type FactoryLoad } from "./factory-loads";
-export { listFilterOptions, type FactoryLoadFilters, type FilterOption } from "./filters";
+export { listFilterOptions, type FactoryLoadFilters } from "./filters";
 export { searchFactoryLoads } from "./search";

@@ -1,4 +1,4 @@
-export const MAX_FRAME_BYTES = 16_000_000;
+const MAX_FRAME_BYTES = 16_000_000;
 
 const MARKER_PREFIX = 0xff;
 const START_OF_IMAGE = 0xd8;

@@ -9,7 +9,7 @@ import {
 import { createFakeReplayCamera } from "./fake-replay-camera";
 import { drawTargetSvg, FAKE_TARGET } from "./fake-target";
 
-export const REPLAY_CAMERA_HOST = "replay.localhost";
+const REPLAY_CAMERA_HOST = "replay.localhost";
 
 const browserPlatform: CameraPlatform = { fetchStream: (url, options) => fetch(url, options), photos: imageDecoder };
 

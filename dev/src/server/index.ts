@@ -1,4 +1,2 @@
-export { startDevelopmentServer, type DevelopmentServer, type DevelopmentServerOptions } from "./development-server";
-export type { Faults } from "./faults";
-export { createInMemoryStore } from "./in-memory-store";
+export { startDevelopmentServer, type DevelopmentServer } from "./development-server";
 export { TEST_LOGINS } from "./test-logins";

@@ -22,7 +22,6 @@ export const ARTWORK_PATHS = {
     drawCircle(60, 26, 9) +
     drawCircle(60, 26, 2),
   note: "M38 6h32l12 12v48H38zM70 6v12h12M46 28h28M46 37h28M46 46h28M46 55h16",
-  trajectory: "M8 56h104M8 50Q56-8 106 44M106 34v22M100 44h12",
   powder: "M50 4h20v9H50zM52 13L42 22v46h36V22L68 13M42 32h36M42 56h36M51 41h18M51 47h12",
   primer: drawCircle(60, 36, 26) + drawCircle(60, 36, 20) + drawCircle(60, 36, 5) + "M60 31V16M56 39l-13 7M64 39l13 7",
   brass: "M14 22h5v3h4l3-3 56 2 10 5h14v14H92l-10 5-56 2-3-3h-4v3h-5zM26 22v28M82 24v24M92 29v14",

@@ -2,7 +2,7 @@ import { useRef, type PropsWithChildren, type ReactNode } from "react";
 import { useFormState, useWatch, type FieldValues } from "react-hook-form";
 import { EditorContext, useDiscardGuard, type Editor } from "../../hooks";
 import { pickChangedValues } from "../../validation/changed-values";
-import { Button, type ButtonAction } from "../button/Button";
+import { Button } from "../button/Button";
 import { ButtonRow } from "../button/ButtonRow";
 import { getRecordName } from "../record-editor/record-form";
 import { Screen } from "../screen/Screen";
@@ -17,7 +17,6 @@ type Props<Values extends FieldValues> = PropsWithChildren<{
   saveLabel: string;
   /** Receives valid values. Call `allowLeaving` before navigating away, or "Discard changes?" appears. */
   onSave(values: Values, allowLeaving: () => void): void | Promise<void>;
-  secondaryAction?: ButtonAction;
   /** Rendered after the fields, for controls that leave the form, such as a `DangerZone`. */
   renderEnd?(allowLeaving: () => void): ReactNode;
 }>;
@@ -28,7 +27,6 @@ export const FormScreen = <Values extends FieldValues>({
   editor,
   saveLabel,
   onSave,
-  secondaryAction,
   renderEnd,
   children,
 }: Props<Values>): ReactNode => {
@@ -66,7 +64,6 @@ export const FormScreen = <Values extends FieldValues>({
 
   const footer = (
     <ButtonRow>
-      {secondaryAction && <Button {...secondaryAction} isDisabled={isSubmitting} />}
       <Button variant="primary" label={saveLabel} isDisabled={isSubmitting || !isSettled} onPress={submit} />
     </ButtonRow>
   );

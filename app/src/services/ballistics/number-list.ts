@@ -1,6 +1,6 @@
 import { parseNumber, type NumberRules, type Unit } from "@cloverleaf/core/units";
 
-export const MAX_LIST_TEXT_LENGTH = 1_000;
+const MAX_LIST_TEXT_LENGTH = 1_000;
 
 type ListRules = NumberRules & { unit: Unit; maxCount: number; decimalSeparator: string };
 

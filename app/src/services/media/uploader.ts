@@ -6,7 +6,7 @@ import { createRetryLoop, type RetryLoop } from "./retry-loop";
 import { UNKNOWN_ROW_VERSION } from "./upload-records";
 
 /** A refusal costs a whole upload, often on mobile data, so it is repeated rarely. */
-export const REFUSAL_RETRY_DELAY_MS = 3_600_000;
+const REFUSAL_RETRY_DELAY_MS = 3_600_000;
 
 export type Uploader = RetryLoop & {
   getStatus(): { pendingCount: number; failure: MediaFailure | null; refusals: UploadRefusal[] };

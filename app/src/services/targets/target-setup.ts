@@ -53,7 +53,7 @@ export const getPhotoDistanceYd = (
   null;
 
 /** Returns the trip's strings that have no group on another photo, in firing order. A sole string always counts. */
-export const listCandidateStrings = (logbook: LogbookReader, photo: PhotoIds): Row<"shotStrings">[] => {
+const listCandidateStrings = (logbook: LogbookReader, photo: PhotoIds): Row<"shotStrings">[] => {
   const shotStrings = listTripStrings(logbook, photo.tripId);
   const linkedIds = logbook
     .listChildRows("targetPhotos", photo.tripId)

@@ -13,5 +13,3 @@ export const DRIVERS = {
 export type ChronographModel = keyof typeof DRIVERS;
 
 export const CHRONOGRAPH_MODELS = Object.keys(DRIVERS) as ChronographModel[];
-
-export const getModelName = (model: ChronographModel): string => DRIVERS[model].modelName;
