@@ -10,7 +10,9 @@ export const WEB_BUILD_DIRECTORY = path.join(PROJECT_DIRECTORY, "dist");
 /** Runs the Expo CLI on the development entry point, without contacting Expo's services. Resolves to its exit code. */
 export const runExpo = async (cliArguments: readonly string[]): Promise<number> => {
   cpSync(
-    require.resolve("canvaskit-wasm/bin/full/canvaskit.wasm"),
+    require.resolve("canvaskit-wasm/bin/full/canvaskit.wasm", {
+      paths: [require.resolve("@shopify/react-native-skia/package.json")],
+    }),
     path.join(PROJECT_DIRECTORY, "public/canvaskit.wasm"),
   );
   const child = spawn(process.execPath, [require.resolve("expo/bin/cli"), ...cliArguments], {

@@ -17,7 +17,7 @@ const isProxyList = (text: string): boolean => {
   }
 };
 
-const createQuotaSchema = (defaultByteCount: number) =>
+const createQuotaSchema = (defaultByteCount: number): z.ZodType<number> =>
   z.coerce
     .number()
     .positive()
