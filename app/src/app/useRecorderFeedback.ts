@@ -1,6 +1,5 @@
 import { useEffect } from "react";
-import { showToast, SPEECH_PREFERENCE, useDeviceValue, useServices, useUnits } from "../hooks";
-import { showAlert } from "../hooks/feedback";
+import { showAlert, showToast, SPEECH_PREFERENCE, useDeviceValue, useServices, useUnits } from "../hooks";
 import type { Recorder } from "../services/recording";
 
 const STORAGE_ADVICE = "If the phone's storage is full, free some space.";

@@ -16,7 +16,8 @@ const UNIT_SQUARE: readonly Point[] = [
   { x: 0, y: 1 },
 ];
 
-export type PhotoGeometry = Pick<Row<"targetPhotos">, "widthPx" | "heightPx" | "scale" | "sheet">;
+export type PhotoSize = Pick<Row<"targetPhotos">, "widthPx" | "heightPx">;
+export type PhotoGeometry = PhotoSize & Pick<Row<"targetPhotos">, "scale" | "sheet">;
 
 /** Target points are inches, x right and y up, from the bottom left of the sheet or else of the image. */
 export type TargetMapping = {
@@ -38,10 +39,13 @@ export type MappingFailure =
 
 export type MappingResult = { mapping: TargetMapping; failure: null } | { mapping: null; failure: MappingFailure };
 
-const convertToPixels = (photo: PhotoGeometry, { x, y }: ImagePoint): Point => ({
+const convertToPixels = (photo: PhotoSize, { x, y }: ImagePoint): Point => ({
   x: x * photo.widthPx,
   y: y * photo.heightPx,
 });
+
+export const computeDistancePx = (photo: PhotoSize, start: ImagePoint, end: ImagePoint): number =>
+  computeDistance(convertToPixels(photo, start), convertToPixels(photo, end));
 
 const findCornerFailure = (cornersPx: readonly Point[]): MappingFailure | null => {
   const sines = cornersPx.map((corner, index) => {

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { useServices } from "../../hooks";
-import { showAlert } from "../../hooks/feedback";
+import { showAlert, useServices } from "../../hooks";
 import type { PrintJob } from "../../services/platform";
 import { Button } from "../button/Button";
 import { ButtonRow } from "../button/ButtonRow";

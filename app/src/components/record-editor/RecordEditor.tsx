@@ -1,8 +1,7 @@
 import { ARCHIVED_TABLES, createId, type ListedTableName, type Row, type RowFields } from "@cloverleaf/core/schema";
 import { use, useState, type ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
-import { EditorContext, useAppNavigation, useCommit, useEditor, useSession, useUnits } from "../../hooks";
-import { useIsDeleted } from "../../hooks/useLogbook";
+import { EditorContext, useAppNavigation, useCommit, useEditor, useIsDeleted, useSession, useUnits } from "../../hooks";
 import type { Transaction } from "../../services/store/logbook-store";
 import { pickChangedValues } from "../../validation/changed-values";
 import { Banner } from "../banner/Banner";

@@ -1,7 +1,6 @@
 import { createContext, useState, type PropsWithChildren, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { AppText } from "../app-text/AppText";
-import { HelpText } from "../app-text/HelpText";
 import { Icon } from "../icon/Icon";
 
 /** Lets a field with an error expand the section that contains it. */
@@ -27,7 +26,11 @@ export const CollapsibleSection = ({ title, summary, isInitiallyExpanded = false
       >
         <View className="flex-1">
           <AppText className="uppercase">{title}</AppText>
-          {!isExpanded && summary ? <HelpText>{summary}</HelpText> : null}
+          {!isExpanded && summary ? (
+            <AppText size="help" tone="secondary">
+              {summary}
+            </AppText>
+          ) : null}
         </View>
         <Icon name={isExpanded ? "chevronUp" : "chevronDown"} />
       </Pressable>

@@ -4,8 +4,15 @@ import { formatCalendarDate, formatCount } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { Banner, Checkbox, FormScreen } from "../../components";
-import { offerUndo, showToast, useAppNavigation, useSession, useUnits, type Editor } from "../../hooks";
-import { showWriteFailure } from "../../hooks/useCommit";
+import {
+  offerUndo,
+  showToast,
+  showWriteFailure,
+  useAppNavigation,
+  useSession,
+  useUnits,
+  type Editor,
+} from "../../hooks";
 import { MAX_IMPORT_STRING_COUNT, writeImportedStrings } from "../../services/chronograph-import";
 import { getStockWarnings } from "../../services/inventory";
 import type { Transaction } from "../../services/store";

@@ -6,7 +6,7 @@ import { classifyResponse } from "./classify-response";
 import { compiledPullSchema, compiledPushSchema } from "./compiled-schemas";
 import { createMediaApi } from "./media-api";
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export type TransportOptions = {
   /** Replaces the platform's HTTP stack. */

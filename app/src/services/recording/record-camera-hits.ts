@@ -1,11 +1,12 @@
 import { pairHitsWithShots, PAIRING_WINDOW_MS } from "@cloverleaf/core/chronograph/pairing";
+import { computeDistancePx } from "@cloverleaf/core/groups";
+import { matchNearestFirst } from "@cloverleaf/core/math";
 import type { ImagePoint, Row } from "@cloverleaf/core/schema";
 import type { LogbookReader, Transaction } from "../store";
 import { getOrInsert } from "../store/maps";
 import { getFlightTimeMs } from "./flight-time";
-import { matchNearestFirst } from "./nearest-matching";
 import { createRoundEditor, type RoundEditor } from "./round-editor";
-import { getImagePoint, measureDistancePx, predictImpactPoint } from "./sheet-groups";
+import { getImagePoint, predictImpactPoint } from "./sheet-groups";
 import type { Hit, Shot, ShotString } from "./trip-rounds";
 
 /** With frames further apart than this, a frame's arrival time no longer dates its holes. */
@@ -25,7 +26,7 @@ const mergeTornHoles = ({ photo, points, holeDiameterPx }: FrameHoles, waitingSh
   let surplusCount = waitingShotCount > 0 ? points.length - waitingShotCount : 0;
   const mergedPoints: ImagePoint[] = [];
   for (const point of points) {
-    const index = mergedPoints.findIndex((other) => measureDistancePx(photo, point, other) < holeDiameterPx);
+    const index = mergedPoints.findIndex((other) => computeDistancePx(photo, point, other) < holeDiameterPx);
     const overlap = mergedPoints[index];
     if (overlap && surplusCount-- > 0)
       mergedPoints[index] = { x: (overlap.x + point.x) / 2, y: (overlap.y + point.y) / 2 };
@@ -40,7 +41,7 @@ const mergeManualHits = (editor: RoundEditor, frame: FrameHoles, waitingShotCoun
   const manualHits = editor.listHits((hit) => hit.photoId === photo.id && hit.source === "manual");
   const wasMarkedUnseen = (hit: Hit): boolean => hit.detectedAt >= previousFrameAt;
   const matches = matchNearestFirst(points, manualHits, (point, hit) => {
-    const distancePx = measureDistancePx(photo, point, getImagePoint(hit));
+    const distancePx = computeDistancePx(photo, point, getImagePoint(hit));
     return wasMarkedUnseen(hit) || distancePx <= frame.holeDiameterPx / 2 ? distancePx : null;
   });
   const newPoints = new Set(points);
@@ -93,7 +94,7 @@ export const recordCameraHits = (
   const expectedPoints = new Map<string | null, ImagePoint>();
   const measureDeviationPx = (hit: Hit, { stringId }: Shot): number => {
     const expectedPoint = getOrInsert(expectedPoints, stringId, () => predictImpactPoint(logbook, photo.id, stringId));
-    return measureDistancePx(photo, getImagePoint(hit), expectedPoint);
+    return computeDistancePx(photo, getImagePoint(hit), expectedPoint);
   };
   const shotsByHit = new Map(
     isAfterOutage

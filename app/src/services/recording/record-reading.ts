@@ -1,8 +1,9 @@
 import { pairHitsWithShots, PAIRING_WINDOW_MS } from "@cloverleaf/core/chronograph/pairing";
+import { computeDistancePx } from "@cloverleaf/core/groups";
 import type { LogbookReader, Transaction } from "../store";
 import { getFlightTimeMs } from "./flight-time";
 import { createRoundEditor, type RoundEditor } from "./round-editor";
-import { getImagePoint, measureDistancePx, predictImpactPoint } from "./sheet-groups";
+import { getImagePoint, predictImpactPoint } from "./sheet-groups";
 import { getHitStringId, type Hit, type Shot, type ShotString } from "./trip-rounds";
 
 /** A velocity copied from a chronograph's display is within 1 m/s of its reading. */
@@ -58,7 +59,7 @@ const pairWithWaitingHit = (
   const measureDeviationPx = (hit: Hit): number => {
     const photo = logbook.getRow("targetPhotos", hit.photoId);
     return photo
-      ? measureDistancePx(photo, getImagePoint(hit), predictImpactPoint(logbook, photo.id, shotString.id))
+      ? computeDistancePx(photo, getImagePoint(hit), predictImpactPoint(logbook, photo.id, shotString.id))
       : 0;
   };
   const nearestInTime =

@@ -1,3 +1,5 @@
+import { computeDistancePx } from "@cloverleaf/core/groups";
+import { matchNearestFirst } from "@cloverleaf/core/math";
 import type { ImagePoint, Row } from "@cloverleaf/core/schema";
 import { z } from "zod";
 import type { CameraHit, FrameRegion, TargetCamera } from "../camera";
@@ -5,9 +7,7 @@ import type { Session } from "../session";
 import { defineStoredValue, openStoredValue } from "../stored-value";
 import { trackFrames } from "./frame-tracker";
 import { ignoreWriteFailure } from "./ignore-write-failure";
-import { matchNearestFirst } from "./nearest-matching";
 import type { FrameHoles } from "./record-camera-hits";
-import { measureDistancePx } from "./sheet-groups";
 import { getImageFields, replaceSheetImage, translatePoint } from "./watched-sheet";
 
 /** The holes as the detector reported them, which later edits and deletions of their hits do not change. */
@@ -57,7 +57,7 @@ export const startSheetDetection = (
     // A repeat comes in the first frame unless the hole was hidden, so a later hole must coincide closely.
     const tolerancePx = previousFrameAt === receivedAt ? holeDiameterPx : holeDiameterPx / 3;
     const repeats = matchNearestFirst(hits, [...repeatedPoints], (hit, point) => {
-      const distancePx = measureDistancePx(photo, hit, point);
+      const distancePx = computeDistancePx(photo, hit, point);
       return distancePx <= tolerancePx ? distancePx : null;
     });
     repeats.forEach(({ right }) => repeatedPoints.delete(right));

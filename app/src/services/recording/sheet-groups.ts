@@ -39,9 +39,6 @@ export const ensureSheetGroup = (
     deriveId("sheet-group", photo.id, stringId),
   );
 
-export const measureDistancePx = (photo: Photo, first: ImagePoint, second: ImagePoint): number =>
-  Math.hypot((first.x - second.x) * photo.widthPx, (first.y - second.y) * photo.heightPx);
-
 export const getImagePoint = ({ x, y }: Row<"impacts">): ImagePoint => ({ x: x ?? 0, y: y ?? 0 });
 
 /** Returns where the next hole of `stringId` is expected: the centre of its holes, else its aim point. */

@@ -1,6 +1,6 @@
+import { computeDistancePx, type PhotoSize } from "@cloverleaf/core/groups";
 import { createId, type ImagePoint } from "@cloverleaf/core/schema";
 import type { AnalysisDraft, DraftHole } from "./analysis-draft";
-import { computeDistancePx, type PhotoSize } from "./scale-edits";
 
 /** Several shots through one hole are holes with identical coordinates. */
 export const isSamePosition = (first: ImagePoint, second: ImagePoint): boolean =>

@@ -1,10 +1,8 @@
-import { computeDistance, type MappingFailure, type PhotoGeometry } from "@cloverleaf/core/groups";
+import { computeDistancePx, type MappingFailure, type PhotoSize } from "@cloverleaf/core/groups";
 import { targetPhotoSchema, type ImagePoint } from "@cloverleaf/core/schema";
 import { z } from "zod";
 import { defineStoredValue } from "../stored-value";
 import type { AnalysisDraft, SheetCorners } from "./analysis-draft";
-
-export type PhotoSize = Pick<PhotoGeometry, "widthPx" | "heightPx">;
 
 export const scaleLengthInSchema = targetPhotoSchema.shape.scale.unwrap().unwrap().shape.lengthIn;
 const optionalLengthSchema = scaleLengthInSchema.nullable();
@@ -37,9 +35,6 @@ export const moveReferenceMark = (draft: AnalysisDraft, markIndex: number, point
     index === markIndex ? point : mark,
   ),
 });
-
-export const computeDistancePx = ({ widthPx, heightPx }: PhotoSize, start: ImagePoint, end: ImagePoint): number =>
-  computeDistance({ x: start.x * widthPx, y: start.y * heightPx }, { x: end.x * widthPx, y: end.y * heightPx });
 
 /** Returns whether the outline of a draft in sheet mode is wider than tall in the image. */
 export const isOutlineLandscape = (photo: PhotoSize, draft: AnalysisDraft): boolean => {

@@ -1,4 +1,3 @@
-import { clampValue } from "@cloverleaf/core/math";
 import type { Row } from "@cloverleaf/core/schema";
 import { getUsageTimestamp } from "../inventory";
 import { memoizeQuery } from "../inventory/memoize-query";
@@ -30,7 +29,7 @@ export const listGunStrings = (logbook: LogbookReader, gunId: string): readonly 
 export const getFiringTimestamp = (logbook: LogbookReader, shotString: Row<"shotStrings">): number => {
   const date = logbook.getRow("trips", shotString.tripId)?.date;
   const [dayStart, dayEnd] = date ? getDayBounds(date) : [-Infinity, Infinity];
-  return clampValue(getUsageTimestamp(shotString), dayStart, dayEnd - 1);
+  return Math.min(Math.max(getUsageTimestamp(shotString), dayStart), dayEnd - 1);
 };
 
 /** Returns the counted strings of `gunId`, oldest first. */

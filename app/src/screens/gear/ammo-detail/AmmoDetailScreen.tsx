@@ -12,8 +12,7 @@ import {
   Section,
   ValueRow,
 } from "../../../components";
-import { useLogbookQuery, useRow, useUnits, type ScreenProps } from "../../../hooks";
-import { useIsDeleted } from "../../../hooks/useLogbook";
+import { useIsDeleted, useLogbookQuery, useRow, useUnits, type ScreenProps } from "../../../hooks";
 import { countLoggedRounds } from "../../../services/round-counts";
 import { RecipeDetail } from "../../reloading/recipe-detail/RecipeDetail";
 import { StockSections } from "../../reloading/stock/StockSections";

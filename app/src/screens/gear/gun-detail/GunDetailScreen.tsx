@@ -12,8 +12,7 @@ import {
   Section,
   ValueRow,
 } from "../../../components";
-import { useLogbookQuery, useRow, useUnits, type ScreenProps } from "../../../hooks";
-import { useIsDeleted } from "../../../hooks/useLogbook";
+import { useIsDeleted, useLogbookQuery, useRow, useUnits, type ScreenProps } from "../../../hooks";
 import { countTotalRounds } from "../../../services/round-counts";
 import { RecentTrips } from "../../trips/trip-list/RecentTrips";
 import { GunPhotos } from "../../upkeep/gun-photos/GunPhotos";

@@ -13,8 +13,7 @@ import {
   Section,
   sortByName,
 } from "../../../components";
-import { useRow, useRows, type ScreenProps } from "../../../hooks";
-import { useIsDeleted } from "../../../hooks/useLogbook";
+import { useIsDeleted, useRow, useRows, type ScreenProps } from "../../../hooks";
 import { StockSections } from "../stock/StockSections";
 
 export const ComponentDetailScreen = ({ route, navigation }: ScreenProps<"ComponentDetail">): ReactNode => {

@@ -12,8 +12,7 @@ import {
   Section,
   ValueRow,
 } from "../../../components";
-import { useAppNavigation, useRow, useSession, useUnits } from "../../../hooks";
-import { useIsDeleted } from "../../../hooks/useLogbook";
+import { useAppNavigation, useIsDeleted, useRow, useSession, useUnits } from "../../../hooks";
 import { archiveRecipe } from "../../../services/reloading";
 import { formatBallisticCoefficient } from "../../gear/gear-text";
 import { RecipeActivity } from "./RecipeActivity";

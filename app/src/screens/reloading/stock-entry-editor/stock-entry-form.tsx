@@ -11,11 +11,11 @@ import {
   NumberField,
   RadioField,
   RecordHeading,
+  saveRecordFields,
   Section,
   TextField,
   type RecordForm,
 } from "../../../components";
-import { saveRecordFields } from "../../../components/record-editor/record-form";
 import { useUnits, type Editor } from "../../../hooks";
 import { getEntryTimestamp, getSameDayOrder, getStockItem, getUsageCutoff } from "../../../services/inventory";
 import { nonFutureDateSchema } from "../../../validation/date-schemas";

@@ -1,7 +1,6 @@
 import { formatStockQuantity, type StockItem, type StockStatus } from "@cloverleaf/core/inventory";
 import type { UnitFormatter } from "@cloverleaf/core/units";
-import { showToast } from "../../../hooks";
-import { showAlert } from "../../../hooks/feedback";
+import { showAlert, showToast } from "../../../hooks";
 import type { StockWarnings } from "../../../services/inventory";
 
 export const STOCK_STATUS_TAGS: Partial<Record<StockStatus, string>> = { low: "Low", depleted: "Depleted" };

@@ -1,6 +1,5 @@
 import { useEffect } from "react";
-import { showToast, useAppNavigation, useSession } from "../../../hooks";
-import { showAlert } from "../../../hooks/feedback";
+import { showAlert, showToast, useAppNavigation, useSession } from "../../../hooks";
 
 /** Tells the user, on any screen, of each new sync notice and of a store that had to be rebuilt. */
 export const useSyncAlerts = (): void => {

@@ -1,8 +1,15 @@
 import { barrelChangeSchema } from "@cloverleaf/core/schema";
 import type { ReactNode } from "react";
 import type { z } from "zod";
-import { Banner, NumberField, RecordEditor, Section, TextField, type RecordForm } from "../../../components";
-import { saveRecordFields } from "../../../components/record-editor/record-form";
+import {
+  Banner,
+  NumberField,
+  RecordEditor,
+  saveRecordFields,
+  Section,
+  TextField,
+  type RecordForm,
+} from "../../../components";
 import type { ScreenProps } from "../../../hooks";
 import { EventTimeFields, eventTimeSchema, getEventTimeValues } from "./EventTimeFields";
 

@@ -1,8 +1,7 @@
 import { gunCleaningSchema } from "@cloverleaf/core/schema";
 import type { ReactNode } from "react";
 import type { z } from "zod";
-import { RecordEditor, Section, TextField, type RecordForm } from "../../../components";
-import { saveRecordFields } from "../../../components/record-editor/record-form";
+import { RecordEditor, saveRecordFields, Section, TextField, type RecordForm } from "../../../components";
 import type { ScreenProps } from "../../../hooks";
 import { EventTimeFields, eventTimeSchema, getEventTimeValues } from "./EventTimeFields";
 
