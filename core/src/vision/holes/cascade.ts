@@ -1,19 +1,12 @@
 import type { SlicedTask } from "../../scheduling";
 import { type Candidate, createOverview, proposeBlobs } from "./blob-proposals";
-import {
-  applyPrediction,
-  CASCADE_STAGES,
-  type CascadeStage,
-  extractPatch,
-  type PatchSource,
-  selectSurvivors,
-  sortByScore,
-} from "./cascade-stages";
+import { averageExtraViews, mapCandidates, runStage } from "./candidate-scoring";
+import { CASCADE_STAGES, selectSurvivors, sortByScore } from "./cascade-stages";
 import { fitCleanDisc } from "./clean-discs";
-import { ACCEPTANCE_SCORE } from "./hole-selection";
+import { isAccepted } from "./hole-selection";
 import type { PackedImage } from "./packed-image";
-import { createPatchPermutation } from "./patch-symmetries";
 import type { Network } from "./quantized-network";
+import { penalizeRepeatedMarks } from "./repeated-marks";
 import { createSalienceMeasure } from "./salience";
 
 const MAX_BLOB_COUNT = 10_000;
@@ -24,16 +17,8 @@ const MIN_SALIENCE = 1.1;
 const MAX_CLUTTER_PENALTY = 0.8;
 const CLEAR_SALIENCE = 6;
 
-/** The last network scores doubtful candidates again in each of these views, and all their logits are averaged. */
-const EXTRA_VIEWS = [
-  { symmetry: 3, scale: 0.88 },
-  { symmetry: 5, scale: 1.1 },
-];
-const MAX_DOUBTFUL_SCORE = 2.5;
-const MAX_DOUBTFUL_COUNT = 20;
-
-/** Progress after the overview, the proposals, their salience, each stage, the extra views and the discs. */
-const PHASE_ENDS = [0.08, 0.13, 0.17, 0.42, 0.68, 0.92, 0.97, 1];
+/** Progress after the overview, the proposals, their salience, each stage, the extra views and the final check. */
+const PHASE_ENDS = [0.08, 0.13, 0.17, 0.42, 0.68, 0.9, 0.95, 1];
 
 function* reportPhase<Result>(phaseIndex: number, task: SlicedTask<Result>): SlicedTask<Result> {
   const start = PHASE_ENDS[phaseIndex - 1] ?? 0;
@@ -41,56 +26,6 @@ function* reportPhase<Result>(phaseIndex: number, task: SlicedTask<Result>): Sli
     if (step.done) return step.value;
     yield start + (PHASE_ENDS[phaseIndex]! - start) * (step.value ?? 0);
   }
-}
-
-function* mapCandidates(
-  candidates: readonly Candidate[],
-  refine: (candidate: Candidate) => Candidate,
-): SlicedTask<Candidate[]> {
-  const refined: Candidate[] = [];
-  for (const candidate of candidates) yield refined.push(refine(candidate)) / candidates.length;
-  return refined;
-}
-
-const averageExtraViews = (
-  source: PatchSource,
-  network: Network,
-  candidates: readonly Candidate[],
-): SlicedTask<Candidate[]> => {
-  const stage = CASCADE_STAGES.at(-1)!;
-  const views = EXTRA_VIEWS.map(({ symmetry, scale }) => ({
-    permutation: createPatchPermutation(stage.cellCount, symmetry),
-    scaledStage: { ...stage, patchSpan: stage.patchSpan! * scale },
-  }));
-  const doubtful = candidates.filter(({ score }) => score < MAX_DOUBTFUL_SCORE).slice(0, MAX_DOUBTFUL_COUNT);
-  return mapCandidates(candidates, (candidate) => {
-    if (!doubtful.includes(candidate)) return candidate;
-    const scoreSum = views.reduce((sum, { permutation, scaledStage }) => {
-      const patch = extractPatch(source, scaledStage, candidate);
-      return sum + network(permutation.map((index) => patch[index]!))[0]!;
-    }, candidate.score);
-    return { ...candidate, score: scoreSum / (views.length + 1) };
-  });
-};
-
-function* runStage(
-  source: PatchSource,
-  stage: CascadeStage,
-  network: Network,
-  candidates: readonly Candidate[],
-): SlicedTask<Candidate[]> {
-  const inputs = candidates.slice(0, stage.maxInputCount);
-  const refined: Candidate[] = [];
-  for (
-    let index = 0, rejectionStreak = 0;
-    index < inputs.length && rejectionStreak < stage.maxRejectionStreak;
-    index++
-  ) {
-    const candidate = applyPrediction(inputs[index]!, network(extractPatch(source, stage, inputs[index]!)));
-    rejectionStreak = candidate.score < stage.minScore ? rejectionStreak + 1 : 0;
-    yield refined.push(candidate) / inputs.length;
-  }
-  return selectSurvivors(refined, stage);
 }
 
 /** Passes the blobs of `photo` through one of `networks` for each stage, and returns the survivors, best first. */
@@ -121,7 +56,11 @@ export function* runCascade(
     score: candidate.score - MAX_CLUTTER_PENALTY * Math.max(0, 1 - measureSalience(candidate) / CLEAR_SALIENCE),
   });
   candidates = sortByScore(candidates.map(penalizeClutter));
-  if (candidates.some(({ score }) => score > ACCEPTANCE_SCORE)) return candidates;
+  if (candidates.some(isAccepted)) {
+    const rescored = yield* reportPhase(7, penalizeRepeatedMarks(source, candidates));
+    // A photographed target has been shot, so when every result repeats, the holes themselves are regular.
+    return rescored.some(isAccepted) ? sortByScore(rescored) : candidates;
+  }
 
   // The networks take a perfect disc for print or a binder hole. On a sheet with no torn hole, a wadcutter made it.
   const discs = yield* reportPhase(

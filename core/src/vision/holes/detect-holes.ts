@@ -6,7 +6,7 @@ import { computeConfidence, selectHoles } from "./hole-selection";
 import { packImage } from "./packed-image";
 import { compileNetwork, type Network } from "./quantized-network";
 
-/** Downscaling a photo until its holes are this wide loses no accuracy. Never upscale. */
+/** The detector uses no finer detail than this, so larger photos can be downscaled first. Never upscale. */
 export const PREFERRED_HOLE_DIAMETER_PX = 24;
 
 /** `detectHoles` rejects with a RangeError below this diameter, where a hole cannot be told from print. */

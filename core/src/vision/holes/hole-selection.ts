@@ -6,6 +6,8 @@ export const ACCEPTANCE_SCORE = 0.5;
 /** An expected count lowers the bar by this much until it is reached, and raises it by as much afterwards. */
 const EXPECTED_COUNT_MARGIN = 2;
 
+export const isAccepted = ({ score }: Candidate): boolean => score > ACCEPTANCE_SCORE;
+
 /** Returns the holes among `candidates`, which must be sorted best first. */
 export const selectHoles = (candidates: readonly Candidate[], expectedHoleCount = 0): Candidate[] =>
   candidates.filter(({ score }, rank) => {
