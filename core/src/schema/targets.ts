@@ -27,6 +27,9 @@ export const imageRowSchema = baseRowSchema.extend({
 export const targetPhotoSchema = imageRowSchema.extend({
   tripId: idSchema,
   takenAt: timestampSchema,
+  /** Set when the trip moves on to other gear. Until then, groups without a string take the trip's. */
+  gunId: idSchema.nullish(),
+  ammoId: idSchema.nullish(),
   distanceYd: distanceYdSchema.nullish(),
   bulletDiameterIn: bulletDiameterInSchema.nullish(),
   scale: z

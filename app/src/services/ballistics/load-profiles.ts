@@ -54,6 +54,6 @@ export const getMeasuredVelocityFields = (shotString: Row<"shotStrings">, averag
 
 /** Returns whether the string was fired with another charge than its recipe's, as in a ladder test. */
 export const hasDifferentCharge = (logbook: LogbookReader, { ammoId, chargeGr }: Row<"shotStrings">): boolean => {
-  const recipeChargeGr = logbook.getRow("recipes", logbook.getRow("ammo", ammoId)?.recipeId)?.chargeGr;
-  return chargeGr != null && recipeChargeGr != null && Math.abs(chargeGr - recipeChargeGr) > 0.005;
+  const recipe = logbook.getRow("recipes", logbook.getRow("ammo", ammoId)?.recipeId);
+  return chargeGr != null && recipe !== undefined && Math.abs(chargeGr - (recipe.chargeGr ?? 0)) > 0.005;
 };

@@ -86,7 +86,8 @@ export const listFiredLoads = (
     const photo = logbook.getRow("targetPhotos", group.photoId);
     const trip = logbook.getRow("trips", photo?.tripId);
     if (!photo || !trip) continue;
-    const candidates = listCandidateSetups(logbook, trip, stepsByGroupId.get(group.id));
+    const photoSetup = { ...trip, gunId: photo.gunId ?? trip.gunId, ammoId: photo.ammoId ?? trip.ammoId };
+    const candidates = listCandidateSetups(logbook, photoSetup, stepsByGroupId.get(group.id));
     const setup = candidates.find((candidate) => candidate.gunId === gunId && candidate.ammoId);
     if (!setup || !isInBarrel(getTimestampOnDate(trip.date, photo.takenAt))) continue;
     if (candidates.every((candidate) => candidate.gunId === gunId && getLoadId(candidate) === getLoadId(setup)))

@@ -34,7 +34,7 @@ export const ensureSheetGroup = (
       stringId,
       index: logbook.listChildRows("groups", photo.id).length,
       aimPoint: getAimPoint(logbook, photo.id, stringId),
-      ...getClickSize(logbook, photo.tripId, { stringId }),
+      ...getClickSize(logbook, photo, { stringId }),
     },
     deriveId("sheet-group", photo.id, stringId),
   );

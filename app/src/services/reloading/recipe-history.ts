@@ -30,9 +30,10 @@ export const listRecipeHistory = (logbook: LogbookReader, recipeId: string): Rec
       logbook.listChildRows("ladderSteps", id).map((step) => step.groupId),
     ),
   );
-  const isOnlyAmmo = (tripId: string): boolean => {
+  const isOnlyAmmo = (photo: Row<"targetPhotos">): boolean => {
+    const { tripId } = photo;
     const shotStrings = logbook.listChildRows("shotStrings", tripId);
-    const setups = shotStrings.length > 0 ? shotStrings : [logbook.getRow("trips", tripId)];
+    const setups = shotStrings.length > 0 ? shotStrings : [photo.ammoId ? photo : logbook.getRow("trips", tripId)];
     return setups.every((setup) => setup?.ammoId === ammoId);
   };
   const unlinkedGroups = logbook.listRows("groups").filter((group) => !logbook.getRow("shotStrings", group.stringId));
@@ -40,7 +41,7 @@ export const listRecipeHistory = (logbook: LogbookReader, recipeId: string): Rec
     const photo = logbook.getRow("targetPhotos", photoId);
     if (!photo) continue;
     const { tripId, takenAt } = photo;
-    const groupIds = groups.map(({ id }) => id).filter((id) => ladderGroupIds.has(id) || isOnlyAmmo(tripId));
+    const groupIds = groups.map(({ id }) => id).filter((id) => ladderGroupIds.has(id) || isOnlyAmmo(photo));
     if (groupIds.length > 0) entries.push({ kind: "photo", id: photoId, tripId, timestamp: takenAt, groupIds });
   }
   return entries.sort((first, second) => second.timestamp - first.timestamp);

@@ -90,7 +90,7 @@ export const saveDraft = (
   const [groupRows, baseGroups] = [indexById(logbook.listChildRows("groups", photoId)), indexById(base.groups)];
   draft.groups.forEach((group, index) => {
     const [row, baseGroup] = [groupRows.get(group.id), baseGroups.get(group.id)];
-    const fields = { ...group, ...getClickSize(logbook, photo.tripId, group) };
+    const fields = { ...group, ...getClickSize(logbook, photo, group) };
     if (listGroupHoles(draft, group.id).length === 0) {
       // A group that was already empty is kept, because a live camera may be about to add hits to it.
       if (row && listGroupHoles(base, group.id).length > 0) transaction.deleteRow("groups", row);

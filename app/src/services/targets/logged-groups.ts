@@ -44,7 +44,7 @@ export const measureTarget = (
     .flatMap(([defaultDistanceYd, distanceGroups]) =>
       measurePhotoGroups({
         photo,
-        groups: distanceGroups.map((group) => ({ ...group, ...getClickSize(logbook, photo.tripId, group) })),
+        groups: distanceGroups.map((group) => ({ ...group, ...getClickSize(logbook, photo, group) })),
         impacts,
         defaultDistanceYd,
       }),

@@ -1,6 +1,7 @@
 import { renderRangeReport } from "@cloverleaf/core/reports";
 import { createUnitFormatter, IMPERIAL_UNITS, METRIC_UNITS } from "@cloverleaf/core/units";
 import { collectRangeReport } from ".";
+import { changeTripSetup, listPhotoSetupUpdates } from "../trips";
 import { createSampleTarget } from "./test-support/sample-target";
 
 const renderReport = async ({ store, trip }, jpegBytes, units = createUnitFormatter(IMPERIAL_UNITS)) =>
@@ -37,6 +38,20 @@ test("prints the setup, each shot, the statistics and the measured photo, whose 
   const metricReport = await renderReport(target, null, createUnitFormatter(METRIC_UNITS, ","));
   expect(metricReport).toContain("2,5 cm (0,28 MIL)");
   expect(metricReport).toContain("not on this phone yet");
+});
+
+test("keeps a measured photo's gun and distance after the trip moves on, and lists both setups", async () => {
+  const target = createSampleTarget();
+  const { store, trip } = target;
+  target.addGroup([[0, -1]]);
+  const setup = { gunId: target.insertRow("guns", { name: "Pistol", type: "pistol" }).id, distanceYd: 25 };
+  const changedTrip = store.commit("Edit", (transaction) => changeTripSetup(transaction, store, trip, setup)).result;
+  target.addString(setup);
+  const report = await renderReport({ store, trip: changedTrip }, null);
+  for (const text of ["Pistol; Rifle • .308 Win • Scope", "25 yd; 100 yd", "Up 4"]) expect(report).toContain(text);
+  expect(listPhotoSetupUpdates(store, changedTrip, trip)).toMatchObject([
+    { fields: { gunId: null, distanceYd: null } },
+  ]);
 });
 
 test("escapes every text that a user can type", async () => {

@@ -5,7 +5,7 @@ import type { MediaService } from "../media/media-service";
 import type { LogbookReader } from "../store";
 import { getStringName, listTripStrings } from "../trips";
 import { listPhotoGroups, listStringGroups, listTripPhotos } from "./logged-groups";
-import { getGunOptic, getPhotoBulletDiameterIn } from "./target-setup";
+import { getGroupGear, getGunOptic, getPhotoBulletDiameterIn, getPhotoDistanceYd } from "./target-setup";
 
 /** Reads everything that the range report of `trip` prints. A photo that cannot be read is reported without its picture. */
 export const collectRangeReport = async (
@@ -41,13 +41,24 @@ export const collectRangeReport = async (
     };
   };
 
+  const photos = listTripPhotos(logbook, trip.id);
+  const photoSetups = photos.map((photo) => {
+    const groups = logbook.listChildRows("groups", photo.id);
+    const { gun, ammo } = getGroupGear(logbook, photo, groups[0]?.stringId);
+    return { gunId: gun?.id, ammoId: ammo?.id, distanceYd: getPhotoDistanceYd(logbook, photo, groups) };
+  });
+  const firedSetups = [...shotStrings, ...photoSetups];
+
   return {
     trip,
     rangeName: logbook.getRow("ranges", trip.rangeId)?.name,
-    gun: logbook.getRow("guns", trip.gunId),
-    opticName: getGunOptic(logbook, trip.gunId)?.name,
-    ammoName: logbook.getRow("ammo", trip.ammoId)?.name,
+    setups: (firedSetups.length > 0 ? firedSetups : [trip]).map(({ gunId, ammoId, distanceYd }) => ({
+      gun: logbook.getRow("guns", gunId),
+      opticName: getGunOptic(logbook, gunId)?.name,
+      ammoName: logbook.getRow("ammo", ammoId)?.name,
+      distanceYd,
+    })),
     shotStrings,
-    targets: await Promise.all(listTripPhotos(logbook, trip.id).map(collectTarget)),
+    targets: await Promise.all(photos.map(collectTarget)),
   };
 };

@@ -6,33 +6,34 @@ import { listTripStrings } from "../trips";
 
 type OptionalId = string | null | undefined;
 type StringLink = Pick<Row<"groups">, "stringId">;
-type PhotoIds = Pick<Row<"targetPhotos">, "id" | "tripId">;
+type PhotoGear = Pick<Row<"targetPhotos">, "tripId" | "gunId" | "ammoId">;
+type PhotoIds = PhotoGear & { id: string };
 export type GroupClickSize = Pick<Row<"groups">, "clickValue" | "clickUnit">;
 
 export const getGunOptic = (logbook: LogbookReader, gunId: OptionalId): Row<"optics"> | undefined =>
   logbook.getRow("optics", logbook.getRow("guns", gunId)?.opticId);
 
-/** Returns the gun and ammo of the string, each falling back to the trip's. */
+/** Returns the gun and ammo of the string, each falling back to the photo's and then the trip's. */
 export const getGroupGear = (
   logbook: LogbookReader,
-  tripId: string,
+  photo: PhotoGear,
   stringId: OptionalId,
 ): { gun?: Row<"guns">; ammo?: Row<"ammo"> } => {
-  const [shotString, trip] = [logbook.getRow("shotStrings", stringId), logbook.getRow("trips", tripId)];
+  const [shotString, trip] = [logbook.getRow("shotStrings", stringId), logbook.getRow("trips", photo.tripId)];
   return {
-    gun: logbook.getRow("guns", shotString?.gunId ?? trip?.gunId),
-    ammo: logbook.getRow("ammo", shotString?.ammoId ?? trip?.ammoId),
+    gun: logbook.getRow("guns", shotString?.gunId ?? photo.gunId ?? trip?.gunId),
+    ammo: logbook.getRow("ammo", shotString?.ammoId ?? photo.ammoId ?? trip?.ammoId),
   };
 };
 
 /** Returns the group's snapshot of the click size, else that of its gun's current optic. */
 export const getClickSize = (
   logbook: LogbookReader,
-  tripId: string,
+  photo: PhotoGear,
   group: StringLink & GroupClickSize,
 ): GroupClickSize => {
   const source =
-    group.clickValue == null ? getGunOptic(logbook, getGroupGear(logbook, tripId, group.stringId).gun?.id) : group;
+    group.clickValue == null ? getGunOptic(logbook, getGroupGear(logbook, photo, group.stringId).gun?.id) : group;
   return { clickValue: source?.clickValue ?? null, clickUnit: source?.clickUnit ?? null };
 };
 
@@ -88,7 +89,7 @@ export const getPhotoBulletDiameterIn = (
   photo: PhotoIds & Pick<Row<"targetPhotos">, "bulletDiameterIn">,
   groups: readonly StringLink[],
 ): number | null => {
-  const { gun, ammo } = getGroupGear(logbook, photo.tripId, listSourceStrings(logbook, photo, groups).at(-1)?.id);
+  const { gun, ammo } = getGroupGear(logbook, photo, listSourceStrings(logbook, photo, groups).at(-1)?.id);
   const caliber = ammo?.caliber || gun?.caliber;
   return photo.bulletDiameterIn ?? ammo?.bulletDiameterIn ?? (caliber ? estimateBulletDiameterIn(caliber) : null);
 };

@@ -1,8 +1,8 @@
 import { getLoggedGroup, getZeroAdvice } from ".";
 import { createSampleTarget } from "./test-support/sample-target";
 
-const getCenteredHitAdvice = ({ store, trip, addGroup }) =>
-  getZeroAdvice(store, trip.id, getLoggedGroup(store, addGroup([[0, 0]]).id), "MOA");
+const getCenteredHitAdvice = ({ store, photo, addGroup }) =>
+  getZeroAdvice(store, photo, getLoggedGroup(store, addGroup([[0, 0]]).id), "MOA");
 
 test("there is no advice at the zero distance", () => {
   expect(getCenteredHitAdvice(createSampleTarget())).toBeNull();

@@ -5,7 +5,7 @@ import {
   type MissingField,
   type ZeroCorrection,
 } from "@cloverleaf/core/ballistics";
-import type { AngularUnit } from "@cloverleaf/core/schema";
+import type { AngularUnit, Row } from "@cloverleaf/core/schema";
 import { getLoadProfile } from "../ballistics";
 import type { LogbookReader } from "../store";
 import type { LoggedGroup } from "./logged-groups";
@@ -23,12 +23,12 @@ export type ZeroAdvice = { zeroYd: number } & (
 /** Returns how to zero the gun from `group`, or null when it was shot at the zero distance or either is unknown. */
 export const getZeroAdvice = (
   logbook: LogbookReader,
-  tripId: string,
+  photo: Row<"targetPhotos">,
   group: LoggedGroup,
   unit: AngularUnit,
 ): ZeroAdvice | null => {
   const { distanceYd, offsetXIn, offsetYIn } = group;
-  const { gun, ammo } = getGroupGear(logbook, tripId, group.stringId);
+  const { gun, ammo } = getGroupGear(logbook, photo, group.stringId);
   if (!gun || distanceYd === null || offsetXIn === null || offsetYIn === null) return null;
   const loadProfile = ammo && getLoadProfile(logbook, { gunId: gun.id, ammoId: ammo.id });
   const zeroYd = loadProfile?.zeroYd ?? gun.zeroYd;
@@ -36,7 +36,7 @@ export const getZeroAdvice = (
   if (!ammo) return { zeroYd, kind: "no-ammo" };
 
   // The solver's default direction for a wind that has none would put a guess into the zero.
-  const tripWeather = logbook.getRow("trips", tripId)?.weather;
+  const tripWeather = logbook.getRow("trips", photo.tripId)?.weather;
   const weather = tripWeather && tripWeather.windDirDeg == null ? { ...tripWeather, windMph: null } : tripWeather;
   const resolution = resolveTrajectoryInputs({ gun, ammo, loadProfile, weather });
   if (!resolution.isComplete) return { zeroYd, kind: "missing-fields", missingFields: resolution.missingFields };

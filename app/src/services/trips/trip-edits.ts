@@ -6,7 +6,11 @@ import { parseISO } from "date-fns/parseISO";
 import type { LogbookReader, Transaction } from "../store";
 import { findMountedSuppressorId, getRecipeSnapshot } from "./shot-strings";
 
+const SETUP_FIELDS = ["gunId", "ammoId", "distanceYd"] as const;
+
+type SetupField = (typeof SETUP_FIELDS)[number];
 type Trip = Row<"trips">;
+type PhotoUpdate = { photo: Row<"targetPhotos">; fields: Partial<RowFields<"targetPhotos">> };
 type StringUpdate = { shotString: Row<"shotStrings">; fields: Partial<RowFields<"shotStrings">> };
 
 /** Moves the strings dated `previousDate` to the date of `trip`. Stock and cleaning counts replay strings by time. */
@@ -35,7 +39,7 @@ export const moveStringsToTripDate = (
  */
 export const listSetupUpdates = (logbook: LogbookReader, trip: Trip, previousTrip: Trip): StringUpdate[] =>
   logbook.listChildRows("shotStrings", trip.id).flatMap((shotString) => {
-    const isOutdated = (field: "gunId" | "ammoId" | "distanceYd"): boolean => {
+    const isOutdated = (field: SetupField): boolean => {
       const value = shotString[field] ?? null;
       return value === (previousTrip[field] ?? null) && value !== (trip[field] ?? null);
     };
@@ -48,21 +52,43 @@ export const listSetupUpdates = (logbook: LogbookReader, trip: Trip, previousTri
     return Object.keys(fields).length > 0 ? [{ shotString, fields }] : [];
   });
 
-/** Sets the defaults of the next strings. A photo that took its distance from `trip` keeps that distance. */
-export const changeTripSetup = (
+const listChangedSetupFields = (trip: Trip, previousTrip: Trip): SetupField[] =>
+  SETUP_FIELDS.filter((field) => previousTrip[field] != null && previousTrip[field] !== trip[field]);
+
+/** Stores on each photo what it took from `previousTrip`, so that a new setup changes no saved measurement. */
+export const preservePhotoSetups = (
   transaction: Transaction,
   logbook: LogbookReader,
   trip: Trip,
-  setup: Pick<Trip, "gunId" | "ammoId" | "distanceYd">,
-): Trip => {
-  const updatedTrip = transaction.updateRow("trips", trip, setup);
-  if (updatedTrip.distanceYd === trip.distanceYd) return updatedTrip;
+  previousTrip: Trip,
+): void => {
   for (const photo of logbook.listChildRows("targetPhotos", trip.id)) {
     const hasStringDistance = logbook
       .listChildRows("groups", photo.id)
       .some(({ stringId }) => logbook.getRow("shotStrings", stringId)?.distanceYd != null);
-    if (photo.distanceYd == null && !hasStringDistance)
-      transaction.updateRow("targetPhotos", photo, { distanceYd: trip.distanceYd });
+    for (const field of listChangedSetupFields(trip, previousTrip)) {
+      // A photo's own distance would override its strings' distances.
+      if (photo[field] != null || (field === "distanceYd" && hasStringDistance)) continue;
+      transaction.updateRow("targetPhotos", photo, { [field]: previousTrip[field] });
+    }
   }
+};
+
+/** Returns the updates that make the photos with the setup of `previousTrip` follow `trip` again. */
+export const listPhotoSetupUpdates = (logbook: LogbookReader, trip: Trip, previousTrip: Trip): PhotoUpdate[] =>
+  logbook.listChildRows("targetPhotos", trip.id).flatMap((photo) => {
+    const fields = listChangedSetupFields(trip, previousTrip).filter((field) => photo[field] === previousTrip[field]);
+    return fields.length > 0 ? { photo, fields: Object.fromEntries(fields.map((field) => [field, null])) } : [];
+  });
+
+/** Sets the defaults of the next strings. */
+export const changeTripSetup = (
+  transaction: Transaction,
+  logbook: LogbookReader,
+  trip: Trip,
+  setup: Pick<Trip, SetupField>,
+): Trip => {
+  const updatedTrip = transaction.updateRow("trips", trip, setup);
+  preservePhotoSetups(transaction, logbook, updatedTrip, trip);
   return updatedTrip;
 };

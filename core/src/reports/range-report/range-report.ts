@@ -106,9 +106,12 @@ const renderTargetSection = (target: ReportTarget, targetIndex: number, units: U
   </section>`;
 };
 
+const joinDistinct = (texts: readonly (string | false | undefined)[]): string =>
+  [...new Set(texts)].filter(Boolean).join("; ");
+
 /** Returns the self-contained HTML of a trip's report. */
 export const renderRangeReport = (report: RangeReport, units: UnitFormatter): string => {
-  const { trip, gun, shotStrings, targets } = report;
+  const { trip, setups, shotStrings, targets } = report;
   const title = `Range report, ${formatCalendarDate(trip.date)}`;
   const roundCount = shotStrings.reduce(
     (total, shotString) => total + countRounds(shotString, { shotCount: shotString.shots.length }),
@@ -116,9 +119,11 @@ export const renderRangeReport = (report: RangeReport, units: UnitFormatter): st
   );
   const facts = {
     Range: report.rangeName,
-    Gun: joinMetadata([gun?.name, gun?.caliber, report.opticName]),
-    Ammo: report.ammoName,
-    Distance: trip.distanceYd != null && units.formatQuantity("distance", trip.distanceYd),
+    Gun: joinDistinct(setups.map(({ gun, opticName }) => joinMetadata([gun?.name, gun?.caliber, opticName]))),
+    Ammo: joinDistinct(setups.map(({ ammoName }) => ammoName)),
+    Distance: joinDistinct(
+      setups.map(({ distanceYd }) => distanceYd != null && units.formatQuantity("distance", distanceYd)),
+    ),
     Weather: formatWeather(trip.weather, units),
     "Rounds fired": String(roundCount),
   };

@@ -23,11 +23,15 @@ export type ReportTarget = {
 };
 
 export type RangeReport = {
-  trip: Pick<Row<"trips">, "date" | "distanceYd" | "weather" | "notes">;
+  trip: Pick<Row<"trips">, "date" | "weather" | "notes">;
   rangeName?: string;
-  gun?: Pick<Row<"guns">, "name" | "caliber">;
-  opticName?: string;
-  ammoName?: string;
+  /** One entry for each string and photo, or the trip's own when it has neither. */
+  setups: readonly {
+    gun?: Pick<Row<"guns">, "name" | "caliber">;
+    opticName?: string;
+    ammoName?: string;
+    distanceYd?: number | null;
+  }[];
   shotStrings: readonly ReportString[];
   targets: readonly ReportTarget[];
 };

@@ -31,7 +31,10 @@ export const useRecipeHistory = (recipeId: string): RecipeHistory => {
       const trip = store.getRow("trips", entry.tripId);
       return {
         title: "Target photo",
-        metadata: [trip && formatCalendarDate(trip.date), store.getRow("guns", trip?.gunId)?.name],
+        metadata: [
+          trip && formatCalendarDate(trip.date),
+          store.getRow("guns", store.getRow("targetPhotos", entry.id)?.gunId ?? trip?.gunId)?.name,
+        ],
         quantity: entry.groupIds
           .flatMap((groupId) => getLoggedGroup(store, groupId) ?? [])
           .map(formatGroup)

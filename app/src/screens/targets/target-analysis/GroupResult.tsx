@@ -25,8 +25,8 @@ const useFittedSize = (text: string): "key" | "title" =>
 /** The clicks to dial, or what is missing for them. */
 const Correction = ({ editor, group }: Props): ReactNode => {
   const navigation = useAppNavigation();
-  const { tripId } = editor.photo;
-  const { gun } = useLogbookQuery((logbook) => getGroupGear(logbook, tripId, group.stringId), [tripId, group.stringId]);
+  const { photo } = editor;
+  const { gun } = useLogbookQuery((logbook) => getGroupGear(logbook, photo, group.stringId), [photo, group.stringId]);
   const clicksText = formatClickCorrection(group);
   const textSize = useFittedSize(clicksText ?? "");
   if (!group.aimPoint) {
@@ -49,7 +49,7 @@ const Correction = ({ editor, group }: Props): ReactNode => {
     ) : (
       <Banner
         message="Clicks need a gun with an optic, and this trip has no gun."
-        action={{ label: "Choose a gun", onPress: () => navigation.navigate("TripEditor", { tripId }) }}
+        action={{ label: "Choose a gun", onPress: () => navigation.navigate("TripEditor", { tripId: photo.tripId }) }}
       />
     );
   }
@@ -60,7 +60,7 @@ const Correction = ({ editor, group }: Props): ReactNode => {
       {group.isOffsetWithinScatter === true && (
         <AppText size="help">The offset is within the group's own scatter. Fire more shots before you dial.</AppText>
       )}
-      <ZeroAdviceRows tripId={tripId} group={group} />
+      <ZeroAdviceRows photo={photo} group={group} />
     </View>
   );
 };

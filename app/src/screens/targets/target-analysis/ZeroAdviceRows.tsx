@@ -1,3 +1,4 @@
+import type { Row } from "@cloverleaf/core/schema";
 import type { MissingField } from "@cloverleaf/core/ballistics";
 import type { UnitFormatter } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
@@ -35,14 +36,14 @@ const explainAdvice = (advice: ZeroAdvice, units: UnitFormatter): string => {
   }
 };
 
-type Props = { tripId: string; group: LoggedGroup };
+type Props = { photo: Row<"targetPhotos">; group: LoggedGroup };
 
 /** The clicks that put the zero at the gun's zero distance, for a group shot at another. */
-export const ZeroAdviceRows = ({ tripId, group }: Props): ReactNode => {
+export const ZeroAdviceRows = ({ photo, group }: Props): ReactNode => {
   const units = useUnits();
   const advice = useLogbookQuery(
-    (logbook) => getZeroAdvice(logbook, tripId, group, units.preferences.angle),
-    [tripId, group, units],
+    (logbook) => getZeroAdvice(logbook, photo, group, units.preferences.angle),
+    [photo, group, units],
   );
   if (!advice) return null;
   const clicksText = advice.kind === "correction" ? formatClickCorrection(advice.correction) : null;

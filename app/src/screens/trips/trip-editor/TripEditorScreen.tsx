@@ -13,7 +13,13 @@ import {
   type RecordForm,
 } from "../../../components";
 import { showToast, useSession, type ScreenProps } from "../../../hooks";
-import { getNewTripFields, listSetupUpdates, moveStringsToTripDate } from "../../../services/trips";
+import {
+  getNewTripFields,
+  listPhotoSetupUpdates,
+  listSetupUpdates,
+  moveStringsToTripDate,
+  preservePhotoSetups,
+} from "../../../services/trips";
 import { GunAmmoFields, rangeForm } from "../../gear/forms";
 import { useStringEditCommit } from "../../reloading/stock/useStringEditCommit";
 
@@ -23,9 +29,11 @@ const tripForm: RecordForm<"trips", RowFields<"trips">> = {
   schema: tripSchema.omit({ id: true, updatedAt: true }),
   getNewValues: getNewTripFields,
   saveRecord: (transaction, submission) => {
-    const previousDate = submission.logbook.getRow("trips", submission.rowId)?.date;
+    const previousTrip = submission.logbook.getRow("trips", submission.rowId);
     const trip = saveRecordRow(transaction, "trips", submission);
-    if (previousDate) moveStringsToTripDate(transaction, submission.logbook, trip, previousDate);
+    if (!previousTrip) return;
+    moveStringsToTripDate(transaction, submission.logbook, trip, previousTrip.date);
+    preservePhotoSetups(transaction, submission.logbook, trip, previousTrip);
   },
   Fields: ({ editor, editor: { control } }) => (
     <>
@@ -50,22 +58,31 @@ export const TripEditorScreen = ({ route, navigation }: ScreenProps<"TripEditor"
 
   // A changed setup may be a correction or the setup of the next string, and only the user knows which.
   const offerSetupUpdates = (tripId: string): void => {
-    const listUpdates = (): ReturnType<typeof listSetupUpdates> => {
-      const trip = store.getRow("trips", tripId);
-      return trip && previousTrip ? listSetupUpdates(store, trip, previousTrip) : [];
-    };
+    const trip = store.getRow("trips", tripId);
+    if (!trip || !previousTrip) return;
     const applyUpdates = (): void => {
-      const updates = listUpdates();
+      const updates = listSetupUpdates(store, trip, previousTrip);
       commit(
         "Edit strings",
-        (transaction) =>
-          updates.forEach(({ shotString, fields }) => transaction.updateRow("shotStrings", shotString, fields)),
-        { stringIds: updates.map(({ shotString }) => shotString.id), undoMessage: "Earlier strings updated." },
+        (transaction) => {
+          for (const { shotString, fields } of updates) transaction.updateRow("shotStrings", shotString, fields);
+          for (const { photo, fields } of listPhotoSetupUpdates(store, trip, previousTrip))
+            transaction.updateRow("targetPhotos", photo, fields);
+        },
+        {
+          stringIds: updates.map(({ shotString }) => shotString.id),
+          undoMessage: `Earlier ${updates.length > 0 ? "strings" : "photos"} updated.`,
+        },
       );
     };
-    const stringCount = listUpdates().length;
-    if (stringCount > 0)
-      showToast(`Change ${formatCount(stringCount, "earlier string")} too?`, {
+    const stringCount = listSetupUpdates(store, trip, previousTrip).length;
+    const photoCount = listPhotoSetupUpdates(store, trip, previousTrip).length;
+    const countTexts = [
+      stringCount > 0 && formatCount(stringCount, "earlier string"),
+      photoCount > 0 && formatCount(photoCount, "earlier photo"),
+    ].filter(Boolean);
+    if (countTexts.length > 0)
+      showToast(`Change ${countTexts.join(" and ")} too?`, {
         label: "Change",
         onPress: applyUpdates,
       });
