@@ -21,8 +21,8 @@ export type CascadeStage = {
 };
 
 export const CASCADE_STAGES: readonly CascadeStage[] = [
-  { cellCount: 5, patchSpan: null, maxInputCount: 3000, maxRejectionStreak: 400, minScore: -3, minSeparation: 0.3 },
-  { cellCount: 8, patchSpan: 2, maxInputCount: 600, maxRejectionStreak: 40, minScore: -2.5, minSeparation: 0.3 },
+  { cellCount: 5, patchSpan: null, maxInputCount: 2400, maxRejectionStreak: 400, minScore: -3, minSeparation: 0.3 },
+  { cellCount: 8, patchSpan: 2, maxInputCount: 420, maxRejectionStreak: 40, minScore: -2.5, minSeparation: 0.3 },
   { cellCount: 12, patchSpan: 2.2, maxInputCount: 300, maxRejectionStreak: 30, minScore: -1, minSeparation: 0.45 },
 ];
 
