@@ -33,8 +33,9 @@ export const createChronograph = (transport: BleTransport, storage: DeviceStorag
     if (connectionState !== state.getState().connectionState) state.setState({ connectionState });
   });
 
-  const notifyListeners = (deviceId: string, { velocityFps, shotKey, ...timing }: DriverShot): boolean => {
-    const shotId = shotKey === undefined ? createId() : deriveId("chronograph-shot", deviceId, shotKey);
+  const notifyListeners = (model: string, { velocityFps, shotKey, ...timing }: DriverShot): boolean => {
+    // iOS gives each phone another `deviceId`, so the id of a shot must not depend on it.
+    const shotId = shotKey === undefined ? createId() : deriveId("chronograph-shot", model, shotKey);
     const storedVelocityFps = velocityFpsSchema.safeParse(Number(velocityFps?.toFixed(2))).data ?? null;
     try {
       shotListeners.forEach((listener) => listener(storedVelocityFps, { shotId, ...timing }));
@@ -53,7 +54,7 @@ export const createChronograph = (transport: BleTransport, storage: DeviceStorag
         connection,
         loadState,
         saveState,
-        emitShot: (shot) => notifyListeners(deviceId, shot),
+        emitShot: (shot) => notifyListeners(model, shot),
       });
     supervisor.maintainConnection({ deviceId, startSession }, shouldPrompt);
   };
