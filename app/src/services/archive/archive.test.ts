@@ -106,6 +106,40 @@ test("deleted rows stay deleted unless restored, and then keep their latest cont
   expect(await readContent(account)).toEqual(expectedContent);
 });
 
+test("a row edited after its deletion here stays deleted unless restored, and then has that edit", async () => {
+  const [source, target] = [createFilledAccount(), createAccount()];
+  const { trip, gun } = source;
+  await importBytes(target, await exportBytes(source));
+  target.store.commit("Delete", ({ deleteRow }) => (deleteRow("trips", trip), deleteRow("guns", gun)));
+  source.store.commit("Edit", ({ updateRow }) => updateRow("trips", trip, { notes: "Newer" }));
+  renameGun(source.store, gun.id, "Newer");
+  const bytes = await exportBytes(source);
+  expect(await importBytes(target, bytes)).toBe(0);
+  await importBytes(target, bytes, { restoresDeletedRows: true });
+  expect(await readContent(target)).toEqual(await readContent(source));
+});
+
+test("does not hide an unassigned shot by moving it under a deleted trip", async () => {
+  const [source, target] = [createFilledAccount(), createAccount()];
+  await importBytes(target, await exportBytes(source));
+  target.store.commit("Delete", ({ deleteRow }) => deleteRow("trips", source.trip));
+  source.store.commit("Assign", ({ updateRow }) =>
+    updateRow("shots", source.unassignedShot, { stringId: source.shotString.id }),
+  );
+  await importBytes(target, await exportBytes(source));
+  expect(listVelocities(target.store, null)).toEqual([1050]);
+});
+
+test("a corrupt photo file is left out of an archive, which imports with a count of missing photos", async () => {
+  const [source, target] = [createFilledAccount(), createAccount()];
+  for (const fileRef of source.photos.keys()) source.photos.set(fileRef, new Uint8Array());
+  expect(await exportArchive(source, () => {})).toMatchObject({ photoCount: 0, omittedPhotoCount: 1 });
+  const bytes = await exportBytes(source);
+  expect((await previewBytes(source, bytes)).missingPhotoCount).toBe(0);
+  expect((await previewBytes(target, bytes)).missingPhotoCount).toBe(1);
+  expect(await importBytes(target, bytes)).toBe(11);
+});
+
 test("adds no new descendant under a deleted trip", async () => {
   const [source, target] = [createFilledAccount(), createAccount()];
   await importBytes(target, await exportBytes(source));

@@ -7,6 +7,7 @@ import {
 } from "@cloverleaf/core/archive";
 import { runInTimeSlices, type SlicedTask, type SliceOptions } from "@cloverleaf/core/scheduling";
 import { PARENT_REFERENCES, TABLE_NAMES, type PartitionedTableName } from "@cloverleaf/core/schema";
+import { hasJpegSignature } from "../api/jpeg-signature";
 import type { MediaService } from "../media";
 import type { LogbookReader, LogbookStore } from "../store";
 import { isPartitionedTable } from "../store/row-relations";
@@ -44,7 +45,10 @@ export const exportArchive = async (
   { hasPhotos = true, ...options }: SliceOptions & { hasPhotos?: boolean } = {},
 ): Promise<ExportSummary> => {
   const rowSets = await runInTimeSlices(takeSnapshot(store), { signal: options.signal });
-  const readPhoto = async (fileRef: string): Promise<Uint8Array | null> =>
-    hasPhotos ? media.readImage(fileRef) : null;
+  const readPhoto = async (fileRef: string): Promise<Uint8Array | null> => {
+    const bytes = hasPhotos ? await media.readImage(fileRef) : null;
+    // An import refuses the whole archive for one file that is not a JPEG.
+    return bytes && hasJpegSignature(bytes) ? bytes : null;
+  };
   return writeArchive({ exportedAt: Date.now(), rowSets, readPhoto }, writeChunk, options);
 };

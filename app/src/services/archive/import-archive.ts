@@ -8,13 +8,18 @@ import {
   type VerifiedArchive,
 } from "@cloverleaf/core/archive";
 import type { SlicedTask, SliceOptions } from "@cloverleaf/core/scheduling";
-import type { ListedTableName, Row, TableName } from "@cloverleaf/core/schema";
+import type { Row, TableName } from "@cloverleaf/core/schema";
 import { hasJpegSignature } from "../api/jpeg-signature";
 import type { MediaService } from "../media";
 import type { LogbookReader, LogbookStore, Transaction } from "../store";
 import { createRowClassifier, type RowOutcome } from "./merge-rows";
 
-export type ArchivePreview = { archive: VerifiedArchive; rowCounts: Record<RowOutcome, number> };
+export type ArchivePreview = {
+  archive: VerifiedArchive;
+  rowCounts: Record<RowOutcome, number>;
+  /** The photo rows that the logbook lacks and whose files the archive lacks too. */
+  missingPhotoCount: number;
+};
 
 /** Verifies the whole archive and compares it with `logbook`, changing nothing. Rejects with `ArchiveError`. */
 export const previewArchive = async (
@@ -24,12 +29,21 @@ export const previewArchive = async (
 ): Promise<ArchivePreview> => {
   const rowCounts = { added: 0, updated: 0, kept: 0, deleted: 0 };
   const classifyRow = createRowClassifier(logbook);
+  const requiredFileRefs: string[] = [];
   const archive = await verifyArchive(source, {
     ...options,
     isValidPhoto: hasJpegSignature,
-    onRowSet: (rowSet) => rowSet.rows.forEach((row) => rowCounts[classifyRow(rowSet, row)]++),
+    onRowSet: (rowSet) => {
+      const fileRefs = listFileRefs(rowSet);
+      rowSet.rows.forEach((row, index) => {
+        const outcome = classifyRow(rowSet, row);
+        rowCounts[outcome]++;
+        if (fileRefs[index] && (outcome === "added" || outcome === "deleted")) requiredFileRefs.push(fileRefs[index]);
+      });
+    },
   });
-  return { archive, rowCounts };
+  const missingPhotoCount = requiredFileRefs.filter((fileRef) => !archive.fileRefs.has(fileRef)).length;
+  return { archive, rowCounts, missingPhotoCount };
 };
 
 /**
@@ -60,10 +74,7 @@ export const importArchive = async (
       yield;
       const outcome = classifyRow(rowSet, row);
       if (outcome === "kept" || (outcome === "deleted" && !restoresDeletedRows)) continue;
-      // A restored row keeps the content that it last had here, which may be newer than the archive's.
-      if (outcome === "deleted" && store.isDeleted(rowSet.table as ListedTableName, row.id))
-        transaction.insertRow(rowSet.table, {}, row.id);
-      else transaction.importRow(rowSet.table, row as Row<TableName>, rowSet.isArchived);
+      transaction.importRow(rowSet.table, row as Row<TableName>, rowSet.isArchived);
       rowCount++;
     }
     return rowCount;

@@ -1,5 +1,5 @@
 import type { ArchiveRow, RowSet } from "@cloverleaf/core/archive";
-import { PARENT_REFERENCES, type ListedTableName, type ParentReference, type TableName } from "@cloverleaf/core/schema";
+import { PARENT_REFERENCES, type ParentReference, type TableName } from "@cloverleaf/core/schema";
 import isDeepEqual from "fast-deep-equal";
 import type { LogbookReader } from "../store";
 
@@ -9,10 +9,6 @@ export type RowClassifier = (rowSet: RowSet, row: ArchiveRow) => RowOutcome;
 
 const REFERENCES: Partial<Record<TableName, readonly ParentReference[]>> = PARENT_REFERENCES;
 
-/** Shots and impacts are looked up by id too, because a row may have moved to another parent since the export. */
-const getStoredRow = (logbook: LogbookReader, table: TableName, rowId: string): ArchiveRow | undefined =>
-  logbook.getRow(table as ListedTableName, rowId);
-
 /** The returned function must see parents before their children. */
 export const createRowClassifier = (logbook: LogbookReader): RowClassifier => {
   const deletedIds = new Set<string>();
@@ -21,18 +17,20 @@ export const createRowClassifier = (logbook: LogbookReader): RowClassifier => {
     const reference = REFERENCES[table]?.find(({ field }) => row[field] != null);
     if (!reference) return false;
     const parentId = row[reference.field] as string;
-    return deletedIds.has(parentId) || logbook.isDeleted(reference.table as ListedTableName, parentId);
+    return deletedIds.has(parentId) || logbook.isDeleted(reference.table, parentId);
   };
 
   return ({ table, isArchived }, row) => {
-    const storedRow = getStoredRow(logbook, table, row.id);
-    const isDeleted = logbook.isDeleted(table as ListedTableName, row.id);
-    if (!storedRow) {
-      if (!isDeleted && !hasDeletedParent(table, row)) return "added";
+    // Shots and impacts are looked up by id too, because a row may have moved to another parent since the export.
+    const storedRow = logbook.getRow(table, row.id);
+    const isDeleted = logbook.isDeleted(table, row.id);
+    const isNewer = !storedRow || row.updatedAt > storedRow.updatedAt;
+    if ((isDeleted && !isArchived) || (isNewer && hasDeletedParent(table, row))) {
       deletedIds.add(row.id);
       return "deleted";
     }
-    if (row.updatedAt <= storedRow.updatedAt) return isDeleted && !isArchived ? "deleted" : "kept";
+    if (!storedRow) return "added";
+    if (!isNewer) return "kept";
     const isSame = isDeleted === isArchived && isDeepEqual(row, { ...storedRow, updatedAt: row.updatedAt });
     return isSame ? "kept" : "updated";
   };

@@ -6,8 +6,8 @@ import type { Observable } from "../observable";
 /** Synchronous reads. Each result keeps its identity until its content changes. */
 export type LogbookReader = {
   /** Returns the visible row, or the archived row of a table in `ARCHIVED_TABLES`. */
-  getRow<Table extends ListedTableName>(table: Table, rowId: string | null | undefined): Row<Table> | undefined;
-  isDeleted(table: ListedTableName, rowId: string): boolean;
+  getRow<Table extends TableName>(table: Table, rowId: string | null | undefined): Row<Table> | undefined;
+  isDeleted(table: TableName, rowId: string): boolean;
   /** Returns the rows that are neither deleted nor under a deleted parent, in no particular order. */
   listRows<Table extends ListedTableName>(table: Table): readonly Row<Table>[];
   listArchivedRows<Table extends ListedTableName>(table: Table): readonly Row<Table>[];
@@ -23,7 +23,10 @@ export type Transaction = {
   insertRow<Table extends TableName>(table: Table, fields: RowFields<Table>, rowId?: string): Row<Table>;
   /** Merges `fields` into the latest version of `row`. A deleted row is restored, unless it is archived. */
   updateRow<Table extends TableName>(table: Table, row: Row<Table>, fields: Partial<RowFields<Table>>): Row<Table>;
-  /** Replaces the stored row with `row` and keeps its `updatedAt`, since a copy from another logbook is no edit. */
+  /**
+   * Makes the newer of `row` and its stored version, deleted or not, current. `updatedAt` is not set to the current
+   * time, since a copy from another logbook is no edit.
+   */
   importRow<Table extends TableName>(table: Table, row: Row<Table>, isArchived: boolean): void;
   /** Deletes `row` and its descendants. */
   deleteRow<Table extends TableName>(table: Table, row: Row<Table>): void;

@@ -119,8 +119,12 @@ export const createTransaction = (
   return {
     insertRow: insertRow as Transaction["insertRow"],
     updateRow: updateRow as Transaction["updateRow"],
-    importRow: (table, row, isArchived) =>
-      void writeRow(table, row.id, getLatest(table, row.id), row, isArchived, row.updatedAt),
+    importRow: (table, row, isArchived) => {
+      const latest = getLatest(table, row.id);
+      const isStoredNewer = latest !== undefined && latest.updatedAt > row.updatedAt;
+      if (isStoredNewer && (latest.op === "delete") === isArchived) return;
+      writeRow(table, row.id, latest, isStoredNewer ? latest.payload : row, isArchived, row.updatedAt);
+    },
     deleteRow: (table, row) => {
       const latest = getLatest(table, row.id);
       deleteTree(table, row.id, latest, latest?.payload ?? row);

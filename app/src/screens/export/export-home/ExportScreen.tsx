@@ -96,7 +96,7 @@ export const ExportScreen = (): ReactNode => {
         {summary && summary.omittedPhotoCount > 0 && (
           <Banner
             isWarning
-            message={`It lacks ${formatCount(summary.omittedPhotoCount, "photo")} that this phone could not download. Export again once your devices have synced.`}
+            message={`It lacks ${formatCount(summary.omittedPhotoCount, "photo")} that this phone could not read or download. Export again once your devices have synced.`}
           />
         )}
       </Section>
