@@ -13,6 +13,16 @@ test("keeps negative numbers numeric and marks formulas as text", () => {
   );
 });
 
+test.each([".308", "30-06", "22-250", "5,56", "0412", "12E3", "1:8", "1/2", "MAR24", "June 3"])(
+  "marks %j as text, which a spreadsheet would convert",
+  (text) => expect(Papa.parse(formatRow(["a", text]), { delimiter: "," }).data[1]).toEqual(["a", `'${text}`]),
+);
+
+test.each([".308 Win", "7.62x39", "H4350", "E3", "May", "2026-05-01", "2026-05-01 09:05:07"])(
+  "leaves %j unchanged",
+  (text) => expect(Papa.parse(formatRow(["a", text]), { delimiter: "," }).data[1]).toEqual(["a", text]),
+);
+
 test("uses semicolons with a decimal comma", () => {
   expect(formatRow([-823.5, "41,5 gr"], ",")).toBe("\uFEFFc0;c1\r\n-823,5;41,5 gr\r\n");
 });
