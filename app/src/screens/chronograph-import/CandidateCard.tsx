@@ -9,7 +9,7 @@ import {
 } from "@cloverleaf/core/units";
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
-import { AppText, Checkbox, Tag } from "../../components";
+import { AppText, Banner, Checkbox, Tag } from "../../components";
 import { useRow, useUnits } from "../../hooks";
 import type { ImportCandidate } from "../../services/chronograph-import";
 
@@ -59,6 +59,10 @@ export const CandidateCard = ({ candidate, isSelected, onChange, children }: Pro
       className={`gap-1 border-2 p-3 ${isSelected ? "border-foreground" : "border-surface"}`}
     >
       <Checkbox label={name} help={metadata} isChecked={isSelected} onChange={onChange} />
+      {candidate.isProbableDuplicate && (
+        <Banner isWarning message="Probably a copy: another string starts in the same second." />
+      )}
+      {candidate.isDateAssumed && <Banner message="The file has no clear date, so this is the trip's." />}
       {avgFps !== null && (
         <AppText>
           {joinMetadata([

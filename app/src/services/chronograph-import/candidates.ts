@@ -6,6 +6,8 @@ import type { LogbookReader } from "../store";
 /** A trip's screen and report draw all of its strings at once. */
 export const MAX_IMPORT_STRING_COUNT = 200;
 
+const BRANDS_WITH_SECONDS = new Set<ChronographFile["brand"]>(["Garmin Xero", "LabRadar"]);
+
 export type ImportSource = {
   id: string;
   /** Null for pasted text. */
@@ -21,10 +23,15 @@ export type ImportCandidate = ImportedShotString & {
   /** Identifies the candidate in the user's choices. Unlike `id`, it survives a change of unit. */
   key: string;
   source: ImportSource;
-  /** `YYYY-MM-DD`, or null without times. */
+  /** `YYYY-MM-DD`, or null when the file states no date. */
   date: string | null;
   /** The row of an earlier import. */
   existingString: Row<"shotStrings"> | undefined;
+  /**
+   * Another string starts in the same second. The fingerprint misses a session that was exported again in another unit,
+   * or with shots added or removed.
+   */
+  isProbableDuplicate: boolean;
 };
 
 const createCandidate = (
@@ -34,7 +41,7 @@ const createCandidate = (
   index: number,
 ): ImportCandidate => {
   const shotString = source.content.shotStrings[index]!;
-  const { fingerprint, startedAt } = shotString;
+  const { fingerprint, startedAt, isDateAssumed } = shotString;
   // Bare pasted numbers can recur on another day, so they identify a string only within its trip.
   const isTripScoped = source.fileName === null && source.content.brand === null && startedAt === null;
   const scopedId = startedAt === null ? deriveId(fingerprint, tripId) : fingerprint;
@@ -46,8 +53,9 @@ const createCandidate = (
     id: isTripScoped ? scopedId : fingerprint,
     key: `${source.id}/${index}`,
     source,
-    date: startedAt === null ? null : getCalendarDate(startedAt),
+    date: startedAt === null || isDateAssumed ? null : getCalendarDate(startedAt),
     existingString,
+    isProbableDuplicate: false,
   };
 };
 
@@ -64,12 +72,21 @@ export const listImportCandidates = (
     });
   }
   const getSortKey = ({ startedAt }: ImportCandidate): number => startedAt ?? Number.MAX_SAFE_INTEGER;
-  return [...candidates.values()].sort((first, second) => getSortKey(first) - getSortKey(second));
+  const startTimes = new Set(logbook.listRows("shotStrings").map(({ startedAt }) => startedAt));
+  return [...candidates.values()]
+    .sort((first, second) => getSortKey(first) - getSortKey(second))
+    .map((candidate) => {
+      const { startedAt, source } = candidate;
+      if (startedAt === null || !BRANDS_WITH_SECONDS.has(source.content.brand)) return candidate;
+      const isProbableDuplicate = startTimes.has(startedAt);
+      startTimes.add(startedAt);
+      return { ...candidate, isProbableDuplicate };
+    });
 };
 
 /**
  * Returns the candidates to import. `choices` holds the user's, by key. An export often spans many outings, so when some
- * strings date from `tripDate`, those of other days are left out by default.
+ * strings date from `tripDate`, those of other days are left out by default, as probable duplicates are.
  */
 export const selectCandidates = (
   candidates: readonly ImportCandidate[],
@@ -78,7 +95,7 @@ export const selectCandidates = (
 ): ImportCandidate[] => {
   const hasTripDate = candidates.some(({ date }) => date === tripDate);
   return candidates.filter(
-    ({ key, date, existingString }) =>
-      !existingString && (choices[key] ?? (!hasTripDate || date === null || date === tripDate)),
+    ({ key, date, existingString, isProbableDuplicate }) =>
+      !existingString && (choices[key] ?? (!isProbableDuplicate && (!hasTripDate || date === null || date === tripDate))),
   );
 };

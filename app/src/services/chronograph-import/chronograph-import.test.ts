@@ -53,6 +53,23 @@ test("imports the strings of the trip's date once, with their own times, failed 
   expect(await importSources(store, addTrip(store), sources)).toEqual([]);
 });
 
+test("a session exported again with another shot is selected only by the user's choice", async () => {
+  const store = createTestStore();
+  const trip = addTrip(store);
+  const text = "Shot ID;V0;Date;Time\n1;2850;2026-05-01;09:15:07\n2;2844;2026-05-01;09:15:30";
+  const sources = [createSource(text, "a.csv"), createSource(`${text}\n3;2861;2026-05-01;09:16:02`, "b.csv")];
+  expect(await importSources(store, trip, sources)).toHaveLength(1);
+  const candidates = listImportCandidates(store, trip.id, sources.slice(1));
+  expect(selectCandidates(candidates, trip.date)).toEqual([]);
+  expect(selectCandidates(candidates, trip.date, { [candidates[0].key]: true })).toEqual(candidates);
+});
+
+test("an assumed date does not deselect the strings of other days", async () => {
+  const store = createTestStore();
+  const sources = [createSource(TABLE, "a.csv"), createSource("Time,Velocity\n11:00:00,2800", "b.csv")];
+  expect(await importSources(store, addTrip(store, "2026-06-01"), sources)).toHaveLength(4);
+});
+
 test("a pasted list is a duplicate only within its trip, and a list file in any trip", async () => {
   const store = createTestStore();
   const [first, second, third] = [addTrip(store), addTrip(store), addTrip(store)];

@@ -17,6 +17,8 @@ export type ImportedShotString = {
   fingerprint: string;
   startedAt: number | null;
   endedAt: number | null;
+  /** The times are on `assumedDate`, because the file has no unambiguous date. */
+  isDateAssumed: boolean;
   shots: ImportedShot[];
 };
 

@@ -15,6 +15,7 @@ import {
 
 const parseContent = (content, options) =>
   parseChronographFile(typeof content === "string" ? encodeText(content) : content, "export.csv", options);
+const padRow = (row) => SHOTVIEW_ROWS[1].map((_, index) => row[index] ?? "");
 const getLocalTime = (text) => new Date(text).getTime();
 const listVelocities = ({ shotStrings }) => shotStrings.map(({ shots }) => shots.map((shot) => shot.velocityFps));
 
@@ -27,6 +28,16 @@ test.each([
   ["CSV", SHOTVIEW_CSV, "Bergara, 41,5 gr"],
   ["re-saved CSV", Papa.unparse(Papa.parse(SHOTVIEW_CSV).data), "Bergara, 41,5 gr"],
   ["CSV with semicolons", Papa.unparse(SHOTVIEW_ROWS, { delimiter: ";" }), "Bergara, 41,5 gr"],
+  [
+    "CSV with reversed columns",
+    Papa.unparse(SHOTVIEW_ROWS.map((row) => padRow(row).reverse())),
+    "Bergara, 41,5 gr",
+  ],
+  [
+    "CSV with an extra column",
+    Papa.unparse(SHOTVIEW_ROWS.map((row, index) => [...padRow(row), index > 0 ? "Lane 3" : ""])),
+    "Bergara, 41,5 gr",
+  ],
   ["XLSX", encodeWorkbook({ Sheet1: SHOTVIEW_ROWS }), "Bergara, 41,5 gr"],
   ["XLS", encodeWorkbook({ Sheet1: SHOTVIEW_ROWS }, "xls"), "Bergara, 41,5 gr"],
   ["FIT", encodeFitFile(GARMIN_SHOTS), "export"],
@@ -39,6 +50,7 @@ test.each([
         name,
         fingerprint: "56872da7-3fe6-5412-9f4a-c1f9405c7d07",
         shots: GARMIN_SHOTS,
+        isDateAssumed: false,
         startedAt: GARMIN_SHOTS[0].firedAt,
         endedAt: GARMIN_SHOTS[1].firedAt,
       },
@@ -87,9 +99,10 @@ test("a LabRadar report has month-first dates and null for a failed reading", ()
 test("an ambiguous date gives way to assumedDate", () => {
   const content = LABRADAR_CSV.replaceAll("03-04-2025", "03/04/2025");
   expect(parseContent(content).shotStrings[0].startedAt).toBeNull();
-  expect(parseContent(content, { assumedDate: "2025-04-03" }).shotStrings[0].startedAt).toBe(
-    getLocalTime("2025-04-03T09:15"),
-  );
+  expect(parseContent(content, { assumedDate: "2025-04-03" }).shotStrings[0]).toMatchObject({
+    startedAt: getLocalTime("2025-04-03T09:15"),
+    isDateAssumed: true,
+  });
 });
 
 test("a spreadsheet's numeric date and time cells are read", () => {

@@ -54,10 +54,11 @@ export const createShotString = (
     return { velocityFps: isValid ? Math.round(velocityFps * 100) / 100 : null, firedAt };
   });
   return {
-    name: (series.name?.trim() || defaultName).slice(0, MAX_NAME_LENGTH),
+    name: (series.name?.replace(/\s+/g, " ").trim() || defaultName).slice(0, MAX_NAME_LENGTH),
     fingerprint: computeFingerprint(series, velocitiesFps),
     startedAt,
     endedAt: firedAt,
+    isDateAssumed: startedAt !== null && !series.date && series.readings[0]!.timestamp === undefined,
     shots,
   };
 };

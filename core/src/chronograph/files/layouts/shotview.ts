@@ -5,6 +5,12 @@ import { matchColumns, readReadings, type TableLayout } from "../shot-table";
 /** An export has nine columns; a narrower table with the same labels is the user's own. */
 const MIN_COLUMN_COUNT = 6;
 
+/** A spreadsheet splits the iOS date at its comma into two cells, and keeps the quotes. */
+const findDateText = (cells: readonly string[]): string | undefined =>
+  [...cells, ...cells.slice(1).map((cell, index) => `${cells[index]} ${cell}`)]
+    .map((text) => text.replaceAll('"', ""))
+    .find((text) => parseSecondOfDay(text) !== null && parseDate(text));
+
 export const shotViewLayout: TableLayout = {
   matchHeader: (cells) => {
     const columns = matchColumns(cells, /^#$/, /^[^Δδ].*\W(?:fps|mps)\W$/i);
@@ -13,11 +19,7 @@ export const shotViewLayout: TableLayout = {
   findTruncation: ({ trailingRows }) => (trailingRows.length < 2 ? "the summary after the shots is missing" : null),
   readSeries: (table) => {
     // Summary labels are localised, so the date is the last value that holds both a date and a time.
-    // A spreadsheet splits the iOS date at its comma and keeps the quotes.
-    const dateText = table.trailingRows
-      .map(({ cells }) => cells.filter(Boolean).slice(1).join(" ").replaceAll('"', ""))
-      .filter((text) => parseSecondOfDay(text) !== null && parseDate(text))
-      .at(-1);
+    const dateText = table.trailingRows.flatMap(({ cells }) => findDateText(cells) ?? []).at(-1);
     return {
       brand: "Garmin Xero",
       name: table.leadingRows.at(-1)?.text,
