@@ -49,10 +49,13 @@ const createStringSheet: SheetFactory = (context) => {
 const getStockUnit = (logbook: LogbookReader, itemId: string): string =>
   logbook.getRow("components", itemId)?.kind === "powder" ? "gr" : "count";
 
-const createStockColumns = ({ logbook }: SheetContext): CsvColumn<{ id: string }>[] => [
-  { header: "Quantity on hand", getCell: ({ id }) => getInventory(logbook).get(id)?.quantity },
-  { header: "Quantities in", getCell: ({ id }) => getStockUnit(logbook, id) },
-];
+const createStockColumns = ({ logbook }: SheetContext): CsvColumn<{ id: string }>[] => {
+  const inventory = getInventory(logbook);
+  return [
+    { header: "Quantity on hand", getCell: ({ id }) => inventory.get(id)?.quantity },
+    { header: "Quantities in", getCell: ({ id }) => getStockUnit(logbook, id) },
+  ];
+};
 
 /** The keys are user-facing titles, and name the files. */
 export const SHEET_FACTORIES: Record<string, SheetFactory> = {
