@@ -15,7 +15,7 @@ import { insertEndedString } from "../support/seed-rows";
 test("statistics give rounds and cost by month, gun and ammo in the chosen currency", async ({ page, account }) => {
   const rifle = await account.insertRow("guns", { name: "Tikka", type: "rifle" });
   const pistol = await account.insertRow("guns", { name: "Shadow", type: "pistol" });
-  const ammoId = (await account.insertRow("ammo", { name: "Match", type: "rifle" })).id;
+  const ammoId = (await account.insertRow("ammo", { name: "Match", type: "rifle", lot: "A7" })).id;
   await account.insertRow("stockEntries", {
     itemId: ammoId,
     kind: "purchase",
@@ -46,7 +46,7 @@ test("statistics give rounds and cost by month, gun and ammo in the chosen curre
   await selectTab(page, "By gun");
   await expectValue(page, "Shadow", "100 rounds • No price");
   await selectTab(page, "By ammo");
-  await expectValue(page, "Match", "50 rounds • 75.00 CHF");
+  await expectValue(page, "Match, lot A7", "50 rounds • 75.00 CHF");
 
   await chooseOption(page, "Period", "2024");
   await expectValue(page, "Cost", "30.00 CHF");

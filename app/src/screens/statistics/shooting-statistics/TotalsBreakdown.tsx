@@ -17,6 +17,11 @@ const DIMENSIONS = ["By month", "By gun", "By ammo"] as const;
 type Dimension = (typeof DIMENSIONS)[number];
 type NamedTotal = { id: string; name: string; total: RoundTotal };
 
+const getAmmoName = (logbook: LogbookReader, ammoId: string | null): string => {
+  const { name = "No ammo", lot } = logbook.getRow("ammo", ammoId) ?? {};
+  return lot ? `${name}, lot ${lot}` : name;
+};
+
 /** Returns months newest first, and gear by descending `metric`. */
 const listNamedTotals = (
   logbook: LogbookReader,
@@ -32,7 +37,7 @@ const listNamedTotals = (
   const isByGun = dimension === "By gun";
   return Array.from(isByGun ? totals.byGunId : totals.byAmmoId, ([id, total]) => ({
     id: String(id),
-    name: logbook.getRow(isByGun ? "guns" : "ammo", id)?.name ?? (isByGun ? "No gun" : "No ammo"),
+    name: isByGun ? (logbook.getRow("guns", id)?.name ?? "No gun") : getAmmoName(logbook, id),
     total,
   })).sort((first, second) => second.total[metric] - first.total[metric]);
 };
