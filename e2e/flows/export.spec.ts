@@ -15,7 +15,7 @@ import {
 } from "../support";
 import { chooseFiles, receiveSharedFile } from "../support/files";
 
-/** Returns the live rows by id, without their write times, and the photos as the server holds them. */
+/** Returns the live rows by id and the photos as the server holds them. */
 const readServerContent = async (account) => {
   const { serverUrl, email, password } = account;
   const body = JSON.stringify({ email, password });
@@ -28,7 +28,7 @@ const readServerContent = async (account) => {
   const content = { rows: {}, photos: {} };
   for (const table of TABLE_NAMES) {
     for (const row of await account.listRows(table)) {
-      content.rows[row.id] = { ...row, table, updatedAt: 0 };
+      content.rows[row.id] = { ...row, table };
       if (!MEDIA_TABLES.includes(table)) continue;
       const photo = await fetch(`${serverUrl}/media/${row.fileRef}`, { headers });
       expect(photo.status).toBe(200);
