@@ -96,6 +96,7 @@ export const selectCandidates = (
   const hasTripDate = candidates.some(({ date }) => date === tripDate);
   return candidates.filter(
     ({ key, date, existingString, isProbableDuplicate }) =>
-      !existingString && (choices[key] ?? (!isProbableDuplicate && (!hasTripDate || date === null || date === tripDate))),
+      !existingString &&
+      (choices[key] ?? (!isProbableDuplicate && (!hasTripDate || date === null || date === tripDate))),
   );
 };

@@ -1,5 +1,7 @@
 export type CalendarDate = { year: number; month: number; day: number };
 
+export const SECONDS_PER_DAY = 86_400;
+
 /** Month names in English, German, French, Spanish, Italian, Portuguese, Dutch and the Scandinavian languages. */
 const MONTH_PATTERNS = [
   "jan|jän|ene|gen",
@@ -16,12 +18,14 @@ const MONTH_PATTERNS = [
   "d[eéi][cz]",
 ].map((prefixes) => new RegExp(`(?:^|[\\s-])(?:${prefixes})`, "i"));
 
-/** A spreadsheet's unformatted date: days since 30 December 1899. */
-const SERIAL_DATE_PATTERN = /^[3-6]\d{4}$/;
+/** A spreadsheet's unformatted date: days since 30 December 1899, with the time as a fraction. */
+const SERIAL_DATE_PATTERN = /^[3-6]\d{4}(?:[.,](\d+))?$/;
 const TIME_PATTERN = /(?:^|[\sT])([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?\s?m\.?)?$/i;
 
 /** Returns the seconds since midnight of the time that ends `text`, or null. */
 export const parseSecondOfDay = (text = ""): number | null => {
+  const fractionDigits = SERIAL_DATE_PATTERN.exec(text)?.[1];
+  if (fractionDigits) return Math.round(Number(`0.${fractionDigits}`) * SECONDS_PER_DAY);
   const match = TIME_PATTERN.exec(text);
   if (!match) return null;
   const dayPeriod = match[4]?.toLowerCase();
@@ -35,7 +39,7 @@ const createDate = (year: number, month: number, day: number): CalendarDate | nu
 /** Returns the date in `text`, or null if there is none or its day and month could be swapped, as in "01/02/2024". */
 export const parseDate = (text = "", isMonthFirst = false): CalendarDate | null => {
   if (SERIAL_DATE_PATTERN.test(text)) {
-    const date = new Date(1899, 11, 30 + Number(text));
+    const date = new Date(1899, 11, 30 + parseInt(text));
     return createDate(date.getFullYear(), date.getMonth() + 1, date.getDate());
   }
   const numericMatch = /^(\d{1,4})[-./](\d\d?)[-./](\d{1,4})(?!\d)/.exec(text);

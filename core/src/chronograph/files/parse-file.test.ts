@@ -28,11 +28,7 @@ test.each([
   ["CSV", SHOTVIEW_CSV, "Bergara, 41,5 gr"],
   ["re-saved CSV", Papa.unparse(Papa.parse(SHOTVIEW_CSV).data), "Bergara, 41,5 gr"],
   ["CSV with semicolons", Papa.unparse(SHOTVIEW_ROWS, { delimiter: ";" }), "Bergara, 41,5 gr"],
-  [
-    "CSV with reversed columns",
-    Papa.unparse(SHOTVIEW_ROWS.map((row) => padRow(row).reverse())),
-    "Bergara, 41,5 gr",
-  ],
+  ["CSV with reversed columns", Papa.unparse(SHOTVIEW_ROWS.map((row) => padRow(row).reverse())), "Bergara, 41,5 gr"],
   [
     "CSV with an extra column",
     Papa.unparse(SHOTVIEW_ROWS.map((row, index) => [...padRow(row), index > 0 ? "Lane 3" : ""])),
@@ -109,6 +105,11 @@ test("a spreadsheet's numeric date and time cells are read", () => {
   const cells = [1, 2850, { t: "n", v: 45720, z: "m/d/yy" }, { t: "n", v: 33_330 / 86_400, z: "h:mm" }];
   const { shotStrings } = parseContent(encodeWorkbook({ Sheet1: [["Shot ID", "V0", "Date", "Time"], cells] }));
   expect(shotStrings[0].shots).toEqual([{ velocityFps: 2850, firedAt: getLocalTime("2025-03-04T09:15:30") }]);
+});
+
+test("a serial number in the date column gives the date and the time", () => {
+  const { shotStrings } = parseContent("ShotNumber;V0;CreationDateTime\n1;2850;45720,385764");
+  expect(shotStrings[0].startedAt).toBe(getLocalTime("2025-03-04T09:15:30"));
 });
 
 test.each([

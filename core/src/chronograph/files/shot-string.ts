@@ -1,10 +1,9 @@
 import { deriveId, MAX_NAME_LENGTH, velocityFpsSchema } from "../../schema";
 import { convertFromUnit, UNITS } from "../../units";
 import type { ChronographFileOptions, ImportedShotString } from "./chronograph-file";
-import { parseDate, type CalendarDate } from "./dates";
+import { parseDate, SECONDS_PER_DAY, type CalendarDate } from "./dates";
 import type { Series } from "./readings";
 
-const SECONDS_PER_DAY = 86_400;
 /** Every time zone's offset is a multiple of this. */
 const TIME_ZONE_STEP_SECONDS = 900;
 const [MIN_VELOCITY_FPS, MAX_VELOCITY_FPS] = [velocityFpsSchema.minValue!, velocityFpsSchema.maxValue!];

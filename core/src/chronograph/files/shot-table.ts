@@ -90,12 +90,12 @@ export const splitTables = (rows: readonly TableRow[], layout: TableLayout, shee
 };
 
 /** Finds the time column by its content, since its label is localised. */
-const findTimeColumn = ({ shotRows }: ShotTable): number =>
-  Math.max(
-    ...shotRows
-      .slice(0, 2)
-      .map(({ cells }) => cells.findIndex((cell) => cell.includes(":") && parseSecondOfDay(cell) !== null)),
-  );
+const findTimeColumn = ({ header, shotRows }: ShotTable): number => {
+  const dateIndex = findColumn(header, DATE_LABEL_PATTERN);
+  const isTimeCell = (cell: string, index: number): boolean =>
+    (cell.includes(":") || index === dateIndex) && parseSecondOfDay(cell) !== null;
+  return Math.max(...shotRows.slice(0, 2).map(({ cells }) => cells.findIndex(isTimeCell)));
+};
 
 export const readReadings = (table: ShotTable): Reading[] => {
   const timeIndex = findTimeColumn(table);
