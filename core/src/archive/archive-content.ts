@@ -1,6 +1,14 @@
 import { strFromU8, strToU8 } from "fflate";
 import type { SlicedTask } from "../scheduling";
-import { ARCHIVED_TABLES, isTableName, MAX_CHANGE_BYTES, ROW_SCHEMAS, TABLE_NAMES, type TableName } from "../schema";
+import {
+  ARCHIVED_TABLES,
+  isTableName,
+  MAX_CHANGE_BYTES,
+  parseJson,
+  ROW_SCHEMAS,
+  TABLE_NAMES,
+  type TableName,
+} from "../schema";
 import {
   ARCHIVE_FORMAT_VERSION,
   MANIFEST_PATH,
@@ -14,14 +22,6 @@ import { createDamageError, createLaterReleaseError, ArchiveError } from "./erro
 export type ArchivePart = ArchiveManifest["parts"][number] & { table: TableName };
 
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
-
-const parseJson = (text: string): unknown => {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-};
 
 /** Returns the manifest with its parts ordered parents first. Throws `ArchiveError`. */
 export const parseManifest = (bytes: Uint8Array): Omit<ArchiveManifest, "parts"> & { parts: ArchivePart[] } => {

@@ -1,6 +1,7 @@
 export * from "./fields";
 export * from "./gear";
 export * from "./ids";
+export * from "./json";
 export * from "./load-profiles";
 export * from "./protocol";
 export * from "./reloading";

@@ -1,4 +1,4 @@
-import { mediaUploadResponseSchema } from "@cloverleaf/core/schema";
+import { mediaUploadResponseSchema, parseJson } from "@cloverleaf/core/schema";
 import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from "axios";
 import type { MediaApi } from "./api-result";
 import { classifyFailure, classifyResponse } from "./classify-response";
@@ -9,14 +9,6 @@ const getMediaPath = (mediaId: string): string => `/media/${encodeURIComponent(m
 /** The app makes JPEG files, but the server also stores the PNG and WebP files of other clients. */
 const hasImageType = ({ headers }: AxiosResponse): boolean =>
   /^image\/(jpeg|png|webp)$/.test(String(headers["content-type"]));
-
-const parseJsonBytes = (bytes: Uint8Array): unknown => {
-  try {
-    return JSON.parse(new TextDecoder().decode(bytes));
-  } catch {
-    return null;
-  }
-};
 
 export const createMediaApi = (httpClient: AxiosInstance, stallTimeoutMs: number, signal?: AbortSignal): MediaApi => {
   /** Returns null without a response. Only a stall times out, so a slow link still completes the transfer. */
@@ -66,7 +58,7 @@ export const createMediaApi = (httpClient: AxiosInstance, stallTimeoutMs: number
       const bytes = new Uint8Array(response.data);
       return response.status === 200 && (hasJpegSignature(bytes) || hasImageType(response))
         ? { kind: "ok", value: bytes }
-        : classifyFailure(response.status, parseJsonBytes(bytes));
+        : classifyFailure(response.status, parseJson(new TextDecoder().decode(bytes)));
     },
 
     hasMedia: async (mediaId) => {

@@ -1,3 +1,4 @@
+import { parseJson } from "@cloverleaf/core/schema";
 import type { z } from "zod";
 import type { KeyValueStorage } from "../platform";
 
@@ -5,10 +6,5 @@ import type { KeyValueStorage } from "../platform";
 export type DeviceStorage = Pick<KeyValueStorage, "getString" | "set" | "remove">;
 
 /** Returns the JSON value under `key`, or null if it is missing or fails `schema`. */
-export const readStoredValue = <Value>(storage: DeviceStorage, key: string, schema: z.ZodType<Value>): Value | null => {
-  try {
-    return schema.parse(JSON.parse(storage.getString(key) ?? ""));
-  } catch {
-    return null;
-  }
-};
+export const readStoredValue = <Value>(storage: DeviceStorage, key: string, schema: z.ZodType<Value>): Value | null =>
+  schema.safeParse(parseJson(storage.getString(key))).data ?? null;

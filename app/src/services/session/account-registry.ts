@@ -1,4 +1,4 @@
-import { deriveId, idSchema, userSchema } from "@cloverleaf/core/schema";
+import { deriveId, idSchema, parseJson, userSchema } from "@cloverleaf/core/schema";
 import { z } from "zod";
 import type { KeyValueStorage } from "../platform/storage";
 import type { Account } from "./session";
@@ -32,14 +32,9 @@ export const isSameAccount = (first: Account, second: Account): boolean =>
   first.serverUrl === second.serverUrl && first.user.id === second.user.id;
 
 export const createAccountRegistry = (storage: KeyValueStorage): AccountRegistry => {
-  const readAccount = (key: string): RegisteredAccount | undefined => {
-    try {
-      return registeredAccountSchema.parse(JSON.parse(storage.getString(key) ?? ""));
-    } catch {
-      // The next sign-in derives the same id and writes the entry again.
-      return undefined;
-    }
-  };
+  /** An unreadable entry counts as absent: the next sign-in derives the same id and writes it again. */
+  const readAccount = (key: string): RegisteredAccount | undefined =>
+    registeredAccountSchema.safeParse(parseJson(storage.getString(key))).data;
   const readReferencedAccount = (key: string) => readAccount(ACCOUNT_KEY_PREFIX + (storage.getString(key) ?? ""));
   const listAccounts = () =>
     storage.getAllKeys().flatMap((key) => (key.startsWith(ACCOUNT_KEY_PREFIX) ? (readAccount(key) ?? []) : []));

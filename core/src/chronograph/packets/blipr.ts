@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { parseJson } from "../../schema";
 import { decodeText } from "../text";
 
 export type BliprShot = { bootId: string; shotNumber: number; velocityFps: number | null; isSimulated: boolean };
@@ -23,13 +24,8 @@ const statusSchema = z
   .object({ b: z.string().min(1), shots: z.int().min(0) })
   .transform(({ b, shots }) => ({ bootId: b, lastShotNumber: shots }));
 
-const decodeJson = <Value>(schema: z.ZodType<Value>, bytes: Uint8Array): Value | null => {
-  try {
-    return schema.parse(JSON.parse(decodeText(bytes)));
-  } catch {
-    return null;
-  }
-};
+const decodeJson = <Value>(schema: z.ZodType<Value>, bytes: Uint8Array): Value | null =>
+  schema.safeParse(parseJson(decodeText(bytes))).data ?? null;
 
 export const decodeBliprShot = (bytes: Uint8Array): BliprShot | null => decodeJson(shotSchema, bytes);
 
