@@ -1,5 +1,6 @@
 import type { HapticPattern } from "@cloverleaf/app/services/platform";
 import type { BluetoothControls } from "../bluetooth";
+import { SERVER_PORT } from "../ports";
 
 /** State of the stand-ins, which a flow or the console reads and assigns through `window.cloverleafDev`. */
 export interface DevelopmentControls {
@@ -23,7 +24,7 @@ declare global {
 /** Publishes the controls. Values that an init script assigned to `window.cloverleafDev` override the defaults. */
 export const installControls = (): DevelopmentControls => {
   const defaults = {
-    demoServerUrl: "http://127.0.0.1:4000",
+    demoServerUrl: `http://127.0.0.1:${SERVER_PORT}`,
     pressureHpa: 990,
     biometrics: "unavailable",
     hapticPatterns: [],

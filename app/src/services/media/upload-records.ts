@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from "../platform/storage";
+import { getOrInsert } from "../store/maps";
 
 const KEY_PREFIX = "media/uploaded/";
 const REQUEUED = "requeued";
@@ -26,11 +27,8 @@ const parseState = (text: string | undefined): UploadState =>
 export const createUploadRecords = (storage: KeyValueStorage): UploadRecords => {
   const cachedStates = new Map<string, UploadState>();
   return {
-    getState: (fileRef) => {
-      const state = cachedStates.get(fileRef) ?? parseState(storage.getString(KEY_PREFIX + fileRef));
-      cachedStates.set(fileRef, state);
-      return state;
-    },
+    getState: (fileRef) =>
+      getOrInsert(cachedStates, fileRef, () => parseState(storage.getString(KEY_PREFIX + fileRef))),
     setState: (fileRef, state) => {
       if (state === "new") storage.remove(KEY_PREFIX + fileRef);
       else storage.set(KEY_PREFIX + fileRef, String(state));
