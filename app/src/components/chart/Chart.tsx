@@ -8,6 +8,7 @@ import { AppText } from "../app-text/AppText";
 import { HelpText } from "../app-text/HelpText";
 import { findSmallestGap, layOutAxis, type ChartAxis, type ChartSeries } from "./chart-geometry";
 import { ChartLegend } from "./ChartLegend";
+import { ChartTickLabels } from "./ChartTickLabels";
 import { placeSeriesLabels } from "./series-labels";
 import { SeriesPath } from "./SeriesPath";
 
@@ -129,30 +130,7 @@ export const Chart = ({
               fill="none"
               stroke={colors.textSecondary}
             />
-            {y.ticks.map((tick) => (
-              <Text
-                key={tick.value}
-                {...font}
-                x={left - 6}
-                y={y.scale(tick.value) + 0.3 * fontSize}
-                textAnchor="end"
-                fill={colors.textSecondary}
-              >
-                {tick.text}
-              </Text>
-            ))}
-            {x.ticks.map((tick) => (
-              <Text
-                key={tick.value}
-                {...font}
-                x={x.scale(tick.value)}
-                y={height - 4}
-                textAnchor="middle"
-                fill={colors.textSecondary}
-              >
-                {tick.text}
-              </Text>
-            ))}
+            <ChartTickLabels x={x} y={y} plotLeft={left} chartHeight={height} font={font} />
             <G clipPath={`url(#${clipId})`}>
               {series.map((entry, index) => (
                 <SeriesPath
