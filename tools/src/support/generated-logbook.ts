@@ -1,5 +1,5 @@
-import { type Change, deriveId, type RowFields, type TableName } from "@cloverleaf/core/schema";
-import { randomInt, randomLcg, randomNormal } from "d3-random";
+import { type Change, deriveId } from "@cloverleaf/core/schema";
+import { createList, createRowGenerator, type RowGenerator } from "./row-generator";
 
 /** Each trip has 5 strings of 10 shots, so these sizes hold 10,000 and 100,000 shots. */
 export const TRIP_COUNTS = { usual: 200, large: 2_000 } as const;
@@ -10,44 +10,6 @@ const FIRST_TRIP_TIME = Date.UTC(2016, 0, 1, 9);
 const TEN_YEARS_MS = 3_652 * 86_400_000;
 const CALIBERS = ["6.5 Creedmoor", ".308 Winchester", ".223 Remington", "6mm Dasher"];
 const COMPONENT_KINDS = ["powder", "primer", "brass", "bullet"] as const;
-
-const createList = <Item>(length: number, createItem: (index: number) => Item): Item[] =>
-  Array.from({ length }, (_, index) => createItem(index));
-
-const createGenerator = (seed: number) => {
-  const drawUniform = randomLcg(seed);
-  const drawStandardNormal = randomNormal.source(drawUniform)();
-  const drawWord = randomInt.source(drawUniform)(2 ** 32);
-  const drawId = (): string =>
-    createList(4, () => drawWord().toString(16).padStart(8, "0"))
-      .join("")
-      .replace(/(.{8})(.{4}).(.{3}).(.{3})/, "$1-$2-4$3-8$4-");
-  const changes: Change[] = [];
-  return {
-    changes,
-    drawId,
-    drawNormal: (mean: number, deviation: number): number =>
-      Math.round((mean + deviation * drawStandardNormal()) * 1e4) / 1e4,
-    pickItem: <Item>(items: readonly Item[]): Item => items[Math.floor(drawUniform() * items.length)]!,
-    addRow: <Table extends TableName>(table: Table, fields: RowFields<Table>, rowId = drawId()): string => {
-      const updatedAt = FIRST_TRIP_TIME + changes.length;
-      const payload = { ...fields, id: rowId, updatedAt };
-      changes.push({
-        id: drawId(),
-        deviceId: "0123456789ab",
-        table,
-        rowId,
-        op: "insert",
-        payload,
-        updatedAt,
-        baseChangeId: null,
-      });
-      return rowId;
-    },
-  };
-};
-
-type RowGenerator = ReturnType<typeof createGenerator>;
 
 /** Adds a gun with its accessories, a recipe with its components, and a range. */
 const addGear = ({ addRow, drawId, pickItem }: RowGenerator, index: number) => {
@@ -175,7 +137,7 @@ const addTrip = (generator: RowGenerator, gear: ReturnType<typeof addGear>, trip
 
 /** Returns ten years of rows in every table, parents first. The result depends only on `size` and `seed`. */
 export const generateLogbook = (size: LogbookSize, seed = 1): Change[] => {
-  const generator = createGenerator(seed);
+  const generator = createRowGenerator(seed, FIRST_TRIP_TIME);
   const tripCount = TRIP_COUNTS[size];
   const gearSets = createList(tripCount / 20, (index) => addGear(generator, index));
   createList(tripCount, (index) =>
