@@ -1,16 +1,8 @@
-import { isTableName, type Change, type Row, type TableName, type Weather } from "@cloverleaf/core/schema";
-import {
-  formatCalendarDate,
-  formatDateTime,
-  formatWeather,
-  MISSING_VALUE_TEXT,
-  type Quantity,
-  type UnitFormatter,
-} from "@cloverleaf/core/units";
+import { isTableName, type Change, type Row, type TableName } from "@cloverleaf/core/schema";
+import type { UnitFormatter } from "@cloverleaf/core/units";
 import type { LogbookReader } from "../../../services/store";
 import type { SyncNotice, SyncStatus } from "../../../services/sync";
-
-type Fields = Change["payload"];
+import { formatField, formatFieldLabel, getRowName, type Fields } from "./field-text";
 
 const TABLE_NOUNS: Record<TableName, string> = {
   guns: "Gun",
@@ -36,68 +28,6 @@ const TABLE_NOUNS: Record<TableName, string> = {
   gunCleanings: "Cleaning",
   barrelChanges: "Barrel",
 };
-const NAMED_TABLES = [
-  "guns",
-  "optics",
-  "ammo",
-  "suppressors",
-  "ranges",
-  "components",
-  "recipes",
-  "ladderTests",
-  "trips",
-  "shotStrings",
-  "targetPhotos",
-] as const;
-const IDENTIFYING_FIELDS = [
-  "name",
-  "title",
-  "date",
-  "velocityFps",
-  "tripId",
-  "photoId",
-  "ladderTestId",
-  "stringId",
-  "itemId",
-  "gunId",
-  "startedAt",
-  "firedAt",
-];
-const UNKNOWN_RECORD_TEXT = "another record";
-const QUANTITIES_BY_SUFFIX: Record<string, Quantity> = {
-  Fps: "velocity",
-  Yd: "distance",
-  In: "fineLength",
-  Gr: "weight",
-};
-const SUFFIX_PATTERN = /(Fps|Yd|In|Gr|Id|At)$/;
-
-const getRowName = (fields: Fields, logbook: LogbookReader, units: UnitFormatter): string | undefined => {
-  for (const field of IDENTIFYING_FIELDS.filter((name) => fields[name] != null)) {
-    const text = formatField(field, fields[field], logbook, units);
-    if (text !== UNKNOWN_RECORD_TEXT) return text;
-  }
-  return undefined;
-};
-
-/** A field's name ends in its stored unit or kind, which selects the format. */
-const formatField = (field: string, value: unknown, logbook: LogbookReader, units: UnitFormatter): string => {
-  const suffix = SUFFIX_PATTERN.exec(field)?.[0] ?? "";
-  const quantity = QUANTITIES_BY_SUFFIX[suffix];
-  if (value == null) return MISSING_VALUE_TEXT;
-  if (field === "weather") return formatWeather(value as Weather, units) || MISSING_VALUE_TEXT;
-  if (typeof value === "object") return "set";
-  if (typeof value === "boolean") return value ? "yes" : "no";
-  if (typeof value === "number") {
-    if (suffix === "At") return formatDateTime(value);
-    return quantity ? units.formatQuantity(quantity, value) : units.formatTrimmedNumber(value, 4);
-  }
-  if (field === "date") return formatCalendarDate(String(value));
-  if (suffix !== "Id") return String(value);
-  const row = NAMED_TABLES.map((table) => logbook.getRow(table, String(value))).find(Boolean);
-  return (row && getRowName(row, logbook, units)) ?? UNKNOWN_RECORD_TEXT;
-};
-
 const findCurrentRow = ({ table, rowId, payload }: Change, logbook: LogbookReader): Fields | undefined => {
   if (!isTableName(table)) return undefined;
   if (table !== "shots" && table !== "impacts")
@@ -134,7 +64,7 @@ export const describeNotice = (notice: SyncNotice, logbook: LogbookReader, units
     explanation: explainNotice(notice, !currentRow),
     differences: Object.keys(comparedFields)
       .map((field) => ({
-        label: field.replace(SUFFIX_PATTERN, "").replace(/[A-Z]/g, " $&").toLowerCase(),
+        label: formatFieldLabel(field),
         currentText: formatField(field, currentRow?.[field], logbook, units),
         otherText: formatField(field, payload[field], logbook, units),
       }))
