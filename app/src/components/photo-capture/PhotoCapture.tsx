@@ -1,6 +1,7 @@
+import type { Row } from "@cloverleaf/core/schema";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { useServices } from "../../hooks";
+import { useServices, useSession } from "../../hooks";
 import { MediaError } from "../../services/media";
 import { PHOTO_LIMITS, type CameraHandle, type JpegPhoto, type PhotoService } from "../../services/platform";
 import { AppText } from "../app-text/AppText";
@@ -24,11 +25,15 @@ const CAMERA_PROBLEMS = {
   failed: { title: "No camera", message: "The camera did not start. Choose a photo from the library." },
 };
 
-type Props = { hint?: string; onPhoto(photo: JpegPhoto): Promise<void> };
+export type PhotoFields = Pick<Row<"targetPhotos">, "fileRef" | "widthPx" | "heightPx" | "takenAt">;
+
+/** `onPhoto` receives the fields for a row, once the file is stored. */
+type Props = { hint?: string; onPhoto(fields: PhotoFields): void };
 
 export const PhotoCapture = ({ hint, onPhoto }: Props): ReactNode => {
   useScanlineSuppression();
   const { photos } = useServices();
+  const { media } = useSession();
   const camera = useRef<CameraHandle>(null);
   const [cameraState, setCameraState] = useState<"requesting" | "granted" | "ready" | "denied" | "failed">(
     "requesting",
@@ -40,12 +45,15 @@ export const PhotoCapture = ({ hint, onPhoto }: Props): ReactNode => {
 
   useEffect(() => void photos.requestCameraPermission().then(setCameraState, () => setCameraState("failed")), [photos]);
 
+  const storePhoto = async ({ bytes, width, height }: JpegPhoto): Promise<void> =>
+    onPhoto({ fileRef: await media.addImage(bytes), widthPx: width, heightPx: height, takenAt: Date.now() });
+
   const acquirePhoto = async (getResult: PhotoService["pickPhoto"]): Promise<void> => {
     setIsBusy(true);
     setErrorMessage(null);
     try {
       const result = await getResult();
-      if (result.kind === "ok") await onPhoto(result.photo);
+      if (result.kind === "ok") await storePhoto(result.photo);
       else if (result.kind !== "cancelled") setErrorMessage(REFUSAL_MESSAGES[result.kind]);
     } catch (error) {
       setErrorMessage(error instanceof MediaError ? error.message : "The camera could not take the photo. Try again.");

@@ -1,26 +1,19 @@
 import { useState, type ReactNode } from "react";
-import { Button, PhotoCapture, ScreenModal } from "../../../components";
-import { useAppNavigation, useCommit, useSession } from "../../../hooks";
-import type { JpegPhoto } from "../../../services/platform";
+import { Button, PhotoCapture, ScreenModal, type PhotoFields } from "../../../components";
+import { useAppNavigation, useCommit } from "../../../hooks";
 
 type Props = { tripId: string };
 
 /** Saves a photo to the trip at once, so that it can be measured later, and opens its analysis. */
 export const AddPhotoButton = ({ tripId }: Props): ReactNode => {
   const navigation = useAppNavigation();
-  const { media } = useSession();
   const commit = useCommit();
   const [isOpen, setIsOpen] = useState(false);
 
-  const savePhoto = async ({ bytes, width, height }: JpegPhoto): Promise<void> => {
-    const fields = {
-      tripId,
-      fileRef: await media.addImage(bytes),
-      widthPx: width,
-      heightPx: height,
-      takenAt: Date.now(),
-    };
-    const photo = commit("Add target photo", (transaction) => transaction.insertRow("targetPhotos", fields))?.result;
+  const savePhoto = (fields: PhotoFields): void => {
+    const photo = commit("Add target photo", (transaction) =>
+      transaction.insertRow("targetPhotos", { tripId, ...fields }),
+    )?.result;
     if (!photo) return;
     setIsOpen(false);
     navigation.navigate("TargetAnalysis", { photoId: photo.id });
