@@ -1,4 +1,5 @@
 export * from "./app-text/AppText";
+export * from "./app-text/ErrorText";
 export * from "./app-text/HelpText";
 export * from "./artwork/Artwork";
 export * from "./banner/Banner";

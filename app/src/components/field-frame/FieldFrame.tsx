@@ -1,6 +1,7 @@
 import { createContext, use, useEffect, useRef, type PropsWithChildren, type ReactNode } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { AppText } from "../app-text/AppText";
+import { ErrorText } from "../app-text/ErrorText";
 import { HelpText } from "../app-text/HelpText";
 import { SectionExpansionContext } from "../section/CollapsibleSection";
 
@@ -40,11 +41,7 @@ export const FieldFrame = ({
         {isRequired ? `${label} *` : label}
       </AppText>
       {children}
-      {error ? (
-        <AppText role="alert" tone="inverse" className="bg-foreground px-2 py-1">
-          {error}
-        </AppText>
-      ) : null}
+      {error ? <ErrorText>{error}</ErrorText> : null}
       {help ? <HelpText>{help}</HelpText> : null}
     </View>
   );

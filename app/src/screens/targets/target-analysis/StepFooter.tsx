@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
-import { AppText, Button, DangerZone, IconButton } from "../../../components";
+import { Button, DangerZone, ErrorText, IconButton } from "../../../components";
 import { GroupsPanel } from "./GroupsPanel";
 import { HolesPanel } from "./HolesPanel";
 import { ResultPanel } from "./ResultPanel";
@@ -41,11 +41,7 @@ export const StepFooter = ({ editor }: Props): ReactNode => {
             )}
           </View>
         </ScrollView>
-        {scaleError !== null && (
-          <AppText role="alert" aria-live="assertive" tone="inverse" className="bg-foreground px-2 py-1">
-            {scaleError}
-          </AppText>
-        )}
+        {scaleError !== null && <ErrorText aria-live="assertive">{scaleError}</ErrorText>}
       </View>
       <View className="flex-row gap-2">
         <IconButton hasBorder icon="undo" label="Undo edit" isDisabled={!editor.canUndo} onPress={editor.undoEdit} />

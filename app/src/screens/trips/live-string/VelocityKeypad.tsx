@@ -2,7 +2,7 @@ import { velocityFpsSchema } from "@cloverleaf/core/schema";
 import { parseNumber } from "@cloverleaf/core/units";
 import { memo, useCallback, useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { AppText, Icon, PromptInput } from "../../../components";
+import { AppText, ErrorText, Icon, PromptInput } from "../../../components";
 import { useLogbookQuery, useUnits } from "../../../hooks";
 import { findTypedShotIndex } from "../../../services/recording";
 import { getFieldRules } from "../../../validation/field-rules";
@@ -99,11 +99,7 @@ export const VelocityKeypad = memo(({ stringId, onAddShot, onDraftChange }: Prop
 
   return (
     <View className="gap-1">
-      {error && (
-        <AppText role="alert" aria-live="assertive" tone="inverse" className="bg-foreground px-2 py-1">
-          {error}
-        </AppText>
-      )}
+      {error !== undefined && <ErrorText aria-live="assertive">{error}</ErrorText>}
       <PromptInput
         label="Velocity"
         placeholder={placeholder}
