@@ -9,7 +9,7 @@ import {
 } from "@cloverleaf/core/units";
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
-import { AppText, Banner, Checkbox, Tag } from "../../components";
+import { AppText, Banner, Checkbox, HelpText, Tag } from "../../components";
 import { useRow, useUnits } from "../../hooks";
 import type { ImportCandidate } from "../../services/chronograph-import";
 
@@ -43,12 +43,12 @@ export const CandidateCard = ({ candidate, isSelected, onChange, children }: Pro
       <View role="group" aria-label={name} className="gap-1 border-2 border-surface p-3">
         <Tag label="Already imported" />
         <AppText tone="secondary">{name}</AppText>
-        <AppText size="help" tone="secondary">
+        <HelpText>
           {joinMetadata([
             formatCount(shotCount, "shot"),
             existingTrip && `in the trip of ${formatCalendarDate(existingTrip.date)}`,
           ])}
-        </AppText>
+        </HelpText>
       </View>
     );
   }
@@ -72,9 +72,7 @@ export const CandidateCard = ({ candidate, isSelected, onChange, children }: Pro
           ])}
         </AppText>
       )}
-      <AppText size="help" tone="secondary">
-        {velocityTexts.join(" ")}
-      </AppText>
+      <HelpText>{velocityTexts.join(" ")}</HelpText>
       {children}
     </View>
   );
