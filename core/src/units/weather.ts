@@ -4,15 +4,19 @@ import { joinMetadata } from "./text";
 
 export const DEGREES_PER_CLOCK_HOUR = 30;
 
-/** Returns the hour from 1 to 12 nearest to `windDirDeg`. */
-export const getClockHour = (windDirDeg: number): number => Math.round(windDirDeg / DEGREES_PER_CLOCK_HOUR) % 12 || 12;
+/** Returns "3 o'clock", or "4:30" between the hours. */
+export const formatClockDirection = (directionDeg: number): string => {
+  const minuteCount = Math.round((directionDeg / DEGREES_PER_CLOCK_HOUR) * 60);
+  const [hour, minute] = [Math.floor(minuteCount / 60) % 12 || 12, minuteCount % 60];
+  return minute === 0 ? `${hour} o'clock` : `${hour}:${String(minute).padStart(2, "0")}`;
+};
 
 /** Returns the known fields of `weather` on one line, or "" when there are none. */
 export const formatWeather = (weather: Weather | null | undefined, units: UnitFormatter): string => {
   const { tempF, pressureInHg, humidityPct, windMph, windDirDeg } = weather ?? {};
   const windParts = [
     windMph != null && units.formatQuantity("wind", windMph),
-    windDirDeg != null && `from ${getClockHour(windDirDeg)} o'clock`,
+    windDirDeg != null && `from ${formatClockDirection(windDirDeg)}`,
   ].filter(Boolean);
   return joinMetadata([
     tempF != null && units.formatQuantity("temperature", tempF),

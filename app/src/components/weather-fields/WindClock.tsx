@@ -1,4 +1,4 @@
-import { getClockHour, DEGREES_PER_CLOCK_HOUR } from "@cloverleaf/core/units";
+import { DEGREES_PER_CLOCK_HOUR, formatClockDirection } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { AppText } from "../app-text/AppText";
@@ -17,14 +17,10 @@ type Props = { windDirDeg: number | null | undefined; onChange(windDirDeg: numbe
 /** Enters the wind's origin on a clock face. Pressing the chosen hour clears it. */
 export const WindClock = ({ windDirDeg, onChange }: Props): ReactNode => {
   const [isOpen, setIsOpen] = useState(false);
-  const chosenHour = windDirDeg == null ? null : getClockHour(windDirDeg);
+  const directionText = windDirDeg == null ? undefined : formatClockDirection(windDirDeg);
   return (
     <FieldFrame label={LABEL}>
-      <PromptButton
-        label={LABEL}
-        text={chosenHour ? `${chosenHour} o'clock` : undefined}
-        onPress={() => setIsOpen(!isOpen)}
-      />
+      <PromptButton label={LABEL} text={directionText} onPress={() => setIsOpen(!isOpen)} />
       {isOpen && (
         <View
           role="radiogroup"
@@ -39,7 +35,7 @@ export const WindClock = ({ windDirDeg, onChange }: Props): ReactNode => {
           {HOURS.map((hour, index) => {
             const degrees = index * DEGREES_PER_CLOCK_HOUR;
             const radians = (degrees * Math.PI) / 180;
-            const isChecked = hour === chosenHour;
+            const isChecked = formatClockDirection(degrees) === directionText;
             return (
               <Pressable
                 key={hour}

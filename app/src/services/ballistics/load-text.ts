@@ -8,7 +8,7 @@ import {
 } from "@cloverleaf/core/ballistics";
 import {
   convertToUnit,
-  DEGREES_PER_CLOCK_HOUR,
+  formatClockDirection,
   formatWeather,
   joinMetadata,
   METERS_PER_FOOT,
@@ -57,13 +57,6 @@ export const formatIncline = ({ inclineDeg }: TrajectoryInputs, units: UnitForma
   inclineDeg
     ? `${units.formatTrimmedNumber(Math.abs(inclineDeg), 1)}° ${inclineDeg > 0 ? "uphill" : "downhill"}`
     : "level";
-
-/** Returns "3 o'clock", or "4:30" between the hours. */
-const formatClockDirection = (directionDeg: number): string => {
-  const minuteCount = Math.round((directionDeg / DEGREES_PER_CLOCK_HOUR) * 60);
-  const [hour, minute] = [Math.floor(minuteCount / 60) % 12 || 12, minuteCount % 60];
-  return minute === 0 ? `${hour} o'clock` : `${hour}:${String(minute).padStart(2, "0")}`;
-};
 
 export const formatWind = ({ windMph, windDirDeg }: TrajectoryInputs, units: UnitFormatter): string =>
   windMph ? `wind ${units.formatQuantity("wind", windMph)} from ${formatClockDirection(windDirDeg ?? 0)}` : "no wind";
