@@ -15,6 +15,7 @@ import {
 import { LoadGuard, LoadHeading } from "../parts";
 import { useNumberEntry } from "../useNumberEntry";
 import { PointBlankSummary } from "./PointBlankSummary";
+import { ZeroChoice } from "./ZeroChoice";
 import { ZeroPaths, type LabelledZero } from "./ZeroPaths";
 
 const TITLE = "Compare zeros";
@@ -67,6 +68,7 @@ const CompareZerosView = ({ load }: { load: SolvableLoad }): ReactNode => {
         {pointBlank?.failure && (
           <Banner isWarning message="This load has no point-blank zero for a target of that size." />
         )}
+        <ZeroChoice load={load} typedZerosYd={[...typedZerosYd]} pointBlankZeroYd={pointBlank?.value?.farZeroYd} />
       </View>
       {zeros.length > 0 ? (
         <ZeroPaths inputs={inputs} zeros={zeros} targetDiameterIn={targetDiameterIn} />

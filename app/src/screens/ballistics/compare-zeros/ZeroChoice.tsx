@@ -1,0 +1,41 @@
+import { convertFromUnit, convertToUnit } from "@cloverleaf/core/units";
+import type { ReactNode } from "react";
+import { RadioInput } from "../../../components";
+import { useCommit, useUnits } from "../../../hooks";
+import { formatExactDistance, saveLoadProfile, type SolvableLoad } from "../../../services/ballistics";
+
+type Props = { load: SolvableLoad; typedZerosYd: readonly number[]; pointBlankZeroYd: number | undefined };
+
+/** Saves one of the compared zeros to the load profile. */
+export const ZeroChoice = ({ load: { inputs, loadIds }, typedZerosYd, pointBlankZeroYd }: Props): ReactNode => {
+  const units = useUnits();
+  const commit = useCommit();
+  const unit = units.getUnit("distance");
+  const formatZero = (zeroYd: number): string => formatExactDistance(zeroYd, units);
+  const roundedZeroYd = pointBlankZeroYd && convertFromUnit(Math.round(convertToUnit(pointBlankZeroYd, unit)), unit);
+  // The zero in use is last, so that it replaces another with the same label.
+  const zerosYd = [...typedZerosYd, ...(roundedZeroYd ? [roundedZeroYd] : []), inputs.zeroYd];
+  const zerosByLabel = new Map(zerosYd.map((zeroYd) => [formatZero(zeroYd), zeroYd]));
+
+  const saveZero = (zeroYd: number): void => {
+    if (zeroYd === inputs.zeroYd) return;
+    // The offsets and the weather describe the previous zero.
+    const fields = { zeroYd, zeroOffsetXIn: null, zeroOffsetYIn: null, zeroWeather: null };
+    const offsetNote = inputs.zeroOffsetXIn || inputs.zeroOffsetYIn ? " The zero offsets were cleared." : "";
+    commit("Set zero", (transaction) => saveLoadProfile(transaction, loadIds, fields), {
+      undoMessage: `Holds now use a ${formatZero(zeroYd)} zero.${offsetNote}`,
+    });
+  };
+
+  return (
+    <RadioInput
+      label="Zero for this load"
+      help="Holds and cards follow it, so sight the gun in to match."
+      options={Array.from(zerosByLabel, ([label, value]) => ({ label, value })).sort(
+        (first, second) => first.value - second.value,
+      )}
+      value={inputs.zeroYd}
+      onChange={saveZero}
+    />
+  );
+};
