@@ -2,7 +2,7 @@ import type { ListedTableName, Row } from "@cloverleaf/core/schema";
 import { useState, type ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import { Keyboard, View } from "react-native";
-import { useFormRow } from "../../hooks";
+import { useFormRow, useSession, useStagedRows } from "../../hooks";
 import { IconButton } from "../button/IconButton";
 import { FieldFrame, type FieldFrameProps } from "../field-frame/FieldFrame";
 import type { CardContent } from "../list-card/ListCard";
@@ -33,6 +33,12 @@ export const RecordPicker = <Table extends ListedTableName, NewValues extends Fi
 }: RecordPickerProps<Table, NewValues>): ReactNode => {
   const [openView, setOpenView] = useState<"choices" | "editor" | null>(null);
   const selectedRow = useFormRow(form.table, value);
+  const { store } = useSession();
+  const stagedRows = useStagedRows(form.table);
+  const openChoices = (): void => {
+    const hasChoices = [...stagedRows, ...store.listRows(form.table)].some((row) => filterRow?.(row) ?? true);
+    setOpenView(hasChoices || selectedRow ? "choices" : "editor");
+  };
   const openEditor = (): void => {
     Keyboard.dismiss();
     setOpenView("editor");
@@ -45,11 +51,7 @@ export const RecordPicker = <Table extends ListedTableName, NewValues extends Fi
   return (
     <FieldFrame {...frameProps}>
       <View className="flex-row items-end gap-2">
-        <PromptButton
-          label={frameProps.label}
-          text={selectedRow && getRecordName(selectedRow)}
-          onPress={() => setOpenView("choices")}
-        />
+        <PromptButton label={frameProps.label} text={selectedRow && getRecordName(selectedRow)} onPress={openChoices} />
         <IconButton hasBorder icon="plus" label={`New ${form.noun}`} onPress={openEditor} />
       </View>
       {openView && (

@@ -22,6 +22,15 @@ const createLogbook = () => {
   return { store, write, insertRow, gun, trip, startString };
 };
 
+test("the first trip starts with the only gun, and with no ammo among several", () => {
+  const store = createTestStore();
+  const gun = store.commit("Test", (transaction) => {
+    for (const name of ["Match", "Practice"]) transaction.insertRow("ammo", { name, type: "rifle" });
+    return transaction.insertRow("guns", { name: "Rifle", type: "rifle" });
+  }).result;
+  expect(getNewTripFields(store)).toMatchObject({ gunId: gun.id, ammoId: null, rangeId: null });
+});
+
 test("ending a string adds its rounds to the gun, and deleting it subtracts them", () => {
   const { store, write, gun, startString } = createLogbook();
   const shotString = startString({ unmeasuredRoundCount: 10 });

@@ -16,18 +16,21 @@ export const listTripsNewestFirst = (logbook: LogbookReader): readonly Trip[] =>
   return sorted;
 };
 
-/** Returns today's trip with the latest trip's choices, except gear that was deleted since. */
+/** Returns today's trip with the latest trip's choices, except deleted gear. The first trip takes any only choice. */
 export const getNewTripFields = (logbook: LogbookReader): RowFields<"trips"> => {
   const [latestTrip] = listTripsNewestFirst(logbook);
-  const keepLiveId = (table: "ranges" | "guns" | "ammo", rowId: string | null | undefined): string | null =>
-    rowId && !logbook.isDeleted(table, rowId) ? rowId : null;
+  const suggestId = (table: "ranges" | "guns" | "ammo", rowId: string | null | undefined): string | null => {
+    if (latestTrip) return rowId && !logbook.isDeleted(table, rowId) ? rowId : null;
+    const rows = logbook.listRows(table);
+    return rows.length === 1 ? rows[0]!.id : null;
+  };
   return {
     date: getCalendarDate(Date.now()),
     createdAt: Date.now(),
     distanceYd: latestTrip?.distanceYd,
-    rangeId: keepLiveId("ranges", latestTrip?.rangeId),
-    gunId: keepLiveId("guns", latestTrip?.gunId),
-    ammoId: keepLiveId("ammo", latestTrip?.ammoId),
+    rangeId: suggestId("ranges", latestTrip?.rangeId),
+    gunId: suggestId("guns", latestTrip?.gunId),
+    ammoId: suggestId("ammo", latestTrip?.ammoId),
   };
 };
 

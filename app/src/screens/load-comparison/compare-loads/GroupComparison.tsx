@@ -1,6 +1,6 @@
 import { formatCount } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
-import { AppText, Banner, EmptyMessage, Section } from "../../../components";
+import { AppText, Banner, Section } from "../../../components";
 import { useLogbookQuery, useUnits } from "../../../hooks";
 import {
   describeRanking,
@@ -9,6 +9,7 @@ import {
   type FiredLoads,
 } from "../../../services/load-comparison";
 import { CompositePlots } from "./CompositePlots";
+import { EmptyComparison } from "./EmptyComparison";
 import { IntervalRanking } from "./IntervalRanking";
 
 export const GroupComparison = ({ loads, ambiguousGroupCount }: FiredLoads): ReactNode => {
@@ -39,7 +40,7 @@ export const GroupComparison = ({ loads, ambiguousGroupCount }: FiredLoads): Rea
         />
       )}
       {results.length === 0 ? (
-        <EmptyMessage title="No groups yet" message="Add a target photo to a trip and mark two or more holes." />
+        <EmptyComparison title="No groups yet" message="Add a target photo to a trip and mark two or more holes." />
       ) : (
         <>
           <Section title="Mean radius">

@@ -2,7 +2,7 @@ import { regressVelocityOnTemperature, type TemperatureObservation } from "@clov
 import { convertToUnit, formatCount } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { AppText, Banner, Chart, EmptyMessage, SelectInput, ValueRow, type ChartPoint } from "../../../components";
+import { AppText, Banner, Chart, SelectInput, ValueRow, type ChartPoint } from "../../../components";
 import { useLogbookQuery, useUnits } from "../../../hooks";
 import {
   describeRegression,
@@ -10,6 +10,7 @@ import {
   listTemperatureObservations,
   type FiredLoads,
 } from "../../../services/load-comparison";
+import { EmptyComparison } from "./EmptyComparison";
 
 const AXIS_MARGIN_F = 5;
 
@@ -27,7 +28,7 @@ export const TemperatureTrend = ({ loads }: FiredLoads): ReactNode => {
   const trend = trends.find(({ id }) => id === loadId) ?? trends[0];
   if (!trend)
     return (
-      <EmptyMessage
+      <EmptyComparison
         title="No temperatures yet"
         message="Enter the temperature on the trips where you record velocities."
       />

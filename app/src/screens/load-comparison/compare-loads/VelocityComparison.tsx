@@ -1,8 +1,9 @@
 import { formatCount } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
-import { AppText, Banner, EmptyMessage, Section } from "../../../components";
+import { AppText, Banner, Section } from "../../../components";
 import { useLogbookQuery, useUnits } from "../../../hooks";
 import { describeRanking, rankByVelocitySpread, type FiredLoads } from "../../../services/load-comparison";
+import { EmptyComparison } from "./EmptyComparison";
 import { IntervalRanking } from "./IntervalRanking";
 
 export const VelocityComparison = ({ loads }: FiredLoads): ReactNode => {
@@ -10,7 +11,10 @@ export const VelocityComparison = ({ loads }: FiredLoads): ReactNode => {
   const results = useLogbookQuery((logbook) => rankByVelocitySpread(logbook, loads), [loads]);
   if (results.length === 0)
     return (
-      <EmptyMessage title="No velocities yet" message="Record a string of two or more velocities, and name its ammo." />
+      <EmptyComparison
+        title="No velocities yet"
+        message="Record a string of two or more velocities, and name its ammo."
+      />
     );
 
   return (

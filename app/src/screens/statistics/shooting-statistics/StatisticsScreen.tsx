@@ -2,7 +2,7 @@ import { getCalendarDate } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { AppText, EmptyMessage, KeyNumber, RadioInput, Screen, SelectInput, ValueRow } from "../../../components";
-import { useLogbookQuery } from "../../../hooks";
+import { useLogbookQuery, type ScreenProps } from "../../../hooks";
 import {
   ALL_TIME,
   computeShootingTotals,
@@ -21,7 +21,7 @@ const METRIC_OPTIONS = [
   { value: "amount", label: "Cost" },
 ] as const;
 
-export const StatisticsScreen = (): ReactNode => {
+export const StatisticsScreen = ({ navigation }: ScreenProps<"Statistics">): ReactNode => {
   const formatCost = useCostFormatter();
   const [period, setPeriod] = useState(ALL_TIME);
   const [metric, setMetric] = useState<Metric>("roundCount");
@@ -44,7 +44,11 @@ export const StatisticsScreen = (): ReactNode => {
       />
       {overall.roundCount === 0 ? (
         period === ALL_TIME ? (
-          <EmptyMessage title="No rounds yet" message="Each string you end adds to your statistics." />
+          <EmptyMessage
+            title="No rounds yet"
+            message="Each string you end adds to your statistics."
+            action={{ label: "Open trips", onPress: navigation.goBack }}
+          />
         ) : (
           <EmptyMessage
             title="No rounds in this period"
