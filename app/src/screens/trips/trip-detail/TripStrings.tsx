@@ -3,6 +3,7 @@ import { AppText, Button, ButtonRow, ListCard, Section } from "../../../componen
 import { useAppNavigation, useLogbookQuery, useRow, useUnits } from "../../../hooks";
 import { listTripStrings } from "../../../services/trips";
 import { describeString } from "../trip-text";
+import { UncountedHolesBanner } from "./UncountedHolesBanner";
 
 type Props = { tripId: string };
 
@@ -27,6 +28,7 @@ export const TripStrings = ({ tripId }: Props): ReactNode => {
             : "No strings yet. Start one to record velocities, or just log a round count."}
         </AppText>
       )}
+      {cards.length === 0 && <UncountedHolesBanner tripId={tripId} />}
       {cards.map(({ stringId, content }) => (
         <ListCard key={stringId} {...content} onPress={() => navigation.navigate("LiveString", { stringId })} />
       ))}
