@@ -1,7 +1,7 @@
 import { joinMetadata } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { Button, CollapsibleSection, HelpText, RecordPicker } from "../../../components";
-import { useAccountValue, useAppNavigation, useSession, useUnits } from "../../../hooks";
+import { EditorContext, useAccountValue, useAppNavigation, useSession, useUnits } from "../../../hooks";
 import { formatLoadSummary, LOAD_CHOICE, suggestAmmoId, type BallisticsSetup } from "../../../services/ballistics";
 import { ammoForm, getNewAmmoValues, gunForm } from "../../gear/forms";
 import { formatClickValue, getAmmoMetadata } from "../../gear/gear-text";
@@ -17,22 +17,25 @@ export const LoadSection = ({ setup: { gun, ammo, load } }: { setup: BallisticsS
 
   return (
     <CollapsibleSection title="Load profile" summary={summary} isInitiallyExpanded={!load}>
-      <RecordPicker
-        isRequired
-        label="Gun"
-        form={gunForm}
-        value={gun?.id}
-        onChange={(gunId) => setLoadChoice({ gunId, ammoId: suggestAmmoId(store, gunId, ammo?.id) })}
-      />
-      <RecordPicker
-        isRequired
-        label="Ammo or recipe"
-        form={ammoForm}
-        newRecordValues={getNewAmmoValues(gun)}
-        getMetadata={(row) => getAmmoMetadata(row, units)}
-        value={ammo?.id}
-        onChange={(ammoId) => setLoadChoice({ gunId: gun?.id ?? null, ammoId })}
-      />
+      {/* A new record would otherwise be staged in the conditions form, which is never saved. */}
+      <EditorContext value={null}>
+        <RecordPicker
+          isRequired
+          label="Gun"
+          form={gunForm}
+          value={gun?.id}
+          onChange={(gunId) => setLoadChoice({ gunId, ammoId: suggestAmmoId(store, gunId, ammo?.id) })}
+        />
+        <RecordPicker
+          isRequired
+          label="Ammo or recipe"
+          form={ammoForm}
+          newRecordValues={getNewAmmoValues(gun)}
+          getMetadata={(row) => getAmmoMetadata(row, units)}
+          value={ammo?.id}
+          onChange={(ammoId) => setLoadChoice({ gunId: gun?.id ?? null, ammoId })}
+        />
+      </EditorContext>
       {load && <HelpText>{summary}</HelpText>}
       {gun && ammo && (
         <Button
