@@ -13,7 +13,7 @@ export const Checkbox = ({ label, help, isChecked, onChange }: Props): ReactNode
     accessibilityHint={help}
     aria-checked={isChecked}
     onPress={() => onChange(!isChecked)}
-    className="min-h-12 flex-row items-center gap-3 active:bg-surface"
+    className="min-h-12 flex-row items-center gap-3 py-1 active:bg-surface"
   >
     <View
       className={`h-7 w-7 items-center justify-center border-2 border-foreground ${isChecked ? "bg-foreground" : ""}`}

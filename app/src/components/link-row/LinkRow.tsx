@@ -12,11 +12,11 @@ export const LinkRow = ({ label, value, onPress }: Props): ReactNode => (
     role="button"
     aria-label={value ? `${label}: ${value}` : label}
     onPress={() => onPress()}
-    className="min-h-12 flex-row items-center gap-2 active:bg-surface"
+    className="min-h-12 flex-row items-center gap-2 py-1 active:bg-surface"
   >
     <AppText className={value ? "max-w-[60%]" : "flex-1"}>{label}</AppText>
     {value ? (
-      <AppText tone="secondary" numberOfLines={2} className="flex-1 text-right">
+      <AppText tone="secondary" className="flex-1 pl-2 text-right">
         {value}
       </AppText>
     ) : null}

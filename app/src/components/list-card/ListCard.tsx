@@ -33,7 +33,7 @@ export const ListCard = ({ title, metadata = [], quantity, tag, artwork, onPress
           {tag ? <Tag label={tag} /> : null}
         </View>
         {metadataText ? (
-          <AppText tone="secondary" numberOfLines={3}>
+          <AppText tone="secondary" numberOfLines={4}>
             {metadataText}
           </AppText>
         ) : null}

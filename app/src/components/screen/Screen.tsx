@@ -1,5 +1,5 @@
 import { use, useState, type PropsWithChildren, type ReactNode, type Ref } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -63,6 +63,8 @@ export const Screen = ({
             contentContainerStyle={{ flexGrow: 1 }}
             bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
             keyboardShouldPersistTaps="handled"
+            // Lets a keyboard scroll a page that has no controls.
+            tabIndex={Platform.select({ web: 0 })}
           >
             <View className="grow gap-7 p-4">{children}</View>
           </KeyboardAwareScrollView>

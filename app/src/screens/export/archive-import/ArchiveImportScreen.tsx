@@ -1,7 +1,7 @@
 import { MAX_ARCHIVE_GIGABYTES } from "@cloverleaf/core/archive";
 import { formatCount } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
-import { Banner, Button, ButtonRow, Checkbox, EmptyMessage, Screen } from "../../../components";
+import { Artwork, Banner, Button, ButtonRow, Checkbox, EmptyMessage, Screen } from "../../../components";
 import { useAppNavigation, useSession } from "../../../hooks";
 import { TransferProgress } from "../TransferProgress";
 import { ArchiveSummary } from "./ArchiveSummary";
@@ -53,6 +53,7 @@ export const ArchiveImportScreen = (): ReactNode => {
         <>
           {errorMessage ? <Banner isWarning message={`${errorMessage} Nothing was changed.`} /> : null}
           <EmptyMessage
+            artwork={<Artwork name="note" size="large" />}
             title="Add a logbook"
             message={`Choose a Cloverleaf archive of up to ${MAX_ARCHIVE_GIGABYTES} GB, from any server. You see what it adds before anything changes.`}
             action={progress ? undefined : { label: "Choose archive", onPress: chooseArchive }}

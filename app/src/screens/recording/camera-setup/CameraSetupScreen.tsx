@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { EmptyMessage, MissingRecordScreen, Screen } from "../../../components";
+import { Artwork, EmptyMessage, MissingRecordScreen, Screen } from "../../../components";
 import { useRow, type ScreenProps } from "../../../hooks";
 import type { CameraFrame } from "../../../services/camera";
 import { useCameraPreview } from "../useCameraPreview";
@@ -20,6 +20,7 @@ export const CameraSetupScreen = ({ route, navigation }: ScreenProps<"CameraSetu
     <Screen title="Camera setup" hasSyncBadge={false}>
       {url === null ? (
         <EmptyMessage
+          artwork={<Artwork name="range" size="large" />}
           title="No camera yet"
           message="Point a Wi-Fi camera at the target, and each hit is marked as it lands."
           action={{ label: "Add camera", onPress: openAddressForm }}

@@ -1,7 +1,16 @@
 import { getCalendarDate } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { AppText, EmptyMessage, KeyNumber, RadioInput, Screen, SelectInput, ValueRow } from "../../../components";
+import {
+  AppText,
+  Artwork,
+  EmptyMessage,
+  KeyNumber,
+  RadioInput,
+  Screen,
+  SelectInput,
+  ValueRow,
+} from "../../../components";
 import { useLogbookQuery, type ScreenProps } from "../../../hooks";
 import {
   ALL_TIME,
@@ -45,6 +54,7 @@ export const StatisticsScreen = ({ navigation }: ScreenProps<"Statistics">): Rea
       {overall.roundCount === 0 ? (
         period === ALL_TIME ? (
           <EmptyMessage
+            artwork={<Artwork name="range" size="large" />}
             title="No rounds yet"
             message="Each string you end adds to your statistics."
             action={{ label: "Open trips", onPress: navigation.goBack }}
@@ -60,8 +70,8 @@ export const StatisticsScreen = ({ navigation }: ScreenProps<"Statistics">): Rea
         <>
           <View className="gap-1">
             <View className="flex-row flex-wrap gap-x-8 pb-2">
-              <KeyNumber label="Rounds" value={String(overall.roundCount)} />
-              <KeyNumber label="Trips" value={String(totals.tripCount)} />
+              <KeyNumber className="grow" label="Rounds" value={String(overall.roundCount)} />
+              <KeyNumber className="grow" label="Trips" value={String(totals.tripCount)} />
             </View>
             {cost && <ValueRow label="Cost" value={formatCost(cost)} />}
             {cost && <ValueRow label="Cost a round" value={formatCost(getAverageRoundCost(overall))} />}
