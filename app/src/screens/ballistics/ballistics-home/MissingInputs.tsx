@@ -10,7 +10,7 @@ export const MissingInputs = ({ setup: { gun, ammo, missingFields } }: { setup: 
       <EmptyMessage
         artwork={<Artwork name="rifle" size="large" />}
         title="No load chosen"
-        message="Choose or add a gun and its ammo to get holds and a dope card."
+        message={`${gun ? "Now choose or add" : "Choose or add a gun and"} its ammo to get holds and a dope card.`}
       />
     );
   }

@@ -51,6 +51,7 @@ export const LadderSheetScreen = ({ route, navigation }: ScreenProps<"LadderShee
         empty={{
           title: "No measured targets",
           message: "Add a photo of the sheet to its trip and mark the groups, then come back.",
+          action: { label: "Open trips", onPress: () => navigation.popTo("Home", { screen: "Trips" }) },
         }}
       />
     </Screen>
