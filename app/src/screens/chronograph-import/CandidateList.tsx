@@ -14,6 +14,7 @@ export const CandidateList = ({ selection }: Props): ReactNode => {
   const units = useUnits();
   const [visibleCount, setVisibleCount] = useState(PAGE_STRING_COUNT);
   const newCandidates = candidates.filter(({ existingString }) => !existingString);
+  const distinctCandidates = newCandidates.filter(({ isProbableDuplicate }) => !isProbableDuplicate);
   const stepOptions = steps.map(({ id, chargeGr }) => ({ id, title: units.formatQuantity("weight", chargeGr) }));
   const populationSdBrands = new Set(
     newCandidates.flatMap(({ source: { content } }) => (content.printsPopulationSd ? (content.brand ?? []) : [])),
@@ -32,11 +33,11 @@ export const CandidateList = ({ selection }: Props): ReactNode => {
       {notes.map((note) => (
         <HelpText key={note}>{note}</HelpText>
       ))}
-      {newCandidates.length > 1 && (
+      {distinctCandidates.length > 1 && (
         <Checkbox
-          label={`All ${newCandidates.length} strings`}
-          isChecked={selectedCandidates.length === newCandidates.length}
-          onChange={(isSelected) => setSelected(newCandidates, isSelected)}
+          label={`All ${distinctCandidates.length} strings`}
+          isChecked={distinctCandidates.every((candidate) => selectedCandidates.includes(candidate))}
+          onChange={(isSelected) => setSelected(isSelected ? distinctCandidates : newCandidates, isSelected)}
         />
       )}
       {candidates.slice(0, visibleCount).map((candidate) => {

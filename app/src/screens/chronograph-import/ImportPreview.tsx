@@ -39,14 +39,14 @@ export const ImportPreview = ({ trip, editor, importSources, onPaste }: Props): 
 
   const dates = [...new Set(candidates.flatMap(({ date }) => date ?? []))];
   const hasOtherDate = dates.some((date) => date !== trip.date);
-  const proposedDate = isTripEmpty && hasOtherDate && dates.length === 1 ? dates[0] : undefined;
+  const hasOneDate = dates.length === 1 && !candidates.some(({ isDateAssumed }) => isDateAssumed);
+  const proposedDate = isTripEmpty && hasOtherDate && hasOneDate ? dates[0] : undefined;
   const countText = formatCount(candidates.length, "string");
 
   function* writeRows(transaction: Transaction, { gunId, ammoId, distanceYd }: ImportValues): SlicedTask<void> {
     editor.writeStagedRecords(transaction);
-    if (changesTripDate && proposedDate) transaction.updateRow("trips", trip, { date: proposedDate });
     yield* writeImportedStrings(transaction, store, {
-      trip,
+      trip: changesTripDate && proposedDate ? transaction.updateRow("trips", trip, { date: proposedDate }) : trip,
       candidates,
       stepAssignment,
       setup: { gunId, ammoId, distanceYd },

@@ -1,4 +1,5 @@
 import { parseChronographText } from "@cloverleaf/core/chronograph/files";
+import { getCalendarDate } from "@cloverleaf/core/units";
 import { writeRecipeAmmo } from "../reloading";
 import { createTestStore } from "../store/test-support";
 import { listVelocities } from "../store/test-support/sample-rows";
@@ -68,6 +69,12 @@ test("an assumed date does not deselect the strings of other days", async () => 
   const store = createTestStore();
   const sources = [createSource(TABLE, "a.csv"), createSource("Time,Velocity\n11:00:00,2800", "b.csv")];
   expect(await importSources(store, addTrip(store, "2026-06-01"), sources)).toHaveLength(4);
+});
+
+test("a string without times ends on the date that the import gives its trip", async () => {
+  const store = createTestStore();
+  const [{ endedAt }] = await importSources(store, { ...addTrip(store), date: "2026-04-01" }, [createSource(LIST)]);
+  expect(getCalendarDate(endedAt)).toBe("2026-04-01");
 });
 
 test("a pasted list is a duplicate only within its trip, and a list file in any trip", async () => {

@@ -2,7 +2,7 @@ import type { SlicedTask } from "@cloverleaf/core/scheduling";
 import { deriveId, type Row } from "@cloverleaf/core/schema";
 import { getRecipeAmmoId, linkLadderString } from "../reloading";
 import type { LogbookReader, Transaction } from "../store";
-import { getEndedFields, getNewStringFields } from "../trips";
+import { getNewStringFields } from "../trips";
 import type { ImportCandidate } from "./candidates";
 import type { StepAssignment } from "./ladder-proposal";
 
@@ -53,13 +53,9 @@ export function* writeImportedStrings(
   const commonFields = getNewStringFields(logbook, trip, { ...setup, unmeasuredRoundCount: null, notes: null });
   const shotStrings: ShotString[] = [];
   for (const { id, name, shots, source, startedAt, endedAt } of candidates) {
-    const fields = {
-      ...commonFields,
-      name,
-      endedAt,
-      startedAt: startedAt ?? commonFields.startedAt + shotStrings.length,
-    };
-    shotStrings.push(transaction.insertRow("shotStrings", { ...fields, ...getEndedFields(logbook, fields) }, id));
+    const defaultTime = commonFields.startedAt + shotStrings.length;
+    const fields = { ...commonFields, name, startedAt: startedAt ?? defaultTime, endedAt: endedAt ?? defaultTime };
+    shotStrings.push(transaction.insertRow("shotStrings", { ...fields, state: "ended" }, id));
     for (const [index, { velocityFps, firedAt }] of shots.entries()) {
       transaction.insertRow(
         "shots",
