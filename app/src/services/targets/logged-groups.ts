@@ -1,7 +1,8 @@
 import { measureGroup, measurePhotoGroups, type MeasuredGroup, type PhotoGroupSources } from "@cloverleaf/core/groups";
 import type { Row } from "@cloverleaf/core/schema";
+import { createIdentityCache, memoizeQuery } from "../inventory/memoize-query";
 import type { LogbookReader } from "../store";
-import { getOrInsert, groupValues } from "../store/maps";
+import { groupValues } from "../store/maps";
 import { getClickSize, getGunOptic, getPhotoDistanceYd, type GroupClickSize } from "./target-setup";
 
 /**
@@ -17,21 +18,12 @@ export type LoggedGroup = Omit<MeasuredGroup, "group"> &
 
 const NO_GROUPS: readonly LoggedGroup[] = [];
 
-const measurementsByRow = new WeakMap<object, { inputs: readonly unknown[]; groups: readonly LoggedGroup[] }>();
-const stringIndexes = new WeakMap<object, Map<string | null | undefined, Row<"groups">[]>>();
+const getCachedGroups = createIdentityCache<readonly LoggedGroup[]>();
 
-/** The store's results keep their identity until their content changes, so `inputs` are compared by reference. */
-const getCachedGroups = (
-  ownerRow: object,
-  inputs: readonly unknown[],
-  measureGroups: () => LoggedGroup[],
-): readonly LoggedGroup[] => {
-  const entry = measurementsByRow.get(ownerRow);
-  if (entry?.inputs.every((input, index) => input === inputs[index])) return entry.groups;
-  const groups = measureGroups();
-  measurementsByRow.set(ownerRow, { inputs, groups });
-  return groups;
-};
+const getGroupsByStringId = memoizeQuery(
+  (logbook) => [logbook.listRows("groups")],
+  (logbook) => groupValues(logbook.listRows("groups"), (group) => group.stringId),
+);
 
 /** Measures saved or unsaved rows. Each group has its own distance, because one sheet may be shot from several. */
 export const measureTarget = (
@@ -101,11 +93,8 @@ export const getLoggedGroup = (logbook: LogbookReader, groupId: string | null | 
 };
 
 /** Returns the groups linked to a string and the group of its hits without a photo, the one with most holes first. */
-export const listStringGroups = (logbook: LogbookReader, stringId: string): LoggedGroup[] => {
-  const groupRows = logbook.listRows("groups");
-  const rowsByStringId = getOrInsert(stringIndexes, groupRows, () => groupValues(groupRows, (group) => group.stringId));
-  return (rowsByStringId.get(stringId) ?? [])
+export const listStringGroups = (logbook: LogbookReader, stringId: string): LoggedGroup[] =>
+  (getGroupsByStringId(logbook).get(stringId) ?? [])
     .flatMap((groupRow) => getLoggedGroup(logbook, groupRow.id) ?? [])
     .concat(listGridGroups(logbook, stringId))
     .sort((first, second) => second.holeCount - first.holeCount || (first.id < second.id ? -1 : 1));
-};

@@ -1,20 +1,17 @@
 import type { Row, RowFields } from "@cloverleaf/core/schema";
 import { getCalendarDate } from "@cloverleaf/core/units";
+import { memoizeQuery } from "../inventory/memoize-query";
 import type { LogbookReader } from "../store";
 
 type Trip = Row<"trips">;
 
-const sortedTrips = new WeakMap<readonly Trip[], readonly Trip[]>();
-
 const compareNewestFirst = (first: Trip, second: Trip): number =>
   first.date === second.date ? (second.createdAt ?? 0) - (first.createdAt ?? 0) : first.date < second.date ? 1 : -1;
 
-export const listTripsNewestFirst = (logbook: LogbookReader): readonly Trip[] => {
-  const trips = logbook.listRows("trips");
-  const sorted = sortedTrips.get(trips) ?? [...trips].sort(compareNewestFirst);
-  sortedTrips.set(trips, sorted);
-  return sorted;
-};
+export const listTripsNewestFirst: (logbook: LogbookReader) => readonly Trip[] = memoizeQuery(
+  (logbook) => [logbook.listRows("trips")],
+  (logbook) => [...logbook.listRows("trips")].sort(compareNewestFirst),
+);
 
 /** Returns today's trip with the latest trip's choices, except deleted gear. The first trip takes any only choice. */
 export const getNewTripFields = (logbook: LogbookReader): RowFields<"trips"> => {
