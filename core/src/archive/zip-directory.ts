@@ -41,7 +41,7 @@ const getUint64 = (view: DataView, offset: number): number =>
 
 const createDirectoryError = (): Error => createDamageError("its list of files cannot be read");
 
-const locateDirectory = async (source: ByteSource) => {
+const locateDirectory = async (source: ByteSource): Promise<{ offset: number; byteCount: number }> => {
   const tailBytes = Math.min(source.sizeBytes, ZIP64_LOCATOR_BYTES + END_RECORD_BYTES + MAX_COMMENT_BYTES);
   const tail = await readView(source, source.sizeBytes - tailBytes, tailBytes);
   let endOffset = tailBytes - END_RECORD_BYTES;

@@ -62,7 +62,7 @@ export const WeatherFields = <Values extends WithWeather>({
         />
         {!isOpen && <Button label="Enter by hand" onPress={() => setIsOpen(true)} />}
       </ButtonRow>
-      {explanation && <Banner message={explanation} />}
+      {explanation !== null && <Banner message={explanation} />}
       {isOpen && (
         <>
           <FieldRow>

@@ -2,6 +2,7 @@ import { DEGREES_PER_CLOCK_HOUR, formatClockDirection } from "@cloverleaf/core/u
 import { useState, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { AppText } from "../app-text/AppText";
+import { HelpText } from "../app-text/HelpText";
 import { FieldFrame } from "../field-frame/FieldFrame";
 import { Icon } from "../icon/Icon";
 import { PromptButton } from "../prompt-input/PromptButton";
@@ -29,9 +30,7 @@ export const WindClock = ({ windDirDeg, onChange }: Props): ReactNode => {
           style={{ width: 2 * RADIUS + BUTTON_SIZE, height: 2 * RADIUS + BUTTON_SIZE }}
         >
           <Icon name="arrowUp" size={48} />
-          <AppText size="help" tone="secondary">
-            Target at 12
-          </AppText>
+          <HelpText>Target at 12</HelpText>
           {HOURS.map((hour, index) => {
             const degrees = index * DEGREES_PER_CLOCK_HOUR;
             const radians = (degrees * Math.PI) / 180;

@@ -1,6 +1,6 @@
 import { formatCount } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
-import { AppText, Banner, Section } from "../../../components";
+import { Banner, HelpText, Section } from "../../../components";
 import { useLogbookQuery, useUnits } from "../../../hooks";
 import {
   describeRanking,
@@ -51,10 +51,10 @@ export const GroupComparison = ({ loads, ambiguousGroupCount }: FiredLoads): Rea
               formatValue={(value) => units.formatNumber(value, angle === "MIL" ? 3 : 2)}
               describeResult={describeResult}
             />
-            <AppText size="help" tone="secondary">
+            <HelpText>
               Groups are compared as angles, though wind and velocity spread add more at long range. The radius is about
               the true centre, so it reads higher than on a small group.
-            </AppText>
+            </HelpText>
           </Section>
           <CompositePlots results={results} />
         </>

@@ -2,7 +2,7 @@ import { regressVelocityOnTemperature, type TemperatureObservation } from "@clov
 import { convertToUnit, formatCount } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { AppText, Banner, Chart, SelectInput, ValueRow, type ChartPoint } from "../../../components";
+import { Banner, Chart, HelpText, SelectInput, ValueRow, type ChartPoint } from "../../../components";
 import { useLogbookQuery, useUnits } from "../../../hooks";
 import {
   describeRegression,
@@ -95,9 +95,7 @@ export const TemperatureTrend = ({ loads }: FiredLoads): ReactNode => {
         <ValueRow label="Trips" value={String(observations.length)} />
       </View>
       {isSuppressorMixed && (
-        <AppText size="help" tone="secondary">
-          Only some of these strings were suppressed, which can also shift velocity.
-        </AppText>
+        <HelpText>Only some of these strings were suppressed, which can also shift velocity.</HelpText>
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import { formatCount } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
-import { AppText, Banner, Section } from "../../../components";
+import { Banner, HelpText, Section } from "../../../components";
 import { useLogbookQuery, useUnits } from "../../../hooks";
 import { describeRanking, rankByVelocitySpread, type FiredLoads } from "../../../services/load-comparison";
 import { EmptyComparison } from "./EmptyComparison";
@@ -28,9 +28,7 @@ export const VelocityComparison = ({ loads }: FiredLoads): ReactNode => {
           `Avg ${units.formatQuantity("velocity", averageFps)} • ${formatCount(velocityCount, "shot")} in ${formatCount(stringCount, "string")}`
         }
       />
-      <AppText size="help" tone="secondary">
-        Strings are pooled about their own averages, so changes between days add nothing.
-      </AppText>
+      <HelpText>Strings are pooled about their own averages, so changes between days add nothing.</HelpText>
     </Section>
   );
 };

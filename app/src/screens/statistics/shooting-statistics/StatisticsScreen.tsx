@@ -2,9 +2,9 @@ import { getCalendarDate } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import {
-  AppText,
   Artwork,
   EmptyMessage,
+  HelpText,
   KeyNumber,
   RadioInput,
   Screen,
@@ -75,11 +75,7 @@ export const StatisticsScreen = ({ navigation }: ScreenProps<"Statistics">): Rea
             </View>
             {cost && <ValueRow label="Cost" value={formatCost(cost)} />}
             {cost && <ValueRow label="Cost a round" value={formatCost(getAverageRoundCost(overall))} />}
-            {costNote ? (
-              <AppText size="help" tone="secondary">
-                {costs ? costNote : "Working out costs..."}
-              </AppText>
-            ) : null}
+            {costNote ? <HelpText>{costs ? costNote : "Working out costs..."}</HelpText> : null}
           </View>
           <TotalsBreakdown totals={totals} period={period} metric={cost ? metric : "roundCount"}>
             {cost && (
