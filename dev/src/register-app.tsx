@@ -1,3 +1,4 @@
+import "./inactive-screens.css";
 import { App } from "@cloverleaf/app";
 import { registerRootComponent } from "expo";
 import { enableScreens } from "react-native-screens";
