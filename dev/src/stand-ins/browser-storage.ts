@@ -40,6 +40,8 @@ const loadStorage = async (storageId: string): Promise<KeyValueStorage> => {
     localStorage.setItem(journalKey, JSON.stringify([...new Map(uncommittedWrites)])),
   );
 
+  // The screens benchmark measures the launch from this mark.
+  performance.mark("storage-open");
   return {
     getString: (key) => values.get(key),
     set: (key, value) => applyWrite([key, value]),
