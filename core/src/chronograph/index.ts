@@ -1,3 +1,33 @@
-export * from "./files";
-export * from "./packets";
-export * from "./pairing";
+export {
+  checkChronographFileSize,
+  ChronographFileError,
+  parseChronographFile,
+  parseChronographText,
+  type ChronographBrand,
+  type ChronographFile,
+  type ChronographFileOptions,
+  type ImportedShot,
+  type ImportedShotString,
+  type VelocityUnit,
+} from "./files";
+export {
+  ATHLON_CODES,
+  ATHLON_FRAME_TYPES,
+  ATHLON_STRING_REQUEST,
+  createAthlonAssembler,
+  decodeAthlonShot,
+  decodeAthlonString,
+  decodeBliprShot,
+  decodeBliprStatus,
+  decodeKestrelReading,
+  decodePocketProVelocity,
+  decodeTrueBallisticVelocity,
+  encodeAthlonClockCommand,
+  encodeAthlonTime,
+  type AthlonMessage,
+  type AthlonShot,
+  type BliprShot,
+  type BliprStatus,
+  type WeatherMeterReading,
+} from "./packets";
+export { pairHitsWithShots, PAIRING_WINDOW_MS } from "./pairing";

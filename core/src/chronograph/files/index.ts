@@ -1,3 +1,3 @@
 export type * from "./chronograph-file";
 export { checkChronographFileSize, ChronographFileError } from "./errors";
-export * from "./parse-file";
+export { parseChronographFile, parseChronographText } from "./parse-file";
