@@ -5,7 +5,8 @@ import { getRecipeAmmoId } from "../reloading";
 import type { LogbookReader } from "../store";
 import { getOrInsert } from "../store/maps";
 import { getRecipeSnapshot } from "../trips";
-import { getFiringTimestamp, listGunStrings, type UpkeepSpan } from "../upkeep";
+import { listGearStrings } from "../round-counts";
+import { getFiringTimestamp, type UpkeepSpan } from "../upkeep";
 
 type LoadSetup = Handload & Pick<Row<"shotStrings">, "gunId" | "ammoId">;
 
@@ -74,7 +75,7 @@ export const listFiredLoads = (
   const getLoad = (setup: LoadSetup): Omit<FiredLoad, "name"> =>
     getOrInsert(loadsById, getLoadId(setup), (id) => ({ id, setup, shotStrings: [], groupIds: [] }));
 
-  for (const shotString of listGunStrings(logbook, gunId)) {
+  for (const shotString of listGearStrings(logbook, "gunId", gunId)) {
     if (shotString.ammoId && isInBarrel(getFiringTimestamp(logbook, shotString)))
       getLoad(shotString).shotStrings.push(shotString);
   }

@@ -1,6 +1,25 @@
 import type { Row } from "@cloverleaf/core/schema";
 import { countRounds } from "@cloverleaf/core/statistics";
+import { memoizeQuery } from "../inventory/memoize-query";
 import type { LogbookReader } from "../store";
+import { getOrInsert, groupValues } from "../store/maps";
+
+type GearField = "gunId" | "ammoId" | "suppressorId";
+
+const getStringIndexes = memoizeQuery(
+  (logbook) => [logbook.listRows("shotStrings")],
+  () => new Map<GearField, Map<string | null | undefined, Row<"shotStrings">[]>>(),
+);
+
+/** Returns the strings whose `field` is `gearId`. */
+export const listGearStrings = (
+  logbook: LogbookReader,
+  field: GearField,
+  gearId: string,
+): readonly Row<"shotStrings">[] =>
+  getOrInsert(getStringIndexes(logbook), field, () =>
+    groupValues(logbook.listRows("shotStrings"), (shotString) => shotString[field]),
+  ).get(gearId) ?? [];
 
 /** True once the string has ended. A reopened string keeps counting, so that leaving it open loses no rounds. */
 export const isStringCounted = (shotString: Row<"shotStrings">): boolean =>
@@ -10,20 +29,10 @@ export const countStringRounds = (logbook: LogbookReader, shotString: Row<"shotS
   countRounds(shotString, logbook.getShotSummary(shotString.id));
 
 /** Returns the rounds of the counted strings whose `field` is `gearId`. */
-export const countLoggedRounds = (
-  logbook: LogbookReader,
-  field: "gunId" | "ammoId" | "suppressorId",
-  gearId: string,
-): number =>
-  logbook
-    .listRows("shotStrings")
-    .reduce(
-      (roundCount, shotString) =>
-        shotString[field] === gearId && isStringCounted(shotString)
-          ? roundCount + countStringRounds(logbook, shotString)
-          : roundCount,
-      0,
-    );
+export const countLoggedRounds = (logbook: LogbookReader, field: GearField, gearId: string): number =>
+  listGearStrings(logbook, field, gearId)
+    .filter(isStringCounted)
+    .reduce((roundCount, shotString) => roundCount + countStringRounds(logbook, shotString), 0);
 
 /** Returns the displayed round count of a gun or suppressor. */
 export const countTotalRounds = (

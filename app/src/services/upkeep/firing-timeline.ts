@@ -1,9 +1,7 @@
 import type { Row } from "@cloverleaf/core/schema";
 import { getUsageTimestamp } from "../inventory";
-import { memoizeQuery } from "../inventory/memoize-query";
-import { countStringRounds, isStringCounted } from "../round-counts";
+import { countStringRounds, isStringCounted, listGearStrings } from "../round-counts";
 import type { LogbookReader } from "../store";
-import { groupValues } from "../store/maps";
 
 /** A string counts after an upkeep event when its `timestamp` is at or after the event's. */
 export type FiredString = { timestamp: number; roundCount: number };
@@ -13,14 +11,6 @@ export const getDayBounds = (date: string): [start: number, end: number] => {
   const [year, month, day] = date.split("-").map(Number) as [number, number, number];
   return [new Date(year, month - 1, day).getTime(), new Date(year, month - 1, day + 1).getTime() - 1];
 };
-
-const getStringsByGunId = memoizeQuery(
-  (logbook) => [logbook.listRows("shotStrings")],
-  (logbook) => groupValues(logbook.listRows("shotStrings"), ({ gunId }) => gunId),
-);
-
-export const listGunStrings = (logbook: LogbookReader, gunId: string): readonly Row<"shotStrings">[] =>
-  getStringsByGunId(logbook).get(gunId) ?? [];
 
 /**
  * Returns the time of `shotString`, clamped to its trip's date, which is the one that the user sees.
@@ -34,7 +24,7 @@ export const getFiringTimestamp = (logbook: LogbookReader, shotString: Row<"shot
 
 /** Returns the counted strings of `gunId`, oldest first. */
 export const listFiredStrings = (logbook: LogbookReader, gunId: string): FiredString[] =>
-  listGunStrings(logbook, gunId)
+  listGearStrings(logbook, "gunId", gunId)
     .filter(isStringCounted)
     .map((row) => ({ timestamp: getFiringTimestamp(logbook, row), roundCount: countStringRounds(logbook, row) }))
     .sort((first, second) => first.timestamp - second.timestamp);
