@@ -5,6 +5,7 @@ import {
   type Handload,
   type Inventory,
 } from "@cloverleaf/core/inventory";
+import type { SlicedTask } from "@cloverleaf/core/scheduling";
 import { countStringRounds, isStringCounted } from "../round-counts";
 import type { LogbookReader } from "../store";
 import { getInventory, getUsageTimestamp } from "./inventory";
@@ -69,3 +70,10 @@ export const getStringCosts: (logbook: LogbookReader) => ReadonlyMap<string, Cos
       ]),
     ),
 );
+
+export function* fillCostCaches(logbook: LogbookReader): SlicedTask<void> {
+  getInventory(logbook);
+  yield;
+  getStringCosts(logbook);
+  yield;
+}

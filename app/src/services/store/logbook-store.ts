@@ -56,6 +56,8 @@ export type LogbookStore = LogbookReader & {
     write: (transaction: Transaction) => SlicedTask<Result>,
     options?: SliceOptions,
   ): Promise<Commit<Result>>;
+  /** Does in short steps the parsing that the first read of each table would do at once. */
+  preloadTables(): SlicedTask<void>;
   /**
    * Returns the media ids of the live rows, hidden ones included, and of the versions held by the queue or a notice.
    * An id leaves the set once its deletion has synced, although `undo` can still bring it back.

@@ -1,3 +1,4 @@
+import type { SlicedTask } from "@cloverleaf/core/scheduling";
 import { groupValues } from "./maps";
 import { attemptWrite, type RecordGuard, type RecordStorage } from "./record-storage";
 
@@ -5,7 +6,9 @@ import { attemptWrite, type RecordGuard, type RecordStorage } from "./record-sto
 const PAGE_SIZE = 32;
 
 export type PagedCollection<Value> = {
-  records: ReadonlyMap<string, Value>;
+  /** The first access loads the pages that `preloadPages` has not reached. */
+  readonly records: ReadonlyMap<string, Value>;
+  preloadPages(): SlicedTask<void>;
   /** Upserts `values`, whose ids are distinct. After a storage error, `records` holds exactly the pages that were written. */
   saveRecords(values: Iterable<Value>): void;
 };
@@ -18,8 +21,8 @@ type CollectionOptions<Value> = {
   onCorruption?(): void;
 };
 
-/** Loads records that are assigned to pages in order of arrival, so that a bulk insert writes each page once. */
-export const loadPagedCollection = <Value>(
+/** Opens records that are assigned to pages in order of arrival, so that a bulk insert writes each page once. */
+export const openPagedCollection = <Value>(
   storage: RecordStorage,
   { keyPrefix, getId, isRecord, onCorruption }: CollectionOptions<Value>,
 ): PagedCollection<Value> => {
@@ -38,17 +41,26 @@ export const loadPagedCollection = <Value>(
     });
   };
 
-  for (const suffix of storage.listInitialKeySuffixes(keyPrefix)) {
+  const unloadedSuffixes = storage.listInitialKeySuffixes(keyPrefix).reverse();
+
+  const loadNextPage = (): void => {
+    const suffix = unloadedSuffixes.at(-1)!;
     const { records: page, isCorrupt } = storage.readRecords(keyPrefix + suffix, isRecord);
     cachePage(Number(suffix), page);
-    if (!isCorrupt) continue;
+    unloadedSuffixes.pop();
+    if (!isCorrupt) return;
     attemptWrite(() => {
       onCorruption?.();
       storage.writeRecords(keyPrefix + suffix, page);
     });
-  }
+  };
+
+  const loadPages = (): void => {
+    while (unloadedSuffixes.length > 0) loadNextPage();
+  };
 
   const saveRecords = (values: Iterable<Value>): void => {
+    loadPages();
     let nextPosition = lastPageIndex * PAGE_SIZE + (pages.get(lastPageIndex)?.length ?? 0);
     const assignPage = (value: Value): number =>
       pageIndexesById.get(getId(value)) ?? Math.floor(nextPosition++ / PAGE_SIZE);
@@ -61,5 +73,14 @@ export const loadPagedCollection = <Value>(
     }
   };
 
-  return { records, saveRecords };
+  return {
+    get records() {
+      loadPages();
+      return records;
+    },
+    *preloadPages() {
+      while (unloadedSuffixes.length > 0) yield loadNextPage();
+    },
+    saveRecords,
+  };
 };

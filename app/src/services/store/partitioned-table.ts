@@ -1,6 +1,7 @@
+import type { SlicedTask } from "@cloverleaf/core/scheduling";
 import type { PartitionedTableName } from "@cloverleaf/core/schema";
 import { groupValues } from "./maps";
-import { loadPagedCollection, type PagedCollection } from "./paged-collection";
+import { openPagedCollection, type PagedCollection } from "./paged-collection";
 import { isPartitionSummary, type PartitionSummary, summarizePartition } from "./partition-summary";
 import { attemptWrite, type RecordStorage } from "./record-storage";
 import { getParentId } from "./row-relations";
@@ -18,6 +19,7 @@ export type PartitionedTable = {
   listChildren(parentId: string | null): RowVersion[];
   getSummary(parentId: string): PartitionSummary;
   listAllRows(): RowVersion[];
+  preloadSummaries(): SlicedTask<void>;
   saveRows(versions: readonly RowVersion[]): void;
 };
 
@@ -33,7 +35,12 @@ export const openPartitionedTable = (
   const dirtyKey = `dirty-partitions/${table}`;
   const cachedPartitions = new Map<string, Partition>();
   const unsavedSummaries = new Map<string, PartitionSummary>();
-  let savedSummaries: PagedCollection<PartitionSummary> | undefined;
+  const savedSummaries = openPagedCollection<PartitionSummary>(storage, {
+    keyPrefix: `summaries/${table}/`,
+    getId: ({ partitionId }) => partitionId,
+    isRecord: isPartitionSummary,
+  });
+  let areSummariesComplete = false;
   let partitionIdsByRowId: Map<string, string> | undefined;
 
   const rebuildSummary = (partitionId: string, partition: Partition): void => {
@@ -65,15 +72,12 @@ export const openPartitionedTable = (
   };
 
   const loadSummaries = (): PagedCollection<PartitionSummary> => {
-    if (savedSummaries) return savedSummaries;
-    const summaries = loadPagedCollection<PartitionSummary>(storage, {
-      keyPrefix: `summaries/${table}/`,
-      getId: ({ partitionId }) => partitionId,
-      isRecord: isPartitionSummary,
-    });
-    const missingIds = storage.listInitialKeySuffixes(keyPrefix).filter((id) => !summaries.records.has(id));
+    if (areSummariesComplete) return savedSummaries;
+    const { records } = savedSummaries;
+    const missingIds = storage.listInitialKeySuffixes(keyPrefix).filter((id) => !records.has(id));
     for (const id of [...missingIds, ...listDirtyIds()]) rebuildSummary(id, loadPartition(id));
-    return (savedSummaries = summaries);
+    areSummariesComplete = true;
+    return savedSummaries;
   };
 
   const listSummaries = (): PartitionSummary[] => [
@@ -134,6 +138,10 @@ export const openPartitionedTable = (
       );
     },
     listAllRows: () => listSummaries().flatMap(({ partitionId }) => listChildren(partitionId)),
+    *preloadSummaries() {
+      yield* savedSummaries.preloadPages();
+      loadLocations();
+    },
     saveRows,
   };
 };

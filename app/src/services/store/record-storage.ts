@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from "../platform/storage";
+import { groupValues } from "./maps";
 
 export const FORMAT_VERSION = 1;
 const FORMAT_VERSION_KEY = "format-version";
@@ -17,7 +18,7 @@ export type RecordGuard<Value> = (candidate: Partial<Value>) => boolean;
 
 /** Storage whose values are JSON Lines, so that a corrupt record leaves the others of its value readable. */
 export type RecordStorage = Omit<KeyValueStorage, "getAllKeys"> & {
-  /** Returns the remainder of each key that started with `prefix` when the storage was opened. */
+  /** Returns the remainder of each key that started with `prefix` when the storage was opened. `prefix` ends in "/". */
   listInitialKeySuffixes(prefix: string): string[];
   readRecords<Value>(key: string, isRecord: RecordGuard<Value>): { records: Value[]; isCorrupt: boolean };
   writeRecords(key: string, records: Iterable<unknown>): void;
@@ -45,13 +46,15 @@ export const openRecordStorage = (storage: KeyValueStorage): RecordStorage => {
   if (formatVersion === undefined) storage.set(FORMAT_VERSION_KEY, String(FORMAT_VERSION));
   else if (Number(formatVersion) > FORMAT_VERSION) throw new UnsupportedFormatError(formatVersion);
 
-  const initialKeys = storage.getAllKeys();
+  const initialKeyGroups = [...groupValues(storage.getAllKeys(), (key) => key.slice(0, key.lastIndexOf("/") + 1))];
   return {
     getString: (key) => storage.getString(key),
     set: (key, value) => storage.set(key, value),
     remove: (key) => storage.remove(key),
     listInitialKeySuffixes: (prefix) =>
-      initialKeys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length)),
+      initialKeyGroups.flatMap(([groupPrefix, keys]) =>
+        groupPrefix.startsWith(prefix) ? keys.map((key) => key.slice(prefix.length)) : [],
+      ),
     readRecords: <Value>(key: string, isRecord: RecordGuard<Value>) => {
       const text = storage.getString(key);
       const candidates = text ? text.split("\n").map(parseLine) : [];

@@ -1,4 +1,6 @@
-import { type Change, completeRow, isTableName, ROW_SCHEMAS } from "@cloverleaf/core/schema";
+import { type Change, completeRow, isTableName, ROW_SCHEMAS, type TableName } from "@cloverleaf/core/schema";
+import { z } from "zod";
+import { getOrInsert } from "./maps";
 import type { RecordGuard } from "./record-storage";
 
 /**
@@ -10,8 +12,13 @@ export type RowVersion = Change & { needsValidation?: true };
 export const isRowVersion: RecordGuard<RowVersion> = ({ id, table, rowId, payload }) =>
   typeof id === "string" && typeof table === "string" && typeof rowId === "string" && payload != null;
 
+/** A pull validates thousands of rows, which repays the compilation of their table's schema. */
+const compiledSchemas = new Map<TableName, z.ZodType>();
+const compileSchema = (table: TableName): z.ZodType => z.compile(ROW_SCHEMAS[table]);
+
 const hasValidPayload = ({ table, rowId, payload }: Change): boolean =>
-  !isTableName(table) || (payload.id === rowId && ROW_SCHEMAS[table].safeParse(payload).success);
+  !isTableName(table) ||
+  (payload.id === rowId && getOrInsert(compiledSchemas, table, compileSchema).safeParse(payload).success);
 
 export const validateServerRow = (change: Change): RowVersion => {
   if (!isTableName(change.table) || hasValidPayload(change)) return change;

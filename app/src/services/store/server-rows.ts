@@ -1,6 +1,7 @@
+import type { SlicedTask } from "@cloverleaf/core/scheduling";
 import { type PartitionedTableName, TABLE_NAMES } from "@cloverleaf/core/schema";
 import { getOrInsert, groupValues } from "./maps";
-import { loadPagedCollection, type PagedCollection } from "./paged-collection";
+import { openPagedCollection, type PagedCollection } from "./paged-collection";
 import { openPartitionedTable, type PartitionedTable } from "./partitioned-table";
 import type { RecordStorage } from "./record-storage";
 import { isPartitionedTable } from "./row-relations";
@@ -16,6 +17,8 @@ export type ServerRows = {
   getRow(table: string, rowId: string): RowVersion | undefined;
   /** Returns every row and tombstone, those of unknown tables included, parents first. */
   listAllRows(): RowVersion[];
+  /** Loads the paged tables and the summaries of the partitioned ones. */
+  preloadTables(): SlicedTask<void>;
   /** `versions` has at most one version of each row. */
   saveRows(versions: readonly RowVersion[]): void;
 };
@@ -27,15 +30,15 @@ export const openServerRows = (storage: RecordStorage, onCorruption: () => void)
   };
   const pagedTables = new Map<string, PagedCollection<RowVersion>>();
 
-  const loadTable = (table: string): PagedCollection<RowVersion> =>
-    loadPagedCollection(storage, {
+  const openTable = (table: string): PagedCollection<RowVersion> =>
+    openPagedCollection(storage, {
       keyPrefix: `${KEY_PREFIX}${encodeURIComponent(table)}/`,
       getId: ({ rowId }) => rowId,
       isRecord: isRowVersion,
       onCorruption,
     });
 
-  const getTable = (table: string): PagedCollection<RowVersion> => getOrInsert(pagedTables, table, loadTable);
+  const getTable = (table: string): PagedCollection<RowVersion> => getOrInsert(pagedTables, table, openTable);
 
   const listStoredTables = (): string[] =>
     storage.listInitialKeySuffixes(KEY_PREFIX).map((suffix) => decodeURIComponent(suffix.replace(/\/.*/, "")));
@@ -49,6 +52,10 @@ export const openServerRows = (storage: RecordStorage, onCorruption: () => void)
       [...new Set([...TABLE_NAMES, ...listStoredTables(), ...pagedTables.keys()])].flatMap((table) =>
         isPartitionedTable(table) ? partitionedTables[table].listAllRows() : [...getTable(table).records.values()],
       ),
+    *preloadTables() {
+      for (const table of TABLE_NAMES)
+        yield* isPartitionedTable(table) ? partitionedTables[table].preloadSummaries() : getTable(table).preloadPages();
+    },
     saveRows: (versions) => {
       for (const [table, group] of groupValues(versions, (version) => version.table)) {
         if (isPartitionedTable(table)) partitionedTables[table].saveRows(group);

@@ -38,6 +38,27 @@ describe("format version 1", () => {
     expect(getStringSpy).not.toHaveBeenCalledWith(expect.stringMatching(/^partitions/));
   });
 
+  it("reads each value once when a read interrupts the preload, and nothing after it", () => {
+    const storage = createInMemoryKeyValueStorage(fixture);
+    const store = createTestStore({ storage });
+    const getStringSpy = jest.spyOn(storage, "getString");
+    const task = store.preloadTables();
+    task.next();
+    const [shotString] = store.listRows("shotStrings");
+    Array.from(task);
+    const pageKeys = getStringSpy.mock.calls.flat().filter((key) => /^(rows|summaries)\//.test(key));
+    expect(pageKeys.sort()).toEqual(
+      Object.keys(fixture)
+        .filter((key) => /^(rows|summaries)\//.test(key))
+        .sort(),
+    );
+
+    getStringSpy.mockClear();
+    expect(store.listRows("guns")).toMatchObject([{ name: "Tikka T3x CTR" }]);
+    expect(store.getShotSummary(shotString.id).shotCount).toBe(3);
+    expect(getStringSpy).not.toHaveBeenCalled();
+  });
+
   it.each(Object.keys(fixture))("opens on a full device when the value of %s is corrupt", (key) => {
     for (const value of ['{"id":', "null", "[]", '{"payload":7}']) {
       const storage = createFaultyStorage(createInMemoryKeyValueStorage({ ...fixture, [key]: value }));

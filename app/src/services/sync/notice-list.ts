@@ -1,4 +1,4 @@
-import { loadPagedCollection } from "../store/paged-collection";
+import { openPagedCollection } from "../store/paged-collection";
 import type { RecordStorage } from "../store/record-storage";
 import type { SyncNotice } from "./sync-engine";
 
@@ -19,7 +19,7 @@ export type NoticeList = {
 };
 
 export const loadNoticeList = (storage: RecordStorage, getCurrentTime: () => number): NoticeList => {
-  const { records, saveRecords } = loadPagedCollection<NoticeRecord>(storage, {
+  const { records, saveRecords } = openPagedCollection<NoticeRecord>(storage, {
     keyPrefix: "notices/",
     getId: ({ id }) => id,
     isRecord: ({ id, notice }) => typeof id === "string" && (!notice || notice.change?.payload != null),

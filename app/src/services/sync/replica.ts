@@ -109,6 +109,7 @@ export const createReplica = (options: ReplicaOptions): Replica => {
       versions: database.view.versions,
       commit: database.commit,
       commitInSlices: database.commitInSlices,
+      preloadTables: database.serverRows.preloadTables,
       listReferencedFileRefs: () => listReferencedFileRefs(database, notices.listNotices()),
     },
     syncEngine: {

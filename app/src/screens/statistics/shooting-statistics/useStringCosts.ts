@@ -1,15 +1,7 @@
-import { runInTimeSlices, type SlicedTask } from "@cloverleaf/core/scheduling";
+import { runInTimeSlices } from "@cloverleaf/core/scheduling";
 import { useEffect, useState } from "react";
 import { useLogbookQuery, useSession } from "../../../hooks";
-import { getInventory, getStringCosts, type Cost } from "../../../services/inventory";
-import type { LogbookReader } from "../../../services/store";
-
-function* fillCostCaches(logbook: LogbookReader): SlicedTask<void> {
-  getInventory(logbook);
-  yield;
-  getStringCosts(logbook);
-  yield;
-}
+import { fillCostCaches, getStringCosts, type Cost } from "../../../services/inventory";
 
 /** Returns null at first, so that the screen opens before the stock of a large logbook is replayed. */
 export const useStringCosts = (): ReadonlyMap<string, Cost> | null => {
