@@ -8,6 +8,7 @@ export * from "./useEditor";
 export * from "./useHardwareBack";
 export * from "./useIsTopmost";
 export * from "./useLogbook";
+export * from "./useNextFrameValue";
 export * from "./useRecorder";
 export * from "./useRuntime";
 export * from "./useStoredValue";

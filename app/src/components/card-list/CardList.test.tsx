@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitForElementToBeRemoved } from "@testing-library/react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { fillField, pressButton, renderScreen } from "../../test-support/render-screen";
 import { CardList } from "./CardList";
@@ -31,13 +31,13 @@ test("an empty list offers its add action and no search", async () => {
 test("a search narrows the cards, and tells no results from an empty list", async () => {
   const { onPressItem } = renderList(NAMES);
   await fillField("Search guns", "anschutz");
-  expect(screen.queryByText("Bergara")).toBeNull();
+  await waitForElementToBeRemoved(() => screen.queryByText("Bergara"));
   await pressButton("Anschütz");
   expect(onPressItem).toHaveBeenCalledWith({ id: "Anschütz" });
   await fillField("Search guns", "mauser");
-  expect(screen.getByText("No results")).toBeOnTheScreen();
+  expect(await screen.findByText("No results")).toBeOnTheScreen();
   await pressButton("Clear search");
-  expect(screen.getByText("Bergara")).toBeOnTheScreen();
+  expect(await screen.findByText("Bergara")).toBeOnTheScreen();
 });
 
 test.each([0, 3])("a list of %i cards can scroll clear of the keyboard", (cardCount) => {

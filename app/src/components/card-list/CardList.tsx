@@ -1,11 +1,14 @@
+import { runInTimeSlices } from "@cloverleaf/core/scheduling";
 import { joinMetadata } from "@cloverleaf/core/units";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
+import { useNextFrameValue } from "../../hooks";
 import { Button, type ButtonAction } from "../button/Button";
 import { EmptyMessage, type EmptyMessageProps } from "../empty-message/EmptyMessage";
 import { ListCard, type CardContent } from "../list-card/ListCard";
 import { SearchInput } from "../search-input/SearchInput";
+import { DRAW_DISTANCE_PX } from "./draw-distance";
 import { KeyboardSpacer } from "./KeyboardSpacer";
 import { createSearch } from "./search";
 
@@ -14,7 +17,7 @@ export const MIN_SEARCHABLE_ITEM_COUNT = 7;
 
 type Props<Item> = {
   items: readonly Item[];
-  /** Called only for the visible items, and for all of them at the first search. */
+  /** Called only for the visible items, and for all of them once the search is used. */
   describeItem(item: Item): CardContent;
   onPressItem(item: Item): void;
   /** Enables the search input of a long list, for example "Search guns". */
@@ -31,20 +34,68 @@ type Props<Item> = {
   scrollResetKey?: string;
 };
 
-/** A virtualized list of cards with search, an empty state and the add button. Its `Screen` must not scroll. */
-export const CardList = <Item extends { id: string }>({
+type ResultsProps<Item> = Props<Item> & { matches: readonly Item[]; query: string };
+
+const CardResults = <Item extends { id: string }>({
   items,
+  matches,
+  query,
   describeItem,
   onPressItem,
-  searchLabel,
-  getSearchText,
   empty,
   addAction,
-  secondaryAction,
   header,
   scrollResetKey,
-}: Props<Item>): ReactNode => {
+}: ResultsProps<Item>): ReactNode => {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [query, scrollResetKey]);
+  const renderCard = useCallback(
+    ({ item }: { item: Item }) => (
+      <View className="px-4 pt-3">
+        <ListCard {...describeItem(item)} onPress={() => onPressItem(item)} />
+      </View>
+    ),
+    [describeItem, onPressItem],
+  );
+
+  return matches.length > 0 ? (
+    <FlashList
+      ref={listRef}
+      data={matches}
+      keyExtractor={(item) => item.id}
+      renderItem={renderCard}
+      drawDistance={DRAW_DISTANCE_PX}
+      ListHeaderComponent={header}
+      ListFooterComponent={KeyboardSpacer}
+      contentContainerStyle={{ paddingBottom: 12 }}
+      // The default anchors the scroll position, which would hide an item added at the top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  ) : (
+    <ScrollView contentContainerClassName="grow" keyboardShouldPersistTaps="handled">
+      {header}
+      {items.length > 0 ? (
+        <EmptyMessage title="No results" message="Nothing matches every word of the search." />
+      ) : (
+        <EmptyMessage action={addAction} {...empty} />
+      )}
+      <KeyboardSpacer />
+    </ScrollView>
+  );
+};
+
+const MemoizedCardResults = memo(CardResults) as typeof CardResults;
+
+/** A virtualized list of cards with search, an empty state and the add button. Its `Screen` must not scroll. */
+export const CardList = <Item extends { id: string }>(props: Props<Item>): ReactNode => {
+  const { items, describeItem, searchLabel, getSearchText, empty, addAction, secondaryAction } = props;
   const [query, setQuery] = useState("");
+  // A keystroke renders the input alone; the cards follow in the next frame.
+  const deferredQuery = useNextFrameValue(query);
   const search = useMemo(() => {
     const getCardText = (item: Item): string => {
       const { title, metadata = [] } = describeItem(item);
@@ -52,50 +103,22 @@ export const CardList = <Item extends { id: string }>({
     };
     return createSearch(items, getSearchText ?? getCardText);
   }, [describeItem, getSearchText, items]);
-  const matches = useMemo(() => search(query), [search, query]);
+  const matches = useMemo(() => search.findMatches(deferredQuery), [search, deferredQuery]);
   const isSearchable = searchLabel !== undefined && (items.length >= MIN_SEARCHABLE_ITEM_COUNT || query !== "");
-
-  const listRef = useRef<FlashListRef<Item>>(null);
-  useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
-  }, [query, scrollResetKey]);
 
   return (
     <View className="flex-1">
       {isSearchable && (
         <View className="px-4 pt-1">
-          <SearchInput label={searchLabel} value={query} onChange={setQuery} />
+          <SearchInput
+            label={searchLabel}
+            value={query}
+            onChange={setQuery}
+            onFocus={() => void runInTimeSlices(search.buildTexts())}
+          />
         </View>
       )}
-      {matches.length > 0 ? (
-        <FlashList
-          ref={listRef}
-          data={matches}
-          keyExtractor={(item) => item.id}
-          renderItem={({ item }) => (
-            <View className="px-4 pt-3">
-              <ListCard {...describeItem(item)} onPress={() => onPressItem(item)} />
-            </View>
-          )}
-          ListHeaderComponent={header}
-          ListFooterComponent={KeyboardSpacer}
-          contentContainerStyle={{ paddingBottom: 12 }}
-          // The default anchors the scroll position, which would hide an item added at the top.
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-        />
-      ) : (
-        <ScrollView contentContainerClassName="grow" keyboardShouldPersistTaps="handled">
-          {header}
-          {items.length > 0 ? (
-            <EmptyMessage title="No results" message="Nothing matches every word of the search." />
-          ) : (
-            <EmptyMessage action={addAction} {...empty} />
-          )}
-          <KeyboardSpacer />
-        </ScrollView>
-      )}
+      <MemoizedCardResults {...props} matches={matches} query={deferredQuery} />
       {addAction && (items.length > 0 || empty.action) && (
         <View className="flex-row flex-wrap justify-end gap-2 px-4 py-2">
           {secondaryAction && <Button {...secondaryAction} />}

@@ -10,5 +10,16 @@ test.each([
   ["tikka glock", 0],
   [".*", 0],
 ])("query %p matches %i items", (query, expectedCount) => {
-  expect(search(query)).toHaveLength(expectedCount);
+  expect(search.findMatches(query)).toHaveLength(expectedCount);
+});
+
+test("a query during the advance build completes it, and no text is built twice", () => {
+  const getText = jest.fn((item) => item);
+  const { buildTexts, findMatches } = createSearch(["Tikka", "Sako", "Glock"], getText);
+  const task = buildTexts();
+  task.next();
+  expect(getText).toHaveBeenCalledTimes(1);
+  expect(findMatches("glock")).toEqual(["Glock"]);
+  expect(task.next().done).toBe(true);
+  expect(getText).toHaveBeenCalledTimes(3);
 });

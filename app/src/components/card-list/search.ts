@@ -1,3 +1,5 @@
+import type { SlicedTask } from "@cloverleaf/core/scheduling";
+
 /** Folds case, accents and the decimal comma. */
 const normalizeText = (text: string): string =>
   text
@@ -6,20 +8,32 @@ const normalizeText = (text: string): string =>
     .replace(/[\u0300-\u036f]/g, "")
     .replace(/(\d),(?=\d)/g, "$1.");
 
-/** Returns a function that selects the `items` containing every word of a query. Texts are built at the first query. */
-export const createSearch = <Item>(
-  items: readonly Item[],
-  getText: (item: Item) => string,
-): ((query: string) => readonly Item[]) => {
+export type Search<Item> = {
+  /** Returns the items that contain every word of `query`, and builds the texts that are still missing. */
+  findMatches(query: string): readonly Item[];
+  /** Builds the texts ahead of the first query. */
+  buildTexts(): SlicedTask<void>;
+};
+
+export const createSearch = <Item>(items: readonly Item[], getText: (item: Item) => string): Search<Item> => {
   const texts: string[] = [];
-  return (query) => {
-    const words = normalizeText(query)
-      .split(/[\s,]+/)
-      .filter(Boolean);
-    if (words.length === 0) return items;
-    return items.filter((item, index) => {
-      const text = (texts[index] ??= normalizeText(getText(item)));
-      return words.every((word) => text.includes(word));
-    });
+  const loadText = (index: number): string => (texts[index] ??= normalizeText(getText(items[index]!)));
+  return {
+    findMatches: (query) => {
+      const words = normalizeText(query)
+        .split(/[\s,]+/)
+        .filter(Boolean);
+      if (words.length === 0) return items;
+      return items.filter((_, index) => {
+        const text = loadText(index);
+        return words.every((word) => text.includes(word));
+      });
+    },
+    *buildTexts() {
+      while (texts.length < items.length) {
+        loadText(texts.length);
+        yield;
+      }
+    },
   };
 };

@@ -1,7 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
-import { useMemo, useState, type ReactNode } from "react";
+import isDeepEqual from "fast-deep-equal";
+import { memo, useMemo, useState, type ReactNode } from "react";
 import { useWindowDimensions, View, type ScrollViewProps } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { DRAW_DISTANCE_PX } from "../card-list/draw-distance";
 import { TableHeader, TableRow, useTableLayout, type TableLayout, type TableRowContent } from "./DataTable";
 
 const STICKY_INDICES = [0];
@@ -17,6 +19,9 @@ type Props<Item> = TableLayout & {
   header: ReactNode;
   footer?: ReactNode;
 };
+
+/** Each keystroke in the header renders the list, mostly with the same rows. */
+const MemoizedTableRow = memo(TableRow, isDeepEqual);
 
 const renderScrollView = (props: ScrollViewProps): ReactNode => (
   <KeyboardAwareScrollView bottomOffset={FOCUSED_FIELD_MARGIN} {...props} />
@@ -44,9 +49,10 @@ export const VirtualTable = <Item extends object>({
       renderItem={({ item }) => (
         // Each row names its own columns for screen readers.
         <View aria-hidden={!item} style={{ paddingHorizontal: TABLE_MARGIN }}>
-          {item ? <TableRow {...layout} {...describeItem(item)} /> : <TableHeader {...layout} />}
+          {item ? <MemoizedTableRow {...layout} {...describeItem(item)} /> : <TableHeader {...layout} />}
         </View>
       )}
+      drawDistance={DRAW_DISTANCE_PX}
       stickyHeaderIndices={STICKY_INDICES}
       ListHeaderComponent={
         <View

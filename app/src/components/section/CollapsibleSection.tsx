@@ -1,6 +1,7 @@
 import { createContext, useState, type PropsWithChildren, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { AppText } from "../app-text/AppText";
+import { Deferred } from "../deferred/Deferred";
 import { Icon } from "../icon/Icon";
 
 /** Lets a field with an error expand the section that contains it. */
@@ -35,7 +36,9 @@ export const CollapsibleSection = ({ title, summary, isInitiallyExpanded = false
         <Icon name={isExpanded ? "chevronUp" : "chevronDown"} />
       </Pressable>
       <View className={isExpanded ? "gap-4" : "hidden"}>
-        <SectionExpansionContext value={setIsExpanded}>{children}</SectionExpansionContext>
+        <SectionExpansionContext value={setIsExpanded}>
+          <Deferred isUrgent={isExpanded}>{children}</Deferred>
+        </SectionExpansionContext>
       </View>
     </View>
   );

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useStore } from "zustand";
 import { createLayerStack, feedbackState, useIsTopmost, useRuntime } from "../../hooks";
 import { ThemeScope } from "../../theme";
+import { Deferred } from "../deferred/Deferred";
 import { Dialog } from "../dialog/Dialog";
 import { Scanlines } from "../scanlines/Scanlines";
 import { LockCover } from "./LockCover";
@@ -24,7 +25,9 @@ export const WindowRoot = ({ children }: PropsWithChildren): ReactNode => {
         </View>
         {dialog && <Dialog {...dialog} />}
         {isCovered && <LockCover isLocked={lockState === "locked" && isTopmost} />}
-        <Scanlines />
+        <Deferred>
+          <Scanlines />
+        </Deferred>
       </ThemeScope>
     </GestureHandlerRootView>
   );

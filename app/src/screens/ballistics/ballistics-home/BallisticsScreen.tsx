@@ -2,7 +2,7 @@ import { catchBallisticsFailure } from "@cloverleaf/core/ballistics";
 import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 import { Banner, Button, ButtonRow, Screen } from "../../../components";
-import { EditorContext, useAccountValue, useAppNavigation, useUnits } from "../../../hooks";
+import { EditorContext, useAccountValue, useAppNavigation, useNextFrameValue, useUnits } from "../../../hooks";
 import { describeFailure, hasNewerTripWeather, solveRangeTable, TABLE_OPTIONS } from "../../../services/ballistics";
 import { useAngleUnit, useBallisticsSetup } from "../useBallisticsSetup";
 import { AssumptionList } from "./AssumptionList";
@@ -29,13 +29,26 @@ export const BallisticsScreen = (): ReactNode => {
   const [angleUnit] = useAngleUnit(load);
   const [{ step, maxRange, measure }] = useAccountValue(TABLE_OPTIONS);
   const conditions = useConditionsEditor(setup);
-  const inputs = conditions.isValid ? load?.inputs : undefined;
+  // The quick hold renders first. The chart and the table below it follow in the next frame.
+  const deferredLoad = useNextFrameValue(load, null);
+  const inputs = conditions.isValid && load ? deferredLoad?.inputs : undefined;
 
   const table = useMemo(
     () => inputs && catchBallisticsFailure(() => solveRangeTable(inputs, { step, maxRange }, units)),
     [inputs, maxRange, step, units],
   );
   const trajectory = table?.value ?? null;
+  const trajectorySections = useMemo(
+    () =>
+      deferredLoad && (
+        <>
+          <AssumptionList load={deferredLoad} />
+          <DropChart load={deferredLoad} maxRange={maxRange} />
+          <TableOptionsSection load={deferredLoad} />
+        </>
+      ),
+    [deferredLoad, maxRange],
+  );
 
   const header = (
     <View className="gap-5 px-4 pb-2">
@@ -68,13 +81,7 @@ export const BallisticsScreen = (): ReactNode => {
           <Banner message="Holds, chart and table return when every condition is a valid number." />
         </View>
       )}
-      {load && trajectory && (
-        <>
-          <AssumptionList load={load} />
-          <DropChart load={load} maxRange={maxRange} />
-          <TableOptionsSection load={load} />
-        </>
-      )}
+      {trajectory && trajectorySections}
     </View>
   );
 

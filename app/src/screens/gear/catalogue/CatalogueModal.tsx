@@ -7,10 +7,10 @@ import {
 } from "@cloverleaf/core/catalogue";
 import type { RowFields } from "@cloverleaf/core/schema";
 import { joinMetadata } from "@cloverleaf/core/units";
-import { useDeferredValue, useMemo, useState, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { CardList, Screen, ScreenModal, SearchInput } from "../../../components";
-import { showDialog, useUnits } from "../../../hooks";
+import { showDialog, useNextFrameValue, useUnits } from "../../../hooks";
 import { formatBallisticCoefficient } from "../gear-text";
 import { CatalogueFilters } from "./CatalogueFilters";
 
@@ -80,8 +80,8 @@ const CatalogueResults = ({ query, initialCaliber, confirmLabel, onPick }: Props
 
 export const CatalogueModal = (props: Props): ReactNode => {
   const [query, setQuery] = useState("");
-  const deferredQuery = useDeferredValue(query);
-  // A keystroke renders the input alone; the list follows at a lower priority.
+  const deferredQuery = useNextFrameValue(query);
+  // A keystroke renders the input alone; the list follows in the next frame.
   const results = useMemo(() => <CatalogueResults {...props} query={deferredQuery} />, [props, deferredQuery]);
   return (
     <ScreenModal label="Factory loads" onClose={props.onClose}>

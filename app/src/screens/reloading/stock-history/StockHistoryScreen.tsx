@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
-import { EmptyMessage, MissingRecordScreen, RecordHeading, Screen } from "../../../components";
+import { DRAW_DISTANCE_PX, EmptyMessage, MissingRecordScreen, RecordHeading, Screen } from "../../../components";
 import { useUnits, type ScreenProps } from "../../../hooks";
 import { formatStockLevel } from "../stock/stock-text";
 import { StockHistoryRow } from "../stock/StockHistoryRow";
@@ -16,6 +16,7 @@ export const StockHistoryScreen = ({ route }: ScreenProps<"StockHistory">): Reac
         data={[...(ledger?.lines ?? [])].reverse()}
         keyExtractor={(line) => line.event.id}
         renderItem={({ item: line }) => <StockHistoryRow item={item} line={line} />}
+        drawDistance={DRAW_DISTANCE_PX}
         ListHeaderComponent={
           <RecordHeading title={item.name} subtitle={formatStockLevel(item, ledger?.quantity, units)} />
         }
