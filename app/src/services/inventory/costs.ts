@@ -8,8 +8,8 @@ import {
 import type { SlicedTask } from "@cloverleaf/core/scheduling";
 import { countStringRounds, isStringCounted } from "../round-counts";
 import type { LogbookReader } from "../store";
+import { memoizeQuery } from "../store/memoize-query";
 import { getInventory, getUsageTimestamp } from "./inventory";
-import { memoizeQuery } from "./memoize-query";
 
 /** Returns the cost of one round of a recipe or of a string's snapshot, at the prices of `timestamp`. */
 export const getHandloadCost = (

@@ -10,7 +10,7 @@ import type { Row } from "@cloverleaf/core/schema";
 import { countStringRounds, isStringCounted } from "../round-counts";
 import type { LogbookReader } from "../store";
 import { groupValues } from "../store/maps";
-import { memoizeQuery } from "./memoize-query";
+import { memoizeQuery } from "../store/memoize-query";
 
 type ShotString = Row<"shotStrings">;
 

@@ -1,8 +1,8 @@
 import type { Row } from "@cloverleaf/core/schema";
 import { countRounds } from "@cloverleaf/core/statistics";
-import { memoizeQuery } from "../inventory/memoize-query";
 import type { LogbookReader } from "../store";
 import { getOrInsert, groupValues } from "../store/maps";
+import { memoizeQuery } from "../store/memoize-query";
 
 type GearField = "gunId" | "ammoId" | "suppressorId";
 

@@ -1,8 +1,8 @@
 import { measureGroup, measurePhotoGroups, type MeasuredGroup, type PhotoGroupSources } from "@cloverleaf/core/groups";
 import type { Row } from "@cloverleaf/core/schema";
-import { createIdentityCache, memoizeQuery } from "../inventory/memoize-query";
 import type { LogbookReader } from "../store";
 import { groupValues } from "../store/maps";
+import { createIdentityCache, memoizeQuery } from "../store/memoize-query";
 import { getClickSize, getGunOptic, getPhotoDistanceYd, type GroupClickSize } from "./target-setup";
 
 /**

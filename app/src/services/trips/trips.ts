@@ -1,7 +1,7 @@
 import type { Row, RowFields } from "@cloverleaf/core/schema";
 import { getCalendarDate } from "@cloverleaf/core/units";
-import { memoizeQuery } from "../inventory/memoize-query";
 import type { LogbookReader } from "../store";
+import { memoizeQuery } from "../store/memoize-query";
 
 type Trip = Row<"trips">;
 

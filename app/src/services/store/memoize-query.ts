@@ -1,4 +1,4 @@
-import type { LogbookReader } from "../store";
+import type { LogbookReader } from "./logbook-store";
 
 /** Returns a cache that keeps one result for each owner, until an element of `inputs` changes identity. */
 export const createIdentityCache = <Result>(): ((
