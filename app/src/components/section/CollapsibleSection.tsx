@@ -1,6 +1,7 @@
 import { createContext, useState, type PropsWithChildren, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { AppText } from "../app-text/AppText";
+import { HelpText } from "../app-text/HelpText";
 import { Deferred } from "../deferred/Deferred";
 import { Icon } from "../icon/Icon";
 
@@ -27,11 +28,7 @@ export const CollapsibleSection = ({ title, summary, isInitiallyExpanded = false
       >
         <View className="flex-1">
           <AppText className="uppercase">{title}</AppText>
-          {!isExpanded && summary ? (
-            <AppText size="help" tone="secondary">
-              {summary}
-            </AppText>
-          ) : null}
+          {!isExpanded && summary ? <HelpText>{summary}</HelpText> : null}
         </View>
         <Icon name={isExpanded ? "chevronUp" : "chevronDown"} />
       </Pressable>

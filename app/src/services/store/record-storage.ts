@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from "../platform/storage";
 import { groupValues } from "./maps";
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 const FORMAT_VERSION_KEY = "format-version";
 
 /** Thrown, before any write, for storage that a later release wrote. `message` is user-facing text. */

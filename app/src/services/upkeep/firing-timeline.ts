@@ -1,3 +1,4 @@
+import { clampValue } from "@cloverleaf/core/math";
 import type { Row } from "@cloverleaf/core/schema";
 import { getUsageTimestamp } from "../inventory";
 import { countStringRounds, isStringCounted, listGearStrings } from "../round-counts";
@@ -19,7 +20,7 @@ export const getDayBounds = (date: string): [start: number, end: number] => {
 export const getFiringTimestamp = (logbook: LogbookReader, shotString: Row<"shotStrings">): number => {
   const date = logbook.getRow("trips", shotString.tripId)?.date;
   const [dayStart, dayEnd] = date ? getDayBounds(date) : [-Infinity, Infinity];
-  return Math.min(Math.max(getUsageTimestamp(shotString), dayStart), dayEnd - 1);
+  return clampValue(getUsageTimestamp(shotString), dayStart, dayEnd - 1);
 };
 
 /** Returns the counted strings of `gunId`, oldest first. */
