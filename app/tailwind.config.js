@@ -13,6 +13,8 @@ module.exports = {
       secondary: "var(--secondary)",
       surface: "var(--surface)",
       placeholder: "var(--placeholder)",
+      // Tailwind's base styles colour a browser's input placeholders with this shade.
+      gray: { 400: "var(--placeholder)" },
       scrim: "rgba(0, 0, 0, 0.75)",
     },
     extend: { maxWidth: { content: "720px" } },

@@ -33,7 +33,7 @@ export const PromptInput = ({ label, suffix, multiline, ...inputProps }: Props):
           setIsFocused(false);
           inputProps.onBlur?.(event);
         }}
-        className={`min-w-0 flex-1 px-0 text-foreground web:outline-none web:placeholder:text-placeholder web:[font-variant-ligatures:none] ${multiline ? "min-h-28 py-2" : "min-h-12 py-0"}`}
+        className={`min-w-0 flex-1 px-0 text-foreground web:outline-none web:[font-variant-ligatures:none] ${multiline ? "min-h-28 py-2" : "min-h-12 py-0"}`}
         style={{ fontFamily, fontSize, textAlignVertical: multiline ? "top" : "center" }}
       />
       {suffix}
