@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Pressable } from "react-native";
+import { Pressable, View } from "react-native";
 import { AppText } from "../app-text/AppText";
 import type { ButtonAction } from "../button/Button";
 import { Icon } from "../icon/Icon";
@@ -14,12 +14,15 @@ export const LinkRow = ({ label, value, onPress }: Props): ReactNode => (
     onPress={() => onPress()}
     className="min-h-12 flex-row items-center gap-2 py-1 active:bg-surface"
   >
-    <AppText className={value ? "max-w-[60%]" : "flex-1"}>{label}</AppText>
-    {value ? (
-      <AppText tone="secondary" className="flex-1 pl-2 text-right">
-        {value}
-      </AppText>
-    ) : null}
+    {/* A value that does not fit beside the label wraps under it. */}
+    <View className="flex-1 flex-row flex-wrap justify-between gap-x-3">
+      <AppText className="max-w-full">{label}</AppText>
+      {value ? (
+        <AppText tone="secondary" numberOfLines={3} className="max-w-full">
+          {value}
+        </AppText>
+      ) : null}
+    </View>
     <Icon name="chevronRight" />
   </Pressable>
 );

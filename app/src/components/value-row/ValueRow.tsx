@@ -10,11 +10,11 @@ export const ValueRow = ({ label, value }: Props): ReactNode => (
     accessible
     role="group"
     aria-label={`${label}: ${value || MISSING_VALUE_TEXT}`}
-    className="flex-row justify-between gap-4 py-0.5"
+    className="flex-row flex-wrap gap-x-4 py-0.5"
   >
-    <AppText tone="secondary" className="max-w-[60%]">
+    <AppText tone="secondary" className="max-w-full">
       {label}
     </AppText>
-    <AppText className="flex-1 text-right">{value || MISSING_VALUE_TEXT}</AppText>
+    <AppText className="max-w-full grow text-right">{value || MISSING_VALUE_TEXT}</AppText>
   </View>
 );
