@@ -10,11 +10,11 @@ export const ValueRow = ({ label, value }: Props): ReactNode => (
     accessible
     role="group"
     aria-label={`${label}: ${value || MISSING_VALUE_TEXT}`}
-    className="flex-row flex-wrap gap-x-4 py-0.5"
+    className="flex-row flex-wrap justify-between gap-x-4 py-0.5"
   >
     <AppText tone="secondary" className="max-w-full">
       {label}
     </AppText>
-    <AppText className="max-w-full grow text-right">{value || MISSING_VALUE_TEXT}</AppText>
+    <AppText className="max-w-full">{value || MISSING_VALUE_TEXT}</AppText>
   </View>
 );
