@@ -2,7 +2,7 @@ import { createId } from "@cloverleaf/core/schema";
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 import { createDownloader } from "./downloader";
-import { createReferenceSelector } from "./file-references";
+import { getFileReferences, type FileReferences } from "./file-references";
 import { createGarbageCollector } from "./garbage-collector";
 import { openLocalFiles } from "./local-files";
 import { MediaError, type ManagedMediaService, type MediaServiceOptions, type MediaStatus } from "./media-service";
@@ -46,7 +46,7 @@ export const createMediaService = async (options: MediaServiceOptions): Promise<
 
   const localFiles = await openLocalFiles(directory);
   const uploadRecords = createUploadRecords(options.storage);
-  const getReferences = createReferenceSelector(options.store);
+  const getReferences = (): FileReferences => getFileReferences(options.store);
   const context = { ...options, localFiles, uploadRecords, getReferences, publishStatus, signal };
   const uploader = isGuest ? null : createUploader(context);
   const collector = isGuest ? null : createGarbageCollector(context);

@@ -1,22 +1,18 @@
 import { MEDIA_TABLES } from "@cloverleaf/core/schema";
 import type { LogbookReader } from "../store/logbook-store";
+import { memoizeQuery } from "../store/memoize-query";
 
 /** Maps the `fileRef` of each live row to its row version: the latest `updatedAt` of the rows that refer to it. */
 export type FileReferences = ReadonlyMap<string, number>;
 
-/** Returns a getter whose result keeps its identity until a photo row changes. */
-export const createReferenceSelector = (store: LogbookReader): (() => FileReferences) => {
-  let cachedRowLists: readonly unknown[] = [];
-  let references = new Map<string, number>();
-
-  return () => {
-    const rowLists = MEDIA_TABLES.map((table) => store.listRows(table));
-    if (rowLists.every((rows, index) => rows === cachedRowLists[index])) return references;
-    cachedRowLists = rowLists;
-    references = new Map();
-    for (const { fileRef, updatedAt } of rowLists.flat()) {
+/** The result keeps its identity until a photo row changes. */
+export const getFileReferences: (logbook: LogbookReader) => FileReferences = memoizeQuery(
+  (logbook) => MEDIA_TABLES.map((table) => logbook.listRows(table)),
+  (logbook) => {
+    const references = new Map<string, number>();
+    for (const { fileRef, updatedAt } of MEDIA_TABLES.flatMap((table) => logbook.listRows(table))) {
       references.set(fileRef, Math.max(updatedAt, references.get(fileRef) ?? 0));
     }
     return references;
-  };
-};
+  },
+);

@@ -1,3 +1,4 @@
+import { parseJson } from "@cloverleaf/core/schema";
 import type { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { Observable } from "../observable";
@@ -21,13 +22,9 @@ const readValue = <Value>(
   storage: KeyValueStorage,
   { key, schema, defaultValue }: StoredValueDefinition<Value>,
 ): Value => {
-  const json = storage.getString(key);
-  try {
-    return json === undefined ? defaultValue : schema.parse(JSON.parse(json));
-  } catch {
-    // An unreadable preference must not prevent the launch.
-    return defaultValue;
-  }
+  // An unreadable preference must not prevent the launch.
+  const result = schema.safeParse(parseJson(storage.getString(key)));
+  return result.data === undefined ? defaultValue : result.data;
 };
 
 const openValues = new WeakMap<KeyValueStorage, Map<string, unknown>>();
