@@ -1,5 +1,5 @@
 import type { Row } from "../schema";
-import { getUnitPrice, roundQuantity, type StockLedger } from "./stock-ledger";
+import { findUnitPrice, roundQuantity, type StockLedger } from "./stock-ledger";
 
 /** The ledger of each tracked item by id. An item with no stock entries is untracked and absent. */
 export type Inventory = ReadonlyMap<string, StockLedger>;
@@ -23,25 +23,44 @@ export const listRoundUsage = ({ powderId, primerId, bulletId, chargeGr }: Handl
   return usage;
 };
 
-/** Returns the cost of one round, or null when no price is known. Brass enters only with `caseLifeFiringCount`. */
-export const computeHandloadCost = (
+/** Returns the cost of `roundCount` rounds at the prices of `timestamp`; by default one round at the current prices. */
+export type CostFunction = (roundCount?: number, timestamp?: number) => Cost;
+
+type PricedUsage = { prices: StockLedger["prices"]; quantity: number };
+
+const selectPricedUsage = (inventory: Inventory, usage: readonly ItemUsage[]): PricedUsage[] =>
+  usage.flatMap(({ itemId, quantity }) => {
+    const prices = inventory.get(itemId)?.prices ?? [];
+    return prices.length > 0 ? { prices, quantity } : [];
+  });
+
+const createCostFunction = (usage: readonly PricedUsage[], isPartial: boolean): CostFunction | null => {
+  if (usage.length === 0) return null;
+  return (roundCount = 1, timestamp = Infinity) => ({
+    amount:
+      roundCount * usage.reduce((sum, { prices, quantity }) => sum + findUnitPrice(prices, timestamp) * quantity, 0),
+    isPartial,
+  });
+};
+
+/** Returns null when `ammoId` has no priced purchase. */
+export const createFactoryCostFunction = (
+  inventory: Inventory,
+  ammoId: string | null | undefined,
+): CostFunction | null =>
+  createCostFunction(selectPricedUsage(inventory, ammoId ? [{ itemId: ammoId, quantity: 1 }] : []), false);
+
+/** Returns null when no price is known. Brass enters only with `caseLifeFiringCount`. */
+export const createHandloadCostFunction = (
   inventory: Inventory,
   handload: Handload,
   caseLifeFiringCount: number | null | undefined,
-  timestamp?: number,
-): Cost | null => {
-  let amount = 0;
-  let pricedCount = 0;
-  for (const { itemId, quantity } of listRoundUsage(handload)) {
-    const unitPrice = getUnitPrice(inventory.get(itemId), timestamp);
-    if (unitPrice === null) continue;
-    amount += unitPrice * quantity;
-    pricedCount++;
-  }
-  const isPartial = pricedCount < CONSUMED_COMPONENT_COUNT;
-  const casePrice = handload.brassId ? getUnitPrice(inventory.get(handload.brassId), timestamp) : null;
-  if (casePrice !== null && caseLifeFiringCount) return { amount: amount + casePrice / caseLifeFiringCount, isPartial };
-  return pricedCount === 0 ? null : { amount, isPartial };
+): CostFunction | null => {
+  const { brassId } = handload;
+  const consumedUsage = selectPricedUsage(inventory, listRoundUsage(handload));
+  const caseUsage = brassId && caseLifeFiringCount ? [{ itemId: brassId, quantity: 1 / caseLifeFiringCount }] : [];
+  const isPartial = consumedUsage.length < CONSUMED_COMPONENT_COUNT;
+  return createCostFunction([...consumedUsage, ...selectPricedUsage(inventory, caseUsage)], isPartial);
 };
 
 /** With `isPartial`, a consumed component is missing or untracked and `roundCount` is an upper bound. */

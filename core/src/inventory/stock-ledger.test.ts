@@ -1,6 +1,17 @@
 import fc from "fast-check";
-import { computeStockCapacity, formatStockQuantity, replayStock } from ".";
+import { computeStockCapacity, createStockLedger, formatStockQuantity } from ".";
 import { createUnitFormatter, IMPERIAL_UNITS } from "../units";
+
+const replayStock = (events) =>
+  createStockLedger(
+    events.filter(({ kind }) => kind !== "usage"),
+    events
+      .filter(({ kind }) => kind === "usage")
+      .map(({ id, recordedAt, quantity }) => ({
+        quantityPerRound: quantity,
+        strings: [{ id, recordedAt, roundCount: 1 }],
+      })),
+  );
 
 const eventLists = fc
   .array(

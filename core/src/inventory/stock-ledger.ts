@@ -8,6 +8,12 @@ export type StockEvent = {
   usageCutoffAt?: number | null;
 };
 
+/** Strings that consume `quantityPerRound` of one item with each round. */
+export type StockUsage = {
+  quantityPerRound: number;
+  strings: readonly { id: string; recordedAt: number; roundCount: number }[];
+};
+
 export type LedgerLine = {
   event: StockEvent;
   /** Quantity on hand after `event`. */
@@ -75,45 +81,61 @@ const replayEvents = (events: readonly StockEvent[]): StockLedger => {
 };
 
 /** Sums the usage between consecutive entry and cutoff times. Clamping a sum equals clamping each of its terms. */
-const mergeUsage = (events: readonly StockEvent[]): StockEvent[] => {
-  const entries = events.filter((event) => event.kind !== "usage");
+const mergeUsage = (entries: readonly StockEvent[], usages: readonly StockUsage[]): StockEvent[] => {
   const startTimes = new Set(entries.flatMap((entry) => [entry.recordedAt, entry.usageCutoffAt ?? entry.recordedAt]));
   const totals = [-Infinity, ...startTimes]
     .sort((first, second) => first - second)
     .map((recordedAt): StockEvent => ({ id: "", kind: "usage", recordedAt, quantity: 0 }));
   let index = 0;
-  events.forEach(({ kind, recordedAt, quantity }) => {
-    if (kind !== "usage") return;
-    while (totals[index]!.recordedAt > recordedAt) index--;
-    while (index + 1 < totals.length && totals[index + 1]!.recordedAt <= recordedAt) index++;
-    totals[index]!.quantity += quantity;
-  });
+  for (const { quantityPerRound, strings } of usages) {
+    strings.forEach(({ recordedAt, roundCount }) => {
+      while (totals[index]!.recordedAt > recordedAt) index--;
+      while (index + 1 < totals.length && totals[index + 1]!.recordedAt <= recordedAt) index++;
+      totals[index]!.quantity += quantityPerRound * roundCount;
+    });
+  }
   return [...entries, ...totals.filter(({ quantity }) => quantity > 0)];
 };
 
+const listUsageEvents = ({ quantityPerRound, strings }: StockUsage): StockEvent[] =>
+  strings.map(({ id, recordedAt, roundCount }) => ({
+    id,
+    kind: "usage",
+    recordedAt,
+    quantity: quantityPerRound * roundCount,
+  }));
+
 /**
- * Replays `events` in time order, clamping at 0. Usage before the first purchase or count predates the tracking.
- * `lines` is computed at its first use, because lists need only `quantity` and `prices`.
+ * Replays `entries` and `usages` in time order, clamping at 0. Usage before the first entry predates the tracking.
+ * Each field is computed at its first use, because most screens read few ledgers, and lists do not read `lines`.
  */
-export const replayStock = (events: readonly StockEvent[]): StockLedger => {
-  const { quantity, prices } = replayEvents(mergeUsage(events));
+export const createStockLedger = (entries: readonly StockEvent[], usages: readonly StockUsage[]): StockLedger => {
+  let totals: StockLedger | undefined;
   let lines: StockLedger["lines"] | undefined;
+  const getTotals = (): StockLedger => (totals ??= replayEvents(mergeUsage(entries, usages)));
   return {
-    quantity,
-    prices,
+    get quantity() {
+      return getTotals().quantity;
+    },
+    get prices() {
+      return getTotals().prices;
+    },
     get lines() {
-      return (lines ??= replayEvents(events).lines);
+      return (lines ??= replayEvents([...entries, ...usages.flatMap(listUsageEvents)]).lines);
     },
   };
 };
 
-/** Returns the price of one unit at `timestamp`. The first known price also applies before its purchase. */
-export const getUnitPrice = (ledger: StockLedger | undefined, timestamp = Infinity): number | null => {
-  if (!ledger) return null;
-  let index = ledger.prices.length - 1;
-  while (index > 0 && ledger.prices[index]!.recordedAt > timestamp) index--;
-  return ledger.prices[index]?.unitPrice ?? null;
+/** Returns the price at `timestamp` among `prices`, which is not empty. The first also applies before its purchase. */
+export const findUnitPrice = (prices: StockLedger["prices"], timestamp: number): number => {
+  let index = prices.length - 1;
+  while (index > 0 && prices[index]!.recordedAt > timestamp) index--;
+  return prices[index]!.unitPrice;
 };
+
+/** Returns the current price of one unit. */
+export const getUnitPrice = (ledger: StockLedger | undefined): number | null =>
+  ledger?.prices.at(-1)?.unitPrice ?? null;
 
 const sumShortfalls = (lines: readonly LedgerLine[]): number => lines.reduce((sum, line) => sum + line.shortfall, 0);
 

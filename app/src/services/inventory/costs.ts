@@ -1,79 +1,49 @@
 import {
-  computeHandloadCost,
-  getUnitPrice,
+  createFactoryCostFunction,
+  createHandloadCostFunction,
   type Cost,
+  type CostFunction,
   type Handload,
   type Inventory,
 } from "@cloverleaf/core/inventory";
 import type { SlicedTask } from "@cloverleaf/core/scheduling";
-import { countStringRounds, isStringCounted } from "../round-counts";
+import { listCountedStrings } from "../round-counts";
 import type { LogbookReader } from "../store";
 import { memoizeQuery } from "../store/memoize-query";
-import { getInventory, getUsageTimestamp } from "./inventory";
+import { getInventory, listLoadUsages } from "./inventory";
 
-/** Returns the cost of one round of a recipe or of a string's snapshot, at the prices of `timestamp`. */
+const getHandloadCostFunction = (
+  logbook: LogbookReader,
+  handload: Handload,
+  inventory: Inventory,
+): CostFunction | null =>
+  createHandloadCostFunction(inventory, handload, logbook.getRow("components", handload.brassId)?.caseLifeFiringCount);
+
+/** Returns the current cost of one round of a recipe. */
 export const getHandloadCost = (
   logbook: LogbookReader,
   handload: Handload,
   inventory = getInventory(logbook),
-  timestamp?: number,
-): Cost | null =>
-  computeHandloadCost(
-    inventory,
-    handload,
-    logbook.getRow("components", handload.brassId)?.caseLifeFiringCount,
-    timestamp,
-  );
-
-const getFactoryCost = (inventory: Inventory, ammoId: string | null | undefined, timestamp?: number): Cost | null => {
-  const amount = ammoId ? getUnitPrice(inventory.get(ammoId), timestamp) : null;
-  return amount === null ? null : { amount, isPartial: false };
-};
-
-/** Returns the current cost of one round of `ammoId`, factory or recipe, or null when no price is known. */
-export const getRoundCost = (
-  logbook: LogbookReader,
-  ammoId: string | null | undefined,
-  inventory = getInventory(logbook),
-): Cost | null => {
-  const recipe = logbook.getRow("recipes", logbook.getRow("ammo", ammoId)?.recipeId);
-  return recipe ? getHandloadCost(logbook, recipe, inventory) : getFactoryCost(inventory, ammoId);
-};
-
-const listPricedStrings = memoizeQuery(
-  (logbook) => [getInventory(logbook), logbook.listRows("components")],
-  (logbook) => {
-    const inventory = getInventory(logbook);
-    if (inventory.size === 0) return [];
-    return logbook.listRows("shotStrings").flatMap((shotString) => {
-      if (!isStringCounted(shotString)) return [];
-      const timestamp = getUsageTimestamp(shotString);
-      const roundCost =
-        getFactoryCost(inventory, shotString.ammoId, timestamp) ??
-        getHandloadCost(logbook, shotString, inventory, timestamp);
-      return roundCost ? { shotString, roundCost } : [];
-    });
-  },
-);
+): Cost | null => getHandloadCostFunction(logbook, handload, inventory)?.() ?? null;
 
 /** Returns the total cost of each counted string by id, at the prices of its time. An unpriced string is absent. */
-export const getStringCosts: (logbook: LogbookReader) => ReadonlyMap<string, Cost> = memoizeQuery(
+export const getStringCosts = memoizeQuery<ReadonlyMap<string, Cost>>(
+  (logbook) => [getInventory(logbook), logbook.getTableVersion("components")],
   (logbook) => {
-    const pricedStrings = listPricedStrings(logbook);
-    return [pricedStrings, ...pricedStrings.map(({ shotString }) => logbook.getShotSummary(shotString.id).shotCount)];
+    const inventory = getInventory(logbook);
+    const costs = new Map<string, Cost>();
+    for (const { load, countedStrings } of listLoadUsages(logbook)) {
+      const computeCost =
+        createFactoryCostFunction(inventory, load.ammoId) ?? getHandloadCostFunction(logbook, load, inventory);
+      if (!computeCost) continue;
+      countedStrings.forEach(({ id, recordedAt, roundCount }) => costs.set(id, computeCost(roundCount, recordedAt)));
+    }
+    return costs;
   },
-  (logbook) =>
-    new Map(
-      listPricedStrings(logbook).map(({ shotString, roundCost: { amount, isPartial } }) => [
-        shotString.id,
-        { amount: amount * countStringRounds(logbook, shotString), isPartial },
-      ]),
-    ),
 );
 
 export function* fillCostCaches(logbook: LogbookReader): SlicedTask<void> {
-  getInventory(logbook);
-  yield;
+  yield void listCountedStrings(logbook);
+  for (const ledger of getInventory(logbook).values()) yield void ledger.quantity;
   getStringCosts(logbook);
-  yield;
 }

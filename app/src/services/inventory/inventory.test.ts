@@ -1,4 +1,4 @@
-import { getInventory, getRoundCost, getStringCosts, listShortfalls, trackShortfalls } from ".";
+import { getHandloadCost, getInventory, getStringCosts, listShortfalls, trackShortfalls } from ".";
 import { appendManualShot } from "../trips";
 import { createRecipeLogbook } from "./test-support/stocked-logbook";
 
@@ -44,16 +44,16 @@ test("a backdated string warns when it takes a later string's stock, and not whe
 });
 
 test("cost is null, then partial, then complete as prices become known", () => {
-  const { store, write, addEntry, ammo, powder, primer, brass, bullet } = createRecipeLogbook();
-  expect(getRoundCost(store, ammo.id)).toBeNull();
+  const { store, write, addEntry, recipe, powder, primer, brass, bullet } = createRecipeLogbook();
+  expect(getHandloadCost(store, recipe)).toBeNull();
   addEntry(powder, "purchase", 7000, 1, 70);
-  expect(getRoundCost(store, ammo.id)).toEqual({ amount: expect.closeTo(0.4), isPartial: true });
+  expect(getHandloadCost(store, recipe)).toEqual({ amount: expect.closeTo(0.4), isPartial: true });
   addEntry(primer, "purchase", 1000, 1, 100);
   addEntry(bullet, "purchase", 100, 1, 50);
   addEntry(brass, "purchase", 100, 1, 120);
-  expect(getRoundCost(store, ammo.id)).toEqual({ amount: expect.closeTo(1), isPartial: false });
+  expect(getHandloadCost(store, recipe)).toEqual({ amount: expect.closeTo(1), isPartial: false });
   write((transaction) => transaction.updateRow("components", brass, { caseLifeFiringCount: 10 }));
-  expect(getRoundCost(store, ammo.id).amount).toBeCloseTo(1.12);
+  expect(getHandloadCost(store, recipe).amount).toBeCloseTo(1.12);
 });
 
 test("a string costs the average price of the stock on hand at its time", () => {
@@ -80,4 +80,21 @@ test("an edit reports a shortfall only when it causes or increases one", () => {
   expect(editString({ unmeasuredRoundCount: 9 })).toMatchObject([{ item: { id: primer.id }, quantity: 3 }]);
   expect(editString({ notes: "Mirage" })).toEqual([]);
   expect(editString({ unmeasuredRoundCount: 8 })).toEqual([]);
+});
+
+test("strings of one ammo consume and cost their own charges, and a recording string leaves the ledgers cached", () => {
+  const { store, write, addEntry, addString, powder } = createRecipeLogbook();
+  addEntry(powder, "purchase", 7000, 1, 70);
+  const shotStrings = [40, 42, 40].map((chargeGr) => addString(10, 2, { chargeGr }));
+  const inventory = getInventory(store);
+  expect(inventory.get(powder.id).quantity).toBe(7000 - 1220);
+  expect(shotStrings.map(({ id }) => getStringCosts(store).get(id).amount.toFixed(2))).toEqual([
+    "4.00",
+    "4.20",
+    "4.00",
+  ]);
+
+  const recordingString = addString(0, null, { state: "recording" });
+  write((transaction) => appendManualShot(transaction, store, recordingString.id, 2700));
+  expect(getInventory(store)).toBe(inventory);
 });

@@ -1,20 +1,18 @@
 import {
   computeAddedShortfall,
+  createStockLedger,
   listRoundUsage,
-  replayStock,
+  type Handload,
   type Inventory,
   type ItemUsage,
-  type StockEvent,
 } from "@cloverleaf/core/inventory";
 import type { Row } from "@cloverleaf/core/schema";
-import { countStringRounds, isStringCounted } from "../round-counts";
+import { countStringRounds, listCountedStrings, type CountedString } from "../round-counts";
 import type { LogbookReader } from "../store";
-import { groupValues } from "../store/maps";
+import { getOrInsert, groupValues } from "../store/maps";
 import { memoizeQuery } from "../store/memoize-query";
 
 type ShotString = Row<"shotStrings">;
-
-export const getUsageTimestamp = ({ startedAt, endedAt }: ShotString): number => endedAt ?? startedAt;
 
 /** Returns what one round of `shotString` consumes: its components, or a round of its factory ammo. */
 const listStringUsage = (shotString: ShotString): ItemUsage[] => {
@@ -23,42 +21,48 @@ const listStringUsage = (shotString: ShotString): ItemUsage[] => {
   return usage;
 };
 
-/** Returns the counted strings that use a tracked item. The shot summaries of the others are never loaded. */
-const listConsumingStrings = memoizeQuery(
-  (logbook) => [logbook.listRows("stockEntries"), logbook.listRows("shotStrings")],
+/** Counted strings with the ammo, components and charge of `load`, so that each round consumes and costs the same. */
+export type LoadUsage = { load: ShotString; countedStrings: CountedString[] };
+
+const haveSameHandload = (left: Handload, right: Handload): boolean =>
+  left.chargeGr === right.chargeGr &&
+  left.powderId === right.powderId &&
+  left.primerId === right.primerId &&
+  left.bulletId === right.bulletId &&
+  left.brassId === right.brassId;
+
+/** Without a stock entry no string matters, so the shot summaries are not loaded. */
+const listTrackedStrings = (logbook: LogbookReader): readonly CountedString[] | undefined =>
+  logbook.listRows("stockEntries").length > 0 ? listCountedStrings(logbook) : undefined;
+
+export const listLoadUsages = memoizeQuery<readonly LoadUsage[]>(
+  (logbook) => [listTrackedStrings(logbook)],
   (logbook) => {
-    const ids = new Set<string | null | undefined>(logbook.listRows("stockEntries").map(({ itemId }) => itemId));
-    return logbook
-      .listRows("shotStrings")
-      .filter(
-        (row) =>
-          (ids.has(row.ammoId) || ids.has(row.powderId) || ids.has(row.primerId) || ids.has(row.bulletId)) &&
-          isStringCounted(row),
-      );
+    const usagesByAmmoId = new Map<ShotString["ammoId"], LoadUsage[]>();
+    listTrackedStrings(logbook)?.forEach((countedString) => {
+      const { shotString } = countedString;
+      const usages = getOrInsert(usagesByAmmoId, shotString.ammoId, () => []);
+      // Newest first, because consecutive strings usually share a load.
+      const usage = usages.find(({ load }) => haveSameHandload(load, shotString));
+      if (usage) usage.countedStrings.push(countedString);
+      else usages.unshift({ load: shotString, countedStrings: [countedString] });
+    });
+    return [...usagesByAmmoId.values()].flat();
   },
 );
 
-/** Returns the ledger of every tracked component and factory ammo. Call it once for a list, not once for each row. */
-export const getInventory: (logbook: LogbookReader) => Inventory = memoizeQuery(
+/** Returns the ledger of every tracked component and factory ammo. */
+export const getInventory = memoizeQuery<Inventory>(
+  (logbook) => [logbook.listRows("stockEntries"), listLoadUsages(logbook)],
   (logbook) => {
-    const shotStrings = listConsumingStrings(logbook);
-    return [shotStrings, ...shotStrings.map(({ id }) => logbook.getShotSummary(id).shotCount)];
-  },
-  (logbook) => {
-    const eventsByItem: Map<string, StockEvent[]> = groupValues(
-      logbook.listRows("stockEntries"),
-      ({ itemId }) => itemId,
+    const usages = listLoadUsages(logbook).flatMap(({ load, countedStrings: strings }) =>
+      listStringUsage(load).map(({ itemId, quantity }) => ({ itemId, quantityPerRound: quantity, strings })),
     );
-    listConsumingStrings(logbook).forEach((shotString) => {
-      const roundCount = countStringRounds(logbook, shotString);
-      if (roundCount === 0) return;
-      const { id } = shotString;
-      const recordedAt = getUsageTimestamp(shotString);
-      listStringUsage(shotString).forEach(({ itemId, quantity }) =>
-        eventsByItem.get(itemId)?.push({ id, kind: "usage", recordedAt, quantity: quantity * roundCount }),
-      );
-    });
-    return new Map(Array.from(eventsByItem, ([itemId, events]) => [itemId, replayStock(events)]));
+    const usagesByItemId = groupValues(usages, ({ itemId }) => itemId);
+    const entriesByItemId = groupValues(logbook.listRows("stockEntries"), ({ itemId }) => itemId);
+    return new Map(
+      Array.from(entriesByItemId, ([id, entries]) => [id, createStockLedger(entries, usagesByItemId.get(id) ?? [])]),
+    );
   },
 );
 

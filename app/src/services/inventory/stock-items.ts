@@ -29,11 +29,16 @@ export const getStockItem = (logbook: LogbookReader, itemId: string): StockItem 
   return ammo ? convertAmmo(ammo) : logbook.getRow("components", itemId);
 };
 
-/** Returns every component, and the factory ammo that is tracked. Archived items are left out. */
-export const listStockLevels = (logbook: LogbookReader): StockLevel[] => {
+const listStockItems = (logbook: LogbookReader): StockItem[] => {
   const inventory = getInventory(logbook);
   const trackedAmmo = logbook.listRows("ammo").filter(({ id }) => inventory.has(id));
-  return [...logbook.listRows("components"), ...trackedAmmo.map(convertAmmo)].map((item) => {
+  return [...logbook.listRows("components"), ...trackedAmmo.map(convertAmmo)];
+};
+
+/** By default returns every component, and the factory ammo that is tracked. Archived items are left out. */
+export const listStockLevels = (logbook: LogbookReader, items = listStockItems(logbook)): StockLevel[] => {
+  const inventory = getInventory(logbook);
+  return items.map((item) => {
     const quantity = inventory.get(item.id)?.quantity;
     return { ...item, quantity, status: getStockStatus(item, quantity) };
   });
@@ -54,7 +59,10 @@ export const getStockCapacity = (
 /** Returns the items that the counted strings `stringIds` exceeded, and those that they left low or depleted. */
 export const getStockWarnings = (logbook: LogbookReader, stringIds: readonly string[]): StockWarnings => {
   const itemIds = listUsedItemIds(logbook, stringIds);
-  const levels = listStockLevels(logbook).filter(({ id }) => itemIds.includes(id));
+  const levels = listStockLevels(
+    logbook,
+    listStockItems(logbook).filter(({ id }) => itemIds.includes(id)),
+  );
   return {
     shortfalls: listShortfalls(logbook, stringIds).flatMap(({ itemId, quantity }) => {
       const item = levels.find(({ id }) => id === itemId);

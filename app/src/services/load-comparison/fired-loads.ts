@@ -6,7 +6,7 @@ import type { LogbookReader } from "../store";
 import { getOrInsert } from "../store/maps";
 import { getRecipeSnapshot } from "../trips";
 import { listGearStrings } from "../round-counts";
-import { getFiringTimestamp, type UpkeepSpan } from "../upkeep";
+import { createFiringTimeResolver, type UpkeepSpan } from "../upkeep";
 
 type LoadSetup = Handload & Pick<Row<"shotStrings">, "gunId" | "ammoId">;
 
@@ -75,8 +75,9 @@ export const listFiredLoads = (
   const getLoad = (setup: LoadSetup): Omit<FiredLoad, "name"> =>
     getOrInsert(loadsById, getLoadId(setup), (id) => ({ id, setup, shotStrings: [], groupIds: [] }));
 
+  const getFiringTimestamp = createFiringTimeResolver(logbook);
   for (const shotString of listGearStrings(logbook, "gunId", gunId)) {
-    if (shotString.ammoId && isInBarrel(getFiringTimestamp(logbook, shotString)))
+    if (shotString.ammoId && isInBarrel(getFiringTimestamp(shotString)))
       getLoad(shotString).shotStrings.push(shotString);
   }
 

@@ -2,7 +2,7 @@ import type { Row } from "@cloverleaf/core/schema";
 import { countRounds } from "@cloverleaf/core/statistics";
 import type { LogbookReader } from "../store";
 import { getOrInsert, groupValues } from "../store/maps";
-import { memoizeQuery } from "../store/memoize-query";
+import { haveSameElements, memoizeQuery } from "../store/memoize-query";
 
 type GearField = "gunId" | "ammoId" | "suppressorId";
 
@@ -27,6 +27,30 @@ export const isStringCounted = (shotString: Row<"shotStrings">): boolean =>
 
 export const countStringRounds = (logbook: LogbookReader, shotString: Row<"shotStrings">): number =>
   countRounds(shotString, logbook.getShotSummary(shotString.id));
+
+export const getUsageTimestamp = ({ startedAt, endedAt }: Row<"shotStrings">): number => endedAt ?? startedAt;
+
+export type CountedString = { id: string; shotString: Row<"shotStrings">; recordedAt: number; roundCount: number };
+
+/** Returns the counted strings that have a round. A shot in any other string leaves the result's identity unchanged. */
+export const listCountedStrings = memoizeQuery<readonly CountedString[]>(
+  (logbook) => [logbook.getTableVersion("shotStrings"), logbook.getTableVersion("shots")],
+  (logbook, previousStrings = []) => {
+    const countedStrings: CountedString[] = [];
+    logbook.listRows("shotStrings").forEach((shotString) => {
+      const roundCount = isStringCounted(shotString) ? countStringRounds(logbook, shotString) : 0;
+      if (roundCount === 0) return;
+      const previous = previousStrings[countedStrings.length];
+      const isUnchanged = previous?.shotString === shotString && previous.roundCount === roundCount;
+      countedStrings.push(
+        isUnchanged
+          ? previous
+          : { id: shotString.id, shotString, recordedAt: getUsageTimestamp(shotString), roundCount },
+      );
+    });
+    return haveSameElements(countedStrings, previousStrings) ? previousStrings : countedStrings;
+  },
+);
 
 /** Returns the rounds of the counted strings whose `field` is `gearId`. */
 export const countLoggedRounds = (logbook: LogbookReader, field: GearField, gearId: string): number =>

@@ -1,6 +1,6 @@
 import { formatCount } from "@cloverleaf/core/units";
 import type { Cost } from "../inventory";
-import { countStringRounds, isStringCounted } from "../round-counts";
+import { listCountedStrings } from "../round-counts";
 import type { LogbookReader } from "../store";
 import { getOrInsert } from "../store/maps";
 import { getMonthIndex, type ReportPeriod } from "./periods";
@@ -49,18 +49,16 @@ export const computeShootingTotals = (
     byGunId: new Map(),
     byAmmoId: new Map(),
   };
-  for (const shotString of logbook.listRows("shotStrings")) {
+  listCountedStrings(logbook).forEach(({ shotString, roundCount }) => {
     const monthIndex = monthIndexes.get(shotString.tripId);
-    if (monthIndex === undefined || !isStringCounted(shotString)) continue;
-    const roundCount = countStringRounds(logbook, shotString);
-    if (roundCount === 0) continue;
+    if (monthIndex === undefined) return;
     const cost = costs?.get(shotString.id);
     tripIds.add(shotString.tripId);
     addRounds(totals.overall, roundCount, cost);
     addRounds(getOrInsert(totals.byMonthIndex, monthIndex, createTotal), roundCount, cost);
     addRounds(getOrInsert(totals.byGunId, shotString.gunId ?? null, createTotal), roundCount, cost);
     addRounds(getOrInsert(totals.byAmmoId, shotString.ammoId ?? null, createTotal), roundCount, cost);
-  }
+  });
   return { ...totals, tripCount: tripIds.size };
 };
 

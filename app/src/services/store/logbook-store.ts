@@ -15,6 +15,8 @@ export type LogbookReader = {
   listChildRows<Table extends ChildTableName>(table: Table, parentId: string | null): readonly Row<Table>[];
   /** Returns the statistics of a string without loading its shots. */
   getShotSummary(stringId: string): ShotSummary;
+  /** Returns the counter of `table` in `LogbookStore.versions`. */
+  getTableVersion(table: TableName): number;
 };
 
 /** Collects the changes of one user action. Readers see them after the commit. */

@@ -1,9 +1,7 @@
 import {
-  ARCHIVED_TABLES,
   type Change,
   type ChildTableName,
   isTableName,
-  PARENT_REFERENCES,
   type Row,
   TABLE_NAMES,
   type TableName,
@@ -14,10 +12,12 @@ import { createStore } from "zustand/vanilla";
 import type { CurrentRows } from "./current-rows";
 import type { LogbookReader, LogbookStore } from "./logbook-store";
 import { getOrInsert } from "./maps";
+import { haveSameElements } from "./memoize-query";
 import { createResultCache, type ResultCache } from "./result-cache";
 import { getSortedRows } from "./row-order";
 import { getChildTables, getParentId, isPartitionedTable } from "./row-relations";
-import { isLive, isReadable, type RowVersion } from "./row-version";
+import type { RowVersion } from "./row-version";
+import { createRowVisibility, isArchived } from "./row-visibility";
 
 type Rows = readonly Change["payload"][];
 
@@ -35,53 +35,35 @@ export type LogbookView = {
   ): void;
 };
 
-const haveSameRows = (left: Rows, right: Rows): boolean =>
-  left.length === right.length && left.every((row, index) => row === right[index]);
-
 export const createLogbookView = (currentRows: CurrentRows): LogbookView => {
   const versions = createStore(
     () => Object.fromEntries(TABLE_NAMES.map((table) => [table, 0])) as Record<TableName, number>,
   );
 
-  /** A parent that has not been pulled yet, or is unreadable, hides nothing. */
-  const hidesChildren = (version: RowVersion | undefined): boolean =>
-    version !== undefined && (version.op === "delete" || hidesChildren(currentRows.getParent(version)));
+  const visibility = createRowVisibility(currentRows);
+  const { hidesChildren } = visibility;
 
-  const isVisible = (version: RowVersion): boolean => isLive(version) && !hidesChildren(currentRows.getParent(version));
-
-  const isArchived = (version: RowVersion): boolean =>
-    version.op === "delete" && ARCHIVED_TABLES.has(version.table as TableName) && isReadable(version);
-
-  const isParentHidden = (table: ChildTableName, parentId: string | null): boolean =>
-    parentId !== null &&
-    PARENT_REFERENCES[table].some((reference) => hidesChildren(currentRows.getVersion(reference.table, parentId)));
-
-  const createTableCache = (isIncluded: (version: RowVersion) => boolean): ResultCache<TableName, Rows> =>
-    createResultCache<TableName, Rows>(
-      (table) =>
-        currentRows
-          .listVersions(table)
-          .filter(isIncluded)
-          .map(({ payload }) => payload),
-      haveSameRows,
-    );
+  const createTableCache = (listVersions: (table: TableName) => RowVersion[]): ResultCache<TableName, Rows> =>
+    createResultCache<TableName, Rows>((table) => listVersions(table).map(({ payload }) => payload), haveSameElements);
 
   const createChildCache = (table: ChildTableName): ResultCache<string | null, Rows> =>
     createResultCache<string | null, Rows>(
       (parentId) =>
-        isParentHidden(table, parentId) ? [] : getSortedRows(table, currentRows.listChildren(table, parentId)),
-      haveSameRows,
+        visibility.isParentHidden(table, parentId)
+          ? []
+          : getSortedRows(table, currentRows.listChildren(table, parentId)),
+      haveSameElements,
     );
 
-  const visibleRows = createTableCache(isVisible);
-  const archivedRows = createTableCache(isArchived);
+  const visibleRows = createTableCache(visibility.listVisibleVersions);
+  const archivedRows = createTableCache((table) => currentRows.listVersions(table).filter(isArchived));
   const childCaches = new Map<ChildTableName, ResultCache<string | null, Rows>>();
 
   const listChildRows = (table: ChildTableName, parentId: string | null): Rows =>
     getOrInsert(childCaches, table, createChildCache).getValue(parentId);
 
   const shotSummaries = createResultCache((stringId: string) => {
-    const storedSummary = isParentHidden("shots", stringId)
+    const storedSummary = visibility.getHiddenIds("shotStrings").has(stringId)
       ? undefined
       : currentRows.getStoredSummary("shots", stringId);
     return storedSummary?.shotSummary ?? summarizeShots(listChildRows("shots", stringId) as readonly Row<"shots">[]);
@@ -116,7 +98,9 @@ export const createLogbookView = (currentRows: CurrentRows): LogbookView => {
     const mayAffectDescendants = previous
       ? previousParentId !== nextParentId || (previous.op === "delete") !== (next?.op === "delete")
       : hidesChildren(next);
-    if (mayAffectDescendants) invalidateDescendants(change, changedTables);
+    if (!mayAffectDescendants) return;
+    visibility.clearCache();
+    invalidateDescendants(change, changedTables);
   };
 
   const publishChanges = (changedTables: ReadonlySet<TableName>): void => {
@@ -134,7 +118,7 @@ export const createLogbookView = (currentRows: CurrentRows): LogbookView => {
 
   const getRow = (table: TableName, rowId: string | null | undefined): Change["payload"] | undefined => {
     const version = rowId == null ? undefined : currentRows.getVersion(table, rowId);
-    return version && (isVisible(version) || isArchived(version)) ? version.payload : undefined;
+    return version && (visibility.isVisible(version) || isArchived(version)) ? version.payload : undefined;
   };
 
   return {
@@ -147,6 +131,7 @@ export const createLogbookView = (currentRows: CurrentRows): LogbookView => {
       listArchivedRows: archivedRows.getValue,
       listChildRows,
       getShotSummary: shotSummaries.getValue,
+      getTableVersion: (table) => versions.getState()[table],
     } as LogbookReader,
     applyWrite: (changes, write, previousVersions = getVersions(changes)) => {
       try {

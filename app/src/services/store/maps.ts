@@ -9,8 +9,10 @@ export const getOrInsert = <Key, Value>(
   return value;
 };
 
-export const groupValues = <Key, Value>(values: Iterable<Value>, getKey: (value: Value) => Key): Map<Key, Value[]> => {
+const createGroup = <Value>(): Value[] => [];
+
+export const groupValues = <Key, Value>(values: readonly Value[], getKey: (value: Value) => Key): Map<Key, Value[]> => {
   const groups = new Map<Key, Value[]>();
-  for (const value of values) getOrInsert(groups, getKey(value), () => []).push(value);
+  values.forEach((value) => getOrInsert(groups, getKey(value), createGroup<Value>).push(value));
   return groups;
 };

@@ -27,18 +27,22 @@ export const openPagedCollection = <Value>(
   { keyPrefix, getId, isRecord, onCorruption }: CollectionOptions<Value>,
 ): PagedCollection<Value> => {
   const records = new Map<string, Value>();
+  /** Covers the pages that are not in `unindexedPages`. Only a write needs it. */
   const pageIndexesById = new Map<string, number>();
+  const unindexedPages = new Map<number, Value[]>();
   const pages = new Map<number, Value[]>();
   let lastPageIndex = 0;
 
   const cachePage = (pageIndex: number, page: Value[]): void => {
     pages.set(pageIndex, page);
     if (pageIndex > lastPageIndex) lastPageIndex = pageIndex;
-    page.forEach((value) => {
-      const id = getId(value);
-      records.set(id, value);
-      pageIndexesById.set(id, pageIndex);
-    });
+    unindexedPages.set(pageIndex, page);
+    page.forEach((value) => records.set(getId(value), value));
+  };
+
+  const indexPages = (): void => {
+    unindexedPages.forEach((page, pageIndex) => page.forEach((value) => pageIndexesById.set(getId(value), pageIndex)));
+    unindexedPages.clear();
   };
 
   const unloadedSuffixes = storage.listInitialKeySuffixes(keyPrefix).reverse();
@@ -61,11 +65,12 @@ export const openPagedCollection = <Value>(
 
   const saveRecords = (values: Iterable<Value>): void => {
     loadPages();
+    indexPages();
     let nextPosition = lastPageIndex * PAGE_SIZE + (pages.get(lastPageIndex)?.length ?? 0);
     const assignPage = (value: Value): number =>
       pageIndexesById.get(getId(value)) ?? Math.floor(nextPosition++ / PAGE_SIZE);
 
-    for (const [pageIndex, pageValues] of groupValues(values, assignPage)) {
+    for (const [pageIndex, pageValues] of groupValues([...values], assignPage)) {
       const candidates = [...(pages.get(pageIndex) ?? []), ...pageValues];
       const page = [...new Map(candidates.map((value) => [getId(value), value])).values()];
       storage.writeRecords(keyPrefix + pageIndex, page);

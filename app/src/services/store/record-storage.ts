@@ -18,7 +18,7 @@ export type RecordGuard<Value> = (candidate: Partial<Value>) => boolean;
 
 /** Storage whose values are JSON Lines, so that a corrupt record leaves the others of its value readable. */
 export type RecordStorage = Omit<KeyValueStorage, "getAllKeys"> & {
-  /** Returns the remainder of each key that started with `prefix` when the storage was opened. `prefix` ends in "/". */
+  /** Returns the remainder of each key that started with `prefix` when the storage was opened. */
   listInitialKeySuffixes(prefix: string): string[];
   readRecords<Value>(key: string, isRecord: RecordGuard<Value>): { records: Value[]; isCorrupt: boolean };
   writeRecords(key: string, records: Iterable<unknown>): void;
@@ -46,15 +46,16 @@ export const openRecordStorage = (storage: KeyValueStorage): RecordStorage => {
   if (formatVersion === undefined) storage.set(FORMAT_VERSION_KEY, String(FORMAT_VERSION));
   else if (Number(formatVersion) > FORMAT_VERSION) throw new UnsupportedFormatError(formatVersion);
 
-  const initialKeyGroups = [...groupValues(storage.getAllKeys(), (key) => key.slice(0, key.lastIndexOf("/") + 1))];
+  // The first character separates the thousands of partition keys from the others, and costs no allocation.
+  const initialKeyGroups = groupValues(storage.getAllKeys(), (key) => key[0]);
   return {
     getString: (key) => storage.getString(key),
     set: (key, value) => storage.set(key, value),
     remove: (key) => storage.remove(key),
     listInitialKeySuffixes: (prefix) =>
-      initialKeyGroups.flatMap(([groupPrefix, keys]) =>
-        groupPrefix.startsWith(prefix) ? keys.map((key) => key.slice(prefix.length)) : [],
-      ),
+      (initialKeyGroups.get(prefix[0]) ?? [])
+        .filter((key) => key.startsWith(prefix))
+        .map((key) => key.slice(prefix.length)),
     readRecords: <Value>(key: string, isRecord: RecordGuard<Value>) => {
       const text = storage.getString(key);
       const candidates = text ? text.split("\n").map(parseLine) : [];

@@ -4,23 +4,30 @@ export type ResultCache<Key, Value> = {
 };
 
 /** Memoizes `computeValue`. A recomputed value that `isEqual` to its predecessor keeps the predecessor's identity. */
-export const createResultCache = <Key, Value>(
+export const createResultCache = <Key, Value extends object>(
   computeValue: (key: Key) => Value,
   isEqual: (left: NoInfer<Value>, right: NoInfer<Value>) => boolean,
 ): ResultCache<Key, Value> => {
-  const entries = new Map<Key, { value: Value; isStale: boolean }>();
+  const values = new Map<Key, Value>();
+  const staleValues = new Map<Key, Value>();
   return {
     getValue: (key) => {
-      const entry = entries.get(key);
-      if (entry && !entry.isStale) return entry.value;
-      const computedValue = computeValue(key);
-      const value = entry && isEqual(entry.value, computedValue) ? entry.value : computedValue;
-      entries.set(key, { value, isStale: false });
+      let value = values.get(key);
+      if (value) return value;
+      value = computeValue(key);
+      const staleValue = staleValues.get(key);
+      if (staleValue) {
+        staleValues.delete(key);
+        if (isEqual(staleValue, value)) value = staleValue;
+      }
+      values.set(key, value);
       return value;
     },
     invalidateKey: (key) => {
-      const entry = entries.get(key);
-      if (entry) entry.isStale = true;
+      const value = values.get(key);
+      if (!value) return;
+      values.delete(key);
+      staleValues.set(key, value);
     },
   };
 };

@@ -21,11 +21,19 @@ export const PARENT_TABLES = [...childTablesByTable.keys()] as readonly TableNam
 
 export const getChildTables = (table: string): readonly ChildTableName[] => childTablesByTable.get(table) ?? [];
 
+export const getParentReferences = (table: string): readonly ParentReference[] => referencesByTable.get(table) ?? [];
+
 export const isPartitionedTable = (table: string): table is PartitionedTableName =>
   table === "shots" || table === "impacts";
 
-export const getParentReference = ({ table, payload }: Change): ParentReference | undefined =>
-  referencesByTable.get(table)?.find(({ field }) => typeof payload[field] === "string");
+export const getParentReference = ({ table, payload }: Change): ParentReference | undefined => {
+  const references = getParentReferences(table);
+  // Runs for every row of a table at launch, where the closure of `find` would double its cost.
+  for (let index = 0; index < references.length; index++) {
+    if (typeof payload[references[index]!.field] === "string") return references[index];
+  }
+  return undefined;
+};
 
 export const getParentId = (change: Change): string | null => {
   const reference = getParentReference(change);

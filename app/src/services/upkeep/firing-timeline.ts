@@ -1,8 +1,8 @@
 import { clampValue } from "@cloverleaf/core/math";
 import type { Row } from "@cloverleaf/core/schema";
-import { getUsageTimestamp } from "../inventory";
-import { countStringRounds, isStringCounted, listGearStrings } from "../round-counts";
+import { countStringRounds, getUsageTimestamp, isStringCounted, listGearStrings } from "../round-counts";
 import type { LogbookReader } from "../store";
+import { getOrInsert } from "../store/maps";
 
 /** A string counts after an upkeep event when its `timestamp` is at or after the event's. */
 export type FiredString = { timestamp: number; roundCount: number };
@@ -14,18 +14,26 @@ export const getDayBounds = (date: string): [start: number, end: number] => {
 };
 
 /**
- * Returns the time of `shotString`, clamped to its trip's date, which is the one that the user sees.
+ * Returns a function that gives the time of a string, clamped to its trip's date, which is the one that the user sees.
  * A chronograph's clock or a change of time zone can put the stored time on another date.
  */
-export const getFiringTimestamp = (logbook: LogbookReader, shotString: Row<"shotStrings">): number => {
-  const date = logbook.getRow("trips", shotString.tripId)?.date;
-  const [dayStart, dayEnd] = date ? getDayBounds(date) : [-Infinity, Infinity];
-  return clampValue(getUsageTimestamp(shotString), dayStart, dayEnd - 1);
+export const createFiringTimeResolver = (logbook: LogbookReader): ((shotString: Row<"shotStrings">) => number) => {
+  const boundsByTripId = new Map<string, readonly [start: number, end: number]>();
+  const getTripBounds = (tripId: string): readonly [number, number] => {
+    const date = logbook.getRow("trips", tripId)?.date;
+    return date ? getDayBounds(date) : [-Infinity, Infinity];
+  };
+  return (shotString) => {
+    const bounds = getOrInsert(boundsByTripId, shotString.tripId, getTripBounds);
+    return clampValue(getUsageTimestamp(shotString), bounds[0], bounds[1] - 1);
+  };
 };
 
 /** Returns the counted strings of `gunId`, oldest first. */
-export const listFiredStrings = (logbook: LogbookReader, gunId: string): FiredString[] =>
-  listGearStrings(logbook, "gunId", gunId)
+export const listFiredStrings = (logbook: LogbookReader, gunId: string): FiredString[] => {
+  const getFiringTimestamp = createFiringTimeResolver(logbook);
+  return listGearStrings(logbook, "gunId", gunId)
     .filter(isStringCounted)
-    .map((row) => ({ timestamp: getFiringTimestamp(logbook, row), roundCount: countStringRounds(logbook, row) }))
+    .map((row) => ({ timestamp: getFiringTimestamp(row), roundCount: countStringRounds(logbook, row) }))
     .sort((first, second) => first.timestamp - second.timestamp);
+};
