@@ -31,14 +31,18 @@ test("a reading gives up an earlier hole for a nearer one", async () => {
 });
 
 test.each([
-  [100, 2],
-  [1500, 1],
-])("at %d yd, a hole 3 s after the reading gives %d round(s)", async (distanceYd, expectedCount) => {
-  const { fireShot, listRounds, shotString } = await createWatchedFixture("blipr", distanceYd);
-  await fireShot(2700, undefined, 3000);
-  await fireShot(undefined, 0.2);
-  expect(listRounds(shotString)).toHaveLength(expectedCount);
-});
+  [100, [2700, null, 2710, 0.2]],
+  [1500, [2700, 0.2, 2710, null]],
+])(
+  "at %d yd, the time of flight chooses between readings 3 s and 0.5 s before a hole",
+  async (distanceYd, expectedRounds) => {
+    const { fireShot, listRounds, shotString } = await createWatchedFixture("blipr", distanceYd);
+    await fireShot(2700, undefined, 2500);
+    await fireShot(2710, undefined, 500);
+    await fireShot(undefined, 0.2);
+    expect(listRounds(shotString).flat()).toEqual(expectedRounds);
+  },
+);
 
 test("round-robin holes that appear at once go to the string with the nearest aim point", async () => {
   const { store, write, range, fireShot, startString, activateString, getPhoto, listRounds, listHits, shotString } =
@@ -65,19 +69,16 @@ test("round-robin holes that appear at once go to the string with the nearest ai
   ).toEqual([0.55, 0.85]);
 });
 
-test.each([
-  [1000, 1],
-  [6000, 2],
-])(
-  "a hole from an outage that shows %d ms after the link returns gives %d round(s)",
-  async (delayMs, expectedCount) => {
+test.each([1000, 6000])(
+  "a hole from an outage that shows %d ms after the link returns joins its reading",
+  async (delayMs) => {
     const { range, fireShot, listRounds, shotString } = await createWatchedFixture();
     range.isCameraLinkUp = false;
     await fireShot(2700);
     range.isCameraLinkUp = true;
     await advanceTime(delayMs);
     await fireShot(undefined, 0.2);
-    expect(listRounds(shotString)).toHaveLength(expectedCount);
+    expect(listRounds(shotString)).toEqual([[2700, 0.2]]);
   },
 );
 
@@ -98,7 +99,7 @@ test("pairings are merged, swapped and split, and deletions keep the count right
   const getShot = (index) => store.listChildRows("shots", shotString.id)[index];
   const pairHit = (x, shot) => write((transaction) => correctPairing(transaction, store, shotString, getHit(x), shot));
   await fireShot(2700, 0.1);
-  await fireShot(2710);
+  await fireShot(2710, undefined, 70_000);
   await fireShot(undefined, 0.2);
 
   pairHit(0.1, getShot(2));
