@@ -56,7 +56,12 @@ export const pullResponseSchema = z.object({
 });
 
 /** Body of `POST /sync`. Each change is validated separately, so that an invalid one does not fail its batch. */
-export const pushRequestSchema = z.object({ cursor: z.string().nullish(), changes: z.array(z.unknown()) });
+export const pushRequestSchema = z.object({
+  cursor: z.string().nullish(),
+  changes: z.array(z.unknown()),
+  /** The client repeats a batch that is answered with a new cursor and no results. */
+  confirmsOverwrites: z.boolean().optional(),
+});
 
 export const pushResultSchema = z.object({
   id: z.string(),
@@ -100,6 +105,6 @@ export type HealthResponse = z.infer<typeof healthResponseSchema>;
 export type User = z.infer<typeof userSchema>;
 export type LoginResponse = z.infer<typeof loginResponseSchema>;
 export type PullResponse = z.infer<typeof pullResponseSchema>;
-export type PushRequest = { cursor: string | null; changes: readonly Change[] };
+export type PushRequest = { cursor: string | null; changes: readonly Change[]; confirmsOverwrites?: boolean };
 export type PushResult = z.infer<typeof pushResultSchema>;
 export type PushResponse = z.infer<typeof pushResponseSchema>;

@@ -50,6 +50,19 @@ describeEachStore(({ createMember }) => {
     expect(await member.pullAll(cursor)).toMatchObject({ rows: [], cursor });
   });
 
+  test("with confirmsOverwrites, a batch that defeats a version newer than its cursor applies only when repeated", async () => {
+    const [member, stored] = [await createMember(), createChange()];
+    const changes = [createChange(), createEdit(stored, {}, { deviceId: "second-device", baseChangeId: null })];
+    const sendPush = async (cursor) =>
+      (await member.sendRequest("post", "/sync").send({ cursor, changes, confirmsOverwrites: true }).expect(200)).body;
+    await member.pushChanges(stored);
+    const response = await sendPush(null);
+    expect(response).toEqual({ cursor: expect.any(String), results: [] });
+    expect((await member.pullAll(response.cursor)).rows).toEqual([stored]);
+    const { results } = await sendPush(response.cursor);
+    expect(results).toMatchObject([{ status: "applied" }, { status: "conflict", losingRow: stored }]);
+  });
+
   test("one batch has the results and the rows of one request for each change", async () => {
     const [batchMember, serialMember] = [await createMember(), await createMember()];
     const stepArbitrary = fc.record({

@@ -12,7 +12,7 @@ export const guestLogbook: Logbook = {
     changeJsons: position > 0 ? [] : (await loadSampleLogbook()).changes.map((change) => JSON.stringify(change)),
     remainingRowCount: 0,
   }),
-  pushChanges: async (cursor, changes) => ({
+  pushChanges: async ({ cursor, changes }) => ({
     cursor,
     outcomes: resolveBatch(changes, { rows: [], receipts: [] }).outcomes,
   }),

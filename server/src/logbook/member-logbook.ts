@@ -7,7 +7,7 @@ import type { Logbook } from "./logbook";
 
 export const createMemberLogbook = (store: DataStore, user: SessionUser, quotas: StorageQuotas): Logbook => ({
   pullChanges: (cursor) => pullChanges(store, user, cursor),
-  pushChanges: (cursor, changes) => pushChanges(store, user.id, { cursor, changes }, quotas.maxRowStorageBytes),
+  pushChanges: (push) => pushChanges(store, user.id, push, quotas.maxRowStorageBytes),
   saveMedia: (mediaId, file) => saveMedia(store, user.id, { mediaId, file }, quotas.maxMediaStorageBytes),
   findMediaInfo: (mediaId) => store.findMediaInfo(user.id, mediaId),
   readMediaBytes: (mediaId) => store.readMediaBytes(user.id, mediaId),

@@ -5,8 +5,9 @@ import { ApiError } from "../api-error";
 import { getPrincipal } from "../middleware/authentication";
 import { createJsonParser } from "../middleware/body-parsing";
 import { createBufferLimit } from "../middleware/buffer-limit";
-import { checkChange, type CheckedChange } from "../sync/change-validation";
-import { decodeCursor, type Cursor } from "../sync/cursor";
+import { checkChange } from "../sync/change-validation";
+import { decodeCursor } from "../sync/cursor";
+import type { Push } from "../sync/push";
 import { sendJsonText } from "../sync/response-sending";
 import { serializePullResponse, serializePushResponse } from "../sync/response-serialization";
 
@@ -14,14 +15,14 @@ const pullQuerySchema = z.object({ since: z.string().optional() });
 const parseBody = createJsonParser(MAX_JSON_BODY_BYTES);
 
 /** Releases the parsed body, which can take 20 times its size as text, before the request waits for the store. */
-const consumePushBody = (request: Request): { cursor: Cursor; changes: CheckedChange[] } => {
+const consumePushBody = (request: Request): Push => {
   const { body } = request;
   request.body = undefined;
-  const { cursor, changes } = pushRequestSchema.parse(body);
+  const { cursor, changes, confirmsOverwrites } = pushRequestSchema.parse(body);
   if (changes.length > MAX_PUSH_CHANGE_COUNT) {
     throw new ApiError("payload_too_large", `changes has more than ${MAX_PUSH_CHANGE_COUNT} items.`);
   }
-  return { cursor: decodeCursor(cursor), changes: changes.map(checkChange) };
+  return { cursor: decodeCursor(cursor), changes: changes.map(checkChange), confirmsOverwrites };
 };
 
 export const addSyncRoutes = (router: IRouter, authenticate: RequestHandler): void => {
@@ -32,8 +33,7 @@ export const addSyncRoutes = (router: IRouter, authenticate: RequestHandler): vo
   });
 
   router.post("/sync", authenticate, createBufferLimit(), parseBody, async (request, response) => {
-    const { cursor, changes } = consumePushBody(request);
-    const outcome = await getPrincipal(response).logbook.pushChanges(cursor, changes);
+    const outcome = await getPrincipal(response).logbook.pushChanges(consumePushBody(request));
     sendJsonText(response, serializePushResponse(outcome));
   });
 };

@@ -18,6 +18,8 @@ export type StoredRow = RowKey & {
   mediaId: string | null;
 };
 
+export type SequencedRow = StoredRow & { sequence: number };
+
 /** The first outcome of a change, which a repeat of its id returns. */
 export type ChangeReceipt = {
   changeId: string;
@@ -29,7 +31,7 @@ export type Write = {
   /** The number of the latest marker when the changes were resolved. */
   baseNumber: number;
   marker: WriteMarker;
-  rows: readonly (StoredRow & { sequence: number })[];
+  rows: readonly SequencedRow[];
   receipts: readonly ChangeReceipt[];
   /** The user's total after this write. */
   rowByteCount: number;
@@ -47,7 +49,7 @@ export type PushContext = {
   rowByteCount: number;
   /** The stored rows and losing versions exceed `maxByteCount`, so `rows` and `receipts` must not be used. */
   isTooLarge: boolean;
-  rows: StoredRow[];
+  rows: SequencedRow[];
   receipts: ChangeReceipt[];
 };
 

@@ -9,7 +9,7 @@ import { assertCursorKnown, createEndCursor, createNextMarker, type Cursor } fro
 /** Approximate size of a receipt and its index entry. */
 const RECEIPT_BYTE_COUNT = 100;
 
-type Push = { cursor: Cursor; changes: readonly CheckedChange[] };
+export type Push = { cursor: Cursor; changes: readonly CheckedChange[]; confirmsOverwrites?: boolean };
 export type PushOutcome = { cursor: Cursor; pullCursor?: Cursor; outcomes: ChangeOutcome[] };
 
 const measureGrowthBytes = ({ replacements, newReceipts }: BatchResolution): number => {
@@ -27,6 +27,15 @@ const selectDeletions = (changes: readonly CheckedChange[], storedRows: readonly
   const lastRows = new Map(validChanges.map(({ row }) => [formatRowKey(row), row]));
   const deletedKeys = new Set(storedRows.map(formatRowKey).filter((key) => lastRows.get(key)?.isDeleted));
   return validChanges.filter(({ row }) => deletedKeys.has(formatRowKey(row)));
+};
+
+/**
+ * True when `resolution` defeats a version that was stored after the latest write that `cursor` has seen. The request
+ * may then be a delayed copy from before a restore, whose response, and with it the conflict, no device would read.
+ */
+const overwritesUnseenRow = ({ newReceipts }: BatchResolution, { rows }: PushContext, { marker }: Cursor): boolean => {
+  const losingJsons = new Set(newReceipts.map(({ losingChangeJson }) => losingChangeJson));
+  return rows.some(({ sequence, changeJson }) => sequence > marker.number && losingJsons.has(changeJson));
 };
 
 const saveResolution = async (
@@ -51,7 +60,7 @@ const saveResolution = async (
 
 const applyPush = async (
   transaction: UserTransaction,
-  { cursor, changes }: Push,
+  { cursor, changes, confirmsOverwrites }: Push,
   maxStorageBytes: number,
 ): Promise<PushOutcome & { isComplete: boolean }> => {
   const rowKeys = changes.flatMap((change) => (change.isValid ? change.row : (change.rowKey ?? [])));
@@ -64,6 +73,8 @@ const applyPush = async (
   assertCursorKnown(cursor, context.hasMarker);
   if (context.isTooLarge) throw new ApiError("payload_too_large", "The stored rows are too large. Send fewer changes.");
   const requested = resolveBatch(changes, context);
+  if (confirmsOverwrites && overwritesUnseenRow(requested, context, cursor))
+    return { cursor: { ...cursor, marker: context.latestMarker }, outcomes: [], isComplete: true };
   const growthBytes = measureGrowthBytes(requested);
   const isOverQuota = growthBytes > 0 && context.rowByteCount + growthBytes > maxStorageBytes;
   const accepted = isOverQuota ? resolveBatch(selectDeletions(changes, context.rows), context) : requested;

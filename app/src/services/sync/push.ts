@@ -51,6 +51,10 @@ const acknowledgeBatch = (
 const answersBatch = ({ results }: PushResponse, batch: readonly Change[]): boolean =>
   results.length === batch.length && results.every(({ id }, index) => id === batch[index]?.id);
 
+/** Repeating the batch with the new cursor proves to the server that a device will read its conflicts. */
+const asksForConfirmation = ({ results, cursor }: PushResponse, sentCursor: string | null): boolean =>
+  results.length === 0 && cursor !== sentCursor;
+
 /** `failure` interrupted the push. `isUpToDate` means that the last response left nothing to pull. */
 type PushOutcome = { failure?: ApiFailure; isUpToDate?: boolean };
 
@@ -70,8 +74,15 @@ export const createQueuePusher = (context: SyncContext): (() => Promise<PushOutc
         return { isUpToDate };
       }
 
-      const result = await context.awaitUnlessStopped(api.pushChanges({ cursor: state.getCursor(), changes: batch }));
+      const cursor = state.getCursor();
+      const result = await context.awaitUnlessStopped(
+        api.pushChanges({ cursor, changes: batch, confirmsOverwrites: true }),
+      );
       if (result.kind === "ok") {
+        if (asksForConfirmation(result.value, cursor)) {
+          state.saveCursor(result.value.cursor);
+          continue;
+        }
         if (!answersBatch(result.value, batch)) return { failure: { kind: "unexpected-response", status: 200 } };
         acknowledgeBatch(context, batch, result.value);
         isUpToDate = result.value.pullCursor !== undefined;

@@ -226,6 +226,30 @@ describe("recovery", () => {
     expect(new Set(server.listRows())).toEqual(expectedRows);
   });
 
+  it("reports a concurrent edit although a timed-out push arrives after a restore", async () => {
+    const sendRequest = jest.fn(server.sendRequest);
+    const [first, second] = [openDevice({ getCurrentTime: () => 1_000 }), openDevice({}, sendRequest)];
+    const gun = addGun(first.store);
+    await syncDevices(first, second);
+    const backupWriteCount = server.getWriteCount();
+    renameGun(second.store, gun.id, "Delayed");
+    sendRequest.mockRejectedValueOnce(new Error("timeout"));
+    await syncDevices(second);
+    const [delayedRequest] = sendRequest.mock.lastCall;
+    renameGun(second.store, gun.id, "Latest");
+    await syncDevices(second);
+    await server.restoreBackup(backupWriteCount);
+
+    renameGun(first.store, gun.id, "Concurrent");
+    await syncDevices(first);
+    await server.sendRequest(delayedRequest);
+    await syncDevices(second, first);
+    expect(first.store.listRows("guns")).toMatchObject([{ name: "Latest" }]);
+    expect(getStatus(second).notices).toMatchObject([
+      { kind: "conflict", change: { payload: { name: "Concurrent" } } },
+    ]);
+  });
+
   it("keeps the last version of a row when a repeated batch ends in the stored one", async () => {
     const storage = createFaultyStorage();
     const device = openDevice({ storage }, async (request) =>

@@ -6,7 +6,7 @@ import { executeStatement } from "./prepared-statements";
 const READ_CONTEXT_STATEMENT = `
   WITH stored_rows AS (
     SELECT stored.* FROM unnest($4::text[], $5::uuid[]) AS key (name, id), LATERAL (
-      SELECT table_name AS table, row_id, change_json, is_deleted, media_id FROM logbook_rows
+      SELECT table_name AS table, row_id, sequence, change_json, is_deleted, media_id FROM logbook_rows
       WHERE user_id = $1 AND row_id = key.id AND table_name = key.name LIMIT 1
     ) AS stored
   ), stored_receipts AS (

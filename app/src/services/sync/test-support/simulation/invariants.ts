@@ -90,7 +90,7 @@ export const assertNoLostWrite = (simulation: Simulation) => {
 
   for (const { id } of server.listRows()) markAccounted(id);
   for (const { kind, change } of listAllNotices(simulation)) if (kind !== "orphan") markAccounted(change.id);
-  simulation.countEvent("schedules that reach a restore limit", Number(unaccountedContents.size > 0));
+  simulation.countEvent("schedules that reach the restore limit", Number(unaccountedContents.size > 0));
   for (const { id } of erasedLosingRows) markAccounted(id);
   const lostChanges = [...unaccountedContents.keys()].map((id) => committedChanges.get(id)!);
   assert.equal(lostChanges.length, 0, `lost write: ${formatRows(lostChanges)}`);

@@ -18,7 +18,8 @@ export const forwardRequest = async (simulation: Simulation, request: HttpReques
     ...request,
     body: request.body?.replaceAll(`"${REJECTED_NOTES}"`, "0"),
   });
-  if (changes && response.status === 200) simulation.processedPushes.push({ changes, ...JSON.parse(response.body) });
+  const results = response.status === 200 && JSON.parse(response.body).results;
+  if (results?.length > 0) simulation.processedPushes.push({ changes, results });
   return response;
 };
 

@@ -1,4 +1,3 @@
-import type { PushResponse } from "@cloverleaf/core/schema";
 import assert from "node:assert/strict";
 import { setImmediate as flushMicrotasks } from "node:timers/promises";
 import { corruptLine } from "../../../store/test-support/faulty-storage";
@@ -64,7 +63,6 @@ const limitWrites = ({ random }: Simulation, device: SimulatedDevice, isCrash: b
 
 const restoreBackup: Step = async (simulation) => {
   const { server, random, erasedLosingRows, countEvent } = simulation;
-  simulation.requestsBeforeRestore = new Set(simulation.delayedRequests);
   const erasedWrites = await server.restoreBackup(random.drawInteger(server.getWriteCount()));
   const receipts = erasedWrites.flatMap((write) => write.receipts);
   erasedLosingRows.push(...receipts.flatMap(({ losingChangeJson }) => JSON.parse(losingChangeJson ?? "[]")));
@@ -92,10 +90,7 @@ const STEPS = {
       simulation.random.drawInteger(simulation.delayedRequests.length),
       1,
     );
-    const response = request && (await forwardRequest(simulation, request));
-    if (response?.status !== 200 || !simulation.requestsBeforeRestore.has(request)) return;
-    const { results = [] } = JSON.parse(response.body) as Partial<PushResponse>;
-    simulation.erasedLosingRows.push(...results.flatMap(({ losingRow }) => losingRow ?? []));
+    if (request) await forwardRequest(simulation, request);
   },
   scheduleCrash: (simulation, device) => limitWrites(simulation, device, true),
   fillDevice: (simulation, device) => limitWrites(simulation, device, false),

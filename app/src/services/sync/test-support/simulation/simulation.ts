@@ -37,9 +37,7 @@ export const createSimulation = async (server: SyncServer, seed: number, eventCo
     processedPushes: [] as { changes: Change[]; results: PushResult[] }[],
     /** The notices that a user restored or dismissed. */
     closedNotices: [] as SyncNotice[],
-    /** The delayed requests that were sent before the latest restore. */
-    requestsBeforeRestore: new Set<HttpRequest>(),
-    /** The documented limits: losing versions of conflicts that a restore erased or `requestsBeforeRestore` caused. */
+    /** The documented limit: losing versions of conflicts that a restore erased. */
     erasedLosingRows: [] as Change[],
     nextSerialNumber: 0,
     countEvent: (name: string, count = 1) => void (eventCounts[name] = (eventCounts[name] ?? 0) + count),
