@@ -7,11 +7,11 @@ import {
   createTruncationError,
   createUnknownFormatError,
 } from "./errors";
+import { checkContainerLinks } from "./xls-container";
+import { sanitizeRecords } from "./xls-records";
 
 const MAX_CONTENT_MEGABYTES = 4;
 const SECTOR_LENGTH = 512;
-const RECORD_HEADER_LENGTH = 4;
-const MAX_RECORD_LENGTH = 8224;
 const UNUSED_ENTRY_PATTERN = /^xl\/(?:media|theme)\//;
 
 const checkContentSize = (byteCount: number): void => {
@@ -33,24 +33,17 @@ const removeUnusedEntries = (archive: Uint8Array): Uint8Array => {
   return zipSync(entries, { level: 0 });
 };
 
-/** SheetJS can loop without end after a record whose length is corrupt. */
-const checkRecordLengths = (stream: ArrayLike<number>): void => {
-  for (let offset = 0; offset + RECORD_HEADER_LENGTH <= stream.length;) {
-    const recordLength = stream[offset + 2]! | (stream[offset + 3]! << 8);
-    offset += RECORD_HEADER_LENGTH + recordLength;
-    if (recordLength > MAX_RECORD_LENGTH || offset > stream.length) throw createTruncationError("a record is corrupt");
-  }
-};
-
 /** SheetJS reads an XLS file that was cut short as one with fewer sheets, so the stream's length is checked first. */
 const extractWorkbookStream = (container: Uint8Array): Uint8Array => {
   checkContentSize(container.length);
   if (container.length % SECTOR_LENGTH !== 0) throw createTruncationError("its end is missing");
+  checkContainerLinks(container);
   const stream: { size: number; content: number[] } | null = CFB.find(CFB.parse(container), "Workbook");
   if (!stream) throw createUnknownFormatError();
   if (stream.content.length < stream.size) throw createTruncationError("its end is missing");
-  checkRecordLengths(stream.content);
-  return new Uint8Array(stream.content);
+  const content = new Uint8Array(stream.content);
+  sanitizeRecords(content);
+  return content;
 };
 
 export const loadWorkbook = (bytes: Uint8Array, isArchive: boolean): WorkBook => {

@@ -1,0 +1,45 @@
+import { createDataView } from "../packets/data-view";
+import { createTruncationError } from "./errors";
+
+// Offsets and lengths of the Compound File Binary format.
+const SECTOR_SHIFT_OFFSET = 30;
+const DIRECTORY_START_OFFSET = 48;
+/** The header lists 109 allocation table sectors, which cover more than the size limit of a workbook. */
+const TABLE_SECTORS_OFFSET = 76;
+const ENTRY_LENGTH = 128;
+const ENTRY_TYPE_OFFSET = 66;
+/** Left sibling, right sibling and child. */
+const ENTRY_LINK_OFFSETS = [68, 72, 76];
+
+/** `links` holds the successors of each node. A negative or absent node ends a path. */
+const checkForest = (links: readonly (readonly number[])[]): void => {
+  const successors = links.map((nodes) => nodes.filter((node) => node >= 0 && node < links.length));
+  const linkedNodes = successors.flat();
+  const distinctNodes = new Set(linkedNodes);
+  const reachedNodes = new Set([...links.keys()].filter((node) => !distinctNodes.has(node)));
+  for (const node of reachedNodes) successors[node]!.forEach((successor) => reachedNodes.add(successor));
+  if (distinctNodes.size < linkedNodes.length || reachedNodes.size < links.length)
+    throw createTruncationError("its index is corrupt");
+};
+
+/** SheetJS follows a cycle of sectors or of directory entries without end, so `container` must have neither. */
+export const checkContainerLinks = (container: Uint8Array): void => {
+  const view = createDataView(container);
+  const readIndex = (offset: number): number => view.getInt32(offset, true);
+  const sectorLength = view.getUint16(SECTOR_SHIFT_OFFSET, true) === 12 ? 4096 : 512;
+  const getSectorOffset = (sector: number): number => (sector + 1) * sectorLength;
+  const nextSectors = Array.from({ length: Math.floor(container.length / sectorLength) - 1 }, (_, sector) => {
+    const tableSector = readIndex(TABLE_SECTORS_OFFSET + 4 * Math.floor((4 * sector) / sectorLength));
+    return tableSector < 0 ? -1 : readIndex(getSectorOffset(tableSector) + ((4 * sector) % sectorLength));
+  });
+  checkForest(nextSectors.map((sector) => [sector]));
+
+  const entryLinks: number[][] = [];
+  for (let sector = readIndex(DIRECTORY_START_OFFSET); sector in nextSectors; sector = nextSectors[sector]!) {
+    for (let offset = getSectorOffset(sector); offset < getSectorOffset(sector + 1); offset += ENTRY_LENGTH) {
+      const isUsed = container[offset + ENTRY_TYPE_OFFSET] !== 0;
+      entryLinks.push(isUsed ? ENTRY_LINK_OFFSETS.map((linkOffset) => readIndex(offset + linkOffset)) : []);
+    }
+  }
+  checkForest(entryLinks);
+};
