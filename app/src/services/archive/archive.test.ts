@@ -15,7 +15,7 @@ const createAccount = () => {
   const photos = new Map();
   const media = {
     addImage: async (bytes, fileRef) => (photos.set(fileRef, bytes), fileRef),
-    readImage: async (fileRef) => photos.get(fileRef) ?? null,
+    createImageReader: () => async (fileRef) => photos.get(fileRef) ?? null,
   };
   return { ...createTestReplica({ getCurrentTime: () => ++currentTime }), media, photos };
 };

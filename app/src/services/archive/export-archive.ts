@@ -40,13 +40,14 @@ export function* takeSnapshot(store: LogbookStore): SlicedTask<RowSet[]> {
 }
 
 export const exportArchive = async (
-  { store, media }: { store: LogbookStore; media: Pick<MediaService, "readImage"> },
+  { store, media }: { store: LogbookStore; media: Pick<MediaService, "createImageReader"> },
   writeChunk: ChunkWriter,
   { hasPhotos = true, ...options }: SliceOptions & { hasPhotos?: boolean } = {},
 ): Promise<ExportSummary> => {
   const rowSets = await runInTimeSlices(takeSnapshot(store), { signal: options.signal });
+  const readImage = media.createImageReader();
   const readPhoto = async (fileRef: string): Promise<Uint8Array | null> => {
-    const bytes = hasPhotos ? await media.readImage(fileRef) : null;
+    const bytes = hasPhotos ? await readImage(fileRef) : null;
     // An import refuses the whole archive for one file that is not a JPEG.
     return bytes && hasJpegSignature(bytes) ? bytes : null;
   };

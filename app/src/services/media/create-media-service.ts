@@ -5,11 +5,22 @@ import { createDownloader } from "./downloader";
 import { getFileReferences, type FileReferences } from "./file-references";
 import { createGarbageCollector } from "./garbage-collector";
 import { openLocalFiles } from "./local-files";
-import { MediaError, type ManagedMediaService, type MediaServiceOptions, type MediaStatus } from "./media-service";
+import {
+  MediaError,
+  type ManagedMediaService,
+  type MediaFailure,
+  type MediaService,
+  type MediaServiceOptions,
+  type MediaStatus,
+} from "./media-service";
 import { subscribeToTriggers } from "./transfer-triggers";
 import { createUploadRecords } from "./upload-records";
 import { createUploader } from "./uploader";
 import { isValidFileRef, validateImage } from "./validate-image";
+
+/** A proxy in front of a server that hangs or is down answers with a 5xx page of its own. */
+const isOutage = (failure: MediaFailure | null): boolean =>
+  failure?.kind === "unreachable" || (failure?.kind === "unexpected-response" && failure.status >= 500);
 
 export const createMediaService = async (options: MediaServiceOptions): Promise<ManagedMediaService> => {
   const { directory, isGuest } = options;
@@ -53,18 +64,30 @@ export const createMediaService = async (options: MediaServiceOptions): Promise<
   const downloader = createDownloader(context, publishSavedFile);
   publishStatus();
 
-  const readOrDownload = async <Value>(fileRef: string, readLocalFile: () => Promise<Value | null>) => {
+  const readOrDownload = async <Value>(
+    fileRef: string,
+    readLocalFile: () => Promise<Value | null>,
+    downloadFile: (fileRef: string) => Promise<unknown> = downloader.downloadFile,
+  ) => {
     if (signal.aborted || !isValidFileRef(fileRef)) return null;
     const wasIndexed = localFiles.fileRefs.has(fileRef);
     const localValue = await readLocalFile();
     if (localValue !== null) return localValue;
     if (wasIndexed) localFiles.markMissing(fileRef);
-    if (!localFiles.fileRefs.has(fileRef)) await downloader.downloadFile(fileRef);
+    if (!localFiles.fileRefs.has(fileRef)) await downloadFile(fileRef);
     return readLocalFile();
+  };
+
+  const createImageReader: MediaService["createImageReader"] = () => {
+    let isUnreachable = false;
+    const downloadFile = async (fileRef: string) =>
+      (isUnreachable ||= isOutage(await downloader.downloadFile(fileRef)));
+    return (fileRef) => readOrDownload(fileRef, () => directory.readFile(fileRef), downloadFile).catch(() => null);
   };
 
   return {
     status,
+    createImageReader,
     addImage: async (jpegBytes, fileRef = createId()) => {
       validateImage(jpegBytes, fileRef);
       collector?.markUncommitted(fileRef);
@@ -76,7 +99,7 @@ export const createMediaService = async (options: MediaServiceOptions): Promise<
       return fileRef;
     },
     getImageUri: (fileRef) => readOrDownload(fileRef, () => directory.getFileUri(fileRef)).catch(() => null),
-    readImage: (fileRef) => readOrDownload(fileRef, () => directory.readFile(fileRef)).catch(() => null),
+    readImage: (fileRef) => createImageReader()(fileRef),
     syncNow: async () => {
       uploader?.expireRefusals();
       await Promise.all([uploader?.runNow(), downloader.runNow()]);

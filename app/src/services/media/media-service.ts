@@ -37,6 +37,8 @@ export type MediaService = {
   getImageUri(fileRef: string): Promise<string | null>;
   /** Like `getImageUri`, for the JPEG bytes. */
   readImage(fileRef: string): Promise<Uint8Array | null>;
+  /** Returns a `readImage` for a series of files, which stops downloading once the server is unreachable. */
+  createImageReader(): MediaService["readImage"];
   /** Attempts the pending transfers, refused ones included, without waiting for the backoff. Never rejects. */
   syncNow(): Promise<void>;
 };
