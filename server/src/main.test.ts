@@ -85,6 +85,7 @@ test("the server purges photos past their grace period", async () => {
   await member.uploadMedia(mediaId, await createImage()).expect(200);
   await member.pushChanges(createDeletion(createPhotoChange(mediaId)));
   await runStatement(context.databaseUrl, "UPDATE media SET released_at = released_at - interval '25 hours'");
+  await member.pullAll((await member.pullAll()).cursor);
   expect(await context.store.findMediaInfo(member.userId, mediaId)).toBeDefined();
   await startProcess();
   await waitUntil(async () => !(await context.store.findMediaInfo(member.userId, mediaId)));

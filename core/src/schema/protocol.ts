@@ -9,6 +9,8 @@ export const MAX_JSON_BODY_BYTES = 4 * 1024 * 1024;
 /** Size of one change as JSON. The longest notes fit even when every character is escaped. */
 export const MAX_CHANGE_BYTES = 128 * 1024;
 export const MAX_MEDIA_BYTES = 15 * 1024 * 1024;
+/** The longest time for which a deleted photo's file is kept because a device could still revive its row. */
+export const MAX_MEDIA_HOLD_MS = 365 * 24 * 60 * 60 * 1000;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 1_024;
 

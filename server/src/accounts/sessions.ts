@@ -1,12 +1,15 @@
 import type { LoginResponse } from "@cloverleaf/core/schema";
 import { createHash, randomBytes, randomUUID } from "node:crypto";
 import { ApiError } from "../api-error";
-import type { AccountStore } from "../store/server-store";
+import type { AccountStore, SessionUser } from "../store/server-store";
 import { verifyPassword } from "./passwords";
 import { findUser } from "./users";
 
 /** A guest token is not stored, since it grants only the public samples. No member's token contains a period. */
 const GUEST_TOKEN_PREFIX = "guest.";
+
+/** Keeps most pulls free of writes. */
+const SYNC_RECORD_INTERVAL_MS = 60 * 60 * 1000;
 
 const createToken = (): string => randomBytes(32).toString("base64url");
 
@@ -28,4 +31,10 @@ export const createSession = async (store: AccountStore, email: string, password
     throw new ApiError("invalid_credentials", "Wrong email or password");
   }
   return { token, user: { id: user.id, email: user.email, isGuest: false } };
+};
+
+/** Records that the device of `tokenHash` has every row, so that it no longer holds up the erasure of deleted photos. */
+export const markSessionSynced = async (store: AccountStore, user: SessionUser, tokenHash: string): Promise<void> => {
+  if (Date.now() - (user.syncedAt?.getTime() ?? 0) > SYNC_RECORD_INTERVAL_MS)
+    await store.recordSessionSync?.(tokenHash, new Date());
 };

@@ -1,3 +1,4 @@
+import { MAX_MEDIA_HOLD_MS } from "@cloverleaf/core/schema";
 import type { Logger } from "pino";
 import { summarizeError } from "../error-summary";
 import type { DataStore, UserTransaction } from "../store/server-store";
@@ -22,14 +23,17 @@ export const updateMediaRetention = async (
   if (releasedIds.length > 0) await transaction.setMediaReleasedAt(releasedIds, new Date());
 };
 
-/** Purges the files past their grace period, now and periodically. Returns a function that stops the timer. */
+export const purgeExpiredMedia = (store: DataStore): Promise<void> =>
+  store.purgeMedia(new Date(Date.now() - MEDIA_GRACE_PERIOD_MS), new Date(Date.now() - MAX_MEDIA_HOLD_MS));
+
+/** Purges now and periodically. Returns a function that stops the timer. */
 export const startMediaPurge = (store: DataStore, logger: Logger): (() => void) => {
-  const purgeExpiredMedia = (): void => {
-    store
-      .purgeMedia(new Date(Date.now() - MEDIA_GRACE_PERIOD_MS))
-      .catch((error: unknown) => logger.error({ error: summarizeError(error) }, "media purge failed"));
+  const runPurge = (): void => {
+    purgeExpiredMedia(store).catch((error: unknown) =>
+      logger.error({ error: summarizeError(error) }, "media purge failed"),
+    );
   };
-  purgeExpiredMedia();
-  const timer = setInterval(purgeExpiredMedia, PURGE_INTERVAL_MS);
+  runPurge();
+  const timer = setInterval(runPurge, PURGE_INTERVAL_MS);
   return () => clearInterval(timer);
 };

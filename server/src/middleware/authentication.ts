@@ -24,7 +24,7 @@ export const createAuthentication =
     const tokenHash = hashToken(token);
     const user = await store.findUserBySession(tokenHash);
     if (!user) throw createUnauthorizedError();
-    const logbook = createMemberLogbook(store, user, config);
+    const logbook = createMemberLogbook(store, user, tokenHash, config);
     response.locals.principal = { logbook, member: { user, tokenHash } } satisfies Principal;
     next();
   };

@@ -5,7 +5,8 @@ export type UserSummary = Omit<UserRecord, "passwordHash"> & { rowByteCount: num
 export type WriteMarker = { number: number; token: string };
 export const INITIAL_WRITE_MARKER: WriteMarker = { number: 0, token: "" };
 
-export type SessionUser = UserRecord & { latestMarker: WriteMarker };
+/** `syncedAt` is the value of the session's last `recordSessionSync`. */
+export type SessionUser = UserRecord & { latestMarker: WriteMarker; syncedAt?: Date };
 
 /** Every id that is passed to a store is in lower case. */
 export type RowKey = { table: string; rowId: string };
@@ -102,6 +103,8 @@ export type AccountStore = {
   wasUserDeleted(userId: string): Promise<boolean>;
   /** Returns false when the user is disabled or deleted, or `user.passwordHash` is no longer current. */
   insertSession(user: UserRecord, tokenHash: string): Promise<boolean>;
+  /** Records when the session's device had every row. A store that holds no media for offline devices omits it. */
+  recordSessionSync?(tokenHash: string, syncedAt: Date): Promise<void>;
   deleteSession(tokenHash: string): Promise<void>;
 };
 
@@ -119,8 +122,11 @@ export type DataStore = {
   readPage(userId: string, query: PageQuery): Promise<Page | undefined>;
   findMediaInfo(userId: string, mediaId: string): Promise<MediaInfo | undefined>;
   readMediaBytes(userId: string, mediaId: string): Promise<Buffer | undefined>;
-  /** Deletes every user's files that were released before `cutoff`. */
-  purgeMedia(cutoff: Date): Promise<void>;
+  /**
+   * Deletes every user's files that were released before `cutoff`. One released since `holdCutoff` is held while a
+   * session has not synced since its release, or while a sync notice can restore its row.
+   */
+  purgeMedia(cutoff: Date, holdCutoff?: Date): Promise<void>;
 };
 
 /** Storage only: the conflict, quota and media rules are implemented once, above this interface. */

@@ -24,6 +24,9 @@ export const decodeCursor = (text: string | null | undefined): Cursor => {
 /** Returns the cursor of a client that has every row up to the write `marker`. */
 export const createEndCursor = (marker: WriteMarker): Cursor => ({ position: marker.number, marker });
 
+export const isEndCursor = (cursor: Cursor, marker: WriteMarker): boolean =>
+  encodeCursor(cursor) === encodeCursor(createEndCursor(marker));
+
 /** Returns the marker of the write after `latestMarker`, which uses one sequence value even when `rowCount` is 0. */
 export const createNextMarker = (latestMarker: WriteMarker, rowCount: number): WriteMarker => ({
   number: latestMarker.number + Math.max(1, rowCount),

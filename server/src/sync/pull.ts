@@ -1,7 +1,7 @@
 import { createUnauthorizedError } from "../api-error";
 import { BYTES_PER_MEBIBYTE } from "../config";
 import type { DataStore, SessionUser } from "../store/server-store";
-import { assertCursorKnown, createEndCursor, encodeCursor, type Cursor } from "./cursor";
+import { assertCursorKnown, createEndCursor, isEndCursor, type Cursor } from "./cursor";
 
 /** Small enough for a slow connection to deliver a page within the client's timeout. */
 const PAGE_LIMITS = { maxRowCount: 2_000, maxByteCount: BYTES_PER_MEBIBYTE };
@@ -10,8 +10,7 @@ export type PullOutcome = { cursor: Cursor; changeJsons: readonly string[]; rema
 
 export const pullChanges = async (store: DataStore, user: SessionUser, cursor: Cursor): Promise<PullOutcome> => {
   // Most pulls find nothing new, which the session lookup has already shown.
-  const isCurrent = encodeCursor(cursor) === encodeCursor(createEndCursor(user.latestMarker));
-  if (isCurrent) return { cursor, changeJsons: [], remainingRowCount: 0 };
+  if (isEndCursor(cursor, user.latestMarker)) return { cursor, changeJsons: [], remainingRowCount: 0 };
 
   const page = await store.readPage(user.id, { ...cursor, ...PAGE_LIMITS });
   if (!page) throw createUnauthorizedError();

@@ -67,6 +67,41 @@ describe("garbage collection", () => {
     expect(await listFilesAfterRetention(client)).toEqual([]);
   });
 
+  it("keeps the only copy of a deleted photo whose row another device can revive", async () => {
+    const { credentials } = await startTestServer();
+    const [client, otherClient] = [await createSignedInClient(credentials), await createSignedInClient(credentials)];
+    client.interceptor = (config, send) => (config.url === "/media" ? failRequest(config, send) : send());
+    const { row, fileRef, bytes } = await addPhoto(client.session);
+    await client.syncAll();
+    await otherClient.syncAll();
+    deleteTrip(client.session, row);
+    await client.restartApp();
+    expect(await listFilesAfterRetention(client)).toEqual([fileRef]);
+
+    client.interceptor = null;
+    otherClient.session.store.commit("Offline edit", ({ updateRow }) => {
+      updateRow("trips", otherClient.session.store.getRow("trips", row.tripId), { distanceYd: 200 });
+      updateRow("targetPhotos", row, { distanceYd: 200 });
+    });
+    await otherClient.syncAll();
+    await client.syncAll();
+    expect(await otherClient.session.media.readImage(fileRef)).toEqual(bytes);
+
+    deleteTrip(client.session, row);
+    expect(await listFilesAfterRetention(client)).toEqual([]);
+    expect(client.session.storage.getAllKeys().filter((key) => key.startsWith("media/"))).toEqual([]);
+  });
+
+  it("frees a photo that was added and deleted offline", async () => {
+    const client = await createSignedInClient((await startTestServer()).credentials);
+    client.interceptor = failRequest;
+    const { row } = await addPhoto(client.session);
+    await client.syncAll();
+    deleteTrip(client.session, row);
+    client.interceptor = null;
+    expect(await listFilesAfterRetention(client)).toEqual([]);
+  });
+
   it.each([
     ["conflict", ({ updateRow }, row) => updateRow("targetPhotos", row, { distanceYd: 200 })],
     ["orphan", ({ insertRow }, row) => insertRow("groups", { photoId: row.id, index: 0 })],

@@ -35,7 +35,10 @@ export const subscribeToTriggers = (context: MediaContext, { uploader, downloade
       if (syncStatus.pendingEntryCount > 0) return;
       const hasCompletedSync = syncStatus.lastSyncedAt !== previousStatus.lastSyncedAt;
       if (hasCompletedSync) uploader?.handleSyncCompletion();
-      if (hasCompletedSync || previousStatus.pendingEntryCount > 0) uploader?.requestRun();
+      if (hasCompletedSync || previousStatus.pendingEntryCount > 0) {
+        collector?.holdPendingFiles();
+        uploader?.requestRun();
+      }
       if (hasCompletedSync) void collector?.collectFiles();
     }),
   ];

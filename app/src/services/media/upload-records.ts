@@ -17,6 +17,8 @@ export const UNKNOWN_ROW_VERSION = -1;
 
 export type UploadRecords = {
   getState(fileRef: string): UploadState;
+  /** True until the server is known to have had the file. */
+  isPending(fileRef: string): boolean;
   /** Throws when the device is full. */
   setState(fileRef: string, state: UploadState): void;
 };
@@ -26,9 +28,11 @@ const parseState = (text: string | undefined): UploadState =>
 
 export const createUploadRecords = (storage: KeyValueStorage): UploadRecords => {
   const cachedStates = new Map<string, UploadState>();
+  const getState = (fileRef: string): UploadState =>
+    getOrInsert(cachedStates, fileRef, () => parseState(storage.getString(KEY_PREFIX + fileRef)));
   return {
-    getState: (fileRef) =>
-      getOrInsert(cachedStates, fileRef, () => parseState(storage.getString(KEY_PREFIX + fileRef))),
+    getState,
+    isPending: (fileRef) => typeof getState(fileRef) !== "number",
     setState: (fileRef, state) => {
       if (state === "new") storage.remove(KEY_PREFIX + fileRef);
       else storage.set(KEY_PREFIX + fileRef, String(state));

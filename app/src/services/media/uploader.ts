@@ -24,6 +24,7 @@ export type Uploader = RetryLoop & {
  */
 export const createUploader = (context: MediaContext): Uploader => {
   const { api, directory, syncEngine, localFiles, uploadRecords, getReferences, signal } = context;
+  const { isPending } = uploadRecords;
   const refusals = new Map<string, UploadRefusal>();
   const refusalTimes = new Map<string, number>();
   const failureCounts = new Map<string, number>();
@@ -31,8 +32,6 @@ export const createUploader = (context: MediaContext): Uploader => {
   /** The row version of each file whose check is due. */
   let dueChecks = new Map<string, number>();
   let failure: MediaFailure | null = null;
-
-  const isPending = (fileRef: string): boolean => typeof uploadRecords.getState(fileRef) !== "number";
 
   const listReferencedFiles = (): string[] => {
     const references = getReferences();

@@ -3,9 +3,9 @@ import { z } from "zod";
 import type { Unsubscribe } from "../observable";
 import type { KeyValueStorage } from "../platform";
 import type { LogbookReader } from "../store";
+import { ignoreWriteFailure } from "../ignore-write-failure";
 import { defineStoredValue, openStoredValue } from "../stored-value";
 import { ACTIVE_STRING_ID } from "../trips";
-import { ignoreWriteFailure } from "./ignore-write-failure";
 
 const MAX_ENTRY_COUNT = 200;
 

@@ -4,9 +4,9 @@ import type { ImagePoint, Row } from "@cloverleaf/core/schema";
 import { z } from "zod";
 import type { CameraHit, FrameRegion, TargetCamera } from "../camera";
 import type { Session } from "../session";
+import { ignoreWriteFailure } from "../ignore-write-failure";
 import { defineStoredValue, openStoredValue } from "../stored-value";
 import { trackFrames } from "./frame-tracker";
-import { ignoreWriteFailure } from "./ignore-write-failure";
 import type { FrameHoles } from "./record-camera-hits";
 import { getImageFields, replaceSheetImage, translatePoint } from "./watched-sheet";
 

@@ -1,6 +1,7 @@
 import type { SlicedTask } from "@cloverleaf/core/scheduling";
+import { ignoreWriteFailure } from "../ignore-write-failure";
 import { groupValues } from "./maps";
-import { attemptWrite, type RecordGuard, type RecordStorage } from "./record-storage";
+import type { RecordGuard, RecordStorage } from "./record-storage";
 
 /** Balances the native calls of a load against the bytes that MMKV appends for one changed record. */
 const PAGE_SIZE = 32;
@@ -53,7 +54,7 @@ export const openPagedCollection = <Value>(
     cachePage(Number(suffix), page);
     unloadedSuffixes.pop();
     if (!isCorrupt) return;
-    attemptWrite(() => {
+    ignoreWriteFailure(() => {
       onCorruption?.();
       storage.writeRecords(keyPrefix + suffix, page);
     });

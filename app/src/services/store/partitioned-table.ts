@@ -1,9 +1,10 @@
 import type { SlicedTask } from "@cloverleaf/core/scheduling";
 import type { PartitionedTableName } from "@cloverleaf/core/schema";
+import { ignoreWriteFailure } from "../ignore-write-failure";
 import { groupValues } from "./maps";
 import { openPagedCollection, type PagedCollection } from "./paged-collection";
 import { isPartitionSummary, type PartitionSummary, summarizePartition } from "./partition-summary";
-import { attemptWrite, type RecordStorage } from "./record-storage";
+import type { RecordStorage } from "./record-storage";
 import { getParentId } from "./row-relations";
 import { isRowVersion, type RowVersion } from "./row-version";
 
@@ -60,7 +61,7 @@ export const openPartitionedTable = (
     const partition = new Map(records.map((version) => [version.rowId, version]));
     if (isCorrupt) {
       rebuildSummary(partitionId, partition);
-      attemptWrite(() => {
+      ignoreWriteFailure(() => {
         onCorruption();
         markDirty([partitionId]);
         storage.writeRecords(keyPrefix + partitionId, records);

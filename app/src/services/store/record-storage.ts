@@ -1,3 +1,4 @@
+import { parseJson } from "@cloverleaf/core/schema";
 import type { KeyValueStorage } from "../platform/storage";
 import { groupValues } from "./maps";
 
@@ -24,23 +25,6 @@ export type RecordStorage = Omit<KeyValueStorage, "getAllKeys"> & {
   writeRecords(key: string, records: Iterable<unknown>): void;
 };
 
-const parseLine = (line: string): unknown => {
-  try {
-    return JSON.parse(line);
-  } catch {
-    return null;
-  }
-};
-
-/** Runs a write on behalf of a read, which must succeed on a full device. */
-export const attemptWrite = (write: () => void): void => {
-  try {
-    write();
-  } catch {
-    // The value stays as it is, so the next launch repeats the write.
-  }
-};
-
 export const openRecordStorage = (storage: KeyValueStorage): RecordStorage => {
   const formatVersion = storage.getString(FORMAT_VERSION_KEY);
   if (formatVersion === undefined) storage.set(FORMAT_VERSION_KEY, String(FORMAT_VERSION));
@@ -58,7 +42,7 @@ export const openRecordStorage = (storage: KeyValueStorage): RecordStorage => {
         .map((key) => key.slice(prefix.length)),
     readRecords: <Value>(key: string, isRecord: RecordGuard<Value>) => {
       const text = storage.getString(key);
-      const candidates = text ? text.split("\n").map(parseLine) : [];
+      const candidates = text ? text.split("\n").map(parseJson) : [];
       const records = candidates.filter((candidate) => candidate != null && isRecord(candidate)) as Value[];
       return { records, isCorrupt: records.length < candidates.length };
     },

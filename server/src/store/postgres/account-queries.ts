@@ -10,7 +10,7 @@ const createSessionLookup = (database: Database): AccountStore["findUserBySessio
   const sessions = database
     .selectFrom("sessions")
     .innerJoin("users", "id", "userId")
-    .select([...USER_COLUMNS, "tokenHash", "writeNumber", "writeToken"]);
+    .select([...USER_COLUMNS, "tokenHash", "syncedAt", "writeNumber", "writeToken"]);
   const findUsers = async (tokenHashes: readonly string[]) => {
     const records = await sessions.where("tokenHash", "=", sql<string>`ANY (${tokenHashes})`).execute();
     const users = new Map(records.map((user) => [user.tokenHash, user]));
@@ -82,6 +82,9 @@ export const createAccountQueries = (database: Database): AccountStore => ({
     const query = database.insertInto("sessions").columns(["tokenHash", "userId"]).expression(activeUser);
     return (await query.returning("userId").execute()).length > 0;
   },
+
+  recordSessionSync: async (tokenHash, syncedAt) =>
+    void (await database.updateTable("sessions").set({ syncedAt }).where("tokenHash", "=", tokenHash).execute()),
 
   deleteSession: async (tokenHash) =>
     void (await database.deleteFrom("sessions").where("tokenHash", "=", tokenHash).execute()),

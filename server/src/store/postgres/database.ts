@@ -16,7 +16,7 @@ type Tables = {
     rowByteCount: Generated<number>;
   };
   deletedUsers: { id: string };
-  sessions: { tokenHash: string; userId: string };
+  sessions: { tokenHash: string; userId: string; syncedAt: Generated<Date> };
   writes: { userId: string; number: number; token: string };
   logbookRows: {
     userId: string;

@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 import type { DataStore, UserTransaction } from "../server-store";
 import type { Database } from "./database";
+import { purgeMedia } from "./media-purge-query";
 
 type MediaQueries = Pick<DataStore, "findMediaInfo" | "readMediaBytes" | "purgeMedia">;
 type UserMediaQueries = Pick<
@@ -21,7 +22,7 @@ export const createMediaQueries = (database: Database): MediaQueries => {
         .executeTakeFirst(),
     readMediaBytes: async (userId, mediaId) =>
       (await selectFile(userId, mediaId).select("bytes").executeTakeFirst())?.bytes,
-    purgeMedia: async (cutoff) => void (await database.deleteFrom("media").where("releasedAt", "<", cutoff).execute()),
+    purgeMedia: (cutoff, holdCutoff) => purgeMedia(database, cutoff, holdCutoff),
   };
 };
 

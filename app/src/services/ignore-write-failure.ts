@@ -1,4 +1,4 @@
-/** For state whose copy in memory serves this launch while the storage is full. */
+/** Runs a write that its caller can do without, such as a repair during a read, so that a full device does not stop it. */
 export const ignoreWriteFailure = (write: () => void): void => {
   try {
     write();
