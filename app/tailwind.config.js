@@ -5,6 +5,8 @@ module.exports = {
   content: [path.join(__dirname, "src/**/*.tsx")],
   presets: [require("nativewind/preset")],
   darkMode: "class",
+  // In a browser, the default declares 50 unused variables on every element.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: {
       transparent: "transparent",

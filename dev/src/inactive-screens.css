@@ -4,5 +4,5 @@
  */
 [style*="display: none"]:is([aria-hidden="true"], [style*="z-index: -1"]) {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }

@@ -5,6 +5,7 @@ export * from "./useCommit";
 export * from "./useCurrency";
 export * from "./useDiscardGuard";
 export * from "./useEditor";
+export * from "./useFocusedStore";
 export * from "./useHardwareBack";
 export * from "./useIsTopmost";
 export * from "./useLogbook";

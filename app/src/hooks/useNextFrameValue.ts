@@ -1,11 +1,11 @@
 import { useEffect, useState } from "react";
 
 /**
- * Returns `value` one frame late, starting from `initialValue`. Use it instead of `useDeferredValue` for a list's data:
+ * Returns `value` one frame late. Use it instead of `useDeferredValue` for a list's data:
  * FlashList changes its layout while it renders, and throws when a scroll event interrupts that render.
  */
-export const useNextFrameValue = <Value>(value: Value, initialValue = value): Value => {
-  const [delayedValue, setDelayedValue] = useState(initialValue);
+export const useNextFrameValue = <Value>(value: Value): Value => {
+  const [delayedValue, setDelayedValue] = useState(value);
   useEffect(() => {
     if (Object.is(value, delayedValue)) return;
     const requestId = requestAnimationFrame(() => setDelayedValue(value));

@@ -1,8 +1,8 @@
 import { useCallback } from "react";
-import { useStore } from "zustand";
 import type { KeyValueStorage } from "../services/platform/storage";
 import { openStoredValue, type StoredValueDefinition } from "../services/stored-value";
 import { attemptWrite } from "./useCommit";
+import { useFocusedStore } from "./useFocusedStore";
 import { useRuntime, useSession } from "./useRuntime";
 
 type ValueState<Value> = [value: Value, setValue: (value: Value) => void];
@@ -13,7 +13,7 @@ const useStoredValue = <Value>(
 ): ValueState<Value> => {
   const storedValue = openStoredValue(storage, definition);
   const setValue = useCallback((value: Value) => void attemptWrite(() => storedValue.setValue(value)), [storedValue]);
-  return [useStore(storedValue), setValue];
+  return [useFocusedStore(storedValue, (value) => value), setValue];
 };
 
 /** State that persists on this device for every account. Not encrypted. */

@@ -1,14 +1,13 @@
 import { runInTimeSlices } from "@cloverleaf/core/scheduling";
 import { joinMetadata } from "@cloverleaf/core/units";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { memo, useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { useNextFrameValue } from "../../hooks";
 import { Button, type ButtonAction } from "../button/Button";
 import { EmptyMessage, type EmptyMessageProps } from "../empty-message/EmptyMessage";
 import { ListCard, type CardContent } from "../list-card/ListCard";
 import { SearchInput } from "../search-input/SearchInput";
-import { DRAW_DISTANCE_PX } from "./draw-distance";
+import { VirtualList } from "../virtual-list/VirtualList";
 import { KeyboardSpacer } from "./KeyboardSpacer";
 import { createSearch } from "./search";
 
@@ -61,19 +60,16 @@ const CardResults = <Item extends { id: string }>({
   );
 
   return matches.length > 0 ? (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={matches}
       keyExtractor={(item) => item.id}
       renderItem={renderCard}
-      drawDistance={DRAW_DISTANCE_PX}
+
       ListHeaderComponent={header}
       ListFooterComponent={KeyboardSpacer}
       contentContainerStyle={{ paddingBottom: 12 }}
-      // The default anchors the scroll position, which would hide an item added at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
     />
   ) : (
     <ScrollView contentContainerClassName="grow" keyboardShouldPersistTaps="handled">
@@ -88,14 +84,10 @@ const CardResults = <Item extends { id: string }>({
   );
 };
 
-const MemoizedCardResults = memo(CardResults) as typeof CardResults;
-
 /** A virtualized list of cards with search, an empty state and the add button. Its `Screen` must not scroll. */
 export const CardList = <Item extends { id: string }>(props: Props<Item>): ReactNode => {
   const { items, describeItem, searchLabel, getSearchText, empty, addAction, secondaryAction } = props;
   const [query, setQuery] = useState("");
-  // A keystroke renders the input alone; the cards follow in the next frame.
-  const deferredQuery = useNextFrameValue(query);
   const search = useMemo(() => {
     const getCardText = (item: Item): string => {
       const { title, metadata = [] } = describeItem(item);
@@ -103,7 +95,7 @@ export const CardList = <Item extends { id: string }>(props: Props<Item>): React
     };
     return createSearch(items, getSearchText ?? getCardText);
   }, [describeItem, getSearchText, items]);
-  const matches = useMemo(() => search.findMatches(deferredQuery), [search, deferredQuery]);
+  const matches = useMemo(() => search.findMatches(query), [search, query]);
   const isSearchable = searchLabel !== undefined && (items.length >= MIN_SEARCHABLE_ITEM_COUNT || query !== "");
 
   return (
@@ -112,13 +104,12 @@ export const CardList = <Item extends { id: string }>(props: Props<Item>): React
         <View className="px-4 pt-1">
           <SearchInput
             label={searchLabel}
-            value={query}
-            onChange={setQuery}
+            onSearch={setQuery}
             onFocus={() => void runInTimeSlices(search.buildTexts())}
           />
         </View>
       )}
-      <MemoizedCardResults {...props} matches={matches} query={deferredQuery} />
+      <CardResults {...props} matches={matches} query={query} />
       {addAction && (items.length > 0 || empty.action) && (
         <View className="flex-row flex-wrap justify-end gap-2 border-t-2 border-surface px-4 py-2">
           {secondaryAction && <Button {...secondaryAction} />}

@@ -1,11 +1,12 @@
 import { clampValue } from "@cloverleaf/core/math";
-import { useId, useState, type ReactNode } from "react";
+import { useId, type ReactNode } from "react";
 import { View, type GestureResponderEvent } from "react-native";
 import Svg, { ClipPath, Defs, G, Path, Rect, Text } from "react-native-svg";
 import { useUnits } from "../../hooks";
 import { GLYPH_WIDTH_RATIO, useGlyphWidth, useTheme } from "../../theme";
 import { AppText } from "../app-text/AppText";
 import { HelpText } from "../app-text/HelpText";
+import { useMeasuredWidth } from "../screen/useMeasuredWidth";
 import { findSmallestGap, layOutAxis, type ChartAxis, type ChartSeries } from "./chart-geometry";
 import { ChartLegend } from "./ChartLegend";
 import { ChartTickLabels } from "./ChartTickLabels";
@@ -44,7 +45,7 @@ export const Chart = ({
   const { colors, textStyles } = useTheme();
   const units = useUnits();
   const clipId = `clip${useId().replace(/\W/g, "")}`;
-  const [width, setWidth] = useState(0);
+  const [width, measureWidth] = useMeasuredWidth();
   const glyphWidth = useGlyphWidth("help");
   const fontSize = glyphWidth / GLYPH_WIDTH_RATIO;
   const font = { fontFamily: textStyles.help.fontFamily, fontSize };
@@ -101,68 +102,60 @@ export const Chart = ({
         style={{ height }}
         pointerEvents="box-only"
         className="web:select-none"
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        onLayout={measureWidth}
         onStartShouldSetResponder={() => onTouchX !== undefined}
         onResponderGrant={(event) => void reportTouch(event)}
         onResponderMove={reportTouch}
       >
-        {width > 0 && (
-          <Svg width={width} height={height}>
-            <Defs>
-              <ClipPath id={clipId}>
-                <Rect
-                  x={left - CLIP_MARGIN}
-                  y={top - CLIP_MARGIN}
-                  width={right - left + 2 * CLIP_MARGIN}
-                  height={bottom - top + 2 * CLIP_MARGIN}
-                />
-              </ClipPath>
-            </Defs>
-            <Path
-              d={
-                drawHorizontalRules(y.ticks.map((tick) => tick.value)) +
-                x.ticks.map((tick) => `M${x.scale(tick.value)} ${top}V${bottom}`).join("")
-              }
-              stroke={colors.surface}
-            />
-            <Path
-              d={`M${left} ${top}V${bottom}H${right}${drawHorizontalRules(referenceValues)}${cursorX == null ? "" : `M${x.scale(cursorX)} ${top}V${bottom}`}`}
-              fill="none"
-              stroke={colors.textSecondary}
-            />
-            <ChartTickLabels x={x} y={y} plotLeft={left} chartHeight={height} font={font} />
-            <G clipPath={`url(#${clipId})`}>
-              {series.map((entry, index) => (
-                <SeriesPath
-                  key={index}
-                  series={entry}
-                  lineIndex={lines.indexOf(entry)}
-                  scaleX={x.scale}
-                  scaleY={y.scale}
-                />
-              ))}
-            </G>
-            {labelBoxes?.map((box, index) => (
-              <G key={index}>
-                <Rect
-                  x={box.left}
-                  y={box.top}
-                  width={box.right - box.left}
-                  height={fontSize}
-                  fill={colors.foreground}
-                />
-                <Text {...font} x={box.left + glyphWidth / 2} y={box.top + 0.8 * fontSize} fill={colors.background}>
-                  {box.text}
-                </Text>
-              </G>
+        <Svg width={width} height={height}>
+          <Defs>
+            <ClipPath id={clipId}>
+              <Rect
+                x={left - CLIP_MARGIN}
+                y={top - CLIP_MARGIN}
+                width={right - left + 2 * CLIP_MARGIN}
+                height={bottom - top + 2 * CLIP_MARGIN}
+              />
+            </ClipPath>
+          </Defs>
+          <Path
+            d={
+              drawHorizontalRules(y.ticks.map((tick) => tick.value)) +
+              x.ticks.map((tick) => `M${x.scale(tick.value)} ${top}V${bottom}`).join("")
+            }
+            stroke={colors.surface}
+          />
+          <Path
+            d={`M${left} ${top}V${bottom}H${right}${drawHorizontalRules(referenceValues)}${cursorX == null ? "" : `M${x.scale(cursorX)} ${top}V${bottom}`}`}
+            fill="none"
+            stroke={colors.textSecondary}
+          />
+          <ChartTickLabels x={x} y={y} plotLeft={left} chartHeight={height} font={font} />
+          <G clipPath={`url(#${clipId})`}>
+            {series.map((entry, index) => (
+              <SeriesPath
+                key={index}
+                series={entry}
+                lineIndex={lines.indexOf(entry)}
+                scaleX={x.scale}
+                scaleY={y.scale}
+              />
             ))}
-          </Svg>
-        )}
+          </G>
+          {labelBoxes?.map((box, index) => (
+            <G key={index}>
+              <Rect x={box.left} y={box.top} width={box.right - box.left} height={fontSize} fill={colors.foreground} />
+              <Text {...font} x={box.left + glyphWidth / 2} y={box.top + 0.8 * fontSize} fill={colors.background}>
+                {box.text}
+              </Text>
+            </G>
+          ))}
+        </Svg>
       </View>
       <AppText size="help" tone="secondary" className="text-right">
         {xAxis.title}
       </AppText>
-      {width > 0 && !labelBoxes && <ChartLegend series={series} />}
+      {!labelBoxes && <ChartLegend series={series} />}
     </View>
   );
 };

@@ -1,13 +1,13 @@
-import { useState, type ReactNode } from "react";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
 import { useGlyphWidth } from "../../theme";
 import { AppText } from "../app-text/AppText";
+import { useMeasuredWidth } from "../screen/useMeasuredWidth";
 import { fitTableLayout, type TableLayout, type TableRowText } from "./table-layout";
 
 export type { TableColumn, TableLayout } from "./table-layout";
 
 const ROW_PADDING_PX = 8;
-const SCREEN_PADDING_PX = 32;
 
 export type TableRowContent = TableRowText & {
   /** A line under the cells, for example "subsonic". */
@@ -97,13 +97,12 @@ export const TableRow = ({
 
 type Props = TableLayout & { label: string; rows: readonly TableRowContent[] };
 
-/** A short table. For a long one, put `TableHeader` and `TableRow` in a `FlashList`, with `useTableLayout`. */
+/** A short table. `VirtualTable` shows a long one. */
 export const DataTable = ({ label, rows, ...preferredLayout }: Props): ReactNode => {
-  const [widthPx, setWidthPx] = useState(useWindowDimensions().width - SCREEN_PADDING_PX);
+  const [widthPx, measureWidth] = useMeasuredWidth();
   const layout = useTableLayout(preferredLayout, rows, widthPx);
   return (
-    // A hidden screen reports a width of 0.
-    <View role="table" aria-label={label} onLayout={(event) => setWidthPx(event.nativeEvent.layout.width || widthPx)}>
+    <View role="table" aria-label={label} onLayout={measureWidth}>
       <TableHeader {...layout} />
       {rows.map((row, rowIndex) => (
         <TableRow key={rowIndex} {...layout} {...row} />

@@ -76,7 +76,7 @@ export const Screen = ({
           {footer ? (
             <View
               className="gap-2 border-t-2 border-foreground bg-background px-4 py-2"
-              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+              onLayout={isScrollable ? (event) => setFooterHeight(event.nativeEvent.layout.height) : undefined}
             >
               {footer}
             </View>

@@ -1,5 +1,5 @@
 import { clampValue } from "@cloverleaf/core/math";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { GLYPH_WIDTH_RATIO, useGlyphWidth } from "../../theme";
 import { AppText } from "../app-text/AppText";
@@ -15,7 +15,7 @@ const BADGE_PADDING = 32;
 
 type Props = { title: string; hasSyncBadge: boolean; onBack?: () => void };
 
-export const ScreenHeader = ({ title, hasSyncBadge, onBack }: Props): ReactNode => {
+export const ScreenHeader = memo(({ title, hasSyncBadge, onBack }: Props): ReactNode => {
   const badgeSlotWidth = Math.ceil(useGlyphWidth("help") * BADGE_CHARACTER_COUNT) + BADGE_PADDING;
   const slotWidth = hasSyncBadge ? badgeSlotWidth : BACK_BUTTON_SLOT_WIDTH;
   const fittedSize = (useWindowDimensions().width - 2 * slotWidth) / ((title.length + 1) * GLYPH_WIDTH_RATIO);
@@ -39,4 +39,4 @@ export const ScreenHeader = ({ title, hasSyncBadge, onBack }: Props): ReactNode 
       </View>
     </View>
   );
-};
+});

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { AppText } from "../app-text/AppText";
+import { Deferred } from "../deferred/Deferred";
 
 const ACTIVATION_DISTANCE = 16;
 const DELETION_DISTANCE = 110;
@@ -31,11 +32,13 @@ export const SwipeToDelete = ({ onDelete, children }: Props): ReactNode => {
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={rowStyle}>
           {children}
-          <View aria-hidden className="absolute inset-y-0 left-full w-full justify-center bg-foreground px-4">
-            <AppText tone="inverse" className="uppercase">
-              Delete
-            </AppText>
-          </View>
+          <Deferred>
+            <View aria-hidden className="absolute inset-y-0 left-full w-full justify-center bg-foreground px-4">
+              <AppText tone="inverse" className="uppercase">
+                Delete
+              </AppText>
+            </View>
+          </Deferred>
         </Animated.View>
       </GestureDetector>
     </View>

@@ -1,15 +1,18 @@
 import type { Trajectory } from "@cloverleaf/core/ballistics";
-import type { AngularUnit } from "@cloverleaf/core/schema";
 import type { ReactNode } from "react";
 import { HelpText, VirtualTable } from "../../../components";
-import { useUnits } from "../../../hooks";
-import { describeEarlyEnd, formatRangeRow } from "../../../services/ballistics";
+import { useAccountValue, useUnits } from "../../../hooks";
+import { describeEarlyEnd, formatRangeRow, TABLE_OPTIONS, type SolvableLoad } from "../../../services/ballistics";
+import { useAngleUnit } from "../useBallisticsSetup";
 
-/** A null `angleUnit` shows lengths. `header` scrolls with the rows. */
-type Props = { header: ReactNode; trajectory: Trajectory | null; angleUnit: AngularUnit | null };
+/** `header` scrolls with the rows. */
+type Props = { header: ReactNode; trajectory: Trajectory | null; load: SolvableLoad | null };
 
-export const RangeTable = ({ header, trajectory, angleUnit }: Props): ReactNode => {
+export const RangeTable = ({ header, trajectory, load }: Props): ReactNode => {
   const units = useUnits();
+  const [{ measure }] = useAccountValue(TABLE_OPTIONS);
+  const [holdUnit] = useAngleUnit(load);
+  const angleUnit = measure === "angle" ? holdUnit : null;
   const distanceSymbol = units.getUnit("distance").symbol;
   const unit = angleUnit ?? units.getUnit("length").symbol;
   const format = { units, angleUnit, hasSpinDrift: trajectory?.stabilityFactor != null };

@@ -1,5 +1,5 @@
 import type { Weather } from "@cloverleaf/core/schema";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { useAccountValue, useEditor, type Editor } from "../../../hooks";
 import {
   conditionsSchema,
@@ -61,5 +61,5 @@ export const useConditionsEditor = ({ conditions, latestTrip }: BallisticsSetup)
     if (isFollowingTrip) followLatestTrip();
   }, [followLatestTrip, isFollowingTrip]);
 
-  return { editor, isValid, followLatestTrip };
+  return useMemo(() => ({ editor, isValid, followLatestTrip }), [editor, isValid, followLatestTrip]);
 };

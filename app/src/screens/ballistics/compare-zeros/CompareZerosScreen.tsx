@@ -2,7 +2,7 @@ import { catchBallisticsFailure, removeWindAndIncline, solvePointBlankZero } fro
 import { distanceYdSchema } from "@cloverleaf/core/schema";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Banner, FieldRow, NumberInput, Screen } from "../../../components";
+import { Banner, Deferred, FieldRow, NumberInput, Screen } from "../../../components";
 import { useAccountValue, useUnits } from "../../../hooks";
 import {
   formatAirAndIncline,
@@ -70,11 +70,13 @@ const CompareZerosView = ({ load }: { load: SolvableLoad }): ReactNode => {
         )}
         <ZeroChoice load={load} typedZerosYd={[...typedZerosYd]} pointBlankZeroYd={pointBlank?.value?.farZeroYd} />
       </View>
-      {zeros.length > 0 ? (
-        <ZeroPaths inputs={inputs} zeros={zeros} targetDiameterIn={targetDiameterIn} />
-      ) : (
-        <Banner message="Type a zero distance or a target diameter to draw its path." />
-      )}
+      <Deferred>
+        {zeros.length > 0 ? (
+          <ZeroPaths inputs={inputs} zeros={zeros} targetDiameterIn={targetDiameterIn} />
+        ) : (
+          <Banner message="Type a zero distance or a target diameter to draw its path." />
+        )}
+      </Deferred>
     </Screen>
   );
 };

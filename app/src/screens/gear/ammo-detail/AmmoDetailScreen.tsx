@@ -5,6 +5,7 @@ import {
   Artwork,
   Button,
   DangerZone,
+  Deferred,
   KeyNumber,
   MissingRecordScreen,
   RecordHeading,
@@ -57,16 +58,18 @@ export const AmmoDetailScreen = ({ route, navigation }: ScreenProps<"AmmoDetail"
         <ValueRow label="Bullet length" value={units.formatQuantity("fineLength", ammo.bulletLengthIn)} />
       </Section>
       <StockSections itemId={ammoId} />
-      <RecentTrips field="ammoId" gearId={ammoId} />
-      {!isDeleted && (
-        <DangerZone
-          noun="ammo"
-          recordName={ammo.name}
-          consequence="It leaves your lists. Old trips still name it."
-          deleteRecord={(transaction) => transaction.deleteRow("ammo", ammo)}
-          onDeleted={navigation.goBack}
-        />
-      )}
+      <Deferred>
+        <RecentTrips field="ammoId" gearId={ammoId} />
+        {!isDeleted && (
+          <DangerZone
+            noun="ammo"
+            recordName={ammo.name}
+            consequence="It leaves your lists. Old trips still name it."
+            deleteRecord={(transaction) => transaction.deleteRow("ammo", ammo)}
+            onDeleted={navigation.goBack}
+          />
+        )}
+      </Deferred>
     </Screen>
   );
 };

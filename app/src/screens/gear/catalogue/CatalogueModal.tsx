@@ -10,7 +10,7 @@ import { joinMetadata } from "@cloverleaf/core/units";
 import { useMemo, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { CardList, Screen, ScreenModal, SearchInput } from "../../../components";
-import { showDialog, useNextFrameValue, useUnits } from "../../../hooks";
+import { showDialog, useUnits } from "../../../hooks";
 import { formatBallisticCoefficient } from "../gear-text";
 import { CatalogueFilters } from "./CatalogueFilters";
 
@@ -37,8 +37,9 @@ const convertToAmmoFields = (load: FactoryLoad): RowFields<"ammo"> => {
   };
 };
 
-const CatalogueResults = ({ query, initialCaliber, confirmLabel, onPick }: Props & { query: string }): ReactNode => {
+const CatalogueSearch = ({ initialCaliber, confirmLabel, onPick }: Props): ReactNode => {
   const units = useUnits();
+  const [query, setQuery] = useState("");
   const [filters, setFilters] = useState<FactoryLoadFilters>(() => ({
     caliber: initialCaliber ? findCaliber(initialCaliber)?.name : null,
   }));
@@ -60,43 +61,33 @@ const CatalogueResults = ({ query, initialCaliber, confirmLabel, onPick }: Props
   };
 
   return (
-    <CardList
-      items={loads}
-      scrollResetKey={query}
-      describeItem={(load) => ({
-        title: formatFactoryLoadName(load),
-        metadata: [load.caliber],
-        quantity: formatFigures(load),
-      })}
-      onPressItem={confirmLoad}
-      header={<CatalogueFilters filters={filters} loadCount={loads.length} onChange={setFilters} />}
-      empty={{
-        title: "No results",
-        message: "Try fewer words or other filters, or go back and type the figures from the box.",
-      }}
-    />
+    <>
+      <View className="px-4">
+        <SearchInput autoFocus label="Search factory loads" placeholder="Caliber, maker, weight" onSearch={setQuery} />
+      </View>
+      <CardList
+        items={loads}
+        scrollResetKey={query}
+        describeItem={(load) => ({
+          title: formatFactoryLoadName(load),
+          metadata: [load.caliber],
+          quantity: formatFigures(load),
+        })}
+        onPressItem={confirmLoad}
+        header={<CatalogueFilters filters={filters} loadCount={loads.length} onChange={setFilters} />}
+        empty={{
+          title: "No results",
+          message: "Try fewer words or other filters, or go back and type the figures from the box.",
+        }}
+      />
+    </>
   );
 };
 
-export const CatalogueModal = (props: Props): ReactNode => {
-  const [query, setQuery] = useState("");
-  const deferredQuery = useNextFrameValue(query);
-  // A keystroke renders the input alone; the list follows in the next frame.
-  const results = useMemo(() => <CatalogueResults {...props} query={deferredQuery} />, [props, deferredQuery]);
-  return (
-    <ScreenModal label="Factory loads" onClose={props.onClose}>
-      <Screen title="Factory loads" isScrollable={false}>
-        <View className="px-4">
-          <SearchInput
-            autoFocus
-            label="Search factory loads"
-            placeholder="Caliber, maker, weight"
-            value={query}
-            onChange={setQuery}
-          />
-        </View>
-        {results}
-      </Screen>
-    </ScreenModal>
-  );
-};
+export const CatalogueModal = (props: Props): ReactNode => (
+  <ScreenModal label="Factory loads" onClose={props.onClose}>
+    <Screen title="Factory loads" isScrollable={false}>
+      <CatalogueSearch {...props} />
+    </Screen>
+  </ScreenModal>
+);

@@ -5,6 +5,7 @@ import type { z } from "zod";
 import {
   CaliberField,
   CollapsibleSection,
+  Deferred,
   FieldRow,
   FocusedFieldContext,
   NumberField,
@@ -63,41 +64,43 @@ const GunFields = ({ editor: { control } }: { editor: Editor<GunValues> }): Reac
           <NumberField control={control} name="zeroYd" label="Zero distance" unit="distance" />
         </FieldRow>
       </Section>
-      <Section title="Barrel">
-        <FieldRow>
-          <NumberField control={control} name="barrelLengthIn" label="Barrel length" unit="length" />
+      <Deferred>
+        <Section title="Barrel">
+          <FieldRow>
+            <NumberField control={control} name="barrelLengthIn" label="Barrel length" unit="length" />
+            <NumberField
+              control={control}
+              name="twistInPerTurn"
+              label="Twist"
+              unit={UNITS.length.in}
+              help="For 1:8, type 8."
+            />
+          </FieldRow>
+          <RadioField control={control} name="twistDir" label="Twist direction" options={TWIST_DIRECTION_OPTIONS} />
           <NumberField
             control={control}
-            name="twistInPerTurn"
-            label="Twist"
-            unit={UNITS.length.in}
-            help="For 1:8, type 8."
+            name="roundCount"
+            label="Round count"
+            help="The total so far. Each string you end adds to it."
           />
-        </FieldRow>
-        <RadioField control={control} name="twistDir" label="Twist direction" options={TWIST_DIRECTION_OPTIONS} />
-        <NumberField
-          control={control}
-          name="roundCount"
-          label="Round count"
-          help="The total so far. Each string you end adds to it."
-        />
-      </Section>
-      <CollapsibleSection
-        title="Upkeep"
-        isInitiallyExpanded={focusedField === "cleaningIntervalRoundCount" || focusedField === "barrelLifeRoundCount"}
-      >
-        <NumberField
-          control={control}
-          name="cleaningIntervalRoundCount"
-          label="Clean every"
-          unit={ROUND_UNIT}
-          help="Leave blank for no reminder."
-        />
-        <NumberField control={control} name="barrelLifeRoundCount" label="Expected barrel life" unit={ROUND_UNIT} />
-      </CollapsibleSection>
-      <CollapsibleSection title="More">
-        <TextField control={control} name="notes" label="Notes" multiline />
-      </CollapsibleSection>
+        </Section>
+        <CollapsibleSection
+          title="Upkeep"
+          isInitiallyExpanded={focusedField === "cleaningIntervalRoundCount" || focusedField === "barrelLifeRoundCount"}
+        >
+          <NumberField
+            control={control}
+            name="cleaningIntervalRoundCount"
+            label="Clean every"
+            unit={ROUND_UNIT}
+            help="Leave blank for no reminder."
+          />
+          <NumberField control={control} name="barrelLifeRoundCount" label="Expected barrel life" unit={ROUND_UNIT} />
+        </CollapsibleSection>
+        <CollapsibleSection title="More">
+          <TextField control={control} name="notes" label="Notes" multiline />
+        </CollapsibleSection>
+      </Deferred>
     </>
   );
 };

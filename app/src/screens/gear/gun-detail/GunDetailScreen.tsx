@@ -4,6 +4,7 @@ import {
   AppText,
   Button,
   DangerZone,
+  Deferred,
   KeyNumber,
   LinkRow,
   MissingRecordScreen,
@@ -66,25 +67,27 @@ export const GunDetailScreen = ({ route, navigation }: ScreenProps<"GunDetail">)
         <ValueRow label="Sight height" value={units.formatQuantity("length", gun.sightHeightIn)} />
         <ValueRow label="Zero distance" value={units.formatQuantity("distance", gun.zeroYd)} />
       </Section>
-      <Section title="Barrel" isCompact>
-        <ValueRow label="Length" value={units.formatQuantity("length", gun.barrelLengthIn)} />
-        <ValueRow label="Twist" value={twist} />
-      </Section>
-      {gun.notes ? (
-        <Section title="Notes">
-          <AppText>{gun.notes}</AppText>
+      <Deferred>
+        <Section title="Barrel" isCompact>
+          <ValueRow label="Length" value={units.formatQuantity("length", gun.barrelLengthIn)} />
+          <ValueRow label="Twist" value={twist} />
         </Section>
-      ) : null}
-      <RecentTrips field="gunId" gearId={gun.id} />
-      {!isDeleted && (
-        <DangerZone
-          noun="gun"
-          recordName={gun.name}
-          consequence="It leaves your lists. Old trips still name it."
-          deleteRecord={(transaction) => transaction.deleteRow("guns", gun)}
-          onDeleted={navigation.goBack}
-        />
-      )}
+        {gun.notes ? (
+          <Section title="Notes">
+            <AppText>{gun.notes}</AppText>
+          </Section>
+        ) : null}
+        <RecentTrips field="gunId" gearId={gun.id} />
+        {!isDeleted && (
+          <DangerZone
+            noun="gun"
+            recordName={gun.name}
+            consequence="It leaves your lists. Old trips still name it."
+            deleteRecord={(transaction) => transaction.deleteRow("guns", gun)}
+            onDeleted={navigation.goBack}
+          />
+        )}
+      </Deferred>
     </Screen>
   );
 };

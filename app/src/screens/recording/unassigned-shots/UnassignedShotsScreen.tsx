@@ -1,8 +1,7 @@
 import { formatCount, formatDateTime } from "@cloverleaf/core/units";
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { AppText, Button, ButtonRow, Checkbox, EmptyMessage, Screen } from "../../../components";
+import { AppText, Button, ButtonRow, Checkbox, EmptyMessage, Screen, VirtualList } from "../../../components";
 import { useAccountValue, useChildRows, useCommit, useSession, useUnits, type ScreenProps } from "../../../hooks";
 import { getStockWarnings } from "../../../services/inventory";
 import { assignShots } from "../../../services/recording";
@@ -83,7 +82,7 @@ export const UnassignedShotsScreen = ({ navigation }: ScreenProps<"UnassignedSho
           onChange={(isChecked) => setSelectedIds(new Set(isChecked ? shots.map(({ id }) => id) : []))}
         />
       </View>
-      <FlashList
+      <VirtualList
         data={shots}
         keyExtractor={(shot) => shot.id}
         renderItem={({ item: shot }) => (

@@ -6,6 +6,7 @@ import {
   Artwork,
   Button,
   DangerZone,
+  Deferred,
   LinkRow,
   MissingRecordScreen,
   RecordHeading,
@@ -43,31 +44,33 @@ export const ComponentDetailScreen = ({ route, navigation }: ScreenProps<"Compon
       />
       <Artwork name={kind} size="large" />
       <StockSections itemId={componentId} />
-      {recipes.length > 0 && (
-        <Section title="Recipes" isCompact>
-          {recipes.map((recipe) => (
-            <LinkRow
-              key={recipe.id}
-              label={recipe.name}
-              onPress={() => navigation.navigate("RecipeDetail", { recipeId: recipe.id })}
-            />
-          ))}
-        </Section>
-      )}
-      {notes ? (
-        <Section title="Notes">
-          <AppText>{notes}</AppText>
-        </Section>
-      ) : null}
-      {!isArchived && (
-        <DangerZone
-          noun={kind}
-          recordName={name}
-          consequence="It leaves your inventory. Recipes and old strings still name it."
-          deleteRecord={(transaction) => transaction.deleteRow("components", component)}
-          onDeleted={navigation.goBack}
-        />
-      )}
+      <Deferred>
+        {recipes.length > 0 && (
+          <Section title="Recipes" isCompact>
+            {recipes.map((recipe) => (
+              <LinkRow
+                key={recipe.id}
+                label={recipe.name}
+                onPress={() => navigation.navigate("RecipeDetail", { recipeId: recipe.id })}
+              />
+            ))}
+          </Section>
+        )}
+        {notes ? (
+          <Section title="Notes">
+            <AppText>{notes}</AppText>
+          </Section>
+        ) : null}
+        {!isArchived && (
+          <DangerZone
+            noun={kind}
+            recordName={name}
+            consequence="It leaves your inventory. Recipes and old strings still name it."
+            deleteRecord={(transaction) => transaction.deleteRow("components", component)}
+            onDeleted={navigation.goBack}
+          />
+        )}
+      </Deferred>
     </Screen>
   );
 };

@@ -1,7 +1,7 @@
 import { formatCount } from "@cloverleaf/core/units";
-import { useState, type ReactNode } from "react";
-import { Pressable, useWindowDimensions, View } from "react-native";
-import { AppText, HelpText, Section } from "../../../components";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { AppText, HelpText, Section, useMeasuredWidth } from "../../../components";
 import { useGlyphWidth } from "../../../theme";
 import type { StepSummary } from "../reloading-text";
 import { useLadderStepOpener } from "../useLadderStepOpener";
@@ -13,17 +13,13 @@ type Props = { summaries: readonly StepSummary[] };
 
 export const ChargeGrid = ({ summaries }: Props): ReactNode => {
   const openStep = useLadderStepOpener();
-  const [widthPx, setWidthPx] = useState(useWindowDimensions().width - SCREEN_PADDING_PX);
+  const [widthPx, measureWidth] = useMeasuredWidth(SCREEN_PADDING_PX);
   const minCellWidthPx = useGlyphWidth("body") * (summaries.at(-1)?.chargeText.length ?? 0) + CELL_INSET_PX;
   const columnCount = Math.max(Math.min(Math.floor(widthPx / minCellWidthPx), summaries.length), 1);
 
   return (
     <Section title="Charges" isCompact>
-      {/* A hidden screen reports a width of 0. */}
-      <View
-        className="-m-1 flex-row flex-wrap pb-1"
-        onLayout={(event) => setWidthPx(event.nativeEvent.layout.width || widthPx)}
-      >
+      <View className="-m-1 flex-row flex-wrap pb-1" onLayout={measureWidth}>
         {summaries.map(({ step, chargeText, shotString, roundCount }) => {
           const isRecording = shotString?.state === "recording";
           const status = shotString ? formatCount(roundCount, "shot") : "Start";

@@ -5,6 +5,7 @@ import {
   AppText,
   Button,
   DangerZone,
+  Deferred,
   LinkRow,
   MissingRecordScreen,
   PrintButtons,
@@ -66,34 +67,36 @@ export const LadderDetailScreen = ({ route, navigation }: ScreenProps<"LadderDet
       />
       <ChargeGrid summaries={summaries} />
       <LadderResults ladderTestId={ladderTestId} summaries={summaries} />
-      {recipe && isFired && <RecipeChargePicker recipe={recipe} summaries={summaries} />}
-      <Section title="Setup" isCompact>
-        {notes ? <AppText>{notes}</AppText> : null}
-        {Array.from(trips, ({ id, date }) => (
+      <Deferred>
+        {recipe && isFired && <RecipeChargePicker recipe={recipe} summaries={summaries} />}
+        <Section title="Setup" isCompact>
+          {notes ? <AppText>{notes}</AppText> : null}
+          {Array.from(trips, ({ id, date }) => (
+            <LinkRow
+              key={id}
+              label="Trip"
+              value={formatCalendarDate(date)}
+              onPress={() => navigation.navigate("TripDetail", { tripId: id })}
+            />
+          ))}
+          <LinkRow label="Link strings" onPress={() => navigation.navigate("LadderStrings", { ladderTestId })} />
+          <LinkRow label="Link groups" onPress={() => navigation.navigate("LadderSheet", { ladderTestId })} />
+          <LinkRow label="Edit ladder" onPress={() => navigation.navigate("LadderEditor", { ladderTestId })} />
           <LinkRow
-            key={id}
-            label="Trip"
-            value={formatCalendarDate(date)}
-            onPress={() => navigation.navigate("TripDetail", { tripId: id })}
+            label="Recipe"
+            value={recipe?.name}
+            onPress={() => navigation.navigate("RecipeDetail", { recipeId })}
           />
-        ))}
-        <LinkRow label="Link strings" onPress={() => navigation.navigate("LadderStrings", { ladderTestId })} />
-        <LinkRow label="Link groups" onPress={() => navigation.navigate("LadderSheet", { ladderTestId })} />
-        <LinkRow label="Edit ladder" onPress={() => navigation.navigate("LadderEditor", { ladderTestId })} />
-        <LinkRow
-          label="Recipe"
-          value={recipe?.name}
-          onPress={() => navigation.navigate("RecipeDetail", { recipeId })}
+        </Section>
+        {recordingStrings.length > 0 && printButtons}
+        <DangerZone
+          noun="ladder"
+          recordName={name}
+          consequence="Its strings and groups stay in their trips."
+          deleteRecord={(transaction) => transaction.deleteRow("ladderTests", ladderTest)}
+          onDeleted={navigation.goBack}
         />
-      </Section>
-      {recordingStrings.length > 0 && printButtons}
-      <DangerZone
-        noun="ladder"
-        recordName={name}
-        consequence="Its strings and groups stay in their trips."
-        deleteRecord={(transaction) => transaction.deleteRow("ladderTests", ladderTest)}
-        onDeleted={navigation.goBack}
-      />
+      </Deferred>
     </Screen>
   );
 };

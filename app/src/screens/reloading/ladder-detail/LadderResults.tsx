@@ -8,7 +8,7 @@ import {
 } from "@cloverleaf/core/ladder";
 import { formatCount } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
-import { AppText, Chart, DataTable, HelpText, RadioInput, Section } from "../../../components";
+import { AppText, Chart, DataTable, Deferred, HelpText, RadioInput, Section } from "../../../components";
 import { useLogbookQuery, useUnits } from "../../../hooks";
 import { listLadderResults } from "../../../services/reloading";
 import type { StepSummary } from "../reloading-text";
@@ -82,12 +82,14 @@ export const LadderResults = ({ ladderTestId, summaries }: Props): ReactNode => 
           referenceValues={isZeroBased ? [0] : []}
         />
       )}
-      <DataTable
-        label="Results by charge"
-        columns={columns}
-        rows={rows.map((row, index) => ({ ...row, note: describeChargeMismatch(summaries[index]) }))}
-      />
-      <HelpText>{INTERVAL_EXPLANATION}</HelpText>
+      <Deferred>
+        <DataTable
+          label="Results by charge"
+          columns={columns}
+          rows={rows.map((row, index) => ({ ...row, note: describeChargeMismatch(summaries[index]) }))}
+        />
+        <HelpText>{INTERVAL_EXPLANATION}</HelpText>
+      </Deferred>
     </Section>
   );
 };

@@ -5,6 +5,7 @@ import {
   Button,
   ButtonRow,
   DangerZone,
+  Deferred,
   KeyNumber,
   MissingRecordScreen,
   RecordHeading,
@@ -63,17 +64,19 @@ export const RecipeDetail = ({ recipeId }: Props): ReactNode => {
         <Button label="Duplicate" onPress={() => navigation.navigate("RecipeEditor", { templateId: recipeId })} />
         <Button label="Box label" onPress={() => navigation.navigate("BoxLabel", { recipeId })} />
       </ButtonRow>
-      <RecipeStock recipe={recipe} />
-      <RecipeActivity recipeId={recipeId} />
-      {!isArchived && (
-        <DangerZone
-          noun="recipe"
-          recordName={recipe.name}
-          consequence="It leaves your recipes and your ammo. Old trips and ladder tests still name it."
-          deleteRecord={(transaction) => archiveRecipe(transaction, store, recipe)}
-          onDeleted={navigation.goBack}
-        />
-      )}
+      <Deferred>
+        <RecipeStock recipe={recipe} />
+        <RecipeActivity recipeId={recipeId} />
+        {!isArchived && (
+          <DangerZone
+            noun="recipe"
+            recordName={recipe.name}
+            consequence="It leaves your recipes and your ammo. Old trips and ladder tests still name it."
+            deleteRecord={(transaction) => archiveRecipe(transaction, store, recipe)}
+            onDeleted={navigation.goBack}
+          />
+        )}
+      </Deferred>
     </Screen>
   );
 };

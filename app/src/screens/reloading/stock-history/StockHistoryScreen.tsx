@@ -1,6 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
-import { DRAW_DISTANCE_PX, EmptyMessage, MissingRecordScreen, RecordHeading, Screen } from "../../../components";
+import { EmptyMessage, MissingRecordScreen, RecordHeading, Screen, VirtualList } from "../../../components";
 import { useUnits, type ScreenProps } from "../../../hooks";
 import { formatStockLevel } from "../stock/stock-text";
 import { StockHistoryRow } from "../stock/StockHistoryRow";
@@ -12,11 +11,10 @@ export const StockHistoryScreen = ({ route }: ScreenProps<"StockHistory">): Reac
   if (!item) return <MissingRecordScreen noun="component" />;
   return (
     <Screen title="History" isScrollable={false}>
-      <FlashList
+      <VirtualList
         data={[...(ledger?.lines ?? [])].reverse()}
         keyExtractor={(line) => line.event.id}
         renderItem={({ item: line }) => <StockHistoryRow item={item} line={line} />}
-        drawDistance={DRAW_DISTANCE_PX}
         ListHeaderComponent={
           <RecordHeading title={item.name} subtitle={formatStockLevel(item, ledger?.quantity, units)} />
         }

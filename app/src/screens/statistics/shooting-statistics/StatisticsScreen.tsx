@@ -12,6 +12,7 @@ import {
   ValueRow,
 } from "../../../components";
 import { useLogbookQuery, type ScreenProps } from "../../../hooks";
+import { getStringCosts } from "../../../services/inventory";
 import {
   ALL_TIME,
   computeShootingTotals,
@@ -23,7 +24,6 @@ import {
 import { useCostFormatter } from "../../reloading/useCostFormatter";
 import type { Metric } from "./MonthChart";
 import { TotalsBreakdown } from "./TotalsBreakdown";
-import { useStringCosts } from "./useStringCosts";
 
 const METRIC_OPTIONS = [
   { value: "roundCount", label: "Rounds" },
@@ -35,8 +35,10 @@ export const StatisticsScreen = ({ navigation }: ScreenProps<"Statistics">): Rea
   const [period, setPeriod] = useState(ALL_TIME);
   const [metric, setMetric] = useState<Metric>("roundCount");
   const periods = useLogbookQuery((logbook) => listReportPeriods(logbook, getCalendarDate(new Date())), []);
-  const costs = useStringCosts();
-  const totals = useLogbookQuery((logbook) => computeShootingTotals(logbook, period, costs), [period, costs]);
+  const totals = useLogbookQuery(
+    (logbook) => computeShootingTotals(logbook, period, getStringCosts(logbook)),
+    [period],
+  );
   const { overall } = totals;
   const cost = getTotalCost(overall);
   const costNote = cost
@@ -75,7 +77,7 @@ export const StatisticsScreen = ({ navigation }: ScreenProps<"Statistics">): Rea
             </View>
             {cost && <ValueRow label="Cost" value={formatCost(cost)} />}
             {cost && <ValueRow label="Cost a round" value={formatCost(getAverageRoundCost(overall))} />}
-            {costNote ? <HelpText>{costs ? costNote : "Working out costs..."}</HelpText> : null}
+            {costNote ? <HelpText>{costNote}</HelpText> : null}
           </View>
           <TotalsBreakdown totals={totals} period={period} metric={cost ? metric : "roundCount"}>
             {cost && (

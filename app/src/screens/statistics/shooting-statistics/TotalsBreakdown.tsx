@@ -1,7 +1,7 @@
 import { formatCount, joinMetadata } from "@cloverleaf/core/units";
 import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { View } from "react-native";
-import { AppText, ExpandableList, TabStrip } from "../../../components";
+import { AppText, Deferred, ExpandableList, TabStrip } from "../../../components";
 import { useLogbookQuery } from "../../../hooks";
 import {
   getTotalCost,
@@ -42,12 +42,10 @@ const listNamedTotals = (
   })).sort((first, second) => second.total[metric] - first.total[metric]);
 };
 
-/** `children` sit under the tabs. */
-type Props = PropsWithChildren<{ totals: ShootingTotals; period: ReportPeriod; metric: Metric }>;
+type ListProps = { totals: ShootingTotals; dimension: Dimension; metric: Metric };
 
-export const TotalsBreakdown = ({ totals, period, metric, children }: Props): ReactNode => {
+const TotalsList = ({ totals, dimension, metric }: ListProps): ReactNode => {
   const formatCost = useCostFormatter();
-  const [dimension, setDimension] = useState<Dimension>("By month");
   const rows = useLogbookQuery(
     (logbook) => listNamedTotals(logbook, totals, dimension, metric),
     [totals, dimension, metric],
@@ -79,12 +77,22 @@ export const TotalsBreakdown = ({ totals, period, metric, children }: Props): Re
     );
   };
 
+  return <ExpandableList items={rows} renderItem={renderRow} />;
+};
+
+/** `children` sit under the tabs. */
+type Props = PropsWithChildren<{ totals: ShootingTotals; period: ReportPeriod; metric: Metric }>;
+
+export const TotalsBreakdown = ({ totals, period, metric, children }: Props): ReactNode => {
+  const [dimension, setDimension] = useState<Dimension>("By month");
   return (
     <View className="gap-4">
       <TabStrip labels={DIMENSIONS} activeLabel={dimension} onSelect={setDimension} />
       {children}
       {dimension === "By month" && <MonthChart byMonthIndex={totals.byMonthIndex} period={period} metric={metric} />}
-      <ExpandableList key={dimension} items={rows} renderItem={renderRow} />
+      <Deferred>
+        <TotalsList key={dimension} {...{ totals, dimension, metric }} />
+      </Deferred>
     </View>
   );
 };

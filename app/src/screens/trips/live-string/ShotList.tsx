@@ -1,7 +1,6 @@
 import { findOutlierIndexes } from "@cloverleaf/core/statistics";
-import { FlashList } from "@shopify/flash-list";
 import { useCallback, useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from "react";
-import { AppText } from "../../../components";
+import { AppText, VirtualList } from "../../../components";
 import { useChildRows } from "../../../hooks";
 import type { Shot, ShotString } from "../../../services/recording";
 import { PairingChooser } from "../../recording/live-target/PairingChooser";
@@ -32,7 +31,7 @@ export const ShotList = ({ shotString, header, footer }: Props): ReactNode => {
   );
   return (
     <>
-      <FlashList
+      <VirtualList
         data={newestFirst}
         keyExtractor={(shot) => shot.id}
         renderItem={({ item, index }) => (
@@ -53,8 +52,6 @@ export const ShotList = ({ shotString, header, footer }: Props): ReactNode => {
             No shots listed.
           </AppText>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
       />
       {pairingHit && <PairingChooser shotString={shotString} hit={pairingHit} onClose={() => setPairingShotId(null)} />}
     </>

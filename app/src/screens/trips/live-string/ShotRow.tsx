@@ -1,7 +1,7 @@
 import { joinMetadata } from "@cloverleaf/core/units";
 import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
-import { AppText, Button, ButtonRow, HelpText, SwipeToDelete, Tag } from "../../../components";
+import { AppText, Button, ButtonRow, SwipeToDelete, Tag } from "../../../components";
 import { useCommit, useLogbookQuery, useSession, useUnits } from "../../../hooks";
 import { deleteRound, type Hit, type Shot } from "../../../services/recording";
 import { formatHitOffset, formatShotVelocity } from "../../recording/recording-text";
@@ -48,27 +48,27 @@ export const ShotRow = memo((props: Props): ReactNode => {
             .join(", ")}
           aria-expanded={isExpanded}
           onPress={() => onToggle(shot.id)}
-          className="min-h-12 flex-row items-center gap-3 bg-background px-4 active:bg-surface"
+          className="min-h-12 flex-row flex-wrap content-center items-center gap-x-2 bg-background px-4 py-0.5 active:bg-surface"
         >
-          <AppText tone="secondary" className="min-w-6">
+          <AppText tone="secondary" className="min-w-7">
             {shotNumber}
           </AppText>
-          <View className="flex-1 py-0.5">
-            <View className="flex-row items-center gap-2">
-              <AppText size="input" className={shot.isExcluded ? "line-through" : ""}>
-                {velocityText}
-              </AppText>
-              {isOutlier && (
-                <View>
-                  <Tag label="Outlier" />
-                </View>
-              )}
-              <AppText size="help" tone="secondary" className="flex-1 text-right">
-                {details}
-              </AppText>
+          <AppText size="input" className={shot.isExcluded ? "line-through" : ""}>
+            {velocityText}
+          </AppText>
+          {isOutlier && (
+            <View>
+              <Tag label="Outlier" />
             </View>
-            {impactText !== null && <HelpText>{impactText}</HelpText>}
-          </View>
+          )}
+          <AppText size="help" tone="secondary" className="grow text-right">
+            {details}
+          </AppText>
+          {impactText !== null && (
+            <AppText size="help" tone="secondary" className="w-full pl-9">
+              {impactText}
+            </AppText>
+          )}
         </Pressable>
       </SwipeToDelete>
       {isExpanded && (

@@ -5,6 +5,7 @@ import {
   Button,
   ButtonRow,
   DangerZone,
+  Deferred,
   KeyNumber,
   LinkRow,
   MissingRecordScreen,
@@ -75,25 +76,27 @@ export const TripDetailScreen = ({ route, navigation }: ScreenProps<"TripDetail"
         />
       )}
       <TripStrings tripId={tripId} />
-      <TripPhotos tripId={tripId} />
-      <Section title="Setup" isCompact>
-        <ValueRow label="Gun" value={gun?.name} />
-        <ValueRow label="Ammo" value={ammo?.name} />
-        <ValueRow label="Distance" value={units.formatQuantity("distance", trip.distanceYd)} />
-        <ValueRow label="Weather" value={formatWeather(trip.weather, units)} />
-        {trip.notes ? <AppText className="pt-2">{trip.notes}</AppText> : null}
-      </Section>
-      <ButtonRow>
-        <Button label="Edit trip" onPress={() => navigation.navigate("TripEditor", { tripId })} />
-        {!trip.isClosed && <Button label="Close trip" onPress={() => closeTrip(trip)} />}
-      </ButtonRow>
-      <DangerZone
-        noun="trip"
-        recordName={`the trip of ${formatCalendarDate(trip.date)}`}
-        consequence="Its strings and photos are deleted too."
-        deleteRecord={(transaction) => transaction.deleteRow("trips", trip)}
-        onDeleted={navigation.goBack}
-      />
+      <Deferred>
+        <TripPhotos tripId={tripId} />
+        <Section title="Setup" isCompact>
+          <ValueRow label="Gun" value={gun?.name} />
+          <ValueRow label="Ammo" value={ammo?.name} />
+          <ValueRow label="Distance" value={units.formatQuantity("distance", trip.distanceYd)} />
+          <ValueRow label="Weather" value={formatWeather(trip.weather, units)} />
+          {trip.notes ? <AppText className="pt-2">{trip.notes}</AppText> : null}
+        </Section>
+        <ButtonRow>
+          <Button label="Edit trip" onPress={() => navigation.navigate("TripEditor", { tripId })} />
+          {!trip.isClosed && <Button label="Close trip" onPress={() => closeTrip(trip)} />}
+        </ButtonRow>
+        <DangerZone
+          noun="trip"
+          recordName={`the trip of ${formatCalendarDate(trip.date)}`}
+          consequence="Its strings and photos are deleted too."
+          deleteRecord={(transaction) => transaction.deleteRow("trips", trip)}
+          onDeleted={navigation.goBack}
+        />
+      </Deferred>
     </Screen>
   );
 };
