@@ -3,7 +3,7 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from "@react-navigation/bottom-tabs";
-import { use, type ReactNode } from "react";
+import { use, type ComponentType, type ReactNode } from "react";
 import { View } from "react-native";
 import { TabStrip } from "../components";
 import type { TabParamList } from "../hooks";
@@ -15,7 +15,15 @@ import { SettingsScreen } from "../screens/settings/settings-home/SettingsScreen
 import { useSyncAlerts } from "../screens/settings/sync/useSyncAlerts";
 import { TripListScreen } from "../screens/trips/trip-list/TripListScreen";
 
-const Tabs = createBottomTabNavigator<TabParamList>();
+const Tabs = createBottomTabNavigator();
+
+export const TAB_SCREENS: Record<keyof TabParamList, () => ComponentType> = {
+  Trips: () => TripListScreen,
+  Ballistics: () => BallisticsScreen,
+  Reloading: () => ReloadingScreen,
+  Gear: () => GearScreen,
+  Settings: () => SettingsScreen,
+};
 
 const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactNode => {
   const reportHeight = use(BottomTabBarHeightCallbackContext);
@@ -39,11 +47,9 @@ export const HomeTabs = (): ReactNode => {
   useRecipeAmmoRepair();
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      <Tabs.Screen name="Trips" getComponent={() => TripListScreen} />
-      <Tabs.Screen name="Ballistics" getComponent={() => BallisticsScreen} />
-      <Tabs.Screen name="Reloading" getComponent={() => ReloadingScreen} />
-      <Tabs.Screen name="Gear" getComponent={() => GearScreen} />
-      <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
+      {Object.entries(TAB_SCREENS).map(([name, getScreen]) => (
+        <Tabs.Screen key={name} name={name} getComponent={getScreen} />
+      ))}
     </Tabs.Navigator>
   );
 };

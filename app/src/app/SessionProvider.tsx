@@ -2,7 +2,7 @@ import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from "reac
 import { RecorderContext, SessionContext, useRuntime } from "../hooks";
 import { createRecorder } from "../services/recording/recorder";
 import type { Session } from "../services/session";
-import { useCachePreload } from "./useCachePreload";
+import { Preloader } from "./Preloader";
 import { useRecorderFeedback } from "./useRecorderFeedback";
 
 type Props = PropsWithChildren<{ session: Session }>;
@@ -11,12 +11,12 @@ type Props = PropsWithChildren<{ session: Session }>;
 export const SessionProvider = ({ session, children }: Props): ReactNode => {
   const { services, deviceStorage } = useRuntime();
   const recorder = useMemo(() => createRecorder(services, deviceStorage, session), [services, deviceStorage, session]);
-  useCachePreload(session);
   useRecorderFeedback(recorder);
   useEffect(() => recorder.startRecording(), [recorder]);
   return (
     <SessionContext value={session}>
       <RecorderContext value={recorder}>{children}</RecorderContext>
+      <Preloader />
     </SessionContext>
   );
 };

@@ -4,7 +4,6 @@ import { EditorContext, useDiscardGuard, type Editor } from "../../hooks";
 import { pickChangedValues } from "../../validation/changed-values";
 import { Button } from "../button/Button";
 import { ButtonRow } from "../button/ButtonRow";
-import { Deferred } from "../deferred/Deferred";
 import { getRecordName } from "../record-editor/record-form";
 import { Screen } from "../screen/Screen";
 import { useErrorScroll } from "./useErrorScroll";
@@ -74,7 +73,7 @@ export const FormScreen = <Values extends FieldValues>({
       {renderContent(
         <>
           <EditorContext value={editor}>{children}</EditorContext>
-          {renderEnd && <Deferred>{renderEnd(allowLeaving)}</Deferred>}
+          {renderEnd?.(allowLeaving)}
         </>,
       )}
     </Screen>

@@ -9,7 +9,7 @@ import { Banner } from "../banner/Banner";
 import { Button } from "../button/Button";
 import { ButtonRow } from "../button/ButtonRow";
 import { EmptyMessage } from "../empty-message/EmptyMessage";
-import { useScanlineSuppression } from "../scanlines/Scanlines";
+import { ScanlineSuppressor } from "../scanlines/Scanlines";
 import { Screen } from "../screen/Screen";
 
 const REFUSAL_MESSAGES = {
@@ -31,7 +31,6 @@ export type PhotoFields = Pick<Row<"targetPhotos">, "fileRef" | "widthPx" | "hei
 type Props = { hint?: string; onPhoto(fields: PhotoFields): void };
 
 export const PhotoCapture = ({ hint, onPhoto }: Props): ReactNode => {
-  useScanlineSuppression();
   const { photos } = useServices();
   const { media } = useSession();
   const camera = useRef<CameraHandle>(null);
@@ -103,6 +102,7 @@ export const PhotoCapture = ({ hint, onPhoto }: Props): ReactNode => {
           </View>
         </>
       )}
+      <ScanlineSuppressor />
     </Screen>
   );
 };

@@ -12,9 +12,10 @@ const SHADE = "rgba(0, 0, 0, 0.14)";
 
 const visiblePhotos = createLayerStack();
 
-/** Turns the scanlines off while the calling component's screen is focused. Every view of a photo calls it. */
-export const useScanlineSuppression = (): void => {
+/** Turns the scanlines off while its screen is focused. Every view of a photo contains one. */
+export const ScanlineSuppressor = (): ReactNode => {
   useIsTopmost(visiblePhotos, useIsFocused());
+  return null;
 };
 
 export const Scanlines = memo((): ReactNode => {

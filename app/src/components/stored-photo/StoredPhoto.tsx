@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useSession } from "../../hooks";
 import { AppText } from "../app-text/AppText";
-import { useScanlineSuppression } from "../scanlines/Scanlines";
+import { ScanlineSuppressor } from "../scanlines/Scanlines";
 
 type Props = {
   fileRef: string;
@@ -16,7 +16,6 @@ type Props = {
 
 /** Fills its parent with a logbook photo, which is downloaded first when this device lacks it. */
 export const StoredPhoto = ({ fileRef, label, contentFit = "cover", fallback }: Props): ReactNode => {
-  useScanlineSuppression();
   const { media } = useSession();
   const [lookup, setLookup] = useState<{ fileRef: string; uri: string | null } | null>(null);
   const uri = lookup?.fileRef === fileRef ? lookup.uri : undefined;
@@ -33,6 +32,7 @@ export const StoredPhoto = ({ fileRef, label, contentFit = "cover", fallback }: 
 
   return (
     <View className="flex-1 items-center justify-center bg-surface">
+      <ScanlineSuppressor />
       {/* The file is already on the device, and a disk cache would keep a copy after its deletion. */}
       {uri ? (
         <Image

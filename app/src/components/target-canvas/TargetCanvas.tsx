@@ -6,7 +6,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { useTheme } from "../../theme";
 import { IconButton } from "../button/IconButton";
-import { useScanlineSuppression } from "../scanlines/Scanlines";
+import { ScanlineSuppressor } from "../scanlines/Scanlines";
 import type { CanvasBackground, CanvasLine, CanvasMarker } from "./canvas-content";
 import { CanvasScene } from "./CanvasScene";
 import { GridBackground } from "./GridBackground";
@@ -18,6 +18,7 @@ import { usePhotoPicture } from "./usePhotoPicture";
 import { clampViewport, computeLayout, fitViewport, FULL_VIEWPORT } from "./viewport";
 
 const ZOOM_STEP = 2;
+const UNMEASURED_SIZE = { width: 1, height: 1 };
 
 type Props = CanvasHandlers & {
   label: string;
@@ -40,10 +41,9 @@ export const TargetCanvas = ({
   focusKey,
   ...handlers
 }: Props): ReactNode => {
-  useScanlineSuppression();
   const { colors } = useTheme();
   const picture = usePhotoPicture(background.kind === "photo" ? background.jpegBytes : null);
-  const [viewSize, setViewSize] = useState({ width: 1, height: 1 });
+  const [viewSize, setViewSize] = useState(UNMEASURED_SIZE);
   const aspectRatio = background.kind === "photo" ? background.widthPx / background.heightPx : 1;
   const layout = useMemo(() => computeLayout(viewSize, aspectRatio), [viewSize, aspectRatio]);
   const viewport = useSharedValue(FULL_VIEWPORT);
@@ -61,6 +61,7 @@ export const TargetCanvas = ({
     viewport.set(clampViewport({ x, y, zoom: viewport.get().zoom * factor }));
   };
 
+  const isMeasured = viewSize !== UNMEASURED_SIZE;
   const scene = { layout, viewport, markers, lines, draggedId, dragPoint };
   const backgroundLayer =
     background.kind === "grid" ? (
@@ -75,6 +76,7 @@ export const TargetCanvas = ({
 
   return (
     <View
+      testID="target-canvas"
       className="flex-1 overflow-hidden bg-surface"
       onLayout={({
         nativeEvent: {
@@ -84,23 +86,26 @@ export const TargetCanvas = ({
         if (width > 0 && height > 0) setViewSize({ width, height });
       }}
     >
+      <ScanlineSuppressor />
       <GestureDetector gesture={gesture}>
         <View accessible role="img" aria-label={label} collapsable={false} style={{ flex: 1 }}>
-          <Canvas style={{ flex: 1 }}>
-            <CanvasScene {...scene}>{backgroundLayer}</CanvasScene>
-            {handlers.onLasso && (
-              <OutlinedStroke isSelected>
-                <Points mode="polygon" points={lassoPath} />
-              </OutlinedStroke>
-            )}
-            {draggedId !== null && <Magnifier {...scene}>{backgroundLayer}</Magnifier>}
-          </Canvas>
+          {isMeasured && (
+            <Canvas style={{ flex: 1 }}>
+              <CanvasScene {...scene}>{backgroundLayer}</CanvasScene>
+              {handlers.onLasso && (
+                <OutlinedStroke isSelected>
+                  <Points mode="polygon" points={lassoPath} />
+                </OutlinedStroke>
+              )}
+              {draggedId !== null && <Magnifier {...scene}>{backgroundLayer}</Magnifier>}
+            </Canvas>
+          )}
         </View>
       </GestureDetector>
       {/* Hidden during a drag, when they could cover the magnifier. */}
       <View aria-hidden pointerEvents="none" style={[StyleSheet.absoluteFill, { opacity: draggedId === null ? 1 : 0 }]}>
         {markers
-          .filter((marker) => marker.label)
+          .filter((marker) => isMeasured && marker.label)
           .map((marker) => (
             <MarkerLabel key={marker.id} marker={marker} layout={layout} viewport={viewport} />
           ))}

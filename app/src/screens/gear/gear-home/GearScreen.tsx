@@ -1,5 +1,5 @@
 import type { RowFields } from "@cloverleaf/core/schema";
-import { useState, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { Screen, TabStrip } from "../../../components";
 import { useCommit } from "../../../hooks";
 import { CatalogueModal } from "../catalogue/CatalogueModal";
@@ -18,9 +18,8 @@ export const GearScreen = (): ReactNode => {
       setIsCatalogueOpen(false);
   };
 
-  return (
-    <Screen title="Gear" isScrollable={false}>
-      <TabStrip labels={GEAR_LABELS} activeLabel={activeLabel} onSelect={setActiveLabel} />
+  const list = useMemo(
+    () => (
       <GearList
         key={activeLabel}
         kind={GEAR_KINDS[activeLabel]}
@@ -28,6 +27,14 @@ export const GearScreen = (): ReactNode => {
           activeLabel === "Ammo" ? { label: "Factory loads", onPress: () => setIsCatalogueOpen(true) } : undefined
         }
       />
+    ),
+    [activeLabel],
+  );
+
+  return (
+    <Screen title="Gear" isScrollable={false}>
+      <TabStrip labels={GEAR_LABELS} activeLabel={activeLabel} onSelect={setActiveLabel} />
+      {list}
       {isCatalogueOpen && (
         <CatalogueModal
           confirmLabel="Add to my ammo"

@@ -1,5 +1,5 @@
 import { findOutlierIndexes } from "@cloverleaf/core/statistics";
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { AppText, VirtualList } from "../../../components";
 import { useChildRows } from "../../../hooks";
 import type { Shot, ShotString } from "../../../services/recording";
@@ -20,8 +20,7 @@ export const ShotList = ({ shotString, header, footer }: Props): ReactNode => {
   const shots = useChildRows("shots", shotString.id);
   const newestFirst = useMemo(() => [...shots].reverse(), [shots]);
   const hitsByShotId = useHitsByShotId(shotString.tripId);
-  const deferredShots = useDeferredValue(shots);
-  const outlierIds = useMemo(() => findOutlierIds(deferredShots), [deferredShots]);
+  const outlierIds = useMemo(() => findOutlierIds(shots), [shots]);
   const [expandedShotId, setExpandedShotId] = useState<string | null>(null);
   const [pairingShotId, setPairingShotId] = useState<string | null>(null);
   const pairingHit = hitsByShotId.get(pairingShotId ?? "");
