@@ -34,3 +34,20 @@ test("1 MOA is 1.047 in and 1 MIL is 3.6 in at 100 yd", () => {
   expect(imperial.formatAngle(convertInchesToAngle(1, 100, "MOA"), "MOA")).toBe("0.95 MOA");
   expect(convertAngle(1, "MIL", "MOA")).toBeCloseTo(3.4377, 4);
 });
+
+test.each([
+  ["velocity", 2642, "2642", "805,3"],
+  ["velocity", 805.25 / 0.3048, "2642", "805,25"],
+  ["distance", 100, "100", "91,44"],
+  ["distance", 100 / 0.9144, "109.4", "100"],
+  ["length", 4.5 / 2.54, "1.772", "4,5"],
+  ["pressure", 29.92, "29.92", "1013"],
+  ["temperature", 70, "70", "21,1"],
+])(
+  "an input shows the %s %d with its typed digits, and rounds it in other units",
+  (quantity, value, ...expectedTexts) => {
+    expect([imperial, metric].map((units) => units.formatInputValue(value, units.getUnit(quantity)))).toEqual(
+      expectedTexts,
+    );
+  },
+);

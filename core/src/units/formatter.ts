@@ -1,5 +1,5 @@
 import type { AngularUnit } from "../schema";
-import { convertToUnit, UNITS, type Unit, type UnitPreferences } from "./units";
+import { convertToUnit, createUnit, UNITS, type Unit, type UnitPreferences } from "./units";
 
 /** `fineLength` is a bullet or cartridge dimension; `velocitySpread` is an SD or a difference of velocities. */
 export type Quantity = keyof typeof UNITS | "fineLength" | "velocitySpread";
@@ -18,6 +18,8 @@ export type UnitFormatter = {
   formatNumber(value: OptionalNumber, fractionDigits?: number): string;
   /** At most `maxFractionDigits` decimals: "1.5". */
   formatTrimmedNumber(value: OptionalNumber, maxFractionDigits: number): string;
+  /** The text of an input. A value typed in `unit` keeps its digits; a converted one is rounded to about four. */
+  formatInputValue(storedValue: number, unit?: Unit): string;
   /** Without the symbol: "2700". */
   formatValue(quantity: Quantity, storedValue: OptionalNumber, fractionDigits?: number): string;
   /** With the symbol: "2700 fps". */
@@ -25,6 +27,8 @@ export type UnitFormatter = {
   /** `angle` is already in `unit`: "0.95 MOA". */
   formatAngle(angle: OptionalNumber, unit: AngularUnit, fractionDigits?: number): string;
 };
+
+const UNITLESS = createUnit("", 3);
 
 const resolveUnits = (preferences: UnitPreferences): Record<Quantity, Unit> => ({
   distance: UNITS.distance[preferences.distance],
@@ -62,12 +66,24 @@ export const createUnitFormatter = (preferences: UnitPreferences, decimalSeparat
     return format(convertToUnit(storedValue, unit), fractionDigits ?? unit.fractionDigits);
   };
 
+  const formatInputValue: UnitFormatter["formatInputValue"] = (storedValue, unit = UNITLESS) => {
+    const value = convertToUnit(storedValue, unit);
+    const maxFractionDigits = unit.fractionDigits + 2;
+    const isTypedInUnit = Math.abs(value - Number(value.toFixed(maxFractionDigits))) < 1e-9;
+    const hasFourDigits = Math.abs(value) * 10 ** unit.fractionDigits >= 1_000;
+    return formatTrimmedNumber(
+      value,
+      isTypedInUnit ? maxFractionDigits : unit.fractionDigits + (hasFourDigits ? 0 : 1),
+    );
+  };
+
   return {
     preferences,
     decimalSeparator,
     getUnit: (quantity) => units[quantity],
     formatNumber,
     formatTrimmedNumber,
+    formatInputValue,
     formatValue,
     formatQuantity: (quantity, storedValue, fractionDigits) =>
       storedValue == null

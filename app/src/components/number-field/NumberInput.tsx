@@ -1,4 +1,4 @@
-import { convertToUnit, parseNumber, type Quantity, type Unit } from "@cloverleaf/core/units";
+import { parseNumber, type Quantity, type Unit } from "@cloverleaf/core/units";
 import { useEffect, useState, type ReactNode } from "react";
 import { Platform, type TextInputProps } from "react-native";
 import type { z } from "zod";
@@ -10,7 +10,6 @@ import { PromptInput } from "../prompt-input/PromptInput";
 
 /** The first digits of a valid number are often out of range, so an error waits for a pause in typing. */
 const ERROR_DELAY_MS = 900;
-const EXTRA_FRACTION_DIGITS = 2;
 /** The decimal pads have no minus sign. */
 const SIGNED_KEYBOARD_TYPE = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
 
@@ -69,12 +68,6 @@ export const NumberInput = ({
     onChange(nextDraft.value, result.isValid);
   };
 
-  const formatStoredValue = (number: number): string =>
-    units.formatTrimmedNumber(
-      unit ? convertToUnit(number, unit) : number,
-      (unit?.fractionDigits ?? 2) + EXTRA_FRACTION_DIGITS,
-    );
-
   return (
     <FieldFrame
       label={label}
@@ -88,7 +81,7 @@ export const NumberInput = ({
         keyboardType={(rules.minimum ?? -1) < 0 ? SIGNED_KEYBOARD_TYPE : rules.isInteger ? "number-pad" : "decimal-pad"}
         autoCorrect={false}
         {...inputProps}
-        value={draft?.text ?? (storedValue === null ? "" : formatStoredValue(storedValue))}
+        value={draft?.text ?? (storedValue === null ? "" : units.formatInputValue(storedValue, unit))}
         onChangeText={changeText}
         suffix={unit?.symbol ? <AppText tone="secondary">{unit.symbol}</AppText> : null}
       />
