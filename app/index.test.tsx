@@ -1,5 +1,5 @@
 import { APP_MARKER } from "@cloverleaf/core/schema";
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import axios from "axios";
 import { registerRootComponent } from "expo";
 import { getRandomValues } from "expo-crypto";
@@ -44,7 +44,7 @@ test("the production entry signs in and opens every tab on the device services",
   expect(setItemAsync).toHaveBeenCalledWith(expect.stringMatching(/^[\w.-]+$/), "token", expect.anything());
 
   for (const tab of screen.getAllByRole("tab")) {
-    fireEvent.press(tab);
+    await act(async () => fireEvent.press(tab));
     expect(tab).toBeSelected();
   }
 });

@@ -157,3 +157,17 @@ test("corrections to a trip reach its strings on request, and a string keeps its
     await expect(getField(page, "Charge")).toHaveValue(ammoName === "Factory" ? "" : "41.2");
   }
 });
+
+test("a double tap does not press the next screen's button", async ({ page, account }) => {
+  await signIn(page, account);
+  for (const [name, nextName] of [
+    ["New Trip", "Save trip"],
+    ["Save trip", "Start string"],
+    ["Start string", "End string"],
+  ]) {
+    const { width } = await getButton(page, name).boundingBox();
+    await getButton(page, name).dblclick({ position: { x: width - 20, y: 20 }, delay: 20 });
+    await getButton(page, nextName).hover();
+  }
+  await expect(page.getByRole("heading", { level: 1, name: "Live string" })).toBeVisible();
+});

@@ -20,6 +20,7 @@ export const PromptInput = ({ label, suffix, multiline, ...inputProps }: Props):
       <TextInput
         aria-label={label}
         multiline={multiline}
+        autoComplete="off"
         placeholderTextColor={colors.textPlaceholder}
         cursorColor={colors.foreground}
         selectionColor={colors.textSecondary}

@@ -8,6 +8,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ModalContext, SessionContext, useAppNavigation } from "../../hooks";
 import { ToastBar } from "../toast-bar/ToastBar";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { ScreenHeader } from "./ScreenHeader";
 import { useBottomInset } from "./useBottomInset";
 
@@ -79,6 +80,7 @@ export const Screen = ({
               onLayout={isScrollable ? (event) => setFooterHeight(event.nativeEvent.layout.height) : undefined}
             >
               {footer}
+              <DoubleTapGuard />
             </View>
           ) : null}
         </KeyboardStickyView>
