@@ -2,12 +2,13 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { cpSync } from "node:fs";
 import path from "node:path";
+import { getExpoInvocation } from "../../tools/src/support/expo-cli";
 
 const PROJECT_DIRECTORY = path.join(__dirname, "..");
 
 export const WEB_BUILD_DIRECTORY = path.join(PROJECT_DIRECTORY, "dist");
 
-/** Runs the Expo CLI on the development entry point, without contacting Expo's services. Resolves to its exit code. */
+/** Runs the Expo CLI on the development entry point. Resolves to its exit code. */
 export const runExpo = async (cliArguments: readonly string[]): Promise<number> => {
   cpSync(
     require.resolve("canvaskit-wasm/bin/full/canvaskit.wasm", {
@@ -15,11 +16,8 @@ export const runExpo = async (cliArguments: readonly string[]): Promise<number> 
     }),
     path.join(PROJECT_DIRECTORY, "public/canvaskit.wasm"),
   );
-  const child = spawn(process.execPath, [require.resolve("expo/bin/cli"), ...cliArguments], {
-    cwd: PROJECT_DIRECTORY,
-    stdio: "inherit",
-    env: { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1", BROWSER: "none", ...process.env },
-  });
+  const { nodeArguments, options } = getExpoInvocation(PROJECT_DIRECTORY, cliArguments);
+  const child = spawn(process.execPath, nodeArguments, { ...options, stdio: "inherit" });
   const stopChild = (): boolean => child.kill();
   process.once("SIGTERM", stopChild);
   const [exitCode] = (await once(child, "exit")) as [number | null];

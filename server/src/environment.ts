@@ -40,7 +40,7 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(["info", "warn", "error", "silent"]).default("info"),
 });
 
-export type Environment = z.infer<typeof environmentSchema>;
+type Environment = z.infer<typeof environmentSchema>;
 
 /** Treats a blank value in `variables` as unset. Raises an error that names the first invalid variable. */
 export const parseEnvironment = (variables: Record<string, string | undefined>): Environment => {

@@ -8,7 +8,7 @@ const REQUEST_TIMEOUT_MS = 60 * 60_000;
 const IDLE_TIMEOUT_MS = 130_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
-export type HttpListener = {
+type HttpListener = {
   port: number;
   /** Stops accepting connections, and destroys those still active after `drainTimeoutMs`. */
   close(drainTimeoutMs: number): Promise<void>;

@@ -1,4 +1,4 @@
-export type SerialExecutor = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type SerialExecutor = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs each task after all earlier ones have settled. */
 export const createSerialExecutor = (): SerialExecutor => {

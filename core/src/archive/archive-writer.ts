@@ -17,7 +17,7 @@ import { createLimitError } from "./errors";
 import { createProgressReporter } from "./progress";
 import { createZipWriter, type ChunkWriter } from "./zip-writer";
 
-export type ArchiveContent = {
+type ArchiveContent = {
   exportedAt: number;
   rowSets: readonly RowSet[];
   /** Returns null to leave the photo out. */

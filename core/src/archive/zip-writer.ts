@@ -4,7 +4,7 @@ import { computeChecksum } from "./checksum";
 
 export type ChunkWriter = (bytes: Uint8Array) => void;
 
-export type ZipWriter = {
+type ZipWriter = {
   addEntry(path: string, chunks: Iterable<Uint8Array>): Promise<void>;
   /** Writes the central directory. */
   close(): void;

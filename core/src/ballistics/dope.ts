@@ -20,7 +20,7 @@ export type DopeRow = {
   windHolds: { angle: number; clickCount: number | null }[];
 };
 
-export type Dope = { rows: DopeRow[]; earlyEnd: EarlyEnd | null };
+type Dope = { rows: DopeRow[]; earlyEnd: EarlyEnd | null };
 
 /** Returns the holds of a dope card. The wind of `inputs` is ignored. Throws `BallisticsError`. */
 export const solveDope = (inputs: TrajectoryInputs, { rangesYd, crosswindsMph, unit, click }: DopeOptions): Dope => {

@@ -21,7 +21,7 @@ export class BallisticsError extends Error {
   }
 }
 
-export type BallisticsResult<Value> = { value: Value; failure: null } | { value: null; failure: BallisticsFailure };
+type BallisticsResult<Value> = { value: Value; failure: null } | { value: null; failure: BallisticsFailure };
 
 /** Calls `compute` and returns its value or the failure of its `BallisticsError`. Other errors propagate. */
 export const catchBallisticsFailure = <Value>(compute: () => Value): BallisticsResult<Value> => {

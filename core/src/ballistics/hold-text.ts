@@ -7,7 +7,7 @@ export const ANGLE_FRACTION_DIGITS = 2;
 
 const DIRECTION_WORDS = { elevation: ["Down", "Up"], windage: ["Left", "Right"] } as const;
 
-export type HoldDirection = (typeof DIRECTION_WORDS)[HoldAxis][number];
+type HoldDirection = (typeof DIRECTION_WORDS)[HoldAxis][number];
 
 /** Returns the direction of `correction`, which is positive up and right, or null when it rounds to 0. */
 export const getHoldDirection = (correction: number, axis: HoldAxis, fractionDigits: number): HoldDirection | null =>

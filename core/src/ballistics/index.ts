@@ -1,4 +1,4 @@
-export { computeDensityAltitudeFt, estimateStationPressureInHg } from "./atmosphere";
+export { computeDensityAltitudeFt, estimateStationPressureInHg, STANDARD_ATMOSPHERE } from "./atmosphere";
 export * from "./dope";
 export * from "./errors";
 export * from "./hold-text";

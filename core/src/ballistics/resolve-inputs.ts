@@ -17,7 +17,7 @@ type AmmoFields = Pick<
   "bc" | "bcModel" | "velocityFps" | "bulletGr" | "bulletDiameterIn" | "bulletLengthIn"
 >;
 
-export type TrajectorySources = {
+type TrajectorySources = {
   gun: GunFields;
   ammo: AmmoFields & Pick<Row<"ammo">, "type">;
   loadProfile?: Partial<Row<"loadProfiles">> | null;
@@ -38,7 +38,7 @@ export type ResolvedInputs = {
   missingSpinFields: MissingField[];
 };
 
-export type InputResolution = ResolvedInputs | { isComplete: false; missingFields: MissingField[] };
+type InputResolution = ResolvedInputs | { isComplete: false; missingFields: MissingField[] };
 
 /** Returns the trued velocity, else the measured one, else the published one, or null without any. */
 export const selectMuzzleVelocity = (

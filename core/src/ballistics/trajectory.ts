@@ -9,7 +9,7 @@ const MIN_ROW_STEP_YD = 0.1;
 /** Keeps rounding error in a metric step from adding a duplicate of the last row. */
 const RANGE_TOLERANCE_YD = 0.01;
 
-export type RowSpacing = { maxRangeYd: number; rowStepYd: number };
+type RowSpacing = { maxRangeYd: number; rowStepYd: number };
 
 export type Trajectory = IntegrationResult & {
   /** Angle of the bore above the line of sight. */

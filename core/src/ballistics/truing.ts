@@ -19,7 +19,7 @@ const DIFFERENCE_FRACTION = 0.002;
 const DEFAULT_CLICK: ClickSize = { clickValue: 0.1, clickUnit: "MIL" };
 
 /** `dropIn` is measured from the zeroed line of sight, negative below: a hold of 8 MIL at 1,000 yd is -288. */
-export type DropObservation = { distanceYd: number; dropIn: number };
+type DropObservation = { distanceYd: number; dropIn: number };
 
 export type TruingResult = {
   velocityFps: number;

@@ -5,7 +5,7 @@ import { solveAtRange } from "./trajectory";
 import { replaceZero } from "./zero";
 
 /** A group's centroid minus its aim point, x right and y up. */
-export type GroupOffset = { distanceYd: number; offsetXIn: number; offsetYIn: number };
+type GroupOffset = { distanceYd: number; offsetXIn: number; offsetYIn: number };
 
 export type ZeroCorrection = Hold & {
   /** Where a correctly zeroed gun puts the group at its distance. */

@@ -4,7 +4,7 @@ import { listFactoryLoads, type FactoryLoad } from "./factory-loads";
 /** `maker` and `caliber` are values from `listFilterOptions`. A nullish filter accepts every load. */
 export type FactoryLoadFilters = { type?: GunType | null; maker?: string | null; caliber?: string | null };
 
-export type FilterOption<Value> = { value: Value; loadCount: number };
+type FilterOption<Value> = { value: Value; loadCount: number };
 
 export const matchesFilters = (load: FactoryLoad, { type, maker, caliber }: FactoryLoadFilters): boolean =>
   (!type || load.type === type) && (!maker || load.maker === maker) && (!caliber || load.caliber === caliber);

@@ -3,7 +3,7 @@ import type { Column } from "./factory-loads";
 import columns from "./load-columns.json";
 import { listSynonyms } from "./synonyms";
 
-export type SearchField = {
+type SearchField = {
   matchTokens(tokens: readonly string[]): PhraseMatch[];
   loadIndexesByValue: readonly (readonly number[] | undefined)[];
   /** Score of each query token that the match covers. */

@@ -1,33 +1,3 @@
-export {
-  checkChronographFileSize,
-  ChronographFileError,
-  parseChronographFile,
-  parseChronographText,
-  type ChronographBrand,
-  type ChronographFile,
-  type ChronographFileOptions,
-  type ImportedShot,
-  type ImportedShotString,
-  type VelocityUnit,
-} from "./files";
-export {
-  ATHLON_CODES,
-  ATHLON_FRAME_TYPES,
-  ATHLON_STRING_REQUEST,
-  createAthlonAssembler,
-  decodeAthlonShot,
-  decodeAthlonString,
-  decodeBliprShot,
-  decodeBliprStatus,
-  decodeKestrelReading,
-  decodePocketProVelocity,
-  decodeTrueBallisticVelocity,
-  encodeAthlonClockCommand,
-  encodeAthlonTime,
-  type AthlonMessage,
-  type AthlonShot,
-  type BliprShot,
-  type BliprStatus,
-  type WeatherMeterReading,
-} from "./packets";
-export { pairHitsWithShots, PAIRING_WINDOW_MS } from "./pairing";
+// The app imports from the subdirectories, so that a Bluetooth packet does not load the workbook reader.
+export { ChronographFileError, parseChronographFile, parseChronographText, type ImportedShotString } from "./files";
+export { pairHitsWithShots } from "./pairing";

@@ -9,7 +9,7 @@ const MAX_CUT_COUNT = 50;
 /** A cut is rejected when a larger share of the holes is left outside every cluster. */
 const MAX_ISOLATED_FRACTION = 0.2;
 
-export type GroupProposal<Hole> = {
+type GroupProposal<Hole> = {
   layout: "single-group" | "multiple-groups" | "one-shot-per-bull";
   /** Every hole exactly once. Groups are in rows from the top left of the sheet. */
   groups: Hole[][];

@@ -37,7 +37,7 @@ export type MappingFailure =
   /** The horizon of the sheet's plane passes through the image, so part of the image has no target position. */
   | "perspective-too-steep";
 
-export type MappingResult = { mapping: TargetMapping; failure: null } | { mapping: null; failure: MappingFailure };
+type MappingResult = { mapping: TargetMapping; failure: null } | { mapping: null; failure: MappingFailure };
 
 const convertToPixels = (photo: PhotoSize, { x, y }: ImagePoint): Point => ({
   x: x * photo.widthPx,

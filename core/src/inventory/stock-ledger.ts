@@ -9,7 +9,7 @@ export type StockEvent = {
 };
 
 /** Strings that consume `quantityPerRound` of one item with each round. */
-export type StockUsage = {
+type StockUsage = {
   quantityPerRound: number;
   strings: readonly { id: string; recordedAt: number; roundCount: number }[];
 };

@@ -1,7 +1,7 @@
 import { convertToUnit, formatCount, type UnitFormatter } from "../units";
 import { getGroupMeasure, listChargeTexts, type ChargeResult } from "./ladder-results";
 
-export type LadderTable = {
+type LadderTable = {
   columns: { title: string; unit: string; detailTitle?: string }[];
   /** `details` holds the sample size or interval of each cell. */
   rows: { cells: string[]; details: string[] }[];

@@ -9,7 +9,7 @@ export class FrameTooLargeError extends Error {
   override readonly name = "FrameTooLargeError";
 }
 
-export type FrameExtractor = {
+type FrameExtractor = {
   /** Returns the JPEG files that `chunk` completes. Throws `FrameTooLargeError` after `maxFrameBytes` without one. */
   appendChunk(chunk: Uint8Array): Uint8Array[];
 };

@@ -3,7 +3,7 @@ import type { DopeTable } from "./dope-table";
 import { html, type Html } from "./html";
 
 export const DOPE_CARD_SIZES = ["page", "pocket"] as const;
-export type DopeCardSize = (typeof DOPE_CARD_SIZES)[number];
+type DopeCardSize = (typeof DOPE_CARD_SIZES)[number];
 
 export type DopeCard = DopeTable & {
   title: string;

@@ -45,7 +45,7 @@ export const estimateMean = (values: readonly number[]): IntervalEstimate | null
 
 export type PooledEstimate = IntervalEstimate & { degreesOfFreedom: number };
 
-export type SampleSpread = { valueCount: number; standardDeviation: number | null };
+type SampleSpread = { valueCount: number; standardDeviation: number | null };
 
 /** Pools the variance of each sample about its own mean. Returns null unless a sample has 2 or more values. */
 export const poolStandardDeviations = (samples: readonly SampleSpread[]): PooledEstimate | null => {

@@ -43,8 +43,6 @@ export const createApiClient = (url: string, token: string) => {
   };
 };
 
-export type ApiClient = ReturnType<typeof createApiClient>;
-
 export const sendLogin = (url: string, email: string, password = PASSWORD) =>
   request(url).post("/auth/login").send({ email, password });
 

@@ -3,7 +3,7 @@ import { once } from "node:events";
 import path from "node:path";
 import { createInterface } from "node:readline";
 
-export type ServerProcess = {
+type ServerProcess = {
   url: string;
   pid: number;
   /** Standard output and standard error so far. */

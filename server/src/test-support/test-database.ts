@@ -36,7 +36,7 @@ export const assertBackupPrograms = async (url: string): Promise<void> => {
   }
 };
 
-export type TestDatabase = { url: string; drop(): Promise<void> };
+type TestDatabase = { url: string; drop(): Promise<void> };
 
 /** Creates an empty database with a random name. Rejects with one sentence when PostgreSQL is unavailable. */
 export const createTestDatabase = async (options = "ENCODING 'UTF8'"): Promise<TestDatabase> => {

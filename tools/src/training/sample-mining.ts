@@ -26,13 +26,13 @@ const completeTask = <Result>(task: SlicedTask<Result>): Result => {
   for (let step = task.next(); ; step = task.next()) if (step.done) return step.value;
 };
 
-export const createPatchSource = ({ image, holeDiameterPx }: Scene): PatchSource => {
+const createPatchSource = ({ image, holeDiameterPx }: Scene): PatchSource => {
   const photo = packImage(image);
   return { photo, holeDiameterPx, overview: completeTask(createOverview(photo, holeDiameterPx)) };
 };
 
 /** Returns the best candidates of the stages trained so far. */
-export const runTrainedStages = (source: PatchSource, networks: readonly TrainableNetwork[]): Candidate[] =>
+const runTrainedStages = (source: PatchSource, networks: readonly TrainableNetwork[]): Candidate[] =>
   networks.reduce(
     (candidates, network, stageIndex) => {
       if (candidates.length === 0) return candidates;

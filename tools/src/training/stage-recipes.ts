@@ -1,7 +1,7 @@
 import type { LayerShape } from "./networks/convolution-layer";
 
 /** How the network of one cascade stage is trained. Distances are in hole diameters. */
-export type StageRecipe = {
+type StageRecipe = {
   hiddenShapes: LayerShape[];
   peakLearningRate: number;
   /** A patch nearer than this to a hole is a positive sample. */

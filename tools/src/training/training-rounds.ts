@@ -9,7 +9,7 @@ import { decodeScene, generateTrainingScenes, type SceneMix } from "./scenes/sce
 import { STAGE_RECIPES } from "./stage-recipes";
 
 /** `stepCounts` has one entry for each stage. */
-export type TrainingRound = SceneMix & { stepCounts: number[]; learningRateFactor: number };
+type TrainingRound = SceneMix & { stepCounts: number[]; learningRateFactor: number };
 
 export type TrainedStage = { network: TrainableNetwork; quantizedLayers: QuantizedLayer[] };
 

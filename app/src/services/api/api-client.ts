@@ -14,7 +14,7 @@ export type TransportOptions = {
   timeoutMs?: number;
 };
 
-export type ApiClientOptions = TransportOptions & {
+type ApiClientOptions = TransportOptions & {
   serverUrl: string;
   token?: string;
   /** Ends the running and all later requests as `unreachable`. */

@@ -1,7 +1,7 @@
 export type AddressProblem = "empty" | "malformed" | "public-http";
 
 /** `serverUrl` has a scheme, no default port and no trailing slash, so equal servers have equal URLs. */
-export type ParsedAddress = { kind: "ok"; serverUrl: string } | { kind: AddressProblem };
+type ParsedAddress = { kind: "ok"; serverUrl: string } | { kind: AddressProblem };
 
 const MAX_ADDRESS_LENGTH = 2_000;
 const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:\//i;

@@ -1,20 +1,19 @@
 import type { ArchiveRow, RowSet } from "@cloverleaf/core/archive";
-import { PARENT_REFERENCES, type ParentReference, type TableName } from "@cloverleaf/core/schema";
+import type { TableName } from "@cloverleaf/core/schema";
 import isDeepEqual from "fast-deep-equal";
 import type { LogbookReader } from "../store";
+import { getParentReferences } from "../store/row-relations";
 
 /** `kept`: the logbook has the same or a newer version. `deleted`: the logbook has deleted the row or an ancestor. */
 export type RowOutcome = "added" | "updated" | "kept" | "deleted";
-export type RowClassifier = (rowSet: RowSet, row: ArchiveRow) => RowOutcome;
-
-const REFERENCES: Partial<Record<TableName, readonly ParentReference[]>> = PARENT_REFERENCES;
+type RowClassifier = (rowSet: RowSet, row: ArchiveRow) => RowOutcome;
 
 /** The returned function must see parents before their children. */
 export const createRowClassifier = (logbook: LogbookReader): RowClassifier => {
   const deletedIds = new Set<string>();
 
   const hasDeletedParent = (table: TableName, row: ArchiveRow): boolean => {
-    const reference = REFERENCES[table]?.find(({ field }) => row[field] != null);
+    const reference = getParentReferences(table).find(({ field }) => row[field] != null);
     if (!reference) return false;
     const parentId = row[reference.field] as string;
     return deletedIds.has(parentId) || logbook.isDeleted(reference.table, parentId);

@@ -1,2 +1,1 @@
 export * from "./device-scan";
-export * from "./stored-value";

@@ -8,7 +8,7 @@ import type { StepAssignment } from "./ladder-proposal";
 
 type ShotString = Row<"shotStrings">;
 
-export type StringImport = {
+type StringImport = {
   trip: Row<"trips">;
   candidates: readonly ImportCandidate[];
   setup: Pick<ShotString, "gunId" | "ammoId" | "distanceYd">;

@@ -1,14 +1,14 @@
 import type { BleConnection, BleTransport } from "../platform";
+import { createRetryTimer } from "../retry-timer";
 import type { ConnectionState } from "./chronograph";
 
-const INITIAL_BACKOFF_MS = 500;
-const MAX_BACKOFF_MS = 8_000;
+const BACKOFF = { initialDelayMs: 500, maxDelayMs: 8_000 };
 /** A connection that ends sooner counts as a failed attempt. */
 const STABLE_CONNECTION_MS = 5_000;
 
-export type ConnectionTarget = { deviceId: string; startSession(connection: BleConnection): Promise<void> };
+type ConnectionTarget = { deviceId: string; startSession(connection: BleConnection): Promise<void> };
 
-export type ConnectionSupervisor = {
+type ConnectionSupervisor = {
   /** Connects at once and again after each failure. Does nothing while an attempt or a connection is open. */
   maintainConnection(target: ConnectionTarget, shouldPrompt: boolean): void;
   endConnection(): void;
@@ -21,8 +21,7 @@ export const createConnectionSupervisor = (
   reportState: (state: ConnectionState) => void,
 ): ConnectionSupervisor => {
   let currentAttempt: Attempt | null = null;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let failureCount = 0;
+  const retryTimer = createRetryTimer(BACKOFF);
   let pendingState: ConnectionState = "connecting";
   // Connections are addressed by device id, so an abandoned one must close before its successor opens.
   let operationQueue: Promise<void> = Promise.resolve();
@@ -30,7 +29,7 @@ export const createConnectionSupervisor = (
   const abandonAttempt = (): void => {
     const attempt = currentAttempt;
     currentAttempt = null;
-    clearTimeout(retryTimer);
+    retryTimer.cancelRetry();
     const closure = attempt?.connection?.closeConnection();
     operationQueue = operationQueue.then(() => closure ?? attempt?.connection?.closeConnection());
   };
@@ -41,9 +40,8 @@ export const createConnectionSupervisor = (
     const scheduleRetry = (state = pendingState): void => {
       if (currentAttempt !== attempt) return;
       abandonAttempt();
-      if (Date.now() - (attempt.connectedAt ?? Infinity) >= STABLE_CONNECTION_MS) failureCount = 0;
-      const delayMs = Math.min(INITIAL_BACKOFF_MS * 2 ** failureCount++, MAX_BACKOFF_MS);
-      retryTimer = setTimeout(() => startAttempt(target, false), delayMs);
+      if (Date.now() - (attempt.connectedAt ?? Infinity) >= STABLE_CONNECTION_MS) retryTimer.resetDelay();
+      retryTimer.scheduleRetry(() => startAttempt(target, false));
       reportState(state);
     };
 
@@ -69,8 +67,8 @@ export const createConnectionSupervisor = (
   return {
     maintainConnection: (target, shouldPrompt) => {
       if (currentAttempt) return;
-      clearTimeout(retryTimer);
-      failureCount = 0;
+      retryTimer.cancelRetry();
+      retryTimer.resetDelay();
       startAttempt(target, shouldPrompt);
     },
     endConnection: () => {

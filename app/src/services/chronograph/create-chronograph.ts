@@ -1,8 +1,9 @@
 import { createId, deriveId, velocityFpsSchema } from "@cloverleaf/core/schema";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
-import { matchesAdvertisement, readStoredValue, scanForDevices, type DeviceStorage } from "../bluetooth";
+import { matchesAdvertisement, scanForDevices } from "../bluetooth";
 import type { BleAdvertisement, BleConnection, BleTransport } from "../platform";
+import { readStoredJson, type DeviceStorage } from "../stored-value";
 import type { Chronograph, ChronographDevice, ChronographState, ShotListener } from "./chronograph";
 import { createConnectionSupervisor } from "./connection-supervisor";
 import { createDriverStateStore } from "./driver-state";
@@ -24,7 +25,7 @@ const identifyChronograph = (advertisement: BleAdvertisement): ChronographDevice
 /** `storage` holds the paired device and its delivered shots. Bluetooth is untouched until a scan or a connection. */
 export const createChronograph = (transport: BleTransport, storage: DeviceStorage): Chronograph => {
   const state = createStore<ChronographState>(() => ({
-    pairedDevice: readStoredValue(storage, STORAGE_KEY, deviceSchema),
+    pairedDevice: readStoredJson(storage, STORAGE_KEY, deviceSchema) ?? null,
     connectionState: "disconnected",
   }));
   const shotListeners = new Set<ShotListener>();

@@ -1,15 +1,15 @@
-import { readStoredValue, type DeviceStorage } from "../bluetooth";
+import { readStoredJson, type DeviceStorage } from "../stored-value";
 import type { DriverContext } from "./drivers/driver";
 
 const STORAGE_KEY = "chronograph.driverState";
 
-export type DriverStateStore = Pick<DriverContext, "loadState" | "saveState"> & { clearState(): void };
+type DriverStateStore = Pick<DriverContext, "loadState" | "saveState"> & { clearState(): void };
 
 export const createDriverStateStore = (storage: DeviceStorage): DriverStateStore => {
   // Keeps deduplication working for this launch while the storage is full.
   let unsavedState: unknown = null;
   return {
-    loadState: (schema) => schema.safeParse(unsavedState).data ?? readStoredValue(storage, STORAGE_KEY, schema),
+    loadState: (schema) => schema.safeParse(unsavedState).data ?? readStoredJson(storage, STORAGE_KEY, schema) ?? null,
     saveState: (state) => {
       const text = JSON.stringify(state);
       try {

@@ -22,7 +22,7 @@ const listStringUsage = (shotString: ShotString): ItemUsage[] => {
 };
 
 /** Counted strings with the ammo, components and charge of `load`, so that each round consumes and costs the same. */
-export type LoadUsage = { load: ShotString; countedStrings: CountedString[] };
+type LoadUsage = { load: ShotString; countedStrings: CountedString[] };
 
 const haveSameHandload = (left: Handload, right: Handload): boolean =>
   left.chargeGr === right.chargeGr &&

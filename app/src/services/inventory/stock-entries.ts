@@ -9,7 +9,7 @@ import { getInventory } from "./inventory";
 const MAX_CLOCK_SKEW_MS = 5 * 60_000;
 
 /** The position of the strings of a count's own date relative to that count. `clock` compares their timestamps. */
-export type SameDayOrder = "clock" | "before" | "after";
+type SameDayOrder = "clock" | "before" | "after";
 
 /**
  * Returns `recordedAt` for an entry dated `calendarDate`. A backdated entry precedes the strings of its date.

@@ -15,7 +15,7 @@ import type { FiredLoad } from "./fired-loads";
 
 export type RankedLoad = { load: FiredLoad; estimate: IntervalEstimate };
 /** `estimate` is the pooled SD in fps. */
-export type VelocityResult = RankedLoad & { averageFps: number; velocityCount: number; stringCount: number };
+type VelocityResult = RankedLoad & { averageFps: number; velocityCount: number; stringCount: number };
 /** `estimate` is the mean radius. It and `holes`, which lie about each group's centroid, are angles. */
 export type DispersionResult = RankedLoad & { holes: Point[]; groupCount: number; distancesYd: number[] };
 

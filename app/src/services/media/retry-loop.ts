@@ -1,5 +1,6 @@
-const FIRST_RETRY_DELAY_MS = 1_000;
-const MAX_RETRY_DELAY_MS = 300_000;
+import { createRetryTimer } from "../retry-timer";
+
+const BACKOFF = { initialDelayMs: 1_000, maxDelayMs: 300_000 };
 
 export type RetryLoop = {
   /** Runs a pass, unless one is already scheduled after a failure. */
@@ -12,31 +13,17 @@ export type RetryLoop = {
 export const createRetryLoop = (runPass: () => Promise<"done" | "retry">, signal: AbortSignal): RetryLoop => {
   let latestRun = Promise.resolve();
   let queuedRun: { isForced: boolean } | null = null;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let retryDelayMs = FIRST_RETRY_DELAY_MS;
-
-  const cancelRetry = () => {
-    clearTimeout(retryTimer);
-    retryTimer = undefined;
-  };
-
-  const scheduleRetry = () => {
-    retryTimer = setTimeout(() => {
-      retryTimer = undefined;
-      void queueRun(false);
-    }, retryDelayMs);
-    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-  };
+  const retryTimer = createRetryTimer(BACKOFF);
 
   const executeQueuedRun = async () => {
     if (queuedRun?.isForced) {
-      cancelRetry();
-      retryDelayMs = FIRST_RETRY_DELAY_MS;
+      retryTimer.cancelRetry();
+      retryTimer.resetDelay();
     }
     queuedRun = null;
-    if (signal.aborted || retryTimer !== undefined) return;
-    if ((await runPass()) === "done") retryDelayMs = FIRST_RETRY_DELAY_MS;
-    else if (!signal.aborted) scheduleRetry();
+    if (signal.aborted || retryTimer.isScheduled()) return;
+    if ((await runPass()) === "done") retryTimer.resetDelay();
+    else if (!signal.aborted) retryTimer.scheduleRetry(() => void queueRun(false));
   };
 
   const queueRun = (isForced: boolean): Promise<void> => {
@@ -45,6 +32,6 @@ export const createRetryLoop = (runPass: () => Promise<"done" | "retry">, signal
     return latestRun;
   };
 
-  signal.addEventListener("abort", cancelRetry);
+  signal.addEventListener("abort", retryTimer.cancelRetry);
   return { requestRun: () => void queueRun(false), runNow: () => queueRun(true) };
 };

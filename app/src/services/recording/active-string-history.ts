@@ -18,7 +18,7 @@ const ACTIVATIONS = defineStoredValue(
 const LAST_CONNECTED_AT = defineStoredValue("chronographConnectedAt", z.number(), 0);
 
 /** Remembers when each string was active, so that a shot reported late joins the string that it was fired in. */
-export type ActiveStringHistory = {
+type ActiveStringHistory = {
   startTracking(): Unsubscribe;
   /** Returns the string that was active at `time`, by default the current one, provided that it is recording. */
   findRecordingString(time?: number): Row<"shotStrings"> | undefined;

@@ -1,8 +1,8 @@
 import { createChronograph, type Chronograph, type ShotDetails, type ShotListener } from "../chronograph";
 import type { Unsubscribe } from "../observable";
 import type { LifecycleState, PlatformServices } from "../platform";
-import type { DeviceStorage } from "../bluetooth";
 import type { Session } from "../session";
+import type { DeviceStorage } from "../stored-value";
 import { createWeatherMeter, type WeatherMeter } from "../weather-meter";
 import { createActiveStringHistory } from "./active-string-history";
 import { createCameraLink, type CameraLink } from "./camera-link";

@@ -62,7 +62,7 @@ export const findOnlySheetId = (logbook: LogbookReader, ladderTestId: string): s
 };
 
 /** The id of a group of one photo for each step id. */
-export type SheetAssignment = Record<string, string | null>;
+type SheetAssignment = Record<string, string | null>;
 
 /** Keeps the existing links to `photoId`, and gives its other groups, in order, to the charges that have no group. */
 export const proposeSheetAssignment = (

@@ -1,6 +1,7 @@
-import { deriveId, idSchema, parseJson, userSchema } from "@cloverleaf/core/schema";
+import { deriveId, idSchema, userSchema } from "@cloverleaf/core/schema";
 import { z } from "zod";
 import type { KeyValueStorage } from "../platform/storage";
+import { readStoredJson } from "../stored-value";
 import type { Account } from "./session";
 
 const ACCOUNT_KEY_PREFIX = "account/";
@@ -16,7 +17,7 @@ const registeredAccountSchema = z.object({
 export type RegisteredAccount = z.infer<typeof registeredAccountSchema>;
 
 /** The members who have data on this device. Unlike the iOS keychain, it is removed with the app. */
-export type AccountRegistry = {
+type AccountRegistry = {
   listAccounts(): RegisteredAccount[];
   findAccount(account: Account): RegisteredAccount | undefined;
   /** Reuses the id that the user has under `requestedUrl`, so that a new redirect does not strand their queue. */
@@ -34,7 +35,7 @@ export const isSameAccount = (first: Account, second: Account): boolean =>
 export const createAccountRegistry = (storage: KeyValueStorage): AccountRegistry => {
   /** An unreadable entry counts as absent: the next sign-in derives the same id and writes it again. */
   const readAccount = (key: string): RegisteredAccount | undefined =>
-    registeredAccountSchema.safeParse(parseJson(storage.getString(key))).data;
+    readStoredJson(storage, key, registeredAccountSchema);
   const readReferencedAccount = (key: string) => readAccount(ACCOUNT_KEY_PREFIX + (storage.getString(key) ?? ""));
   const listAccounts = () =>
     storage.getAllKeys().flatMap((key) => (key.startsWith(ACCOUNT_KEY_PREFIX) ? (readAccount(key) ?? []) : []));

@@ -8,7 +8,7 @@ const REGISTRY_STORAGE_ID = "accounts";
 const TOKEN_SECRET_NAME = "session-token";
 
 /** Everything that the device persists about members. A guest never reaches this module. */
-export type MemberAccounts = {
+type MemberAccounts = {
   /** Opens the session that was active when the app last ran, without a request. */
   restoreSession(): Promise<SessionRuntime | null>;
   /** Opens the account's data and persists the login. */

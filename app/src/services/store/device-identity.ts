@@ -3,7 +3,7 @@ import type { RecordStorage } from "./record-storage";
 
 const DEVICE_ID_KEY = "device-id";
 
-export type DeviceIdentity = {
+type DeviceIdentity = {
   getDeviceId(): string;
   /**
    * The server reports no conflict between two versions from one device, which is safe only while that device

@@ -4,7 +4,7 @@ import { getOrInsert } from "./maps";
 import { getParentReferences } from "./row-relations";
 import { isLive, isReadable, type RowVersion } from "./row-version";
 
-export type RowVisibility = {
+type RowVisibility = {
   /** True for a deleted row and its descendants. A parent that has not been pulled yet, or is unreadable, hides nothing. */
   hidesChildren(version: RowVersion | undefined): boolean;
   isVisible(version: RowVersion): boolean;

@@ -1,1 +1,2 @@
+export * from "./stored-json";
 export * from "./stored-value";

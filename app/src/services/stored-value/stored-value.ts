@@ -1,13 +1,13 @@
-import { parseJson } from "@cloverleaf/core/schema";
 import type { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { Observable } from "../observable";
 import type { KeyValueStorage } from "../platform/storage";
+import { readStoredJson } from "./stored-json";
 
 /** A small value that stays on this device. `key` is part of the stored format. */
 export type StoredValueDefinition<Value> = { key: string; schema: z.ZodType<Value>; defaultValue: Value };
 
-export type StoredValue<Value> = Observable<Value> & {
+type StoredValue<Value> = Observable<Value> & {
   /** Throws, and keeps the previous value, when the storage fails. */
   setValue(value: Value): void;
 };
@@ -23,8 +23,8 @@ const readValue = <Value>(
   { key, schema, defaultValue }: StoredValueDefinition<Value>,
 ): Value => {
   // An unreadable preference must not prevent the launch.
-  const result = schema.safeParse(parseJson(storage.getString(key)));
-  return result.data === undefined ? defaultValue : result.data;
+  const value = readStoredJson(storage, key, schema);
+  return value === undefined ? defaultValue : value;
 };
 
 const openValues = new WeakMap<KeyValueStorage, Map<string, unknown>>();

@@ -1,10 +1,11 @@
 import type { Unsubscribe } from "../observable";
+import { createRetryTimer } from "../retry-timer";
 import type { ReplicaOptions, SyncEngine } from "./sync-engine";
 
 /** Lets the screen render first, and merges a burst of commits into one request. */
 const COMMIT_DELAY_MS = 200;
-const INITIAL_BACKOFF_MS = 2_000;
-const MAX_BACKOFF_MS = 60_000;
+/** The jitter spreads the retries of a club's devices after an outage. */
+const BACKOFF = { initialDelayMs: 2_000, maxDelayMs: 60_000, jitterFraction: 0.25 };
 
 /** After `throttled`, commits wait for the backoff too. */
 export type SyncOutcome = "finished" | "failed" | "throttled";
@@ -14,7 +15,7 @@ type SchedulerOptions = Pick<ReplicaOptions, "network" | "lifecycle"> & {
   onDisconnect(): void;
 };
 
-export type SyncScheduler = Pick<SyncEngine, "start" | "stop" | "syncNow"> & {
+type SyncScheduler = Pick<SyncEngine, "start" | "stop" | "syncNow"> & {
   isStopped(): boolean;
   /** Syncs shortly, when the scheduler is started. */
   requestSync(): void;
@@ -24,8 +25,7 @@ export const createSyncScheduler = ({ network, lifecycle, runSync, onDisconnect 
   let phase: "created" | "started" | "stopped" = "created";
   let subscriptions: Unsubscribe[] = [];
   let commitTimer: ReturnType<typeof setTimeout> | undefined;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let backoffMs = INITIAL_BACKOFF_MS;
+  const retryTimer = createRetryTimer(BACKOFF);
   let lastOutcome: SyncOutcome = "finished";
   /** Runs are chained, so that one request is in flight at a time. At most one run waits. */
   let lastRun = Promise.resolve();
@@ -35,15 +35,12 @@ export const createSyncScheduler = ({ network, lifecycle, runSync, onDisconnect 
 
   const clearTimers = (): void => {
     clearTimeout(commitTimer);
-    clearTimeout(retryTimer);
-    commitTimer = retryTimer = undefined;
+    commitTimer = undefined;
+    retryTimer.cancelRetry();
   };
 
   const scheduleRetry = (): void => {
-    if (phase !== "started" || retryTimer !== undefined) return;
-    // The jitter spreads the retries of a club's devices after an outage.
-    retryTimer = setTimeout(syncNow, backoffMs * (0.75 + Math.random() / 4));
-    backoffMs = Math.min(MAX_BACKOFF_MS, backoffMs * 2);
+    if (phase === "started" && !retryTimer.isScheduled()) retryTimer.scheduleRetry(syncNow);
   };
 
   const executeRun = async (): Promise<void> => {
@@ -51,7 +48,7 @@ export const createSyncScheduler = ({ network, lifecycle, runSync, onDisconnect 
     if (phase === "stopped") return;
     clearTimers();
     lastOutcome = await runSync().catch(() => "failed" as const);
-    if (lastOutcome === "finished") backoffMs = INITIAL_BACKOFF_MS;
+    if (lastOutcome === "finished") retryTimer.resetDelay();
     else scheduleRetry();
   };
 
@@ -62,7 +59,7 @@ export const createSyncScheduler = ({ network, lifecycle, runSync, onDisconnect 
   };
 
   const syncWithoutBackoff = (): void => {
-    backoffMs = INITIAL_BACKOFF_MS;
+    retryTimer.resetDelay();
     void syncNow();
   };
 

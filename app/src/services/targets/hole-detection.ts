@@ -12,7 +12,7 @@ import type { PhotoService } from "../platform";
 const MAX_HOLE_FRACTION = 0.3;
 
 export type DetectionFailure = "holes-too-small" | "holes-too-large" | "photo-unreadable";
-export type DetectionResult = { points: ImagePoint[]; failure: null } | { points: null; failure: DetectionFailure };
+type DetectionResult = { points: ImagePoint[]; failure: null } | { points: null; failure: DetectionFailure };
 
 /**
  * Detects holes in a copy of the photo that is downscaled natively. `holeDiameterPx` is in pixels of the whole photo.

@@ -5,7 +5,7 @@ import type { LogbookReader } from "../store";
 import { getOrInsert } from "../store/maps";
 
 /** A string counts after an upkeep event when its `timestamp` is at or after the event's. */
-export type FiredString = { timestamp: number; roundCount: number };
+type FiredString = { timestamp: number; roundCount: number };
 
 /** Returns the first and last millisecond of the `YYYY-MM-DD` `date` in the device's time zone. */
 export const getDayBounds = (date: string): [start: number, end: number] => {

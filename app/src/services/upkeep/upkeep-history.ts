@@ -8,7 +8,7 @@ type Gun = Row<"guns">;
 /** The rounds from `event` to `nextEvent`. `event` is null for the span before the first event. */
 export type UpkeepSpan<Event> = { id: string; event: Event | null; nextEvent: Event | null; roundCount: number };
 /** Newest first, so the first span is the current one. */
-export type UpkeepSpans<Event> = [UpkeepSpan<Event>, ...UpkeepSpan<Event>[]];
+type UpkeepSpans<Event> = [UpkeepSpan<Event>, ...UpkeepSpan<Event>[]];
 
 const partitionRounds = <Event extends { id: string; gunId: string; unloggedRoundCount?: number | null }>(
   logbook: LogbookReader,

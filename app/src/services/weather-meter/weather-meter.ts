@@ -1,15 +1,10 @@
 import { decodeKestrelReading, type WeatherMeterReading } from "@cloverleaf/core/chronograph/packets";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
-import {
-  matchesAdvertisement,
-  readStoredValue,
-  scanForDevices,
-  type DeviceStorage,
-  type ScanState,
-} from "../bluetooth";
+import { matchesAdvertisement, scanForDevices, type ScanState } from "../bluetooth";
 import type { Observable, Unsubscribe } from "../observable";
 import type { BleAdvertisement, BleConnection, BleTransport, BleUnavailableReason } from "../platform";
+import { readStoredJson, type DeviceStorage } from "../stored-value";
 
 const STORAGE_KEY = "weatherMeter.device";
 const KESTREL = { namePattern: /^(?:WEATHER|BALLISTIC) - /, serviceUuid: "03290000-eab4-dea1-b24e-44ec023874db" };
@@ -66,7 +61,7 @@ const takeReading = async (transport: BleTransport, deviceId: string): Promise<W
 };
 
 export const createWeatherMeter = (transport: BleTransport, storage: DeviceStorage): WeatherMeter => {
-  const state = createStore(() => ({ pairedDevice: readStoredValue(storage, STORAGE_KEY, deviceSchema) }));
+  const state = createStore(() => ({ pairedDevice: readStoredJson(storage, STORAGE_KEY, deviceSchema) ?? null }));
   let pendingResult: Promise<WeatherMeterResult> | null = null;
 
   const readWeather = async (): Promise<WeatherMeterResult> => {

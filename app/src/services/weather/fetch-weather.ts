@@ -14,7 +14,7 @@ const METER_FAILURE_MESSAGES = {
 };
 
 /** `weather` holds only the measured fields. `explanation` is user-facing text. */
-export type FetchedWeather = { weather: Weather; explanation: string };
+type FetchedWeather = { weather: Weather; explanation: string };
 
 const describePressure = (pressureInHg: number, explanation: string): FetchedWeather => ({
   weather: { pressureInHg: Number(pressureInHg.toFixed(2)), source: "location" },

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { catchBallisticsFailure, type TrajectoryInputs } from "..";
+import { catchBallisticsFailure, STANDARD_ATMOSPHERE, type TrajectoryInputs } from "..";
 
 export const RIFLE_LOAD: TrajectoryInputs = {
   bc: 0.625,
@@ -12,9 +12,7 @@ export const RIFLE_LOAD: TrajectoryInputs = {
   twistDir: "R",
   sightHeightIn: 1.75,
   zeroYd: 100,
-  tempF: 59,
-  pressureInHg: 29.92,
-  humidityPct: 0,
+  ...STANDARD_ATMOSPHERE,
 };
 
 export const SLUG_LOAD: TrajectoryInputs = {

@@ -47,11 +47,13 @@ test("a corrupt record length is refused", () => {
   expect(() => parseBytes(bytes)).toThrow(/record is corrupt/);
 });
 
-test("a cycle of sectors or of directory entries is refused", () => {
-  const [sectorCycle, entryCycle] = [createFile(), createFile()];
+test("a cycle of sectors or of directory entries, or a link to an unused entry, is refused", () => {
+  const [sectorCycle, entryCycle, unusedEntryLink] = [createFile(), createFile(), createFile()];
   const [directorySector, tableSector] = [48, 76].map((offset) => entryCycle.readInt32LE(offset));
   sectorCycle.writeInt32LE(directorySector, 512 * (tableSector + 1) + 4 * directorySector);
   for (const entryIndex of [1, 2])
     entryCycle.writeInt32LE(3 - entryIndex, 512 * (directorySector + 1) + 128 * entryIndex + 76);
-  for (const bytes of [sectorCycle, entryCycle]) expect(() => parseBytes(bytes)).toThrow(/index is corrupt/);
+  unusedEntryLink.writeInt32LE(3, 512 * (directorySector + 1) + 68);
+  for (const bytes of [sectorCycle, entryCycle, unusedEntryLink])
+    expect(() => parseBytes(bytes)).toThrow(/index is corrupt/);
 });

@@ -4,7 +4,7 @@ export const BYTES_PER_MEGABYTE = 1024 * 1024;
 const MAX_FILE_MEGABYTES = 20;
 const MAX_LINE_COUNT = 20_000;
 
-export type ChronographFileErrorCode =
+type ChronographFileErrorCode =
   "unknown-format" | "truncated" | "too-large" | "no-shots" | "invalid-value" | "ambiguous" | "unsupported";
 
 /** `message` is user-facing text. */

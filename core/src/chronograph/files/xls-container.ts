@@ -11,6 +11,8 @@ const ENTRY_TYPE_OFFSET = 66;
 /** Left sibling, right sibling and child. */
 const ENTRY_LINK_OFFSETS = [68, 72, 76];
 
+const createIndexError = (): Error => createTruncationError("its index is corrupt");
+
 /** `links` holds the successors of each node. A negative or absent node ends a path. */
 const checkForest = (links: readonly (readonly number[])[]): void => {
   const successors = links.map((nodes) => nodes.filter((node) => node >= 0 && node < links.length));
@@ -18,8 +20,7 @@ const checkForest = (links: readonly (readonly number[])[]): void => {
   const distinctNodes = new Set(linkedNodes);
   const reachedNodes = new Set([...links.keys()].filter((node) => !distinctNodes.has(node)));
   for (const node of reachedNodes) successors[node]!.forEach((successor) => reachedNodes.add(successor));
-  if (distinctNodes.size < linkedNodes.length || reachedNodes.size < links.length)
-    throw createTruncationError("its index is corrupt");
+  if (distinctNodes.size < linkedNodes.length || reachedNodes.size < links.length) throw createIndexError();
 };
 
 /** SheetJS follows a cycle of sectors or of directory entries without end, so `container` must have neither. */
@@ -34,12 +35,14 @@ export const checkContainerLinks = (container: Uint8Array): void => {
   });
   checkForest(nextSectors.map((sector) => [sector]));
 
-  const entryLinks: number[][] = [];
+  // Null marks an unused entry, whose links are arbitrary.
+  const entryLinks: (number[] | null)[] = [];
   for (let sector = readIndex(DIRECTORY_START_OFFSET); sector in nextSectors; sector = nextSectors[sector]!) {
     for (let offset = getSectorOffset(sector); offset < getSectorOffset(sector + 1); offset += ENTRY_LENGTH) {
       const isUsed = container[offset + ENTRY_TYPE_OFFSET] !== 0;
-      entryLinks.push(isUsed ? ENTRY_LINK_OFFSETS.map((linkOffset) => readIndex(offset + linkOffset)) : []);
+      entryLinks.push(isUsed ? ENTRY_LINK_OFFSETS.map((linkOffset) => readIndex(offset + linkOffset)) : null);
     }
   }
-  checkForest(entryLinks);
+  if (entryLinks.some((links) => links?.some((index) => entryLinks[index] === null))) throw createIndexError();
+  checkForest(entryLinks.map((links) => links ?? []));
 };

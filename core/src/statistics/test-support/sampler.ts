@@ -1,7 +1,7 @@
 import type { IntervalEstimate, Point } from "..";
 
 /** A grid of aim points with `shotCount` shots at each. */
-export type SheetLayout = Record<"columnCount" | "rowCount" | "shotCount" | "deviation" | "spacing", number>;
+type SheetLayout = Record<"columnCount" | "rowCount" | "shotCount" | "deviation" | "spacing", number>;
 
 /** Returns seeded generators of normal samples: Park-Miller uniform values through the Box-Muller transform. */
 export const createSampler = (seed: number) => {

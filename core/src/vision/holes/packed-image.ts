@@ -4,7 +4,7 @@ import type { RgbaImage } from "../image";
 export type PackedImage = { pixels: Int32Array; width: number; height: number };
 
 /** A grid of output pixels, each `pitch` source pixels wide, whose top-left corner is at (`left`, `top`). */
-export type SamplingGrid = { left: number; top: number; pitch: number; width: number; height: number };
+type SamplingGrid = { left: number; top: number; pitch: number; width: number; height: number };
 
 export const packImage = ({ data, width, height }: RgbaImage): PackedImage => {
   const alignedData = data.byteOffset % 4 === 0 ? data : new Uint8Array(data);

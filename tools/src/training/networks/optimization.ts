@@ -13,7 +13,7 @@ export type Sample = {
   priority: number;
 };
 
-export type OptimizationOptions = { cellCount: number; stepCount: number; peakLearningRate: number };
+type OptimizationOptions = { cellCount: number; stepCount: number; peakLearningRate: number };
 
 const BATCH_SIZE = 60;
 const MIN_PRIORITY = 0.08;

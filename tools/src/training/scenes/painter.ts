@@ -89,7 +89,7 @@ export const drawGrid = (painter: Painter, extent: number, spacing: number, colo
 
 const FONT_SIZE_PX = 40;
 
-export type TextStyle = { font: string; size: number; color: Color };
+type TextStyle = { font: string; size: number; color: Color };
 
 export const pickTextStyle = (random: Random, color: Color, size = random.logUniform(0.35, 2)): TextStyle => {
   const family = random.bernoulli(0.4) ? "Liberation Sans" : random.pick(FONT_FAMILIES);

@@ -18,7 +18,7 @@ import { drawNoise, drawSurface } from "./textures";
 type ScenePainter = Painter & { size: number };
 
 /** `cutoutShare` of the single holes are taken from `cutouts`; all others are drawn. */
-export type SceneContents = { designs: readonly TargetDesign[]; cutouts?: readonly HoleCutout[]; cutoutShare?: number };
+type SceneContents = { designs: readonly TargetDesign[]; cutouts?: readonly HoleCutout[]; cutoutShare?: number };
 
 const measureDistance = (first: PixelPoint, second: PixelPoint): number =>
   Math.hypot(first.x - second.x, first.y - second.y);

@@ -17,5 +17,3 @@ export const createRandom = (seed: number) => {
     },
   };
 };
-
-export type Random = ReturnType<typeof createRandom>;

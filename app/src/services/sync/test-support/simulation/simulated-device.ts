@@ -6,7 +6,7 @@ import type { Replica } from "../../sync-engine";
 import { createTestApi, type HttpRequest, type HttpResponse } from "../sync-server";
 
 /** A request that the schedule has yet to answer. `response` is null for a network error, and unset until it is known. */
-export type Exchange = { request: HttpRequest; response?: HttpResponse | null; settle(): void };
+type Exchange = { request: HttpRequest; response?: HttpResponse | null; settle(): void };
 
 /** A real replica whose storage, network and clock the schedule controls. */
 export class SimulatedDevice {
