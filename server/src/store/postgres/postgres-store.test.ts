@@ -1,6 +1,8 @@
+import { Migrator } from "kysely";
 import { execFileSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { createUser } from "../../accounts/users";
+import { DEFAULT_CONFIG } from "../../config";
 import {
   createChange,
   createChanges,
@@ -11,6 +13,8 @@ import {
 } from "../../test-support";
 import { createApiClient, createImage, PASSWORD } from "../../test-support/api-client";
 import { setUpServer } from "../../test-support/store-contract";
+import { connectDatabase } from "./database";
+import { initialSchema } from "./migrations/0001-initial-schema";
 import { openPostgresStore } from "./postgres-store";
 
 const context = setUpServer("PostgreSQL");
@@ -111,6 +115,23 @@ test("stores that open an empty database together all succeed", async () => {
   const databaseUrl = await createEmptyDatabase();
   const stores = await Promise.all([1, 2, 3].map(() => openStore(databaseUrl)));
   expect(await Promise.all(stores.map((store) => store.listUsers()))).toEqual([[], [], []]);
+});
+
+test("a database of the initial schema keeps its sessions, which hold its deleted photos", async () => {
+  const [databaseUrl, userId, mediaId] = [await createEmptyDatabase(), randomUUID(), randomUUID()];
+  const database = connectDatabase(databaseUrl, DEFAULT_CONFIG.logger);
+  const provider = { getMigrations: async () => ({ "0001-initial-schema": initialSchema }) };
+  await new Migrator({ db: database, provider }).migrateToLatest().finally(() => database.destroy());
+  await runStatement(
+    databaseUrl,
+    `INSERT INTO users VALUES ('${userId}', 'ann@example.com', '', false);
+     INSERT INTO sessions VALUES ('token-hash', '${userId}');
+     INSERT INTO media VALUES ('${userId}', '${mediaId}', now() - interval '2 days', 'image/jpeg', 'bytes')`,
+  );
+  const store = await openStore(databaseUrl);
+  await store.purgeMedia(new Date(), new Date(0));
+  expect(await store.findUserBySession("token-hash")).toMatchObject({ id: userId });
+  expect(await store.readMediaBytes(userId, mediaId)).toEqual(Buffer.from("bytes"));
 });
 
 test("the database of a later release is refused", async () => {
