@@ -1,7 +1,7 @@
 import type { Row } from "@cloverleaf/core/schema";
 import type { TargetCamera, TargetCameraState } from "../camera/target-camera";
 import type { LogbookReader } from "../store";
-import { MAX_FRAME_INTERVAL_MS } from "./late-holes";
+import { MAX_FRAME_INTERVAL_MS } from "./record-camera-hits";
 import { listHits } from "./trip-rounds";
 
 /** Shorter than a walk to the target, so the saved frame shows neither the shooter nor a fresh sheet. */

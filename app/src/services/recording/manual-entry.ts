@@ -1,33 +1,22 @@
 import type { ImagePoint } from "@cloverleaf/core/schema";
 import type { LogbookReader, Transaction } from "../store";
 import { appendManualShot } from "../trips";
-import { isPairedProvisionally } from "./late-holes";
 import { createRoundEditor } from "./round-editor";
-import { findTrailingRunIndex, type Hit, type Shot, type ShotString } from "./trip-rounds";
+import type { Hit, Shot, ShotString } from "./trip-rounds";
 
 /** A position on a photo, or in inches from the aim point on a string's grid. */
 export type HitPosition = (ImagePoint & { photoId: string }) | { stringId: string; xIn: number; yIn: number };
 
+/** Returns the index at which the trailing run of shots that satisfy `predicate` starts, or the length for no run. */
+const findTrailingRunIndex = (shots: readonly Shot[], predicate: (shot: Shot) => unknown): number => {
+  let index = shots.length;
+  while (index > 0 && predicate(shots[index - 1]!)) index--;
+  return index;
+};
+
 /** Returns the index in `shots` that the next typed velocity fills. It equals the length for a new round. */
 export const findTypedShotIndex = (shots: readonly Shot[]): number =>
   findTrailingRunIndex(shots, ({ isHitOnly }) => isHitOnly);
-
-/** The new round takes a hit since the last shot that was taken for a late hole. */
-const appendTypedShot = (
-  transaction: Transaction,
-  logbook: LogbookReader,
-  stringId: string,
-  velocityFps: number | null,
-): Shot => {
-  const shot = appendManualShot(transaction, logbook, stringId, velocityFps);
-  const tripId = logbook.getRow("shotStrings", stringId)?.tripId;
-  if (!tripId) return shot;
-  const editor = createRoundEditor(transaction, logbook, tripId);
-  const previousFiredAt = editor.listShots(() => true).at(-1)?.firedAt ?? 0;
-  const [hit] = editor.listHits((other) => other.detectedAt > previousFiredAt && isPairedProvisionally(editor, other));
-  if (hit) editor.pairHit(hit, shot);
-  return shot;
-};
 
 /** Gives `velocityFps` to the first hit since the last reading, or else appends a round. */
 export const recordTypedVelocity = (
@@ -40,7 +29,7 @@ export const recordTypedVelocity = (
   const waitingShot = shots[findTypedShotIndex(shots)];
   return waitingShot
     ? transaction.updateRow("shots", waitingShot, { velocityFps, source: "manual", isHitOnly: false })
-    : appendTypedShot(transaction, logbook, stringId, velocityFps);
+    : appendManualShot(transaction, logbook, stringId, velocityFps);
 };
 
 /** Gives the hit to the first shot since the last hit, else to the latest shot without one, or else appends a round. */

@@ -5,10 +5,12 @@ import type { ImagePoint, Row } from "@cloverleaf/core/schema";
 import type { LogbookReader, Transaction } from "../store";
 import { getOrInsert } from "../store/maps";
 import { getFlightTimeMs } from "./flight-time";
-import { getHoleDelayMs, isAfterOutage, listSheetShots, MAX_CERTAIN_DELAY_MS, selectHiddenShots } from "./late-holes";
 import { createRoundEditor, type RoundEditor } from "./round-editor";
 import { getImagePoint, predictImpactPoint } from "./sheet-groups";
 import type { Hit, Shot, ShotString } from "./trip-rounds";
+
+/** With frames further apart than this, a frame's arrival time no longer dates its holes. */
+export const MAX_FRAME_INTERVAL_MS = 1_500;
 
 /** The new holes of one frame, as positions on `photo`. */
 export type FrameHoles = {
@@ -34,67 +36,46 @@ const mergeTornHoles = ({ photo, points, holeDiameterPx }: FrameHoles, waitingSh
 };
 
 /** Moves each hand-marked hit onto the hole that it stood for, and returns the other holes. */
-const mergeManualHits = (
-  editor: RoundEditor,
-  frame: FrameHoles,
-  waitingShotCount: number,
-  hiddenShots: readonly Shot[],
-): ImagePoint[] => {
+const mergeManualHits = (editor: RoundEditor, frame: FrameHoles, waitingShotCount: number): ImagePoint[] => {
   const { photo, points, previousFrameAt } = frame;
   const manualHits = editor.listHits((hit) => hit.photoId === photo.id && hit.source === "manual");
   const wasMarkedUnseen = (hit: Hit): boolean => hit.detectedAt >= previousFrameAt;
-  // Without a chronograph, nothing tells the late hole of a marked hit from the next shot's.
-  const hiddenHits = new Set(hiddenShots.filter(({ source }) => source === "chrono").map(editor.getHit));
   const matches = matchNearestFirst(points, manualHits, (point, hit) => {
     const distancePx = computeDistancePx(photo, point, getImagePoint(hit));
-    return wasMarkedUnseen(hit) || hiddenHits.has(hit) || distancePx <= frame.holeDiameterPx / 2 ? distancePx : null;
+    return wasMarkedUnseen(hit) || distancePx <= frame.holeDiameterPx / 2 ? distancePx : null;
   });
   const newPoints = new Set(points);
   for (const { left: point, right: hit, distance } of matches) {
     const isCertain = wasMarkedUnseen(hit) && distance <= frame.holeDiameterPx;
     if (!isCertain && newPoints.size <= waitingShotCount) continue;
-    const isPairingUncertain =
-      !isCertain && (points.length > 1 || (!wasMarkedUnseen(hit) && distance > frame.holeDiameterPx));
+    const isPairingUncertain = !isCertain && points.length > 1;
     editor.saveHit({ ...hit, ...point, source: "camera", previousFrameAt, isPairingUncertain });
     newPoints.delete(point);
   }
   return [...newPoints];
 };
 
-/** Returns a reading that took an earlier hole before `hit`, its own, appeared. */
-const findMispairedReading = (
-  editor: RoundEditor,
-  hit: Hit,
-  recentShots: readonly Shot[],
-  flightTimeMs: number,
-): Shot | undefined =>
-  recentShots.find((shot) => {
+/** Gives `hit` a reading that took an earlier hole before its own appeared. Returns false when there is none. */
+const reclaimReading = (editor: RoundEditor, hit: Hit, recentShots: readonly Shot[], flightTimeMs: number): boolean =>
+  recentShots.some((shot) => {
     const earlierHit = editor.getHit(shot);
-    if (shot.source !== "chrono" || shot.isTimeEstimated) return false;
+    if (shot.source !== "chrono" || shot.isTimeEstimated || !shot.stringId) return false;
     if (!earlierHit || earlierHit.detectedAt >= shot.firedAt) return false;
-    return pairHitsWithShots([earlierHit, hit], [shot], flightTimeMs)[0]?.hit === hit;
+    if (pairHitsWithShots([earlierHit, hit], [shot], flightTimeMs)[0]?.hit !== hit) return false;
+    editor.addHitOnlyShot(earlierHit, shot.stringId);
+    editor.pairHit(hit, shot);
+    return true;
   });
 
-/** Pairs `hits` with `shots` by the nearest group, and returns the hits that are left over. */
-const pairByPosition = (
-  editor: RoundEditor,
-  photo: Row<"targetPhotos">,
-  hits: readonly Hit[],
-  shots: readonly Shot[],
-  isUncertain: (hit: Hit, shot: Shot) => boolean,
-): Hit[] => {
-  const expectedPoints = new Map<string | null, ImagePoint>();
-  const predictPoint = (stringId: string | null): ImagePoint => predictImpactPoint(editor.logbook, photo.id, stringId);
-  const matches = matchNearestFirst(hits, shots, (hit, { stringId }) =>
-    computeDistancePx(photo, getImagePoint(hit), getOrInsert(expectedPoints, stringId, predictPoint)),
-  );
-  for (const { left: hit, right: shot } of matches) editor.pairHit(hit, shot, { isUncertain: isUncertain(hit, shot) });
-  return hits.filter((hit) => !matches.some(({ left }) => left === hit));
+/** True when a hole without a reading may be the last reading's, found late, so that one shot would count twice. */
+const isLastReadingUnpaired = (editor: RoundEditor, { id }: ShotString): boolean => {
+  const reading = editor.listShots(({ stringId, source }) => stringId === id && source === "chrono").at(-1);
+  return reading !== undefined && !editor.getHit(reading);
 };
 
 /**
- * Records the holes of `frame`. A hole joins a reading that is close in time, or else an earlier shot whose hole may
- * have been hidden. Otherwise it is a round of `activeString`, or only a hole on the photo when that is undefined.
+ * Records the holes of `frame`. A hole joins the string of its reading. Without one it is a round of `activeString`,
+ * or only a hole on the photo when that is undefined.
  */
 export const recordCameraHits = (
   transaction: Transaction,
@@ -104,46 +85,34 @@ export const recordCameraHits = (
 ): void => {
   const { photo, detectedAt, previousFrameAt } = frame;
   const editor = createRoundEditor(transaction, logbook, photo.tripId);
-  const lacksHit = (shot: Shot): boolean => !editor.getHit(shot);
   const flightTimeMs = activeString ? getFlightTimeMs(logbook, activeString) : 0;
-  const hadOutage = isAfterOutage(frame);
-  const earliestFiredAt = (hadOutage ? previousFrameAt : detectedAt) - PAIRING_WINDOW_MS - flightTimeMs;
+  const isAfterOutage = detectedAt - previousFrameAt > MAX_FRAME_INTERVAL_MS;
+  const earliestFiredAt = (isAfterOutage ? previousFrameAt : detectedAt) - PAIRING_WINDOW_MS - flightTimeMs;
   const recentShots = editor
     .listShots(({ firedAt }) => firedAt >= earliestFiredAt && firedAt <= detectedAt + PAIRING_WINDOW_MS)
     .reverse();
-  const waitingShots = recentShots.filter((shot) => lacksHit(shot) && (hadOutage || !shot.isTimeEstimated));
-  const sheetShots = listSheetShots(editor, photo, detectedAt, activeString);
-  const hiddenShots = selectHiddenShots(editor, sheetShots, detectedAt, frame.points.length).reverse();
+  const waitingShots = recentShots.filter((shot) => !editor.getHit(shot) && (isAfterOutage || !shot.isTimeEstimated));
 
-  const waitingShotCount = new Set([...waitingShots, ...hiddenShots.filter(lacksHit)]).size;
-  const points = mergeManualHits(editor, frame, waitingShotCount, hiddenShots);
-  const hits = mergeTornHoles({ ...frame, points }, waitingShotCount).map((point) =>
+  const points = mergeManualHits(editor, frame, waitingShots.length);
+  const hits = mergeTornHoles({ ...frame, points }, waitingShots.length).map((point) =>
     editor.saveHit({ ...point, photoId: photo.id, source: "camera", detectedAt, previousFrameAt }),
   );
+  const expectedPoints = new Map<string | null, ImagePoint>();
+  const measureDeviationPx = (hit: Hit, { stringId }: Shot): number => {
+    const expectedPoint = getOrInsert(expectedPoints, stringId, () => predictImpactPoint(logbook, photo.id, stringId));
+    return computeDistancePx(photo, getImagePoint(hit), expectedPoint);
+  };
+  const shotsByHit = new Map(
+    isAfterOutage
+      ? matchNearestFirst(hits, waitingShots, measureDeviationPx).map(({ left, right }) => [left, right])
+      : pairHitsWithShots(hits, waitingShots, flightTimeMs).map(({ hit, shot }) => [hit, shot]),
+  );
+  const isUncertain = hits.length > 1 || (isAfterOutage && waitingShots.length > 1);
 
-  const timelyShots = hadOutage
-    ? waitingShots
-    : pairHitsWithShots(hits, waitingShots, flightTimeMs).map(({ shot }) => shot);
-  const isOrderUnknown = hits.length > 1 || (hadOutage && waitingShots.length > 1);
-  const unpairedHits = pairByPosition(editor, photo, hits, timelyShots, () => isOrderUnknown).map((hit) => {
-    const shot = findMispairedReading(editor, hit, recentShots, flightTimeMs);
-    const releasedHit = shot && editor.getHit(shot);
-    if (shot) editor.pairHit(hit, shot);
-    return releasedHit ?? hit;
-  });
-
-  const lateShots = hiddenShots.filter(lacksHit);
-  const isLatePairUncertain = (hit: Hit, shot: Shot): boolean =>
-    hits.length > 1 ||
-    lateShots.length > 1 ||
-    shot !== sheetShots.at(-1) ||
-    getHoleDelayMs(editor, hit, shot) > MAX_CERTAIN_DELAY_MS;
-  for (const hit of pairByPosition(editor, photo, unpairedHits, lateShots, isLatePairUncertain)) {
-    const stringId = editor.getShot(hit)?.stringId ?? activeString?.id;
-    // The hole may still be that of an older reading, in which case one shot counts twice.
-    const isUncertain = sheetShots.some(
-      (shot) => shot.stringId === stringId && shot.source === "chrono" && lacksHit(shot),
-    );
-    if (stringId) editor.addHitOnlyShot(hit, stringId, { isUncertain });
+  for (const hit of hits) {
+    const shot = shotsByHit.get(hit);
+    if (shot) editor.pairHit(hit, shot, { isUncertain });
+    else if (!reclaimReading(editor, hit, recentShots, flightTimeMs) && activeString)
+      editor.addHitOnlyShot(hit, activeString.id, { isUncertain: isLastReadingUnpaired(editor, activeString) });
   }
 };

@@ -2,7 +2,6 @@ import { pairHitsWithShots, PAIRING_WINDOW_MS } from "@cloverleaf/core/chronogra
 import { computeDistancePx } from "@cloverleaf/core/groups";
 import type { LogbookReader, Transaction } from "../store";
 import { getFlightTimeMs } from "./flight-time";
-import { isPairedProvisionally, MAX_HOLE_DELAY_MS } from "./late-holes";
 import { createRoundEditor, type RoundEditor } from "./round-editor";
 import { getImagePoint, predictImpactPoint } from "./sheet-groups";
 import { getHitStringId, type Hit, type Shot, type ShotString } from "./trip-rounds";
@@ -47,9 +46,7 @@ const pairWithWaitingHit = (
   acceptsLateHits: boolean,
 ): boolean => {
   const { logbook } = editor;
-  const waitingHits = editor.listHits(
-    (hit) => !(hit.shotId ?? hit.countedShotId) || editor.getShot(hit)?.isHitOnly || isPairedProvisionally(editor, hit),
-  );
+  const waitingHits = editor.listHits((hit) => !(hit.shotId ?? hit.countedShotId) || editor.getShot(hit)?.isHitOnly);
   if (waitingHits.length === 0) return false;
   const flightTimeMs = getFlightTimeMs(logbook, shotString);
 
@@ -75,19 +72,8 @@ const pairWithWaitingHit = (
   const [hit = nearestInTime] = waitingHits
     .filter(isInSameFrame)
     .sort((first, second) => measureDeviationPx(first) - measureDeviationPx(second));
-  const fitsEarlierShot = isPairedProvisionally(editor, hit) && !hit.isPairingUncertain;
-  editor.pairHit(hit, shot, { isUncertain: fitsEarlierShot || editor.listHits(isInSameFrame).length > 1 });
+  editor.pairHit(hit, shot, { isUncertain: editor.listHits(isInSameFrame).length > 1 });
   return true;
-};
-
-/** Gives the delayed reading `shot` the first hole after it that became a round of its own in the meantime. */
-const pairWithLateHole = (editor: RoundEditor, shot: Shot): void => {
-  const hitOnlyShot = listOutageShots(editor, shot).find(
-    ({ source, firedAt }) =>
-      source === "camera" && firedAt > shot.firedAt && firedAt <= shot.firedAt + MAX_HOLE_DELAY_MS,
-  );
-  const hit = hitOnlyShot?.isHitOnly && editor.getHit(hitOnlyShot);
-  if (hit) editor.pairHit(hit, shot, { isUncertain: true });
 };
 
 /** `shot` inherits `typedHit`, unless it has a hit of its own: then its velocity was typed into an earlier round. */
@@ -129,6 +115,6 @@ export const recordReadings = (
       const hit = hitOnlyShot && editor.getHit(hitOnlyShot);
       if (hit) editor.pairHit(hit, shot);
     } else if (releasedHit) reassignTypedHit(editor, shotString, shot, releasedHit);
-    else if (!pairWithWaitingHit(editor, shotString, shot, true) && isDelayed) pairWithLateHole(editor, shot);
+    else pairWithWaitingHit(editor, shotString, shot, true);
   }
 };

@@ -20,7 +20,7 @@ export type RoundEditor = {
   /** Deletes the hit-only shot that `hit` leaves. A shot of estimated time only counts the round, unless confirmed. */
   pairHit(hit: Hit, shot: Shot, options?: { isUncertain?: boolean; isConfirmed?: boolean }): Hit;
   /** Makes `hit` a round of its own, with no velocity. */
-  addHitOnlyShot(hit: Hit, stringId: string, options?: { isUncertain?: boolean }): Hit;
+  addHitOnlyShot(hit: Hit, stringId: string, options?: { isUncertain: boolean }): Hit;
 };
 
 const getRoundShotId = (hit: Row<"impacts">): string => hit.shotId ?? hit.countedShotId ?? "";
@@ -75,11 +75,8 @@ export const createRoundEditor = (transaction: Transaction, logbook: LogbookRead
     },
     addHitOnlyShot: (hit, stringId, options) => {
       const { detectedAt: firedAt, source } = hit;
-      return editor.pairHit(
-        hit,
-        editor.saveShot({ stringId, firedAt, source, velocityFps: null, isHitOnly: true }),
-        options,
-      );
+      const shot = editor.saveShot({ stringId, firedAt, source, velocityFps: null, isHitOnly: true });
+      return editor.pairHit(hit, shot, options);
     },
   };
   return editor;

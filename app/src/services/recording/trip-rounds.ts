@@ -25,10 +25,3 @@ export const indexHitsByShotId = (hits: Iterable<Hit>): Map<string, Hit> => {
 
 export const getHitStringId = (logbook: LogbookReader, hit: Hit): string | null =>
   hit.stringId ?? logbook.getRow("groups", hit.groupId)?.stringId ?? null;
-
-/** Returns the index at which the trailing run of shots that satisfy `predicate` starts, or the length for no run. */
-export const findTrailingRunIndex = (shots: readonly Shot[], predicate: (shot: Shot) => unknown): number => {
-  let index = shots.length;
-  while (index > 0 && predicate(shots[index - 1]!)) index--;
-  return index;
-};
