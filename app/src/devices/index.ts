@@ -44,7 +44,6 @@ export const createDeviceServices = (): PlatformServices => {
     speech,
     keepAwake,
     biometrics,
-    fetchStream,
     createTargetCamera: (source) => createHttpCamera({ fetchStream, photos: imageDecoder }, source),
     bleTransport: createBleTransport(),
   };

@@ -34,7 +34,6 @@ export const createDevelopmentServices = (): PlatformServices => {
     printer: browserPrinter,
     files: browserFiles,
     photos: browserPhotos,
-    fetchStream: (url, options) => fetch(url, { ...options, cache: "no-store" }),
     createTargetCamera: createDevelopmentCamera,
     bleTransport: bluetooth.transport,
   };

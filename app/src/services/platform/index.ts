@@ -4,7 +4,6 @@ import type { Biometrics } from "./biometrics";
 import type { BleTransport } from "./bluetooth";
 import type { DatePickerProps } from "./date-picker";
 import type { Haptics, KeepAwake, Speech } from "./feedback";
-import type { FetchStream } from "./fetch-stream";
 import type { FileExchange } from "./files";
 import type { AppLifecycle, NetworkMonitor } from "./lifecycle";
 import type { DeviceLocale } from "./locale";
@@ -49,7 +48,6 @@ export type PlatformServices = {
   speech: Speech;
   keepAwake: KeepAwake;
   biometrics: Biometrics;
-  fetchStream: FetchStream;
   createTargetCamera: TargetCameraFactory;
   bleTransport: BleTransport;
 };
