@@ -10,6 +10,8 @@ import {
   getField,
   getText,
   pressButton,
+  pressDialogButton,
+  scrollToRow,
   selectRadio,
   selectTab,
   signIn,
@@ -52,14 +54,6 @@ const openBallistics = async (page: Page, account: TestAccount) => {
 };
 
 const getGroup = (page: Page, name: RegExp) => page.getByRole("group", { name });
-
-/** Scrolls down until the virtualized list renders `row`. */
-const scrollToRow = (page: Page, row, distancePx = 400) =>
-  expect(async () => {
-    await page.mouse.move(180, 400);
-    await page.mouse.wheel(0, distancePx);
-    await expect(row).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [0], timeout: 20_000 });
 
 test("acceptance 9: a MIL dope card to 1,000 yards has 100-yard rows with clicks, and prints", async ({
   page,
@@ -291,6 +285,59 @@ test("a custom card counts MOA clicks under MIL holds, and draws a second-focal-
   await expect(page.getByTestId("hold-marker")).toHaveCount(0);
 });
 
+test("the reticle leads to the field for a missing calibration power", async ({ page, account }) => {
+  await seedLoad(account, { focalPlane: "second" });
+  await openBallistics(page, account);
+  await pressButton(page, "Dope card");
+  await pressButton(page, /^Range 300/);
+  await pressButton(page, "Edit optic");
+  await expect(getField(page, "True at magnification")).toBeFocused();
+  await fillFields(page, { "True at magnification": "10" });
+  await pressButton(page, "Save optic");
+  await expect(getText(page, /^Put the target 1\.\d below/)).toBeVisible();
+});
+
+test("a headwind reads 12 o'clock, and 12:30 is typed either way", async ({ page, account }) => {
+  const loadIds = await seedLoad(account);
+  await account.insertRow("trips", { date: "2026-06-01", ...loadIds, weather: { windMph: 10, windDirDeg: 0 } });
+  await openBallistics(page, account);
+  await expect(getButton(page, /^Conditions/)).toContainText("(temperature, pressure, humidity assumed)");
+  const hourField = getField(page, "O'clock");
+  await expect(hourField).toHaveValue("12");
+  for (const text of ["12.5", "0.5"]) {
+    await hourField.clear();
+    await hourField.pressSequentially(text);
+    await expect(getText(page, "With wind 10 mph from 12:30")).toBeVisible();
+    await expect(hourField).toHaveValue(text);
+  }
+});
+
+test("the load's name switches to another load that was used, and deleting the gun opens the pickers", async ({
+  page,
+  account,
+}) => {
+  const { gunId } = await seedLoad(account);
+  const ammo = await account.insertRow("ammo", {
+    name: "Hunting",
+    type: "rifle",
+    bc: 0.4,
+    bcModel: "G1",
+    velocityFps: 2800,
+  });
+  await account.insertRow("trips", { date: "2026-01-01", gunId, ammoId: ammo.id });
+  await openBallistics(page, account);
+  await pressButton(page, "Switch load: Tikka, 175 Match");
+  await pressButton(page, "Tikka, Hunting, 2800 fps published");
+  await expect(getButton(page, /^Load profile 2800 fps published • BC 0.400 G1/)).toBeVisible();
+
+  await selectTab(page, "Gear");
+  await pressButton(page, /^Tikka/);
+  await pressButton(page, "Delete gun");
+  await pressDialogButton(page, "Delete");
+  await selectTab(page, "Ballistics");
+  await expect(getButton(page, "Gun: Choose")).toBeVisible();
+});
+
 test("zeros are compared with the point-blank zero", async ({ page, account }) => {
   await seedLoad(account);
   await openBallistics(page, account);
@@ -301,6 +348,11 @@ test("zeros are compared with the point-blank zero", async ({ page, account }) =
   await expectValue(page, "Far zero", "224 yd");
   await expectValue(page, "Max range", "262 yd");
   await expect(page.getByRole("row", { name: /^200 [\d.]+ low 0\.0 / })).toBeVisible();
+
+  await selectRadio(page, "Zero for this load", "224 yd");
+  await expect.poll(() => account.listRows("loadProfiles")).toMatchObject([{ zeroYd: 224 }]);
+  await selectRadio(page, "Zero for this load", "100 yd");
+  await expect.poll(() => account.listRows("loadProfiles")).toMatchObject([{ zeroYd: null }]);
 });
 
 test("a velocity is trued from an angle, clicks or a length, saved and reset", async ({ page, account }) => {

@@ -25,6 +25,14 @@ export const chooseOption = async (page: Page, label: string, optionText: Name) 
   await page.getByRole("dialog", { name: label, exact: true }).getByRole("button", { name: optionText }).click();
 };
 
+/** Scrolls down until the virtualized list renders `row`. */
+export const scrollToRow = (page: Page, row: Locator, distancePx = 400) =>
+  expect(async () => {
+    await page.mouse.move(180, 400);
+    await page.mouse.wheel(0, distancePx);
+    await expect(row).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0], timeout: 20_000 });
+
 /** Asserts the text of a `KeyNumber` or `ValueRow`. */
 export const expectValue = (scope: Scope, label: string, value: string) =>
   expect(scope.getByRole("group", { name: `${label}: ${value}`, exact: true })).toBeVisible();

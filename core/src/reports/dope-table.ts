@@ -15,8 +15,10 @@ export const formatDopeTable = (
 ): DopeTable => {
   const hasClicks = click?.clickValue != null && click.clickUnit != null;
   const holdUnit = hasClicks ? `clicks\n${unit}` : unit;
-  const formatTypedValue = (quantity: Quantity, storedValue: number): string =>
-    units.formatTrimmedNumber(convertToUnit(storedValue, units.getUnit(quantity)), 1);
+  const formatTypedValue = (quantity: Quantity, storedValue: number): string => {
+    const value = convertToUnit(storedValue, units.getUnit(quantity));
+    return units.formatTrimmedNumber(value, value < 1_000 ? 1 : 0);
+  };
   const formatHold = (angle: number, clickCount: number | null, axis?: HoldAxis): [cell: string, detail: string] => {
     const formatAmount = (amount: number, fractionDigits: number): string =>
       axis ? formatCorrection(amount, axis, fractionDigits, units) : units.formatNumber(amount, fractionDigits);

@@ -27,7 +27,7 @@ export const useTableLayout = (layout: TableLayout, rows: readonly TableRowText[
 export const TableHeader = ({ columns }: TableLayout): ReactNode => (
   <View role="row" className="flex-row border-b-2 border-foreground bg-background px-1 py-1">
     {columns.map(({ title, unit, weight = 1 }, columnIndex) => (
-      <View key={columnIndex} role="columnheader" style={{ flex: weight }}>
+      <View key={columnIndex} role="columnheader" className="justify-end" style={{ flex: weight }}>
         <AppText size="help" className={`uppercase ${getAlignment(columnIndex)}`}>
           {title}
         </AppText>

@@ -48,6 +48,8 @@ type Props<Item> = TableLayout & {
   items: readonly Item[];
   /** Called only for the visible items, and for those at the two ends, which size the columns. */
   describeItem(item: Item): TableRowContent & { accessibleName: string };
+  /** An item that may be wider than those at the ends. */
+  widestItem?: Item;
   /** Scrolls with the rows, and may hold inputs. */
   header: ReactNode;
   footer?: ReactNode;
@@ -57,13 +59,16 @@ type Props<Item> = TableLayout & {
 export const VirtualTable = <Item extends object>({
   items,
   describeItem,
+  widestItem,
   header,
   footer,
   ...preferredLayout
 }: Props<Item>): ReactNode => {
   const [widthPx, measureWidth] = useMeasuredWidth(0);
   const listItems = useMemo(() => (items.length > 0 ? [null, ...items] : []), [items]);
-  const sampleRows = [...items.slice(0, 2), ...items.slice(-1)].map((item) => describeItem(item));
+  const sampleRows = [...items.slice(0, 2), ...items.slice(-1), ...(widestItem ? [widestItem] : [])].map((item) =>
+    describeItem(item),
+  );
   const layout = useTableLayout(preferredLayout, sampleRows, widthPx - 2 * TABLE_MARGIN);
 
   return (

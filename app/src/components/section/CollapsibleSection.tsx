@@ -1,4 +1,4 @@
-import { createContext, useState, type PropsWithChildren, type ReactNode } from "react";
+import { createContext, useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { AppText } from "../app-text/AppText";
 import { HelpText } from "../app-text/HelpText";
@@ -12,12 +12,16 @@ type Props = PropsWithChildren<{
   title: string;
   /** Shown under the title while collapsed. */
   summary?: string;
+  /** Also expands the section whenever it becomes true. */
   isInitiallyExpanded?: boolean;
 }>;
 
 /** The children stay mounted while collapsed, so that typed text survives. */
 export const CollapsibleSection = ({ title, summary, isInitiallyExpanded = false, children }: Props): ReactNode => {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  useEffect(() => {
+    if (isInitiallyExpanded) setIsExpanded(true);
+  }, [isInitiallyExpanded]);
   return (
     <View className="gap-3">
       <Pressable

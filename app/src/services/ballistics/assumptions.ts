@@ -37,6 +37,9 @@ export const listAssumptions = (load: SolvableLoad, units: UnitFormatter): Assum
 
   const assumptions: (Assumption | false)[] = [
     load.velocity.source === "published" && { text: "The velocity is the published one, not measured in this gun." },
+    load.velocity.source === "recipe" && {
+      text: "The velocity is the recipe's. None is saved as measured for this gun.",
+    },
     assumedWeatherFields.length > 0 && {
       text: `Not entered, so assumed: ${assumedWeatherFields.map((field) => weatherTexts[field]).join(", ")}.`,
     },

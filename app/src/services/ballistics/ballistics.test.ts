@@ -1,16 +1,18 @@
 import { renderDopeCard } from "@cloverleaf/core/reports";
-import { deriveId } from "@cloverleaf/core/schema";
+import { createId, deriveId } from "@cloverleaf/core/schema";
 import { createUnitFormatter, IMPERIAL_UNITS, METRIC_UNITS } from "@cloverleaf/core/units";
 import {
   buildDopeCard,
   CARD_OPTIONS,
   compareZeros,
+  formatMuzzleVelocity,
   formatRangeRow,
   getChangedProfileFields,
   getLoadProfileValues,
   getMeasuredVelocityFields,
   getMuzzleVelocity,
   hasNewerTripWeather,
+  iterateUsedLoads,
   listAssumptions,
   parseCardRangesYd,
   resolveSetup,
@@ -65,6 +67,37 @@ test("the setup follows the latest trip until the user chooses, and drops a dele
 
   store.commit("Delete", (transaction) => transaction.deleteRow("guns", gun));
   expect(resolveSetup(store, loadIds, null)).toMatchObject({ gun: undefined, load: null });
+});
+
+test("a gun that fired only in an earlier string of a trip takes the ammo of that string", () => {
+  const { store, insertRow, loadIds, saveProfile } = createLogbook();
+  const gun = insertRow("guns", { name: "Sako", type: "rifle" });
+  const earlierLoad = { gunId: gun.id, ammoId: insertRow("ammo", { name: "Hunting", type: "rifle" }).id };
+  const trip = insertRow("trips", { date: "2026-06-01", ...loadIds });
+  insertRow("shotStrings", { tripId: trip.id, ...earlierLoad, state: "ended", startedAt: 1 });
+  saveProfile({ zeroYd: 200 });
+  expect(suggestAmmoId(store, gun.id, loadIds.ammoId)).toBe(earlierLoad.ammoId);
+  expect([...iterateUsedLoads(store)]).toMatchObject([loadIds, earlierLoad]);
+
+  store.commit("Delete", (transaction) => transaction.deleteRow("guns", gun));
+  expect([...iterateUsedLoads(store)]).toMatchObject([loadIds]);
+});
+
+test("a load that was the only choice stays in use after more gear is added", () => {
+  const { store, insertRow, loadIds, saveProfile } = createLogbook();
+  saveProfile({ measuredVelocityFps: 2650 });
+  insertRow("guns", { name: "Sako", type: "rifle" });
+  insertRow("ammo", { name: "Hunting", type: "rifle" });
+  for (const loadChoice of [null, { gunId: loadIds.gunId, ammoId: null }])
+    expect(resolveSetup(store, loadChoice, null).load).toMatchObject({ loadIds });
+});
+
+test("a recipe's velocity is never called published", () => {
+  const { store, loadIds, getLoad } = createLogbook({ recipeId: createId() });
+  expect(formatMuzzleVelocity(getMuzzleVelocity(store, loadIds), IMPERIAL)).toBe("2700 fps from the recipe");
+  const card = buildDopeCard(getLoad(), { rangesYd: [100], crosswindsMph: [], unit: "MIL" }, IMPERIAL);
+  expect(card.summaryLines[0]).toMatch(/^2700 fps from the recipe/);
+  expect(card.notes[0]).toMatch(/^The velocity is the recipe's/);
 });
 
 test("another gun takes its own latest ammo, and never ammo of another bore", () => {

@@ -9,4 +9,5 @@ export * from "./range-table";
 export * from "./reticle-text";
 export * from "./settings";
 export * from "./setup";
+export * from "./used-loads";
 export * from "./zero-comparison";

@@ -6,8 +6,14 @@ import type { LogbookReader, Transaction } from "../store";
 export type LoadIds = { gunId: string; ammoId: string };
 export type LoadProfileFields = Omit<RowFields<"loadProfiles">, keyof LoadIds>;
 
+/** A handload has no published velocity. That of its recipe was typed in, or measured in any gun. */
+export type LoadVelocitySource = VelocitySource | "recipe";
+
 /** `isOutdated` marks a velocity that was measured or trued before the gun's latest barrel change. */
-export type MuzzleVelocity = { velocityFps: number; source: VelocitySource; isOutdated: boolean };
+export type MuzzleVelocity = { velocityFps: number; source: LoadVelocitySource; isOutdated: boolean };
+
+export const getLoadVelocitySource = (source: VelocitySource, ammo: Row<"ammo"> | undefined): LoadVelocitySource =>
+  source === "published" && ammo?.recipeId ? "recipe" : source;
 
 export const getLoadProfile = (logbook: LogbookReader, { gunId, ammoId }: LoadIds): Row<"loadProfiles"> | undefined =>
   logbook.getRow("loadProfiles", deriveId(gunId, ammoId));
@@ -34,15 +40,23 @@ export const isVelocityOutdated = (
 /** Returns the velocity that the solver uses for a gun and ammo, or null without any. */
 export const getMuzzleVelocity = (logbook: LogbookReader, loadIds: LoadIds): MuzzleVelocity | null => {
   const profile = getLoadProfile(logbook, loadIds);
-  const velocity = selectMuzzleVelocity(logbook.getRow("ammo", loadIds.ammoId) ?? {}, profile);
-  return velocity && { ...velocity, isOutdated: isVelocityOutdated(logbook, profile, velocity.source) };
+  const ammo = logbook.getRow("ammo", loadIds.ammoId);
+  const velocity = selectMuzzleVelocity(ammo ?? {}, profile);
+  return (
+    velocity && {
+      velocityFps: velocity.velocityFps,
+      source: getLoadVelocitySource(velocity.source, ammo),
+      isOutdated: isVelocityOutdated(logbook, profile, velocity.source),
+    }
+  );
 };
 
 /** Returns "2718 fps measured", followed by ", out of date" when it is. */
 export const formatMuzzleVelocity = (
   { velocityFps, source, isOutdated }: MuzzleVelocity,
   units: UnitFormatter,
-): string => `${units.formatQuantity("velocity", velocityFps)} ${source}${isOutdated ? ", out of date" : ""}`;
+): string =>
+  `${units.formatQuantity("velocity", velocityFps)} ${source === "recipe" ? "from the recipe" : source}${isOutdated ? ", out of date" : ""}`;
 
 /** Returns the fields that put a string's average in use. The trued velocity is cleared, because it would outrank it. */
 export const getMeasuredVelocityFields = (shotString: Row<"shotStrings">, averageFps: number): LoadProfileFields => ({

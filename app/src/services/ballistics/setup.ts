@@ -4,8 +4,15 @@ import type { Row } from "@cloverleaf/core/schema";
 import { getCalendarDate } from "@cloverleaf/core/units";
 import type { LogbookReader } from "../store";
 import { listTripsNewestFirst } from "../trips";
-import { getLoadProfile, isVelocityOutdated, type LoadIds, type MuzzleVelocity } from "./load-profiles";
+import {
+  getLoadProfile,
+  getLoadVelocitySource,
+  isVelocityOutdated,
+  type LoadIds,
+  type MuzzleVelocity,
+} from "./load-profiles";
 import type { Conditions, EnteredConditions, LoadChoice } from "./settings";
+import { findLatestLoad } from "./used-loads";
 
 /** A gun and ammo that have every required input, in the current conditions. */
 export type SolvableLoad = ResolvedInputs & {
@@ -33,20 +40,21 @@ const isAmmoCompatible = (gun: Row<"guns"> | undefined, ammo: Row<"ammo">): bool
   return !gunCaliber || !ammoCaliber || gunCaliber.bulletDiameterIn === ammoCaliber.bulletDiameterIn;
 };
 
-/** Returns the ammo for a newly chosen gun: that of its latest trip, else `currentAmmoId` if it can fit, else null. */
+/** Returns the ammo for a newly chosen gun: the last that it used, else `currentAmmoId` if it can fit, else null. */
 export const suggestAmmoId = (
   logbook: LogbookReader,
   gunId: string | null,
   currentAmmoId: string | undefined,
 ): string | null => {
-  const gunTrip = listTripsNewestFirst(logbook).find(
-    (trip) => trip.gunId === gunId && trip.ammoId && !logbook.isDeleted("ammo", trip.ammoId),
-  );
+  const usedLoad = gunId ? findLatestLoad(logbook, gunId) : undefined;
   const ammo = logbook.getRow("ammo", currentAmmoId);
-  return gunTrip?.ammoId ?? (ammo && isAmmoCompatible(logbook.getRow("guns", gunId), ammo) ? ammo.id : null);
+  return usedLoad?.ammoId ?? (ammo && isAmmoCompatible(logbook.getRow("guns", gunId), ammo) ? ammo.id : null);
 };
 
-/** Resolves the device's choices against the logbook. A null choice follows the latest trip, else the only gun or ammo. */
+/**
+ * Resolves the device's choices against the logbook. A null choice follows the latest trip. A blank gun or ammo is
+ * the last one used, else the only one.
+ */
 export const resolveSetup = (
   logbook: LogbookReader,
   loadChoice: LoadChoice | null,
@@ -62,8 +70,11 @@ export const resolveSetup = (
     const rows = logbook.listRows(table);
     return rows.length === 1 ? rows.find(isCandidate) : undefined;
   };
-  const gun = findLiveRow("guns", (loadChoice ?? latestTrip)?.gunId);
-  const ammo = findLiveRow("ammo", (loadChoice ?? latestTrip)?.ammoId, (row) => isAmmoCompatible(gun, row));
+  const { gunId, ammoId } = loadChoice ?? latestTrip ?? {};
+  const gun = findLiveRow("guns", gunId ?? (ammoId ? null : findLatestLoad(logbook)?.gunId));
+  const ammo = findLiveRow("ammo", ammoId ?? (gun && findLatestLoad(logbook, gun.id)?.ammoId), (row) =>
+    isAmmoCompatible(gun, row),
+  );
   const conditions = enteredConditions ?? { weather: latestTrip?.weather };
   const setup: BallisticsSetup = { latestTrip, gun, ammo, conditions, missingFields: [], load: null };
   if (!gun || !ammo) return setup;
@@ -75,7 +86,7 @@ export const resolveSetup = (
 
   const velocity = {
     velocityFps: resolution.inputs.muzzleVelocityFps,
-    source: resolution.velocitySource,
+    source: getLoadVelocitySource(resolution.velocitySource, ammo),
     isOutdated: isVelocityOutdated(logbook, profile, resolution.velocitySource),
   };
   const optic = logbook.getRow("optics", gun.opticId);

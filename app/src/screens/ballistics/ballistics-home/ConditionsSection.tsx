@@ -13,6 +13,7 @@ import {
   formatConditions,
   formatDensityAltitude,
   hasNewerTripWeather,
+  markAssumedAir,
   type BallisticsSetup,
 } from "../../../services/ballistics";
 import type { ConditionsEditor } from "./useConditionsEditor";
@@ -32,7 +33,7 @@ export const ConditionsSection = ({ setup, editor, isValid, followLatestTrip }: 
   const source = describeSource(setup, units);
   const summary = joinMetadata([
     source,
-    load ? formatConditions(load.inputs, units) : formatWeather(conditions.weather, units),
+    load ? markAssumedAir(formatConditions(load.inputs, units), load) : formatWeather(conditions.weather, units),
   ]);
   return (
     <CollapsibleSection title="Conditions" summary={isValid ? summary : "A value needs correcting."}>

@@ -19,7 +19,7 @@ export const MissingInputs = ({ setup: { gun, ammo, missingFields } }: { setup: 
       <AppText role="heading" aria-level={2} size="title">
         Almost ready
       </AppText>
-      <AppText tone="secondary">Holds need a little more about this gun and ammo.</AppText>
+      <AppText tone="secondary">{`Holds need a little more about ${gun.name} with ${ammo.name}.`}</AppText>
       {missingFields.map((gearField) => (
         <GearFieldLink key={gearField.field} gearField={gearField} loadIds={{ gunId: gun.id, ammoId: ammo.id }} />
       ))}

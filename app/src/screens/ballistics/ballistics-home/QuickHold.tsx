@@ -1,6 +1,6 @@
 import { catchBallisticsFailure, computeHold, solveAtRange } from "@cloverleaf/core/ballistics";
 import { distanceYdSchema } from "@cloverleaf/core/schema";
-import { createUnit, DEGREES_PER_CLOCK_HOUR, joinMetadata } from "@cloverleaf/core/units";
+import { createUnit, joinMetadata } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Banner, FieldRow, HelpText, NumberField, NumberInput } from "../../../components";
@@ -13,16 +13,13 @@ import {
   HOLD_DISTANCE_YD,
   type SolvableLoad,
 } from "../../../services/ballistics";
-import { AngleUnitInput, HoldReadout, LoadName, OutdatedVelocityBanner } from "../parts";
+import { AngleUnitInput, HoldReadout, OutdatedVelocityBanner } from "../parts";
+import { LoadSwitcher } from "./LoadSwitcher";
 import { useAngleUnit } from "../useBallisticsSetup";
 import type { ConditionsEditor } from "./useConditionsEditor";
+import { WindHourField } from "./WindHourField";
 
-/** The conditions that change from shot to shot. */
-const SHOT_FIELDS = [
-  { name: "weather.windMph", label: "Wind", unit: "wind" },
-  { name: "weather.windDirDeg", label: "O'clock", unit: createUnit("", 0, 1 / DEGREES_PER_CLOCK_HOUR) },
-  { name: "inclineDeg", label: "Incline", unit: createUnit("°") },
-] as const;
+const DEGREES = createUnit("°");
 
 type Props = { load: SolvableLoad; conditions: ConditionsEditor };
 
@@ -45,7 +42,7 @@ export const QuickHold = ({ load, conditions: { editor, isValid: areConditionsVa
 
   return (
     <View role="group" aria-label="Quick hold" className="gap-2">
-      <LoadName load={load} />
+      <LoadSwitcher load={load} />
       <FieldRow>
         <NumberInput
           label="Distance"
@@ -58,11 +55,15 @@ export const QuickHold = ({ load, conditions: { editor, isValid: areConditionsVa
       </FieldRow>
       <HoldReadout hold={row ? computeHold(row, angleUnit, load.optic) : null} />
       <View className="flex-row gap-3">
-        {SHOT_FIELDS.map((field) => (
-          <View key={field.name} className={field.unit === "wind" ? "flex-[4]" : "flex-[3]"}>
-            <NumberField control={editor.control} {...field} />
-          </View>
-        ))}
+        <View className="flex-[4]">
+          <NumberField control={editor.control} name="weather.windMph" label="Wind" unit="wind" />
+        </View>
+        <View className="flex-[3]">
+          <WindHourField control={editor.control} />
+        </View>
+        <View className="flex-[3]">
+          <NumberField control={editor.control} name="inclineDeg" label="Incline" unit={DEGREES} />
+        </View>
       </View>
       <View>
         <HelpText>

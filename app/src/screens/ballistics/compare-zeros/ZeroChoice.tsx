@@ -7,7 +7,7 @@ import { formatExactDistance, saveLoadProfile, type SolvableLoad } from "../../.
 type Props = { load: SolvableLoad; typedZerosYd: readonly number[]; pointBlankZeroYd: number | undefined };
 
 /** Saves one of the compared zeros to the load profile. */
-export const ZeroChoice = ({ load: { inputs, loadIds }, typedZerosYd, pointBlankZeroYd }: Props): ReactNode => {
+export const ZeroChoice = ({ load: { gun, inputs, loadIds }, typedZerosYd, pointBlankZeroYd }: Props): ReactNode => {
   const units = useUnits();
   const commit = useCommit();
   const unit = units.getUnit("distance");
@@ -19,8 +19,13 @@ export const ZeroChoice = ({ load: { inputs, loadIds }, typedZerosYd, pointBlank
 
   const saveZero = (zeroYd: number): void => {
     if (zeroYd === inputs.zeroYd) return;
-    // The offsets and the weather describe the previous zero.
-    const fields = { zeroYd, zeroOffsetXIn: null, zeroOffsetYIn: null, zeroWeather: null };
+    // The offsets and the weather describe the previous zero. A null `zeroYd` follows later edits of the gun's.
+    const fields = {
+      zeroYd: zeroYd === gun.zeroYd ? null : zeroYd,
+      zeroOffsetXIn: null,
+      zeroOffsetYIn: null,
+      zeroWeather: null,
+    };
     const offsetNote = inputs.zeroOffsetXIn || inputs.zeroOffsetYIn ? " The zero offsets were cleared." : "";
     commit("Set zero", (transaction) => saveLoadProfile(transaction, loadIds, fields), {
       undoMessage: `Holds now use a ${formatZero(zeroYd)} zero.${offsetNote}`,

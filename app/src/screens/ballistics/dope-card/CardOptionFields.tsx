@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { FieldFrame, FieldRow, PromptInput, RadioInput } from "../../../components";
+import { FieldFrame, PromptInput, RadioInput } from "../../../components";
 import { useUnits } from "../../../hooks";
 import {
   CARD_STEPS,
@@ -52,15 +52,14 @@ export const CardOptionFields = ({ load, options, onChange, distancesError, wind
 
   return (
     <>
-      <FieldRow>
-        <AngleUnitInput load={load} />
-        <RadioInput
-          label="Rows"
-          options={ROW_MODE_OPTIONS}
-          value={options.rowMode}
-          onChange={(rowMode) => updateOptions({ rowMode })}
-        />
-      </FieldRow>
+      <AngleUnitInput load={load} />
+      <RadioInput
+        label="Rows"
+        options={ROW_MODE_OPTIONS}
+        value={options.rowMode}
+        onChange={(rowMode) => updateOptions({ rowMode })}
+      />
+
       {options.rowMode === "steps" ? (
         <>
           <RadioInput

@@ -52,7 +52,11 @@ const DopeCardView = ({ load }: { load: SolvableLoad }): ReactNode => {
   const header = (
     <View className="gap-3 px-4 pb-1">
       <LoadHeading load={load} conditionsText={formatAirAndIncline(load.inputs, units)} />
-      <CollapsibleSection title="Card options" summary={optionsSummary} isInitiallyExpanded={!result}>
+      <CollapsibleSection
+        title="Card options"
+        summary={distancesError ?? windSpeedsError ?? optionsSummary}
+        isInitiallyExpanded={!result}
+      >
         <CardOptionFields
           load={load}
           options={options}
@@ -67,6 +71,7 @@ const DopeCardView = ({ load }: { load: SolvableLoad }): ReactNode => {
     </View>
   );
   const { columns = [], rows = [] } = card ?? {};
+  const maxRangeLength = Math.max(...rows.map(({ cells }) => cells[0]!.length));
 
   return (
     <Screen title={TITLE} isScrollable={false} footer={footer}>
@@ -74,6 +79,7 @@ const DopeCardView = ({ load }: { load: SolvableLoad }): ReactNode => {
         header={header}
         columns={columns}
         items={rows}
+        widestItem={rows.find(({ cells }) => cells[0]!.length === maxRangeLength)}
         describeItem={(row) => ({
           cells: row.cells,
           details: row.details,

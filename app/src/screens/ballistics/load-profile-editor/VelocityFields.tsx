@@ -5,7 +5,12 @@ import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { Banner, NumberField, Section, ValueRow } from "../../../components";
 import { useSession, useUnits, type Editor } from "../../../hooks";
-import { formatMuzzleVelocity, isVelocityOutdated, type LoadProfileValues } from "../../../services/ballistics";
+import {
+  formatMuzzleVelocity,
+  getLoadVelocitySource,
+  isVelocityOutdated,
+  type LoadProfileValues,
+} from "../../../services/ballistics";
 
 type Props = { editor: Editor<LoadProfileValues>; ammo: Row<"ammo">; profile: Row<"loadProfiles"> | undefined };
 
@@ -28,7 +33,17 @@ export const VelocityFields = ({ editor: { control, form }, ammo, profile }: Pro
     return isUnchanged[source] && recordedAt != null ? `From ${formatDate(recordedAt)}.` : undefined;
   };
   const velocity = selectMuzzleVelocity(ammo, { measuredVelocityFps, trueVelocityFps });
-  const isKnown = velocity !== null && !Number.isNaN(velocity.velocityFps);
+  const velocityText =
+    velocity === null || Number.isNaN(velocity.velocityFps)
+      ? null
+      : formatMuzzleVelocity(
+          {
+            velocityFps: velocity.velocityFps,
+            source: getLoadVelocitySource(velocity.source, ammo),
+            isOutdated: isOutdated(velocity.source),
+          },
+          units,
+        );
 
   return (
     <Section title="Muzzle velocity">
@@ -53,10 +68,7 @@ export const VelocityFields = ({ editor: { control, form }, ammo, profile }: Pro
           action={{ label: "Clear trued velocity", onPress: () => form.setValue("trueVelocityFps", null) }}
         />
       )}
-      <ValueRow
-        label="In use"
-        value={isKnown ? formatMuzzleVelocity({ ...velocity, isOutdated: isOutdated(velocity.source) }, units) : null}
-      />
+      <ValueRow label="In use" value={velocityText} />
     </Section>
   );
 };

@@ -5,7 +5,7 @@ import type { SolvableLoad } from "../../../services/ballistics";
 
 /** One line for each name, so that a long gun name never hides the ammo. */
 export const LoadName = ({ load: { gun, ammo } }: { load: SolvableLoad }): ReactNode => (
-  <View>
+  <View className="shrink">
     <AppText size="input" numberOfLines={1}>
       {gun.name}
     </AppText>

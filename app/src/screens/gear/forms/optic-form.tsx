@@ -1,8 +1,16 @@
 import { angularUnitSchema, opticSchema, type RowFields } from "@cloverleaf/core/schema";
 import { createUnit } from "@cloverleaf/core/units";
-import type { ReactNode } from "react";
+import { use, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { CollapsibleSection, NumberField, RadioField, Section, TextField, type RecordForm } from "../../../components";
+import {
+  CollapsibleSection,
+  FocusedFieldContext,
+  NumberField,
+  RadioField,
+  Section,
+  TextField,
+  type RecordForm,
+} from "../../../components";
 import type { Editor } from "../../../hooks";
 
 const USUAL_CLICK_VALUES = { MOA: 0.25, MIL: 0.1 };
@@ -36,7 +44,10 @@ const OpticFields = ({ editor: { control, form } }: { editor: Editor<RowFields<"
           help="1/4 MOA is 0.25. One centimetre at 100 m is 0.1 MIL."
         />
       </Section>
-      <CollapsibleSection title="Reticle details">
+      <CollapsibleSection
+        title="Reticle details"
+        isInitiallyExpanded={use(FocusedFieldContext) === "calibrationMagnification"}
+      >
         <TextField control={control} name="reticle" label="Reticle" />
         <RadioField
           control={control}
