@@ -15,6 +15,7 @@ import {
   signIn,
   test,
 } from "../support";
+import { insertEndedString } from "../support/seed-rows";
 
 const seedRecipe = async (account, primerCount: number, recipeFields = {}) => {
   const primer = await account.insertRow("components", { kind: "primer", name: "Test primer", unit: "count" });
@@ -259,8 +260,43 @@ test("saving a deleted recipe restores its ammo, and a new charge offers to clea
   await pressButton(page, "Edit recipe");
   await fillFields(page, { Charge: "41" });
   await pressButton(page, "Save recipe");
-  await expect(page.getByRole("alertdialog")).toContainText("measured or trued with 40 gr");
+  await expect(page.getByRole("alertdialog")).toContainText("a velocity from the 40 gr charge");
   await pressDialogButton(page, "Clear");
   await expect.poll(() => account.listRows("ammo")).toMatchObject([{ name: "Test load" }]);
   await expect.poll(() => account.listRows("loadProfiles")).toMatchObject([{ trueVelocityFps: null }]);
+});
+
+test("the recipe's own charge supplies its first velocity, which no other charge inherits", async ({
+  page,
+  account,
+}) => {
+  const recipe = await seedRecipe(account, 100, { chargeGr: 40 });
+  const gun = await account.insertRow("guns", { name: "Rifle", type: "rifle" });
+  const trip = await account.insertRow("trips", {
+    date: "2026-05-01",
+    gunId: gun.id,
+    ammoId: deriveRecipeAmmoId(recipe.id),
+  });
+  const shotString = await insertEndedString(account, trip, { chargeGr: 40, velocitiesFps: [2600, 2620] });
+  const ladderTest = await account.insertRow("ladderTests", { name: "May ladder", recipeId: recipe.id });
+  await account.insertRow("ladderSteps", { ladderTestId: ladderTest.id, chargeGr: 40, stringId: shotString.id });
+  await signIn(page, account);
+  await selectTab(page, "Reloading");
+  await pressButton(page, /^Test load/);
+  await pressButton(page, /^May ladder/);
+  await chooseOption(page, "Use in recipe", "40.0 gr");
+  await expect.poll(() => account.listRows("loadProfiles")).toMatchObject([{ measuredVelocityFps: 2610 }]);
+  await chooseOption(page, "Use in recipe", "40.0 gr");
+  await expect(getText(page, "The recipe is already 40.0 gr")).toBeVisible();
+  await pressButton(page, "Back");
+
+  for (const editorButton of ["Duplicate", "Edit recipe"]) {
+    await expectValue(page, "Velocity", "2610 fps");
+    await pressButton(page, editorButton);
+    await fillFields(page, { Charge: "41" });
+    await pressButton(page, "Save recipe");
+    await pressDialogButton(page, "Clear");
+    await pressButton(page, "Back");
+  }
+  await expect.poll(() => account.listRows("ammo")).toMatchObject([{ velocityFps: null }, { velocityFps: null }]);
 });

@@ -11,6 +11,7 @@ export * from "./card-list/CardList";
 export * from "./chart/Chart";
 export * from "./checkbox/Checkbox";
 export * from "./danger-zone/DangerZone";
+export * from "./danger-zone/RowDangerZone";
 export * from "./data-table/DataTable";
 export * from "./data-table/VirtualTable";
 export * from "./date-field/DateField";

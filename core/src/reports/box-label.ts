@@ -1,7 +1,13 @@
 import { formatCalendarDate, type UnitFormatter } from "../units";
 import { renderDocument } from "./document";
 import { html } from "./html";
-import { listRecipeFacts, LOAD_DATA_NOTICE, renderRecipeFacts, type RecipeWithComponents } from "./recipe-facts";
+import {
+  listRecipeFacts,
+  LOAD_DATA_NOTICE,
+  renderRecipeFacts,
+  type RecipeFact,
+  type RecipeWithComponents,
+} from "./recipe-facts";
 
 export type BoxLabel = RecipeWithComponents & {
   /** `YYYY-MM-DD`. */
@@ -32,14 +38,22 @@ const LABEL_STYLE = html`<style>
   }
 </style>`;
 
+/** Returns the facts of a label that come from the recipe. */
+export const listBoxLabelFacts = (load: RecipeWithComponents, units: UnitFormatter): RecipeFact[] => {
+  const { caliber, chargeGr, velocityFps } = load.recipe;
+  return [
+    ["Caliber", caliber],
+    ["Charge", chargeGr != null && units.formatQuantity("weight", chargeGr)],
+    ...listRecipeFacts(load, units),
+    ["Velocity", velocityFps != null && units.formatQuantity("velocity", velocityFps)],
+  ];
+};
+
 /** Returns a page of `copyCount` labels, each 86 mm wide. */
 export const renderBoxLabel = (boxLabel: BoxLabel, units: UnitFormatter): string => {
   const { recipe, loadedDate, roundCount, copyCount } = boxLabel;
   const facts = renderRecipeFacts([
-    ["Caliber", recipe.caliber],
-    ["Charge", recipe.chargeGr != null && units.formatQuantity("weight", recipe.chargeGr)],
-    ...listRecipeFacts(boxLabel, units),
-    ["Velocity", recipe.velocityFps != null && units.formatQuantity("velocity", recipe.velocityFps)],
+    ...listBoxLabelFacts(boxLabel, units),
     ["Rounds", roundCount?.toString()],
     ["Loaded", formatCalendarDate(loadedDate)],
   ]);

@@ -5,5 +5,4 @@ export * from "./dope-table";
 export * from "./html";
 export * from "./ladder-report";
 export * from "./range-report/range-report";
-export * from "./recipe-facts";
 export type * from "./range-report/report-data";

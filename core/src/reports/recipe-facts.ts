@@ -9,7 +9,7 @@ export type RecipeWithComponents = {
 };
 
 /** A label and its value. A fact with no value is left out. */
-type RecipeFact = readonly [string, string | false | null | undefined];
+export type RecipeFact = readonly [string, string | false | null | undefined];
 
 export const LOAD_DATA_NOTICE = "A personal record, not load data.";
 

@@ -4,7 +4,7 @@ import type { Transaction } from "../../services/store/logbook-store";
 import { Button } from "../button/Button";
 import { Section } from "../section/Section";
 
-type Props = {
+export type DangerZoneProps = {
   /** Lower case, for example "gun". */
   noun: string;
   recordName: string;
@@ -15,7 +15,7 @@ type Props = {
 };
 
 /** Deletes a record after a confirmation, and offers Undo. */
-export const DangerZone = ({ noun, recordName, consequence, deleteRecord, onDeleted }: Props): ReactNode => {
+export const DangerZone = ({ noun, recordName, consequence, deleteRecord, onDeleted }: DangerZoneProps): ReactNode => {
   const commit = useCommit();
   const confirmDeletion = async (): Promise<void> => {
     const isConfirmed = await showDialog({

@@ -1,11 +1,11 @@
-import { ARCHIVED_TABLES, createId, type ListedTableName, type Row, type RowFields } from "@cloverleaf/core/schema";
+import { createId, type ListedTableName, type Row, type RowFields } from "@cloverleaf/core/schema";
 import { use, useMemo, useState, type ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import { EditorContext, useAppNavigation, useCommit, useEditor, useIsDeleted, useSession, useUnits } from "../../hooks";
 import type { Transaction } from "../../services/store/logbook-store";
 import { pickChangedValues } from "../../validation/changed-values";
 import { Banner } from "../banner/Banner";
-import { DangerZone } from "../danger-zone/DangerZone";
+import { RowDangerZone } from "../danger-zone/RowDangerZone";
 import { FormScreen } from "../form-screen/FormScreen";
 import { FocusedFieldContext } from "../number-field/NumberField";
 import { MissingRecordScreen } from "../screen/MissingRecordScreen";
@@ -79,13 +79,11 @@ export const RecordEditor = <Table extends ListedTableName, Values extends Field
 
   const renderDangerZone = (allowLeaving: () => void): ReactNode =>
     row &&
-    canDelete &&
-    !isDeleted && (
-      <DangerZone
+    canDelete && (
+      <RowDangerZone
+        table={table}
+        row={row}
         noun={noun}
-        recordName={getRecordName(row) ?? `this ${noun}`}
-        consequence={ARCHIVED_TABLES.has(table) ? "It leaves your lists. Old records still name it." : undefined}
-        deleteRecord={(transaction) => transaction.deleteRow(table, row)}
         onDeleted={() => {
           allowLeaving();
           navigation.goBack();

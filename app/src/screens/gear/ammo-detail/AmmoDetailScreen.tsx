@@ -4,11 +4,11 @@ import type { ReactNode } from "react";
 import {
   Artwork,
   Button,
-  DangerZone,
   Deferred,
   KeyNumber,
   MissingRecordScreen,
   RecordHeading,
+  RowDangerZone,
   Screen,
   Section,
   ValueRow,
@@ -60,15 +60,7 @@ export const AmmoDetailScreen = ({ route, navigation }: ScreenProps<"AmmoDetail"
       <StockSections itemId={ammoId} />
       <Deferred>
         <RecentTrips field="ammoId" gearId={ammoId} />
-        {!isDeleted && (
-          <DangerZone
-            noun="ammo"
-            recordName={ammo.name}
-            consequence="It leaves your lists. Old trips still name it."
-            deleteRecord={(transaction) => transaction.deleteRow("ammo", ammo)}
-            onDeleted={navigation.goBack}
-          />
-        )}
+        <RowDangerZone table="ammo" row={ammo} noun="ammo" onDeleted={navigation.goBack} />
       </Deferred>
     </Screen>
   );

@@ -2,7 +2,6 @@ import { ammoSchema, dragModelSchema, type RowFields } from "@cloverleaf/core/sc
 import { useState, type ReactNode } from "react";
 import {
   Button,
-  CaliberField,
   CollapsibleSection,
   FieldRow,
   NumberField,
@@ -13,17 +12,11 @@ import {
 } from "../../../components";
 import type { Editor } from "../../../hooks";
 import { CatalogueModal } from "../catalogue/CatalogueModal";
-import { GUN_TYPE_OPTIONS } from "../gear-text";
-import { resolveBulletDiameterIn } from "./bullet-diameter";
+import { CartridgeFields } from "./CartridgeFields";
 
-const AmmoFields = ({ editor: { control, form } }: { editor: Editor<RowFields<"ammo">> }): ReactNode => {
+const AmmoFields = ({ editor, editor: { control, form } }: { editor: Editor<RowFields<"ammo">> }): ReactNode => {
   const [isCatalogueOpen, setIsCatalogueOpen] = useState(false);
 
-  const fillBulletDiameter = (caliber: string, previousCaliber: string): void =>
-    form.setValue(
-      "bulletDiameterIn",
-      resolveBulletDiameterIn(form.getValues("bulletDiameterIn"), caliber, previousCaliber),
-    );
   const fillFromCatalogue = (fields: RowFields<"ammo">): void => {
     setIsCatalogueOpen(false);
     form.reset({ ...form.getValues(), ...fields }, { keepDefaultValues: true });
@@ -41,9 +34,7 @@ const AmmoFields = ({ editor: { control, form } }: { editor: Editor<RowFields<"a
         />
       )}
       <Section title="Ammo">
-        <TextField control={control} name="name" label="Name" />
-        <RadioField control={control} name="type" label="Type" options={GUN_TYPE_OPTIONS} />
-        <CaliberField control={control} name="caliber" onChange={fillBulletDiameter} />
+        <CartridgeFields editor={editor} />
       </Section>
       <Section title="Ballistics">
         <FieldRow>

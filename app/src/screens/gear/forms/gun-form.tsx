@@ -22,7 +22,7 @@ import { formatClickValue, GUN_TYPE_OPTIONS } from "../gear-text";
 import { opticForm } from "./optic-form";
 import { convertRoundCount } from "./round-count";
 
-const ROUND_UNIT = createUnit("rounds");
+export const ROUND_UNIT = createUnit("rounds");
 
 const TWIST_DIRECTION_OPTIONS = [
   { value: "R", label: "Right" },

@@ -3,7 +3,7 @@ import type { FieldValues } from "react-hook-form";
 import { NumberField, RecordEditor, Section, type RecordForm } from "../../../components";
 import { useRow, type ScreenProps } from "../../../hooks";
 import { StoredRecipeEditor } from "../../reloading/recipe-editor/StoredRecipeEditor";
-import { ammoForm, gunForm, magazineForm, noteForm, opticForm, rangeForm, suppressorForm } from "../forms";
+import { ammoForm, gunForm, magazineForm, noteForm, opticForm, rangeForm, ROUND_UNIT, suppressorForm } from "../forms";
 
 const stockedAmmoForm: typeof ammoForm = {
   ...ammoForm,
@@ -15,7 +15,8 @@ const stockedAmmoForm: typeof ammoForm = {
           control={editor.control}
           name="lowStockQuantity"
           label="Low stock at"
-          help="Rounds. Applies once you count this ammo or add a purchase."
+          unit={ROUND_UNIT}
+          help="Applies once you count this ammo or add a purchase."
         />
       </Section>
     </>

@@ -3,12 +3,12 @@ import type { ReactNode } from "react";
 import {
   AppText,
   Button,
-  DangerZone,
   Deferred,
   KeyNumber,
   LinkRow,
   MissingRecordScreen,
   RecordHeading,
+  RowDangerZone,
   Screen,
   Section,
   ValueRow,
@@ -69,7 +69,7 @@ export const GunDetailScreen = ({ route, navigation }: ScreenProps<"GunDetail">)
       </Section>
       <Deferred>
         <Section title="Barrel" isCompact>
-          <ValueRow label="Length" value={units.formatQuantity("length", gun.barrelLengthIn)} />
+          <ValueRow label="Length" value={units.formatQuantity("length", gun.barrelLengthIn, 1)} />
           <ValueRow label="Twist" value={twist} />
         </Section>
         {gun.notes ? (
@@ -78,15 +78,7 @@ export const GunDetailScreen = ({ route, navigation }: ScreenProps<"GunDetail">)
           </Section>
         ) : null}
         <RecentTrips field="gunId" gearId={gun.id} />
-        {!isDeleted && (
-          <DangerZone
-            noun="gun"
-            recordName={gun.name}
-            consequence="It leaves your lists. Old trips still name it."
-            deleteRecord={(transaction) => transaction.deleteRow("guns", gun)}
-            onDeleted={navigation.goBack}
-          />
-        )}
+        <RowDangerZone table="guns" row={gun} noun="gun" onDeleted={navigation.goBack} />
       </Deferred>
     </Screen>
   );

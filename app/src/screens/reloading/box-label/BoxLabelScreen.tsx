@@ -1,4 +1,4 @@
-import { listRecipeFacts, renderBoxLabel } from "@cloverleaf/core/reports";
+import { listBoxLabelFacts, renderBoxLabel } from "@cloverleaf/core/reports";
 import { calendarDateSchema, createRangeSchema } from "@cloverleaf/core/schema";
 import { getCalendarDate } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
@@ -48,7 +48,7 @@ export const BoxLabelScreen = ({ route }: ScreenProps<"BoxLabel">): ReactNode =>
   );
   return (
     <Screen title="Box label" footer={footer}>
-      <RecordHeading title={recipe.name} subtitle={recipe.caliber ?? undefined} />
+      <RecordHeading title={recipe.name} />
       <EditorContext value={editor}>
         <Section title="This box">
           <DateField control={control} name="loadedDate" label="Loaded" />
@@ -59,8 +59,7 @@ export const BoxLabelScreen = ({ route }: ScreenProps<"BoxLabel">): ReactNode =>
         </Section>
       </EditorContext>
       <Section title="On the label" isCompact>
-        <ValueRow label="Charge" value={units.formatQuantity("weight", recipe.chargeGr)} />
-        {listRecipeFacts(load, units).map(([label, value]) =>
+        {listBoxLabelFacts(load, units).map(([label, value]) =>
           value ? <ValueRow key={label} label={label} value={value} /> : null,
         )}
       </Section>

@@ -5,11 +5,11 @@ import {
   AppText,
   Artwork,
   Button,
-  DangerZone,
   Deferred,
   LinkRow,
   MissingRecordScreen,
   RecordHeading,
+  RowDangerZone,
   Screen,
   Section,
   sortByName,
@@ -61,15 +61,13 @@ export const ComponentDetailScreen = ({ route, navigation }: ScreenProps<"Compon
             <AppText>{notes}</AppText>
           </Section>
         ) : null}
-        {!isArchived && (
-          <DangerZone
-            noun={kind}
-            recordName={name}
-            consequence="It leaves your inventory. Recipes and old strings still name it."
-            deleteRecord={(transaction) => transaction.deleteRow("components", component)}
-            onDeleted={navigation.goBack}
-          />
-        )}
+        <RowDangerZone
+          table="components"
+          row={component}
+          noun={kind}
+          consequence="It leaves your inventory. Recipes and old strings still name it."
+          onDeleted={navigation.goBack}
+        />
       </Deferred>
     </Screen>
   );

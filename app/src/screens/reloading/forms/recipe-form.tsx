@@ -2,7 +2,6 @@ import { STOCK_KIND_TEXTS, type ComponentKind } from "@cloverleaf/core/inventory
 import { dragModelSchema, recipeSchema, type RowFields } from "@cloverleaf/core/schema";
 import { use, type ReactNode } from "react";
 import {
-  CaliberField,
   CollapsibleSection,
   FieldRow,
   FocusedFieldContext,
@@ -16,16 +15,10 @@ import {
 } from "../../../components";
 import type { Editor } from "../../../hooks";
 import { writeRecipeAmmo } from "../../../services/reloading";
-import { resolveBulletDiameterIn } from "../../gear/forms/bullet-diameter";
-import { GUN_TYPE_OPTIONS } from "../../gear/gear-text";
+import { CartridgeFields } from "../../gear/forms/CartridgeFields";
 import { COMPONENT_FORMS } from "./component-form";
 
-const RecipeFields = ({ editor: { control, form } }: { editor: Editor<RowFields<"recipes">> }): ReactNode => {
-  const fillBulletDiameter = (caliber: string, previousCaliber: string): void =>
-    form.setValue(
-      "bulletDiameterIn",
-      resolveBulletDiameterIn(form.getValues("bulletDiameterIn"), caliber, previousCaliber),
-    );
+const RecipeFields = ({ editor, editor: { control } }: { editor: Editor<RowFields<"recipes">> }): ReactNode => {
   const renderComponentField = (kind: ComponentKind): ReactNode => (
     <RecordField
       control={control}
@@ -40,9 +33,7 @@ const RecipeFields = ({ editor: { control, form } }: { editor: Editor<RowFields<
   return (
     <>
       <Section title="Recipe">
-        <TextField control={control} name="name" label="Name" />
-        <RadioField control={control} name="type" label="Type" options={GUN_TYPE_OPTIONS} />
-        <CaliberField control={control} name="caliber" onChange={fillBulletDiameter} />
+        <CartridgeFields editor={editor} />
       </Section>
       <Section title="Load">
         {renderComponentField("powder")}

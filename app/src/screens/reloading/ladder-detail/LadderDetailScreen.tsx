@@ -4,12 +4,12 @@ import type { ReactNode } from "react";
 import {
   AppText,
   Button,
-  DangerZone,
   Deferred,
   LinkRow,
   MissingRecordScreen,
   PrintButtons,
   RecordHeading,
+  RowDangerZone,
   Screen,
   Section,
 } from "../../../components";
@@ -89,11 +89,11 @@ export const LadderDetailScreen = ({ route, navigation }: ScreenProps<"LadderDet
           />
         </Section>
         {recordingStrings.length > 0 && printButtons}
-        <DangerZone
+        <RowDangerZone
+          table="ladderTests"
+          row={ladderTest}
           noun="ladder"
-          recordName={name}
           consequence="Its strings and groups stay in their trips."
-          deleteRecord={(transaction) => transaction.deleteRow("ladderTests", ladderTest)}
           onDeleted={navigation.goBack}
         />
       </Deferred>

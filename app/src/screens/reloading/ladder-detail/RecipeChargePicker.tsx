@@ -3,8 +3,8 @@ import { formatCount } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { HelpText, SelectInput } from "../../../components";
-import { offerUndo, useCommit, useSession, useUnits } from "../../../hooks";
-import { adoptLadderCharge } from "../../../services/reloading";
+import { offerUndo, showToast, useCommit, useSession, useUnits } from "../../../hooks";
+import { adoptLadderCharge, listVelocityProfiles } from "../../../services/reloading";
 import { describeString } from "../../trips/trip-text";
 import type { StepSummary } from "../reloading-text";
 
@@ -20,8 +20,11 @@ export const RecipeChargePicker = ({ recipe, summaries }: Props): ReactNode => {
 
   const adoptCharge = (stepId: string | null): void => {
     const summary = summaries.find(({ step }) => step.id === stepId);
-    // Choosing the recipe's own charge must not discard its trued velocity.
-    if (!summary || stepId === adoptedStepId) return;
+    if (!summary) return;
+    const hasAverage = summary.shotString && store.getShotSummary(summary.shotString.id).avgFps !== null;
+    // Choosing the recipe's own charge may supply its first measurement, but must not discard a velocity of any gun.
+    if (stepId === adoptedStepId && (!hasAverage || listVelocityProfiles(store, recipe.id).length > 0))
+      return showToast(`The recipe is already ${summary.chargeText}, and keeps its velocity.`);
     const adoption = commit(`Edit recipe: ${recipe.name}`, (transaction) =>
       adoptLadderCharge(transaction, store, recipe, summary.step),
     );

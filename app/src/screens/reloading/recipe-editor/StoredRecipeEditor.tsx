@@ -1,30 +1,19 @@
 import { useState, type ReactNode } from "react";
 import { RecordEditor } from "../../../components";
-import { showDialog, useAppNavigation, useCommit, useSession, useUnits } from "../../../hooks";
-import { clearRecipeVelocities, listVelocityProfiles } from "../../../services/reloading";
+import { useAppNavigation, useSession } from "../../../hooks";
 import { recipeForm } from "../forms/recipe-form";
+import { useVelocityReview } from "./useVelocityReview";
 
 type Props = { recipeId: string; focusedField?: string };
 
 export const StoredRecipeEditor = ({ recipeId, focusedField }: Props): ReactNode => {
   const { store } = useSession();
   const navigation = useAppNavigation();
-  const units = useUnits();
-  const commit = useCommit();
-  const [previousChargeGr] = useState(() => store.getRow("recipes", recipeId)?.chargeGr);
-
-  // A changed charge may be a new load or a corrected typing error, and only the user knows which.
-  const leaveEditor = async (): Promise<void> => {
+  const reviewVelocities = useVelocityReview();
+  const [original] = useState(() => store.getRow("recipes", recipeId));
+  const leaveEditor = (): void => {
     navigation.goBack();
-    const hasNewCharge = previousChargeGr != null && store.getRow("recipes", recipeId)?.chargeGr !== previousChargeGr;
-    if (!hasNewCharge || listVelocityProfiles(store, recipeId).length === 0) return;
-    const isConfirmed = await showDialog({
-      title: "Clear the old velocity?",
-      message: `Ballistics still uses the velocity that you measured or trued with ${units.formatQuantity("weight", previousChargeGr)}.`,
-      confirmLabel: "Clear",
-      cancelLabel: "Keep",
-    });
-    if (isConfirmed) commit("Clear velocities", (transaction) => clearRecipeVelocities(transaction, store, recipeId));
+    void reviewVelocities(recipeId, original);
   };
 
   return (
@@ -33,7 +22,7 @@ export const StoredRecipeEditor = ({ recipeId, focusedField }: Props): ReactNode
       rowId={recipeId}
       focusedField={focusedField}
       canDelete={false}
-      onSaved={() => void leaveEditor()}
+      onSaved={leaveEditor}
     />
   );
 };

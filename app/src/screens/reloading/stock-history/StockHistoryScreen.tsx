@@ -18,6 +18,7 @@ export const StockHistoryScreen = ({ route }: ScreenProps<"StockHistory">): Reac
         ListHeaderComponent={
           <RecordHeading title={item.name} subtitle={formatStockLevel(item, ledger?.quantity, units)} />
         }
+        ListHeaderComponentStyle={{ paddingBottom: 12 }}
         ListEmptyComponent={<EmptyMessage title="No history" message="Count it or add a purchase to start." />}
         contentContainerStyle={{ padding: 16 }}
       />

@@ -1,7 +1,7 @@
 import { formatDate } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { DangerZone, MissingRecordScreen, RecordHeading, Screen, StoredPhoto } from "../../../components";
+import { MissingRecordScreen, RecordHeading, RowDangerZone, Screen, StoredPhoto } from "../../../components";
 import { useRow, type ScreenProps } from "../../../hooks";
 
 export const GunPhotoScreen = ({ route, navigation }: ScreenProps<"GunPhoto">): ReactNode => {
@@ -14,12 +14,7 @@ export const GunPhotoScreen = ({ route, navigation }: ScreenProps<"GunPhoto">): 
       <View className="-mx-4" style={{ aspectRatio: photo.widthPx / photo.heightPx }}>
         <StoredPhoto fileRef={photo.fileRef} label={`Photo of ${gun.name}`} contentFit="contain" />
       </View>
-      <DangerZone
-        noun="photo"
-        recordName="this photo"
-        deleteRecord={(transaction) => transaction.deleteRow("gunPhotos", photo)}
-        onDeleted={navigation.goBack}
-      />
+      <RowDangerZone table="gunPhotos" row={photo} noun="photo" onDeleted={navigation.goBack} />
     </Screen>
   );
 };
