@@ -5,6 +5,7 @@ import ts from "typescript";
 import { FONT_FAMILY, GLYPH_WIDTH_RATIO } from "../../app/src/theme/theme";
 import { expect, getButton, test } from "../support";
 import {
+  createSettingsStateSteps,
   EMPTY_TOUR,
   listAxeViolations,
   listStepNames,
@@ -42,6 +43,12 @@ for (const [variantName, variant] of Object.entries(TOUR_VARIANTS)) {
         expect(await runTour(page, steps, inspectScreen)).toEqual([]);
       });
     }
+
+    test("archive, sync notice and lock", async ({ page, server, account }) => {
+      await seedTourLogbook(server, account, variant.hasLongNames);
+      await startTour(page, account, variant);
+      expect(await runTour(page, createSettingsStateSteps(account), inspectScreen)).toEqual([]);
+    });
 
     test("empty logbook", async ({ page, account }) => {
       await startTour(page, account, variant);

@@ -1,4 +1,5 @@
 export * from "./screen-checks";
+export * from "./state-steps";
 export * from "./tour-logbook";
 export * from "./tour-runner";
 export * from "./tour-steps";

@@ -1,5 +1,6 @@
 import { GEAR_STEPS, RELOADING_STEPS } from "./equipment-steps";
 import { BALLISTICS_STEPS, RECORDING_STEPS, TRIP_STEPS } from "./range-steps";
+import { BALLISTICS_STATE_STEPS, RELOADING_STATE_STEPS } from "./state-steps";
 import { createSubTabSteps, type TourStep } from "./tour-runner";
 
 const createTabStep = (tab: string, children: TourStep[]): TourStep => ({
@@ -21,6 +22,7 @@ const SETTINGS_STEPS: TourStep[] = [
   { name: "ChangePassword", title: "Password", open: ["Change password"] },
   { name: "DeleteAccount", title: "Delete account", open: ["Delete account"] },
   { name: "Connect", title: "Cloverleaf", open: ["Sign out"], close: [] },
+  { name: "Connect error", open: [/^Signed-out accounts/, "Sign in"] },
 ];
 
 /** Every route, tab and main modal, on the logbook of `seedTourLogbook`. Each section starts on any home tab. */
@@ -31,6 +33,10 @@ export const TOUR_SECTIONS: Record<string, TourStep[]> = {
   reloading: [createTabStep("Reloading", RELOADING_STEPS)],
   gear: [createTabStep("Gear", GEAR_STEPS)],
   settings: [createTabStep("Settings", SETTINGS_STEPS)],
+  "errors and extremes": [
+    createTabStep("Ballistics", BALLISTICS_STATE_STEPS),
+    createTabStep("Reloading", RELOADING_STATE_STEPS),
+  ],
 };
 
 /** The tabs of an empty logbook, and then the screens of its first gun and trip. */

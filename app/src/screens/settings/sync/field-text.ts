@@ -45,6 +45,22 @@ const QUANTITIES_BY_SUFFIX: Record<string, Quantity> = {
   In: "fineLength",
   Gr: "weight",
 };
+/** The labels of the forms, where a field's name does not produce them. */
+const FIELD_LABELS: Record<string, string> = {
+  barrelLifeRoundCount: "expected barrel life",
+  bcModel: "drag model",
+  body: "text",
+  bulletGr: "bullet weight",
+  cleaningIntervalRoundCount: "clean every",
+  coalIn: "overall length",
+  initialRoundCount: "rounds outside trips",
+  isClosed: "closed",
+  isExcluded: "excluded",
+  lat: "latitude",
+  lon: "longitude",
+  twistDir: "twist direction",
+  twistInPerTurn: "twist",
+};
 const SUFFIX_PATTERN = /(Fps|Yd|In|Gr|Id|At)$/;
 
 export const getRowName = (fields: Fields, logbook: LogbookReader, units: UnitFormatter): string | undefined => {
@@ -60,7 +76,8 @@ export const formatField = (field: string, value: unknown, logbook: LogbookReade
   const suffix = SUFFIX_PATTERN.exec(field)?.[0] ?? "";
   const quantity = QUANTITIES_BY_SUFFIX[suffix];
   if (value == null) return MISSING_VALUE_TEXT;
-  if (field === "weather") return formatWeather(value as Weather, units) || MISSING_VALUE_TEXT;
+  if (field === "weather" || field === "zeroWeather")
+    return formatWeather(value as Weather, units) || MISSING_VALUE_TEXT;
   if (typeof value === "object") return "set";
   if (typeof value === "boolean") return value ? "yes" : "no";
   if (typeof value === "number") {
@@ -74,4 +91,4 @@ export const formatField = (field: string, value: unknown, logbook: LogbookReade
 };
 
 export const formatFieldLabel = (field: string): string =>
-  field.replace(SUFFIX_PATTERN, "").replace(/[A-Z]/g, " $&").toLowerCase();
+  FIELD_LABELS[field] ?? field.replace(SUFFIX_PATTERN, "").replace(/[A-Z]/g, " $&").toLowerCase();

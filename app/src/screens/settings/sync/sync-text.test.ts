@@ -38,3 +38,23 @@ test("a string whose trip was deleted is named by its time", () => {
     "String: 1 Jun 2026 09:30",
   );
 });
+
+test("a conflict uses the forms' labels, and shows a difference in the zero weather", () => {
+  const store = createTestStore();
+  const { recipe, profile } = store.commit("Test", (transaction) => ({
+    recipe: transaction.insertRow("recipes", { name: "Match", coalIn: 2.8 }),
+    profile: transaction.insertRow("loadProfiles", {
+      gunId: transaction.insertRow("guns", { name: "Tikka", type: "rifle" }).id,
+      ammoId: transaction.insertRow("ammo", { name: "Match", type: "rifle" }).id,
+      zeroWeather: { tempF: 32 },
+    }),
+  })).result;
+  const listDifferences = (table, payload) =>
+    describeNotice(createNotice("conflict", table, payload), store, units).differences;
+  expect(listDifferences("recipes", { ...recipe, coalIn: 3 })).toEqual([
+    { label: "overall length", currentText: "71.12 mm", otherText: "76.20 mm" },
+  ]);
+  expect(listDifferences("loadProfiles", { ...profile, zeroWeather: { tempF: 50 } })).toEqual([
+    { label: "zero weather", currentText: "0 °C", otherText: "10 °C" },
+  ]);
+});

@@ -10,6 +10,8 @@ export const useSyncAlerts = (): void => {
     () =>
       syncEngine.status.subscribe(({ notices }, previous) => {
         if (notices.length <= previous.notices.length) return;
+        // On the Sync screen the toast would cover the buttons of the notice.
+        if (navigation.getState().routes.at(-1)?.name === "Sync") return;
         const message =
           notices[0]?.kind === "rejected"
             ? "The server refused a change."
