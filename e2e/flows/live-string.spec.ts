@@ -16,6 +16,7 @@ import {
   startTripAndString,
   test,
 } from "../support";
+import { listAxeViolations } from "../support/tour";
 
 test.use({ viewport: { width: 360, height: 640 } });
 
@@ -26,6 +27,13 @@ const expectTab = (page: Page, name: string) => expect(page.getByRole("tab", { n
 const getCanvas = (page: Page) => page.getByRole("img", { name: /^(Target with|Camera picture)/ });
 const expectHitCount = (page: Page, hitCount: number) =>
   expect(getCanvas(page)).toHaveAccessibleName(new RegExp(`^Target with ${hitCount} hit`));
+
+const measureLabelGapPx = async (page: Page) => {
+  const [first, second] = await Promise.all(
+    ["1", "2"].map((label) => page.getByTestId("target-canvas").getByText(label).boundingBox()),
+  );
+  return Math.hypot(first.x - second.x, first.y - second.y);
+};
 
 const pairDevice = async (page: Page, scanLabel: string, deviceName: RegExp) => {
   await selectTab(page, "Settings");
@@ -144,6 +152,8 @@ test("five shots pair with five hits from the HTTP camera across a dropped link"
   await pressButton(page, "Save camera");
 
   await fillFields(page, { "Mark distance": "10", "Bullet diameter": ".308" });
+  await pressButton(page, "Next");
+  await expect(getText(page, "First drag the two marks.")).toBeVisible();
   await touchCanvas(page, 4 / 3, { x: 0.3, y: 0.5 }, { x: 150 / 800, y: 0.5 });
   await touchCanvas(page, 4 / 3, { x: 0.7, y: 0.5 }, { x: 650 / 800, y: 0.5 });
   await pressButton(page, "Next");
@@ -155,8 +165,14 @@ test("five shots pair with five hits from the HTTP camera across a dropped link"
     await expectHitCount(page, index + 1);
   }
 
+  // The banner resizes the canvas, which must keep the user's zoom.
+  const fittedGapPx = await measureLabelGapPx(page);
+  for (let count = 0; count < 2; count++) await pressButton(page, "Zoom in");
   camera.setLinkUp(false);
   await expect(page.getByRole("alert")).toContainText("Camera link lost");
+  expect(await listAxeViolations(page)).toEqual([]);
+  expect(await measureLabelGapPx(page)).toBeGreaterThan(1.5 * fittedGapPx);
+  for (let count = 0; count < 2; count++) await pressButton(page, "Zoom out");
   await fireAtTarget(2690);
   await touchCanvas(page, 4 / 3, { x: 0.6, y: 0.4 });
   await expectHitCount(page, 3);
@@ -172,6 +188,8 @@ test("five shots pair with five hits from the HTTP camera across a dropped link"
   await expectTab(page, "Target, Camera: watching");
   await pressButton(page, /^Shot 5, 2695 fps, chrono, .* low.*check pairing$/);
   await pressButton(page, "Change pairing");
+  await expect(getButton(page.getByRole("dialog"), /^Shot 4/)).toBeVisible();
+  expect(await listAxeViolations(page)).toEqual([]);
   await pressButton(page.getByRole("dialog"), /^Shot 4/);
   await pressButton(page, "End string");
   await expectValue(page, "Rounds", "5");
@@ -230,6 +248,13 @@ test("a Kestrel fills the weather, and without Bluetooth permission shots are ty
   }
   await pressButton(page, "Add shot");
   await expect(getButton(page, "Shot 2, 2720 fps, manual, 1.00 in low, 2.00 in right")).toBeVisible();
+
+  await pressButton(page, /^Shot 1, 2700 fps/);
+  await expect(getButton(page, "Delete shot")).toBeInViewport({ ratio: 1 });
+  await pressButton(page, "Edit velocity");
+  await fillFields(page, { "Shot velocity": "2710" });
+  await pressButton(page, "Save shot");
+  await expect(getButton(page, "Shot 1, 2710 fps, manual, 1.00 in low, 1.00 in left")).toBeVisible();
   await expectValue(page, "Rounds", "2");
 });
 

@@ -3,6 +3,11 @@ import { createSubTabSteps, type TourStep } from "./tour-runner";
 const LIVE_STRING_STEPS: TourStep[] = [
   { name: "StringEditor", title: "Edit string", open: ["Edit string", "More"] },
   {
+    name: "LiveString expanded shot",
+    open: ["Shot without reading", /^Shot 4/],
+    children: [{ name: "Velocity editor", title: "Shot 4", open: ["Edit velocity"] }],
+  },
+  {
     name: "LiveString target",
     open: [{ tab: /^Target/ }],
     children: [

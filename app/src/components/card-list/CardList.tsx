@@ -65,7 +65,6 @@ const CardResults = <Item extends { id: string }>({
       data={matches}
       keyExtractor={(item) => item.id}
       renderItem={renderCard}
-
       ListHeaderComponent={header}
       ListFooterComponent={KeyboardSpacer}
       contentContainerStyle={{ paddingBottom: 12 }}
@@ -101,7 +100,7 @@ export const CardList = <Item extends { id: string }>(props: Props<Item>): React
   return (
     <View className="flex-1">
       {isSearchable && (
-        <View className="px-4 pt-1">
+        <View className="px-4 py-1">
           <SearchInput
             label={searchLabel}
             onSearch={setQuery}

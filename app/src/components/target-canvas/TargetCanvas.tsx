@@ -1,9 +1,8 @@
 import type { ImagePoint } from "@cloverleaf/core/schema";
 import { Canvas, Group, Picture, Points } from "@shopify/react-native-skia";
-import { useEffect, useMemo, useState, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import { useSharedValue } from "react-native-reanimated";
 import { useTheme } from "../../theme";
 import { IconButton } from "../button/IconButton";
 import { ScanlineSuppressor } from "../scanlines/Scanlines";
@@ -14,8 +13,9 @@ import { Magnifier } from "./Magnifier";
 import { MarkerLabel } from "./MarkerLabel";
 import { OutlinedStroke } from "./OutlinedStroke";
 import { useCanvasGestures, type CanvasHandlers } from "./useCanvasGestures";
+import { useFittedViewport } from "./useFittedViewport";
 import { usePhotoPicture } from "./usePhotoPicture";
-import { clampViewport, computeLayout, fitViewport, FULL_VIEWPORT } from "./viewport";
+import { clampViewport, computeLayout } from "./viewport";
 
 const ZOOM_STEP = 2;
 const UNMEASURED_SIZE = { width: 1, height: 1 };
@@ -25,7 +25,7 @@ type Props = CanvasHandlers & {
   background: CanvasBackground;
   markers: readonly CanvasMarker[];
   lines?: readonly CanvasLine[];
-  /** The view zooms to these points whenever their bounds change. None shows the whole background. */
+  /** The view zooms to these points whenever they change. None shows the whole background. */
   focusPoints?: readonly ImagePoint[];
   /** A change returns the view to `focusPoints`, undoing the user's zoom. */
   focusKey?: string;
@@ -46,14 +46,9 @@ export const TargetCanvas = ({
   const [viewSize, setViewSize] = useState(UNMEASURED_SIZE);
   const aspectRatio = background.kind === "photo" ? background.widthPx / background.heightPx : 1;
   const layout = useMemo(() => computeLayout(viewSize, aspectRatio), [viewSize, aspectRatio]);
-  const viewport = useSharedValue(FULL_VIEWPORT);
+  const isMeasured = viewSize !== UNMEASURED_SIZE;
+  const viewport = useFittedViewport(layout, isMeasured ? focusPoints : [], focusKey);
   const { gesture, draggedId, dragPoint, lassoPath } = useCanvasGestures(layout, viewport, markers, handlers);
-
-  const { x: focusX, y: focusY, zoom: focusZoom } = fitViewport(layout, focusPoints);
-  useEffect(
-    () => viewport.set({ x: focusX, y: focusY, zoom: focusZoom }),
-    [viewport, focusX, focusY, focusZoom, focusKey],
-  );
 
   /** Centres on the selected hole, because a gloved hand pans with difficulty. */
   const multiplyZoom = (factor: number): void => {
@@ -61,7 +56,6 @@ export const TargetCanvas = ({
     viewport.set(clampViewport({ x, y, zoom: viewport.get().zoom * factor }));
   };
 
-  const isMeasured = viewSize !== UNMEASURED_SIZE;
   const scene = { layout, viewport, markers, lines, draggedId, dragPoint };
   const backgroundLayer =
     background.kind === "grid" ? (

@@ -23,7 +23,7 @@ export const ToastBar = (): ReactNode => {
   return (
     <View
       role="status"
-      className="mx-4 mb-2 flex-row items-center gap-1 border-2 border-foreground bg-surface py-1 pl-3"
+      className="mx-4 mb-2 mt-1 flex-row items-center gap-1 border-2 border-foreground bg-surface py-1 pl-3"
     >
       <AppText numberOfLines={4} className="flex-1">
         {toast.message}

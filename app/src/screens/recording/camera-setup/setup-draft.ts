@@ -8,6 +8,8 @@ import { getPhotoBulletDiameterIn } from "../../../services/targets";
 /** Smaller holes are indistinguishable from JPEG noise. */
 const MIN_HOLE_DIAMETER_PX = 3;
 const MIN_REGION_SIDE_HOLE_COUNT = 4;
+const DEFAULT_SCALE_START: ImagePoint = { x: 0.3, y: 0.5 };
+const DEFAULT_SCALE_END: ImagePoint = { x: 0.7, y: 0.5 };
 const DEFAULT_REGION: FrameRegion = { x: 0.03, y: 0.03, width: 0.94, height: 0.94 };
 
 export const SETUP_STEPS = ["Scale", "Aim", "Region"] as const;
@@ -30,8 +32,8 @@ export const createSetupDraft = (
   const [topLeft, bottomRight] = listRegionCorners((photo && previousSheet?.region) ?? DEFAULT_REGION);
   return {
     isInherited: photo?.scale != null,
-    scaleStart: photo?.scale?.start ?? { x: 0.3, y: 0.5 },
-    scaleEnd: photo?.scale?.end ?? { x: 0.7, y: 0.5 },
+    scaleStart: photo?.scale?.start ?? DEFAULT_SCALE_START,
+    scaleEnd: photo?.scale?.end ?? DEFAULT_SCALE_END,
     lengthIn: photo?.scale?.lengthIn ?? null,
     aimPoint: (photo && getAimPoint(logbook, photo.id, stringId)) ?? { x: 0.5, y: 0.5 },
     // The zoom buttons cover the bottom right corner.
@@ -42,13 +44,15 @@ export const createSetupDraft = (
   };
 };
 
-export type SetupProblem = { step: SetupStep; message: string };
+type SetupProblem = { step: SetupStep; message: string };
 
 export const validateSetup = (
   draft: SetupDraft,
   frame: Pick<CameraFrame, "width" | "height">,
 ): { setup: SheetSetup } | SetupProblem => {
   const { lengthIn, bulletDiameterIn, aimPoint, regionStart, regionEnd } = draft;
+  if (draft.scaleStart === DEFAULT_SCALE_START && draft.scaleEnd === DEFAULT_SCALE_END)
+    return { step: "Scale", message: "First drag the two marks." };
   if (lengthIn === null) return { step: "Scale", message: "Enter the distance between the marks." };
   if (bulletDiameterIn === null) return { step: "Scale", message: "Enter the bullet diameter." };
   const scale = { start: draft.scaleStart, end: draft.scaleEnd, lengthIn };

@@ -1,4 +1,3 @@
-import { joinMetadata } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { AppText, CardList, Screen, ScreenModal, type CardContent } from "../../../components";
 import { useChildRows, useCommit, useSession, useUnits } from "../../../hooks";
@@ -18,8 +17,9 @@ export const PairingChooser = ({ shotString, hit, onClose }: Props): ReactNode =
   const describeShot = (shot: Shot): CardContent => {
     const pairedHit = hitsByShotId.get(shot.id);
     return {
-      title: joinMetadata([`Shot ${shots.indexOf(shot) + 1}`, formatShotVelocity(shot, units)]),
+      title: `Shot ${shots.indexOf(shot) + 1}`,
       metadata: [pairedHit ? formatHitOffset(store, pairedHit, units) : "No hit yet"],
+      quantity: formatShotVelocity(shot, units),
       tag: shot.id === hit.shotId ? "Paired now" : undefined,
     };
   };

@@ -8,7 +8,7 @@ import { GLYPH_WIDTH_RATIO } from "../../../theme";
 const WINDOW_HEIGHT_FRACTION = 0.21;
 /** "1234.5" and a margin. */
 const MAX_CHARACTER_COUNT = 6.5;
-/** Digits have no descenders, so the line can be lower than the font size. */
+/** Digits have no descenders, so the line can be lower than the font size. A decimal comma has one. */
 const DIGIT_OVERLAP_FRACTION = 0.12;
 
 type Props = { stringId: string };
@@ -24,6 +24,7 @@ export const LastVelocity = ({ stringId }: Props): ReactNode => {
   const fontSize = Math.floor(
     Math.min(height * WINDOW_HEIGHT_FRACTION, width / (MAX_CHARACTER_COUNT * GLYPH_WIDTH_RATIO)),
   );
+  const margin = -fontSize * DIGIT_OVERLAP_FRACTION;
   const deviationFps = velocityFps === null || avgFps === null || sdFps === null ? null : velocityFps - avgFps;
   const caption = joinMetadata([
     `Shot ${shots.length}`,
@@ -36,7 +37,12 @@ export const LastVelocity = ({ stringId }: Props): ReactNode => {
     <View accessible role="group" aria-label={`Last velocity: ${valueText}`} className="items-center">
       <AppText
         allowFontScaling={false}
-        style={{ fontSize, lineHeight: fontSize, marginVertical: -fontSize * DIGIT_OVERLAP_FRACTION }}
+        style={{
+          fontSize,
+          lineHeight: fontSize,
+          marginTop: margin,
+          marginBottom: valueText.includes(",") ? 0 : margin,
+        }}
       >
         {valueText}
       </AppText>

@@ -1,11 +1,13 @@
 import { findOutlierIndexes } from "@cloverleaf/core/statistics";
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from "react";
-import { AppText, VirtualList } from "../../../components";
+import type { FlashListRef } from "@shopify/flash-list";
+import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { AppText, ScreenModal, VirtualList } from "../../../components";
 import { useChildRows } from "../../../hooks";
 import type { Shot, ShotString } from "../../../services/recording";
 import { PairingChooser } from "../../recording/live-target/PairingChooser";
 import { useHitsByShotId } from "../../recording/useHitsByShotId";
 import { ShotRow } from "./ShotRow";
+import { VelocityEditor } from "./VelocityEditor";
 
 const findOutlierIds = (shots: readonly Shot[]): Set<string> => {
   const measuredShots = shots.filter(({ velocityFps, isExcluded }) => velocityFps !== null && !isExcluded);
@@ -28,9 +30,23 @@ export const ShotList = ({ shotString, header, footer }: Props): ReactNode => {
     (shotId: string) => setExpandedShotId((current) => (current === shotId ? null : shotId)),
     [],
   );
+  const [editedShotId, setEditedShotId] = useState<string | null>(null);
+  const editedShot = editedShotId === null ? undefined : shots.find(({ id }) => id === editedShotId);
+  const closeEditor = (): void => setEditedShotId(null);
+
+  const listRef = useRef<FlashListRef<Shot>>(null);
+  const scrollRowIntoView = (index: number, heightPx: number): void => {
+    const list = listRef.current;
+    const rowLayout = list?.getLayout(index);
+    if (!list || !rowLayout) return;
+    const offset = list.getFirstItemOffset() + rowLayout.y + Math.min(heightPx - list.getWindowSize().height, 0);
+    if (offset > list.getAbsoluteLastScrollOffset()) list.scrollToOffset({ offset, animated: true });
+  };
+
   return (
     <>
       <VirtualList
+        ref={listRef}
         data={newestFirst}
         keyExtractor={(shot) => shot.id}
         renderItem={({ item, index }) => (
@@ -41,6 +57,8 @@ export const ShotList = ({ shotString, header, footer }: Props): ReactNode => {
             isOutlier={outlierIds.has(item.id)}
             isExpanded={item.id === expandedShotId}
             onToggle={toggleShot}
+            onExpandedLayout={item.id === expandedShotId ? (heightPx) => scrollRowIntoView(index, heightPx) : undefined}
+            onEditVelocity={setEditedShotId}
             onChangePairing={setPairingShotId}
           />
         )}
@@ -53,6 +71,11 @@ export const ShotList = ({ shotString, header, footer }: Props): ReactNode => {
         }
       />
       {pairingHit && <PairingChooser shotString={shotString} hit={pairingHit} onClose={() => setPairingShotId(null)} />}
+      {editedShot && (
+        <ScreenModal label="Edit velocity" onClose={closeEditor}>
+          <VelocityEditor shot={editedShot} shotNumber={shots.indexOf(editedShot) + 1} onClose={closeEditor} />
+        </ScreenModal>
+      )}
     </>
   );
 };

@@ -13,11 +13,14 @@ type Props = {
   isOutlier: boolean;
   isExpanded: boolean;
   onToggle(shotId: string): void;
+  /** Receives the height of the expanded row. */
+  onExpandedLayout?(heightPx: number): void;
+  onEditVelocity(shotId: string): void;
   onChangePairing(shotId: string): void;
 };
 
 export const ShotRow = memo((props: Props): ReactNode => {
-  const { shot, hit, shotNumber, isOutlier, isExpanded, onToggle, onChangePairing } = props;
+  const { shot, hit, shotNumber, isOutlier, isExpanded, onToggle, onEditVelocity, onChangePairing } = props;
   const { store } = useSession();
   const units = useUnits();
   const commit = useCommit();
@@ -72,12 +75,18 @@ export const ShotRow = memo((props: Props): ReactNode => {
         </Pressable>
       </SwipeToDelete>
       {isExpanded && (
-        <View className="px-4 pb-2">
+        <View
+          className="px-4 pb-2 pt-1"
+          onLayout={({ nativeEvent: { layout } }) => props.onExpandedLayout?.(layout.y + layout.height)}
+        >
           <ButtonRow>
+            {(shot.source === "manual" || shot.velocityFps === null) && (
+              <Button label="Edit" accessibleName="Edit velocity" onPress={() => onEditVelocity(shot.id)} />
+            )}
             {shot.velocityFps !== null && (
               <Button label={shot.isExcluded ? "Include in stats" : "Exclude from stats"} onPress={toggleExclusion} />
             )}
-            {hit && <Button label="Change pairing" onPress={() => onChangePairing(shot.id)} />}
+            {hit && <Button label="Pairing" accessibleName="Change pairing" onPress={() => onChangePairing(shot.id)} />}
             <Button variant="destructive" label="Delete shot" onPress={deleteShot} />
           </ButtonRow>
         </View>
