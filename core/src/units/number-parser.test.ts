@@ -47,7 +47,7 @@ describe("parseNumber", () => {
 
   test("states the limits in the displayed unit", () => {
     expect(parseNumber("5000", { ...VELOCITY, unit: UNITS.velocity["m/s"] }).message).toBe(
-      "Enter a value from 9.144 to 3048 m/s.",
+      "Enter a value from 9.15 to 3048 m/s.",
     );
   });
 

@@ -35,7 +35,8 @@ export const listNumberReadings = (text: string): number[] => {
 const describeRange = (minimum: number, maximum: number, unit: Unit): string => {
   const formatLimit = (limit: number, round: (value: number) => number): number => {
     const displayedLimit = convertToUnit(limit, unit);
-    const scale = Math.abs(displayedLimit) < 10 ? 1000 : 1;
+    // "9.144" would read as 9144 where the comma is the decimal separator.
+    const scale = Math.abs(displayedLimit) < 1 ? 1000 : Math.abs(displayedLimit) < 10 ? 100 : 1;
     return round(Number((displayedLimit * scale).toFixed(6))) / scale;
   };
   return `Enter a value from ${formatLimit(minimum, Math.ceil)} to ${`${formatLimit(maximum, Math.floor)} ${unit.symbol}`.trim()}.`;
