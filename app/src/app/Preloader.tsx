@@ -11,6 +11,7 @@ import { useSession } from "../hooks";
 import { gunForm } from "../screens/gear/forms";
 import { resolveSetup } from "../services/ballistics";
 import { fillCostCaches } from "../services/inventory";
+import { ALL_TIME, getShootingTotals } from "../services/shooting-totals";
 import type { LogbookStore } from "../services/store";
 import { TAB_SCREENS } from "./HomeTabs";
 import { STACK_SCREENS } from "./routes";
@@ -37,6 +38,8 @@ function* fillCaches(store: LogbookStore): SlicedTask<void> {
   for (const getModule of MODULE_GETTERS) yield void getModule();
   for (const { id } of store.listRows("shotStrings")) yield void store.getShotSummary(id);
   yield* fillCostCaches(store);
+  yield;
+  getShootingTotals(store, ALL_TIME);
 }
 
 /** Reads the logbook and the screens' code in short steps after launch and after a long pull, so that no tap waits. */

@@ -1,13 +1,12 @@
 import {
   ALL_TIME,
-  computeShootingTotals,
   describeCostCoverage,
   getAverageRoundCost,
   getMonthIndex,
+  getShootingTotals,
   getTotalCost,
   listReportPeriods,
 } from ".";
-import { getStringCosts } from "../inventory";
 import { createGunLogbook } from "../upkeep/test-support/gun-logbook";
 
 test("a cost says which rounds it omits", () => {
@@ -26,11 +25,7 @@ test("a cost says which rounds it omits", () => {
   ]);
   addTrip({ date: "2026-03-01" }, []);
 
-  const { overall, tripCount, byMonthIndex, byGunId, byAmmoId } = computeShootingTotals(
-    store,
-    ALL_TIME,
-    getStringCosts(store),
-  );
+  const { overall, tripCount, byMonthIndex, byGunId, byAmmoId } = getShootingTotals(store, ALL_TIME);
   expect(tripCount).toBe(2);
   expect(getTotalCost(overall)).toEqual({ amount: 25, isPartial: true });
   expect(getAverageRoundCost(overall)).toEqual({ amount: 1.25, isPartial: true });
@@ -38,6 +33,9 @@ test("a cost says which rounds it omits", () => {
   expect(getTotalCost(byMonthIndex.get(getMonthIndex("2026-01")))).toEqual({ amount: 20, isPartial: false });
   expect(getTotalCost(byGunId.get(null))).toBeNull();
   expect(describeCostCoverage(byAmmoId.get(ammo.id))).toBe("");
+
+  addTrip({ date: "2026-04-01" }, [{ unmeasuredRoundCount: 5 }]);
+  expect(getShootingTotals(store, ALL_TIME).overall).toMatchObject({ roundCount: 55, amount: 35 });
 });
 
 test("periods hold whole calendar months", () => {
@@ -47,7 +45,7 @@ test("periods hold whole calendar months", () => {
   );
   const roundCounts = listReportPeriods(store, "2026-02-15").map((period) => [
     period.title,
-    computeShootingTotals(store, period, null).overall.roundCount,
+    getShootingTotals(store, period).overall.roundCount,
   ]);
   expect(Object.fromEntries(roundCounts)).toEqual({
     "All time": 11111,

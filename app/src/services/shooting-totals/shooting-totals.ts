@@ -1,8 +1,9 @@
 import { formatCount } from "@cloverleaf/core/units";
-import type { Cost } from "../inventory";
+import { getStringCosts, type Cost } from "../inventory";
 import { listCountedStrings } from "../round-counts";
 import type { LogbookReader } from "../store";
 import { getOrInsert } from "../store/maps";
+import { createIdentityCache } from "../store/memoize-query";
 import { getMonthIndex, type ReportPeriod } from "./periods";
 
 /** `partlyPricedRoundCount` counts handloads with a component of unknown price. */
@@ -32,10 +33,10 @@ const addRounds = (total: RoundTotal, roundCount: number, cost: Cost | undefined
 };
 
 /** Sums the counted strings whose trips are dated within `period`. `costs` is keyed by string id. */
-export const computeShootingTotals = (
+const computeShootingTotals = (
   logbook: LogbookReader,
   period: ReportPeriod,
-  costs: ReadonlyMap<string, Cost> | null,
+  costs: ReadonlyMap<string, Cost>,
 ): ShootingTotals => {
   const monthIndexes = new Map<string, number>();
   for (const { id, date } of logbook.listRows("trips")) {
@@ -52,7 +53,7 @@ export const computeShootingTotals = (
   listCountedStrings(logbook).forEach(({ shotString, roundCount }) => {
     const monthIndex = monthIndexes.get(shotString.tripId);
     if (monthIndex === undefined) return;
-    const cost = costs?.get(shotString.id);
+    const cost = costs.get(shotString.id);
     tripIds.add(shotString.tripId);
     addRounds(totals.overall, roundCount, cost);
     addRounds(getOrInsert(totals.byMonthIndex, monthIndex, createTotal), roundCount, cost);
@@ -60,6 +61,15 @@ export const computeShootingTotals = (
     addRounds(getOrInsert(totals.byAmmoId, shotString.ammoId ?? null, createTotal), roundCount, cost);
   });
   return { ...totals, tripCount: tripIds.size };
+};
+
+const getCachedTotals = createIdentityCache<ShootingTotals>();
+
+/** Returns the totals of `period` with their costs, and keeps them until the period or the logbook changes. */
+export const getShootingTotals = (logbook: LogbookReader, period: ReportPeriod): ShootingTotals => {
+  const costs = getStringCosts(logbook);
+  const inputs = [period, costs, logbook.listRows("trips"), listCountedStrings(logbook)];
+  return getCachedTotals(logbook, inputs, () => computeShootingTotals(logbook, period, costs));
 };
 
 /** Returns null when no round has a price, and a partial cost when some lack one. */

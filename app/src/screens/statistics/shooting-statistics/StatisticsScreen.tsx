@@ -12,12 +12,11 @@ import {
   ValueRow,
 } from "../../../components";
 import { useLogbookQuery, type ScreenProps } from "../../../hooks";
-import { getStringCosts } from "../../../services/inventory";
 import {
   ALL_TIME,
-  computeShootingTotals,
   describeCostCoverage,
   getAverageRoundCost,
+  getShootingTotals,
   getTotalCost,
   listReportPeriods,
 } from "../../../services/shooting-totals";
@@ -35,10 +34,7 @@ export const StatisticsScreen = ({ navigation }: ScreenProps<"Statistics">): Rea
   const [period, setPeriod] = useState(ALL_TIME);
   const [metric, setMetric] = useState<Metric>("roundCount");
   const periods = useLogbookQuery((logbook) => listReportPeriods(logbook, getCalendarDate(new Date())), []);
-  const totals = useLogbookQuery(
-    (logbook) => computeShootingTotals(logbook, period, getStringCosts(logbook)),
-    [period],
-  );
+  const totals = useLogbookQuery((logbook) => getShootingTotals(logbook, period), [period]);
   const { overall } = totals;
   const cost = getTotalCost(overall);
   const costNote = cost
