@@ -164,10 +164,11 @@ test("a double tap does not press the next screen's button", async ({ page, acco
     ["New Trip", "Save trip"],
     ["Save trip", "Start string"],
     ["Start string", "End string"],
+    ["End string", "Done"],
   ]) {
     const { width } = await getButton(page, name).boundingBox();
     await getButton(page, name).dblclick({ position: { x: width - 20, y: 20 }, delay: 20 });
     await getButton(page, nextName).hover();
   }
-  await expect(page.getByRole("heading", { level: 1, name: "Live string" })).toBeVisible();
+  await expect(page.getByRole("heading", { level: 1, name: "String", exact: true })).toBeVisible();
 });

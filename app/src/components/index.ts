@@ -42,6 +42,7 @@ export * from "./record-picker/RecordField";
 export * from "./record-picker/RecordPicker";
 export * from "./scanlines/Scanlines";
 export * from "./screen-modal/ScreenModal";
+export * from "./screen/DoubleTapGuard";
 export * from "./screen/MissingRecordScreen";
 export * from "./screen/Screen";
 export * from "./screen/useMeasuredWidth";

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 
-/** Covers its parent briefly when the screen gains focus, so that a double tap on the previous screen presses nothing. */
+/** Covers its parent briefly on mount and on focus, so that a double tap does not press the button that appears. */
 export const DoubleTapGuard = (): ReactNode => {
   const isFocused = useIsFocused();
   const [hasExpired, setHasExpired] = useState(false);

@@ -2,7 +2,15 @@ import { formatCount, formatDateTime } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { AppText, Button, ButtonRow, Checkbox, EmptyMessage, Screen, VirtualList } from "../../../components";
-import { useAccountValue, useChildRows, useCommit, useSession, useUnits, type ScreenProps } from "../../../hooks";
+import {
+  showToast,
+  useAccountValue,
+  useChildRows,
+  useCommit,
+  useSession,
+  useUnits,
+  type ScreenProps,
+} from "../../../hooks";
 import { getStockWarnings } from "../../../services/inventory";
 import { assignShots } from "../../../services/recording";
 import { ACTIVE_STRING_ID } from "../../../services/trips";
@@ -39,6 +47,7 @@ export const UnassignedShotsScreen = ({ navigation }: ScreenProps<"UnassignedSho
       },
     )?.result;
     if (!shotString) return;
+    if (stringId === null) showToast(`Assigned ${countText} to a new string`);
     const isEnded = shotString.state === "ended";
     if (isEnded) showStockWarnings(getStockWarnings(store, [shotString.id]), units);
     if (selectedShots.length < shots.length) return;

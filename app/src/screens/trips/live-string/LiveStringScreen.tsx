@@ -2,7 +2,7 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { MissingRecordScreen, Screen } from "../../../components";
+import { DoubleTapGuard, MissingRecordScreen, Screen } from "../../../components";
 import {
   useAccountValue,
   useCommit,
@@ -64,6 +64,7 @@ export const LiveStringScreen = ({ route }: ScreenProps<"LiveString">): ReactNod
         {...{ shotString, tab, watch, hasKeypad, hasDraft }}
         onToggleKeypad={isConnected && !hasDraft ? () => setIsKeypadRequested(!hasKeypad) : undefined}
       />
+      <DoubleTapGuard key={shotString.state} />
     </>
   );
 
