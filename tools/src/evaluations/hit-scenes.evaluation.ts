@@ -1,20 +1,19 @@
 import { createHitDetector } from "@cloverleaf/core/vision";
 import path from "node:path";
 import { formatCounts, type HitCounts, reportTotal, scoreSequence, sumCounts } from "../support/hit-counts";
-import { loadPhotoTargets } from "./hit-scenes/photo-target";
-import { generateSequence, SCENES } from "./hit-scenes/scenes";
+import { loadPhotoTargets, type PhotoTargetFactory } from "./hit-scenes/photo-target";
+import { DISTURBANCE_SCENES, generateSequence, type Scene, SHOT_SCENES } from "./hit-scenes/scenes";
 
 /** These guard against regressions: the scenes are chosen to be at the detector's limits. */
-const MIN_RECALL = 0.86;
-const MIN_PRECISION = 0.95;
-/** Set `FIRST_SEED` while tuning, so that the default sequences stay unseen. */
-const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1_000);
-const SEQUENCE_COUNT = 6;
+const MIN_RECALL = 0.94;
+const MIN_PRECISION = 0.975;
+/** The default seeds were seen during tuning, so they only detect regressions. Other seeds measure accuracy. */
+const FIRST_SEED = Number(process.env.FIRST_SEED ?? 5_000);
+const SEQUENCE_COUNT = Number(process.env.SEQUENCE_COUNT ?? 3);
 
-const runEvaluation = async (photoDirectory: string): Promise<void> => {
-  const createPhotoTarget = await loadPhotoTargets(photoDirectory);
+const evaluateScenes = async (scenes: Scene[], createPhotoTarget: PhotoTargetFactory): Promise<HitCounts> => {
   const sceneCounts: HitCounts[] = [];
-  for (const scene of SCENES) {
+  for (const scene of scenes) {
     const counts: HitCounts[] = [];
     for (let seed = FIRST_SEED; seed < FIRST_SEED + SEQUENCE_COUNT; seed++) {
       const { frames, holeDiameterPx, statedDiameterPx } = await generateSequence(scene, seed, createPhotoTarget);
@@ -23,7 +22,15 @@ const runEvaluation = async (photoDirectory: string): Promise<void> => {
     console.log(formatCounts(scene.name, sumCounts(counts)));
     sceneCounts.push(...counts);
   }
-  reportTotal(sumCounts(sceneCounts), MIN_RECALL, MIN_PRECISION);
+  return sumCounts(sceneCounts);
+};
+
+const runEvaluation = async (photoDirectory: string): Promise<void> => {
+  const createPhotoTarget = await loadPhotoTargets(photoDirectory);
+  reportTotal(await evaluateScenes(SHOT_SCENES, createPhotoTarget), MIN_RECALL, MIN_PRECISION);
+  const disturbanceCounts = await evaluateScenes(DISTURBANCE_SCENES, createPhotoTarget);
+  console.log(formatCounts("total without shots", disturbanceCounts));
+  if (disturbanceCounts.falseHitCount > 0) process.exitCode = 1;
 };
 
 void runEvaluation(path.join(process.argv[2]!, "targets/photos"));

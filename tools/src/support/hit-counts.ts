@@ -4,11 +4,11 @@ import { countMatches } from "./images";
 /** `newHoles` are positions before the camera's `shift`. */
 export type LabelledFrame = { image: RgbaImage; newHoles: PixelPoint[]; shift: PixelPoint };
 
-/** A hole that is reported on a later frame is late, and also counts as a miss and a false hit. */
-export type HitCounts = { holeCount: number; missCount: number; falseHitCount: number; lateCount: number };
+/** A late hit is a hole reported after its first frame, a miss is one never reported, and a false hit matches no hole. */
+export type HitCounts = Record<"frameCount" | "holeCount" | "missCount" | "lateCount" | "falseHitCount", number>;
 
 export const sumCounts = (counts: readonly HitCounts[]): HitCounts => {
-  const total = { holeCount: 0, missCount: 0, falseHitCount: 0, lateCount: 0 };
+  const total = { frameCount: 0, holeCount: 0, missCount: 0, lateCount: 0, falseHitCount: 0 };
   for (const entry of counts) for (const key of Object.keys(total) as (keyof HitCounts)[]) total[key] += entry[key];
   return total;
 };
@@ -18,30 +18,38 @@ export const scoreSequence = async (
   frames: readonly LabelledFrame[],
   holeDiameterPx: number,
 ): Promise<HitCounts> => {
-  const allHoles = frames.flatMap(({ newHoles }) => newHoles);
+  const allHoles: PixelPoint[] = [];
   const allHits: PixelPoint[] = [];
-  let matchCount = 0;
+  let [timelyCount, lateCount] = [0, 0];
   for (const { image, newHoles, shift } of frames) {
     const hits = (await detector.processFrame(image)).map(({ x, y }) => ({ x: x - shift.x, y: y - shift.y }));
-    matchCount += countMatches(hits, newHoles, holeDiameterPx);
+    const matchCount = countMatches(hits, newHoles, holeDiameterPx);
+    allHoles.push(...newHoles);
+    const earlierMatchCount = countMatches(allHits, allHoles, holeDiameterPx);
     allHits.push(...hits);
+    timelyCount += matchCount;
+    lateCount += Math.max(0, countMatches(allHits, allHoles, holeDiameterPx) - earlierMatchCount - matchCount);
   }
   return {
+    frameCount: frames.length,
     holeCount: allHoles.length,
-    missCount: allHoles.length - matchCount,
-    falseHitCount: allHits.length - matchCount,
-    lateCount: Math.max(0, countMatches(allHits, allHoles, holeDiameterPx) - matchCount),
+    missCount: allHoles.length - timelyCount - lateCount,
+    lateCount,
+    falseHitCount: allHits.length - timelyCount - lateCount,
   };
 };
 
-export const formatCounts = (label: string, { holeCount, missCount, falseHitCount, lateCount }: HitCounts): string =>
-  `  ${label.padEnd(26)}${holeCount} holes, ${missCount} missed, ${falseHitCount} false hits (${lateCount} of each late)`;
+export const formatCounts = (label: string, counts: HitCounts): string =>
+  `  ${label.padEnd(26)}${counts.frameCount} frames, ${counts.holeCount} holes, ${counts.missCount} missed, ` +
+  `${counts.lateCount} late, ${counts.falseHitCount} false hits`;
 
-/** Prints `total`, and sets a failing exit code when it is below `minRecall` or `minPrecision`. */
+/**
+ * Prints `total`, and sets a failing exit code when it is below `minRecall` or `minPrecision`. A late hit lowers both.
+ */
 export const reportTotal = (total: HitCounts, minRecall: number, minPrecision: number): void => {
-  const matchCount = total.holeCount - total.missCount;
-  const recall = matchCount / total.holeCount;
-  const precision = matchCount / (matchCount + total.falseHitCount);
+  const timelyCount = total.holeCount - total.missCount - total.lateCount;
+  const recall = timelyCount / total.holeCount;
+  const precision = timelyCount / (timelyCount + total.lateCount + total.falseHitCount);
   console.log(`${formatCounts("total", total)}; recall ${recall.toFixed(3)}, precision ${precision.toFixed(3)}`);
   if (!(recall >= minRecall && precision >= minPrecision)) process.exitCode = 1;
 };

@@ -17,13 +17,15 @@ export type Keyframe = Edge[][];
 export const NO_MOTION: Motion = { x: 0, y: 0, zoom: 0, rotation: 0 };
 
 const MAX_COARSEST_CELLS = 3_000;
-const BLOCK_COUNT = 300;
+const BLOCK_COUNT = 200;
 const MIN_EDGE_ENERGY = (10 * GRAY_LEVEL) ** 2;
 const MIN_EDGE_COUNT = 4;
 const SEARCH_RADIUS = 6;
-const CONFIDENT_SCORE = 0.7;
+const CONFIDENT_SCORE = 0.6;
 /** Keeps a parameter that the scene does not constrain, such as the rotation of concentric rings, at its last value. */
 const MIN_SCORE_GAIN = 0.004;
+/** A change of zoom or rotation must match this many more edges. */
+const MIN_ANGLE_EDGE_GAIN = 2;
 
 export const getDisplacement = (motion: Motion, point: PixelPoint, plane: Plane): PixelPoint => {
   const x = point.x - plane.width / 2;
@@ -37,7 +39,7 @@ export const buildPyramid = function* (plane: Plane): SlicedTask<Plane[]> {
 };
 
 const findStrongestEdge = ({ data, width, height }: Plane, left: number, top: number, blockSize: number): Edge => {
-  const step = blockSize > 8 ? 2 : 1;
+  const step = Math.ceil(blockSize / 7);
   const right = Math.min(left + blockSize, width - 1);
   const bottom = Math.min(top + blockSize, height - 1);
   let edge: Edge = { x: left, y: top, gradientX: 0, gradientY: 0, energy: 0 };
@@ -95,23 +97,27 @@ const scoreMotion = (edges: Edge[], plane: Plane, motion: Motion, cellSize: numb
 /** Coordinate ascent on each level of `pyramid`, coarsest first. */
 const refineMotion = function* (keyframe: Keyframe, pyramid: Plane[], motion: Motion): SlicedTask<Alignment> {
   let best = { motion, score: 0 };
+  let coarserScore = 0;
   for (let level = pyramid.length - 1; level >= 0; level--) {
     const [edges, plane, cellSize] = [keyframe[level]!, pyramid[level]!, 2 ** level];
     const angleStep = 2 / Math.max(plane.width, plane.height);
     const steps = { x: cellSize, y: cellSize, zoom: angleStep, rotation: angleStep };
+    coarserScore = best.score;
     best = scoreMotion(edges, plane, best.motion, cellSize);
     for (let start: Alignment | null = null; start !== best;) {
       start = best;
       for (const key of ["x", "y", "zoom", "rotation"] as const) {
+        const minGain = key === "x" || key === "y" ? MIN_SCORE_GAIN : MIN_ANGLE_EDGE_GAIN / edges.length;
         for (const step of [-steps[key], steps[key]]) {
           const next = scoreMotion(edges, plane, { ...start.motion, [key]: start.motion[key] + step }, cellSize);
-          if (next.score > Math.max(best.score, start.score + MIN_SCORE_GAIN)) best = next;
+          if (next.score > Math.max(best.score, start.score + minGain)) best = next;
         }
         yield;
       }
     }
   }
-  return best;
+  // Mirage moves thin lines off their cells on the finest level.
+  return { ...best, score: Math.max(best.score, (best.score + coarserScore) / 2) };
 };
 
 const searchTranslation = function* (keyframe: Keyframe, pyramid: Plane[]): SlicedTask<Motion> {

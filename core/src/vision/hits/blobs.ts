@@ -3,8 +3,8 @@ import type { PixelPoint } from "../image";
 import type { ChangeMap } from "./change-map";
 import type { Bounds } from "./plane";
 
-/** A connected set of changed cells. */
-export type Blob = Bounds & { cells: number[] };
+/** A set of changed cells. `excess` is how far they exceed their tolerances in total, in tolerances. */
+export type Blob = Bounds & { cells: number[]; excess: number };
 
 export const getCenter = ({ left, top, right, bottom }: Bounds): PixelPoint => ({
   x: (left + right - 1) / 2,
@@ -13,33 +13,55 @@ export const getCenter = ({ left, top, right, bottom }: Bounds): PixelPoint => (
 
 export const getExtent = ({ left, top, right, bottom }: Bounds): number => Math.max(right - left, bottom - top);
 
-export const findBlobs = function* ({ changedCells, significance, frame: { width } }: ChangeMap): SlicedTask<Blob[]> {
-  const pending = significance.slice();
+export const createBlob = (cells: number[], { significance, frame: { width } }: ChangeMap): Blob => {
+  let minX = width;
+  let maxX = 0;
+  let firstCell = significance.length;
+  let lastCell = 0;
+  let excess = -cells.length;
+  for (let index = 0, count = cells.length; index < count; index++) {
+    const cell = cells[index]!;
+    const x = cell % width;
+    if (x < minX) minX = x;
+    if (x > maxX) maxX = x;
+    if (cell < firstCell) firstCell = cell;
+    if (cell > lastCell) lastCell = cell;
+    excess += significance[cell]!;
+  }
+  return {
+    cells,
+    excess,
+    left: minX,
+    right: maxX + 1,
+    top: Math.floor(firstCell / width),
+    bottom: Math.floor(lastCell / width) + 1,
+  };
+};
+
+/** Returns the connected components of `changedCells`. */
+export const findBlobs = function* (changedCells: number[], map: ChangeMap): SlicedTask<Blob[]> {
+  const { width, data } = map.frame;
+  const pending = new Uint8Array(data.length);
+  for (let index = 0; index < changedCells.length; index++) pending[changedCells[index]!] = 1;
   const blobs: Blob[] = [];
-  for (const seed of changedCells) {
+  for (let seedIndex = 0; seedIndex < changedCells.length; seedIndex++) {
+    const seed = changedCells[seedIndex]!;
     if (!pending[seed]) continue;
     const cells: number[] = [];
     const addCell = (cell: number): void => {
       pending[cell] = 0;
       cells.push(cell);
     };
-    let [minX, maxX, firstCell, lastCell] = [width, 0, seed, seed];
     addCell(seed);
     for (let index = 0; index < cells.length; index++) {
       const cell = cells[index]!;
-      const x = cell % width;
-      if (x < minX) minX = x;
-      if (x > maxX) maxX = x;
-      if (cell < firstCell) firstCell = cell;
-      if (cell > lastCell) lastCell = cell;
       if (pending[cell - 1]) addCell(cell - 1);
       if (pending[cell + 1]) addCell(cell + 1);
       if (pending[cell - width]) addCell(cell - width);
       if (pending[cell + width]) addCell(cell + width);
       if ((index & 1023) === 0) yield;
     }
-    const [top, bottom] = [Math.floor(firstCell / width), Math.floor(lastCell / width) + 1];
-    blobs.push({ cells, left: minX, right: maxX + 1, top, bottom });
+    blobs.push(createBlob(cells, map));
   }
   return blobs;
 };
@@ -55,7 +77,7 @@ const uniteBounds = (first: Bounds, second: Bounds): Bounds => ({
 export const mergeFragments = function* (fragments: Blob[], maxExtent: number): SlicedTask<Blob[]> {
   const blobs: Blob[] = [];
   const blobsByRow: Blob[][] = [];
-  for (const fragment of [...fragments].sort((first, second) => second.cells.length - first.cells.length)) {
+  for (const fragment of [...fragments].sort((first, second) => second.excess - first.excess)) {
     const row = Math.floor(fragment.top / maxExtent);
     const canMerge = (blob: Blob) =>
       Math.abs(blob.left - fragment.left) < maxExtent && getExtent(uniteBounds(blob, fragment)) <= maxExtent;
@@ -63,6 +85,7 @@ export const mergeFragments = function* (fragments: Blob[], maxExtent: number): 
       blobsByRow[row]?.find(canMerge) ?? blobsByRow[row - 1]?.find(canMerge) ?? blobsByRow[row + 1]?.find(canMerge);
     if (blob) {
       Object.assign(blob, uniteBounds(blob, fragment)).cells.push(...fragment.cells);
+      blob.excess += fragment.excess;
     } else {
       blobs.push(fragment);
       (blobsByRow[row] ??= []).push(fragment);

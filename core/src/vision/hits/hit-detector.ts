@@ -1,7 +1,7 @@
 import { runInTimeSlices, type SlicedTask } from "../../scheduling";
 import type { PixelPoint, RgbaImage } from "../image";
 import { clamp } from "./plane";
-import { samplePlane, type Sampling, selectOverlap } from "./sample-plane";
+import { samplePlane, type Sampling } from "./sample-plane";
 import { createSceneTracker, type SceneTracker } from "./scene-tracker";
 
 export type HitDetectorOptions = {
@@ -25,8 +25,10 @@ export type HitDetector = {
 
 /** Resolves a hole's shape while averaging away noise and paper texture. */
 const CELLS_PER_HOLE = 7;
+/** Resampling spreads even a point over this many cells. */
+const MIN_HOLE_DIAMETER = 3.7;
 /** Bounds the time for each frame on an engine without a JIT. */
-const MAX_CELL_COUNT = 120_000;
+const MAX_CELL_COUNT = 84_000;
 /** The surroundings of a region help to align it and show what is about to enter it. */
 const REGION_MARGIN_IN_HOLES = 5;
 
@@ -39,11 +41,7 @@ const planSampling = (image: RgbaImage, { holeDiameterPx, region }: HitDetectorO
   const heightPx = clamp(Math.ceil(bounds.y + bounds.height + marginPx), y + 1, image.height) - y;
   const minCellSizePx = Math.ceil(Math.sqrt((widthPx * heightPx) / MAX_CELL_COUNT));
   const cellSizePx = Math.min(widthPx, heightPx, Math.max(minCellSizePx, Math.round(holeDiameterPx / CELLS_PER_HOLE)));
-  const overlapPx = Math.min(
-    selectOverlap(widthPx * heightPx, cellSizePx),
-    widthPx - cellSizePx,
-    heightPx - cellSizePx,
-  );
+  const overlapPx = Math.min(cellSizePx >> 1, widthPx - cellSizePx, heightPx - cellSizePx);
   const countCells = (lengthPx: number) => Math.floor((lengthPx - overlapPx) / cellSizePx);
   return { x, y, cellSizePx, overlapPx, width: countCells(widthPx), height: countCells(heightPx) };
 };
@@ -73,7 +71,11 @@ export const createHitDetector = (options: HitDetectorOptions): HitDetector => {
     if (!scene) {
       const sampling = planSampling(image, options);
       const plane = yield* samplePlane(image, sampling);
-      scene = { size, sampling, tracker: yield* createSceneTracker(plane, holeDiameterPx / sampling.cellSizePx) };
+      scene = {
+        size,
+        sampling,
+        tracker: yield* createSceneTracker(plane, Math.max(MIN_HOLE_DIAMETER, holeDiameterPx / sampling.cellSizePx)),
+      };
       return [];
     }
     if (size !== scene.size) throw new RangeError(`image size must be ${scene.size}, received ${size}`);

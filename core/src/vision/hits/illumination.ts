@@ -1,32 +1,36 @@
 import type { SlicedTask } from "../../scheduling";
 import { clamp, type Plane } from "./plane";
-import { matchTextures, type TextureMatch } from "./texture-match";
+import { MAX_GAIN, MIN_GAIN, UNIT_GAIN } from "./shadows";
+import type { TextureMatch } from "./texture-match";
 import type { Tile } from "./tiles";
 import { BLACK_OFFSET, fitToneCurve, type ToneCurve } from "./tone-curve";
 
 export type TileLighting = {
   /** The frame's brightness relative to the exposure-corrected reference. */
   gain: number;
-  /** The range of `gain` around the tile. Any cell may have any gain within it, as on the edge of a shadow. */
-  minGain: number;
-  maxGain: number;
-  texture: TextureMatch;
+  /** The largest gain around the tile over the smallest. */
+  gainRatio: number;
 };
 
-export type Illumination = ToneCurve & { tiles: TileLighting[] };
+export type Illumination = ToneCurve & { tiles: TileLighting[]; hasShadowEdge: boolean };
 
 /** False near the edge of a shadow or of a plain object. */
-export const isEvenlyLit = ({ minGain, maxGain }: TileLighting): boolean => maxGain <= 1.15 * minGain;
+export const isEvenlyLit = ({ gainRatio }: TileLighting): boolean => gainRatio <= 1.2;
 
-const MAX_SHADOW_RATIO = 4;
+const MAX_TILES_AROUND_HOLE = 6;
 
-const measureTileGain = ({ samples }: Tile, reference: Int16Array, frame: Int16Array, table: Int16Array): number => {
+type Quartiles = Record<"lower" | "median" | "upper", number>;
+
+/** Returns the quartiles of the brightness ratios in a tile. */
+const measureGains = ({ samples }: Tile, reference: Int16Array, frame: Int16Array, table: Int16Array): Quartiles => {
   const ratios = new Int32Array(samples.length);
   for (let index = 0; index < samples.length; index++) {
     const cell = samples[index]!;
     ratios[index] = ((frame[cell]! + BLACK_OFFSET) << 10) / table[reference[cell]!]!;
   }
-  return clamp((ratios.sort()[samples.length >> 1] ?? 1024) / 1024, 1 / MAX_SHADOW_RATIO, MAX_SHADOW_RATIO);
+  ratios.sort();
+  const getQuartile = (rank: number) => clamp(ratios[(rank * samples.length) >> 2] ?? UNIT_GAIN, MIN_GAIN, MAX_GAIN);
+  return { lower: getQuartile(1), median: getQuartile(2), upper: getQuartile(3) };
 };
 
 /** Models the light in `frame` as a global exposure change of `reference` and a gain for each tile. */
@@ -34,30 +38,31 @@ export const estimateIllumination = function* (
   tiles: Tile[],
   reference: Plane,
   frame: Plane,
+  textures: TextureMatch[],
 ): SlicedTask<Illumination> {
-  const textures = yield* matchTextures(tiles, reference, frame);
   const matchedTiles = tiles.filter((tile) => textures[tile.index] === "matched");
   const toneCurve = yield* fitToneCurve(matchedTiles.length > 0 ? matchedTiles : tiles, reference.data, frame.data);
 
-  const rawGains: number[] = [];
+  const quartiles: Quartiles[] = [];
   for (const tile of tiles) {
-    rawGains.push(measureTileGain(tile, reference.data, frame.data, toneCurve.exposureTable));
-    yield;
-  }
-  // A gain that no neighbour shares comes from a cluster of holes, not from the light.
-  const gains: number[] = [];
-  for (const { index, neighbors } of tiles) {
-    const nearbyGains = neighbors.length > 0 ? neighbors.map((neighbor) => rawGains[neighbor]!) : [1];
-    gains.push(clamp(rawGains[index]!, Math.min(...nearbyGains), Math.max(...nearbyGains)));
-    yield;
+    quartiles.push(measureGains(tile, reference.data, frame.data, toneCurve.exposureTable));
+    if (tile.left === 0) yield;
   }
   const lightings: TileLighting[] = [];
-  for (const { index, neighbors } of tiles) {
-    const gain = gains[index]!;
-    const nearbyGains = neighbors.map((neighbor) => gains[neighbor]!);
-    const minGain = Math.min(gain, ...nearbyGains);
-    lightings.push({ gain, minGain, maxGain: Math.max(gain, ...nearbyGains), texture: textures[index]! });
-    yield;
+  for (const { index, neighbors, left } of tiles) {
+    const nearbyQuartiles = [index, ...neighbors].map((tileIndex) => quartiles[tileIndex]!);
+    const sortGains = (key: keyof Quartiles) => Int32Array.from(nearbyQuartiles.map((tile) => tile[key])).sort();
+    // A gain that no neighbour shares comes from a hole, not from the light.
+    const rank = Math.min(1, neighbors.length);
+    lightings.push({
+      gain: sortGains("median")[nearbyQuartiles.length >> 1]! / UNIT_GAIN,
+      gainRatio: sortGains("upper")[neighbors.length - rank]! / sortGains("lower")[rank]!,
+    });
+    if (left === 0) yield;
   }
-  return { ...toneCurve, tiles: lightings };
+  return {
+    ...toneCurve,
+    tiles: lightings,
+    hasShadowEdge: lightings.filter(isEvenlyLit).length < tiles.length - MAX_TILES_AROUND_HOLE,
+  };
 };

@@ -1,78 +1,72 @@
-import { median, sum } from "simple-statistics";
-import { getDifferences, getTileGain, getTileLighting, isRound, measureOutline } from "./blob-measures";
-import type { Blob } from "./blobs";
+import type { PixelPoint } from "../image";
+import { getTileLighting, type Mark, type Transition } from "./marks";
 import type { ChangeMap } from "./change-map";
-import { hasNetChange } from "./displaced-print";
-import { isEvenlyLit } from "./illumination";
+import { getClippingError } from "./mark-context";
 import { clamp } from "./plane";
-import { measureTransition, type Transition } from "./removed-holes";
+import { getMedian } from "./quantile";
 
-/** A reported hole, with the change that it made to each cell. `diameter` is null unless its outline is round. */
-export type KnownHole = Transition & { blob: Blob; changes: number[]; diameter: number | null };
+/** A reported mark, with the centres of its holes and the change that it made to each cell. */
+export type KnownHole = Mark & { centers: PixelPoint[]; changes: number[] };
 
-const MAX_DIAMETER_RATIO = 1.45;
+/** The expected diameter in cells, and the latest holes. */
+export type HoleModel = { holeDiameter: number; knownHoles: readonly KnownHole[] };
+
+/** The halo on a splatter target is up to this many bullets wide. */
+const MAX_DIAMETER_RATIO = 3;
 const MAX_BACKER_CHANGE_RATIO = 0.55;
-const MIN_CRESCENT_CONTRAST_RATIO = 0.35;
-const MIN_REVERSED_FRACTION = 0.7;
+const MAX_ROUND_ELONGATION = 1.38;
+/** A hole has vanished when this fraction of its change is left, by energy. */
+const MAX_REMAINING_FRACTION = 0.25;
 
-/** Returns the differences of `blob` in the reference's light. */
-const getChanges = (blob: Blob, map: ChangeMap): number[] => {
-  const gain = map.illumination.exposureGain * getTileGain(blob, map);
-  return getDifferences(blob, map).map((difference) => difference / gain);
-};
+export const isRound = ({ length, width }: Mark): boolean => length < MAX_ROUND_ELONGATION * width;
 
-const hasChanged = ({ cells }: Blob, { significance }: ChangeMap): boolean => cells.some((cell) => significance[cell]);
-
-export const describeHole = (blob: Blob, map: ChangeMap): KnownHole => {
-  const outline = measureOutline(blob, map);
-  return {
-    ...measureTransition(blob, map),
-    blob,
-    changes: getChanges(blob, map),
-    diameter: isRound(outline) ? Math.sqrt(outline.length * outline.width) : null,
-  };
-};
+export const createKnownHole = (mark: Mark, centers: PixelPoint[], { differences }: ChangeMap): KnownHole => ({
+  ...mark,
+  centers,
+  changes: mark.cells.map((cell) => differences[cell]! / mark.gain),
+});
 
 /** Too small a `statedDiameter` would split single holes in two, so the holes seen so far can raise it. */
-export const estimateHoleDiameter = (statedDiameter: number, knownHoles: readonly KnownHole[]): number =>
-  clamp(
-    median([statedDiameter, ...knownHoles.flatMap(({ diameter }) => diameter ?? [])]),
-    statedDiameter,
-    MAX_DIAMETER_RATIO * statedDiameter,
-  );
-
-export const listAdjacentHoles = (blob: Blob, knownHoles: readonly KnownHole[]): KnownHole[] =>
-  knownHoles.filter(
-    ({ blob: { left, right, top, bottom } }) =>
-      left <= blob.right && right >= blob.left && top <= blob.bottom && bottom >= blob.top,
-  );
-
-/** True when `blob` adds to a known hole, with a fair share of that hole's contrast. */
-export const widensKnownHole = (blob: Blob, map: ChangeMap, knownHoles: readonly KnownHole[]): boolean => {
-  const getContrast = ({ before, after }: Transition) => Math.abs(after - before);
-  const contrast = getContrast(measureTransition(blob, map));
-  return (
-    listAdjacentHoles(blob, knownHoles).some((hole) => contrast > MIN_CRESCENT_CONTRAST_RATIO * getContrast(hole)) &&
-    hasNetChange(blob, map)
-  );
+export const estimateHoleDiameter = (statedDiameter: number, knownHoles: readonly KnownHole[]): number => {
+  const isDisc = (hole: Mark) => isRound(hole) && hole.solidity > 0.55;
+  const diameters = knownHoles.filter(isDisc).map(({ length, width }) => Math.sqrt(length * width));
+  return clamp(getMedian([statedDiameter, ...diameters])!, statedDiameter, MAX_DIAMETER_RATIO * statedDiameter);
 };
+
+/** Returns the distance from `mark` to the nearest known hole, in diameters. */
+export const measureHoleDistance = ({ center }: Mark, { holeDiameter, knownHoles }: HoleModel): number =>
+  Math.min(...knownHoles.flatMap(({ centers }) => centers.map(({ x, y }) => Math.hypot(center.x - x, center.y - y)))) /
+  holeDiameter;
+
+export const includesTransition = (transitions: readonly Transition[], { before, after }: Transition): boolean =>
+  transitions.some(
+    (known) =>
+      Math.abs(known.before - before) + Math.abs(known.after - after) < Math.abs(known.after - known.before) / 2,
+  );
 
 /** Clears the cells of known holes whose change is much weaker than the hole was: the backer, or the light on it. */
 export const ignoreBackerChanges = (knownHoles: readonly KnownHole[], map: ChangeMap): void => {
-  for (const { blob, changes } of knownHoles.filter((hole) => hasChanged(hole.blob, map))) {
-    getChanges(blob, map).forEach((change, index) => {
-      if (Math.abs(change) < MAX_BACKER_CHANGE_RATIO * Math.abs(changes[index]!))
-        map.significance[blob.cells[index]!] = 0;
+  const { differences, significance, illumination } = map;
+  for (const { cells, changes } of knownHoles) {
+    cells.forEach((cell, index) => {
+      if (
+        significance[cell] &&
+        Math.abs(differences[cell]! / changes[index]!) < MAX_BACKER_CHANGE_RATIO * illumination.exposureGain
+      )
+        significance[cell] = 0;
     });
   }
 };
 
-/** True when most of `knownHoles` are gone from the frame, so the target has been replaced, patched or covered. */
-export const haveHolesVanished = (knownHoles: readonly KnownHole[], map: ChangeMap): boolean => {
-  const vanishedHoles = knownHoles.filter(({ blob, changes }) => {
-    if (!hasChanged(blob, map) || !isEvenlyLit(getTileLighting(blob, map))) return false;
-    const reversal = -sum(getChanges(blob, map).map((change, index) => change * changes[index]!));
-    return reversal > MIN_REVERSED_FRACTION * sum(changes.map((change) => change * change));
+/** True when the frame shows again what the reference had before `hole`. */
+export const hasVanished = (hole: KnownHole, map: ChangeMap): boolean => {
+  // Overexposure erases a hole too.
+  if (getClippingError(hole, map) > Math.abs(hole.after - hole.before)) return false;
+  const gain = map.illumination.exposureGain * getTileLighting(hole, map).gain;
+  let [energy, remainingEnergy] = [0, 0];
+  hole.changes.forEach((change, index) => {
+    energy += change ** 2;
+    remainingEnergy += (change + map.differences[hole.cells[index]!]! / gain) ** 2;
   });
-  return vanishedHoles.length > knownHoles.length / 2;
+  return remainingEnergy < MAX_REMAINING_FRACTION * energy;
 };

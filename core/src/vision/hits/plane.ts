@@ -3,6 +3,12 @@ import type { PixelPoint } from "../image";
 /** Plane units for each 8-bit level. Fixed point avoids the boxing of floats in an interpreter. */
 export const GRAY_LEVEL = 12;
 export const MAX_BRIGHTNESS = 255 * GRAY_LEVEL;
+/** A camera may have clipped the values beyond these. */
+export const MIN_UNCLIPPED_VALUE = 4 * GRAY_LEVEL;
+export const MAX_UNCLIPPED_VALUE = 246 * GRAY_LEVEL;
+
+/** Its multiples spread samples evenly. */
+export const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 /** Row-major brightness values. Each cell is the mean of a square of source pixels. */
 export type Plane = { data: Int16Array; width: number; height: number };
@@ -33,14 +39,34 @@ export const listCells = ({ left, top, right, bottom }: Bounds, planeWidth: numb
   return cells;
 };
 
-/** Returns the brightness range of `cell` and its four neighbours. */
+/** Returns the cells that are more than `innerMargin` and at most `outerMargin` outside `bounds`. */
+export const listRingCells = (bounds: Bounds, innerMargin: number, outerMargin: number, plane: Plane): number[] => {
+  const inner = expandBounds(bounds, innerMargin, plane);
+  const outer = expandBounds(bounds, outerMargin, plane);
+  return [
+    { ...outer, bottom: inner.top },
+    { ...inner, left: outer.left, right: inner.left },
+    { ...inner, left: inner.right, right: outer.right },
+    { ...outer, top: inner.bottom },
+  ].flatMap((side) => listCells(side, plane.width));
+};
+
+/**
+ * Returns the brightness range of `cell` and its four neighbours, or the largest step to a cell two away if that is
+ * more, as it is on the peak of a thin line.
+ */
 export const getLocalRange = ({ data, width }: Plane, cell: number): number => {
   const center = data[cell]!;
   const left = data[cell - 1]!;
   const right = data[cell + 1]!;
   const above = data[cell - width]!;
   const below = data[cell + width]!;
-  return Math.max(center, left, right, above, below) - Math.min(center, left, right, above, below);
+  const farLeft = data[cell - 2]! - center;
+  const farRight = data[cell + 2]! - center;
+  const farAbove = data[cell - 2 * width]! - center;
+  const farBelow = data[cell + 2 * width]! - center;
+  const range = Math.max(center, left, right, above, below) - Math.min(center, left, right, above, below);
+  return Math.max(range, farLeft, -farLeft, farRight, -farRight, farAbove, -farAbove, farBelow, -farBelow) || range;
 };
 
 /** Returns the bilinear values of `plane` at `cells` displaced by `offset`. */

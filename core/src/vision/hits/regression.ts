@@ -1,16 +1,6 @@
-import { GRAY_LEVEL } from "./plane";
+/** The least-squares line from expected to actual brightness. */
+export type BrightnessFit = { gain: number; bias: number; correlation: number };
 
-/** The least-squares line from expected to actual brightness. `deviation` is the SD of the expected values. */
-export type BrightnessFit = {
-  gain: number;
-  bias: number;
-  correlation: number;
-  deviation: number;
-  actualDeviation: number;
-};
-
-/** A patch with a lower SD has no print by which to recognise it. */
-export const MIN_TEXTURE_DEVIATION = 4 * GRAY_LEVEL;
 export const MIN_MATCH_CORRELATION = 0.8;
 
 export const readCells = (data: Int16Array, cells: readonly number[]): Int16Array => {
@@ -45,7 +35,5 @@ export const fitBrightness = (expectedValues: Int16Array, actualValues: Int16Arr
     gain,
     bias: (actualSum - gain * expectedSum) / count,
     correlation: covariance / Math.sqrt(expectedSpread * actualSpread),
-    deviation: Math.sqrt(expectedSpread / count),
-    actualDeviation: Math.sqrt(actualSpread / count),
   };
 };

@@ -1,33 +1,33 @@
 import type { SlicedTask } from "../../scheduling";
 import { packImage } from "../holes/packed-image";
 import type { PixelPoint, RgbaImage } from "../image";
-import { createPlane, GRAY_LEVEL, type Plane } from "./plane";
+import { clamp, GOLDEN_RATIO, createPlane, GRAY_LEVEL, type Plane } from "./plane";
 
 /** The source position of a plane's first cell, the cell's side in pixels, and the plane's size in cells. */
 export type Sampling = PixelPoint & {
   cellSizePx: number;
-  /** The diagonal offset of a second square that each cell also averages, or 0 for none. */
+  /** The diagonal offset of a second square that each cell averages, so that a thin line cannot snap to a cell. */
   overlapPx: number;
   width: number;
   height: number;
 };
 
-const MAX_SAMPLED_PIXELS = 800_000;
-/** Shifts each row of a sparse lattice, so that every pixel row and column is read and no thin line is skipped. */
-const LATTICE_SHEAR = 11;
+const MAX_SPARSE_PIXELS = 700_000;
 
-/** A single square snaps a thin line to its cell, so shake looks like change. A second one, half a cell on, cancels that. */
-export const selectOverlap = (pixelCount: number, cellSizePx: number): number =>
-  2 * pixelCount <= MAX_SAMPLED_PIXELS ? cellSizePx >> 1 : 0;
-
-/** Returns the offsets of the pixels that are averaged in each cell. */
+/** Returns the offsets of the pixels that a cell averages. Every row and every column has equally many. */
 const listTaps = ({ cellSizePx, overlapPx, width, height }: Sampling, imageWidth: number): number[] => {
-  const stride = Math.ceil((width * height * cellSizePx ** 2) / MAX_SAMPLED_PIXELS);
-  const taps: number[] = [];
-  for (let y = 0; y < cellSizePx; y++) {
-    for (let x = (LATTICE_SHEAR * y) % stride; x < cellSizePx; x += stride) taps.push((y * imageWidth + x) | 0);
-  }
-  return overlapPx > 0 ? [...taps, ...taps.map((tap) => tap + overlapPx * (imageWidth + 1))] : taps;
+  const tapsPerRow = clamp(Math.round(MAX_SPARSE_PIXELS / (2 * width * height * cellSizePx)), 1, cellSizePx);
+  const getPhase = (column: number) => (column * GOLDEN_RATIO + 0.5) % 1;
+  const columns = Array.from({ length: cellSizePx }, (_, column) => column).sort(
+    (first, second) => getPhase(first) - getPhase(second),
+  );
+  return columns.flatMap((firstColumn, row) =>
+    Array.from({ length: tapsPerRow }, (_, index) => {
+      const column = ((firstColumn + (index * cellSizePx) / tapsPerRow) % cellSizePx) | 0;
+      // The second square is transposed, so that no slanted line passes between the taps of both.
+      return [row * imageWidth + column, (column + overlapPx) * imageWidth + row + overlapPx];
+    }).flat(),
+  );
 };
 
 /** Adds red, green and blue at `taps` to `sums`. Four taps share a loop, whose overhead dominates without a JIT. */

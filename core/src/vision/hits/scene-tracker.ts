@@ -1,13 +1,24 @@
 import type { SlicedTask } from "../../scheduling";
 import type { PixelPoint } from "../image";
-import { alignFrame, buildPyramid, createKeyframe, hasEdges, type Keyframe, NO_MOTION } from "./alignment";
-import { compareFrames, type Comparison } from "./compare-frames";
+import {
+  alignFrame,
+  type Alignment,
+  buildPyramid,
+  createKeyframe,
+  hasEdges,
+  type Keyframe,
+  NO_MOTION,
+} from "./alignment";
+import { compareFrames } from "./compare-frames";
 import { estimateHoleDiameter, type KnownHole } from "./known-holes";
+import { findCoveredTiles } from "./obstructions";
 import type { Plane } from "./plane";
-import { estimateTileOffsets, getRigidOffsets, type ObstructedView } from "./tile-flow";
-import { createTileGrid } from "./tiles";
-import { updateReference } from "./update-reference";
-import { type AlignedFrame, warpTiles } from "./warp";
+import { createReference, type Reference, updateReference } from "./reference";
+import { matchTextures, measureSimilarity } from "./texture-match";
+import { estimateRigidFlow, followLocalFlow, getRigidFlow, selectEvenly, type Flow } from "./tile-flow";
+import { createTileGrid, type Tile } from "./tiles";
+import { listTemplates, type Template } from "./track-tile";
+import { warpSparseTiles, warpTiles } from "./warp";
 
 /** Positions are cells of the first frame. */
 export type SceneTracker = {
@@ -16,104 +27,105 @@ export type SceneTracker = {
   getOffsetAt(point: PixelPoint): PixelPoint;
 };
 
+type Scene = { reference: Reference; keyframe: Keyframe; knownHoles: KnownHole[]; frameCount: number };
+
+/** Where a frame shows `scene`. */
+type Registration = { scene: Scene; templates: Template[]; flow: Flow };
+
 const MIN_TILE_SIZE = 16;
 /** Keeps a hole to a small part of a tile, so that the tile's medians ignore it. */
 const TILE_SIZE_IN_HOLES = 2.5;
 const MIN_ALIGNMENT_SCORE = 0.35;
+/** A scene whose alignment scores this much less than the other needs no closer look. */
+const MAX_SCORE_GAP = 0.25;
 const MAX_KNOWN_HOLE_COUNT = 16;
-const MAX_PROVISIONAL_HOLES = 3;
-/** An obstruction that is still for this many frames becomes part of the reference. */
+const MAX_SIMILARITY_TILES = 40;
+const MIN_STILL_SIMILARITY = 0.7;
+/** The target wins a near tie with the obstructed view. */
+const MIN_SIMILARITY_GAIN = 0.02;
+/** An obstruction that is still for this many frames becomes part of the target. */
 const MAX_STILL_FRAME_COUNT = 240;
 
+const createScene = function* (plane: Plane): SlicedTask<Scene> {
+  return { reference: createReference(plane), keyframe: yield* createKeyframe(plane), knownHoles: [], frameCount: 0 };
+};
+
 /**
- * Compares each frame with a reference that obstructions never enter, so a hole made behind one is found when it
- * leaves. An obstruction may also be a fresh target, so the obstructed tiles are compared with the previous frame too.
+ * Compares each frame with a target that obstructions never enter, so a hole made behind one is found when it leaves.
+ * An obstruction may also be a fresh target, so a frame that repeats the obstructed view is compared with that instead.
  */
 export const createSceneTracker = function* (firstFrame: Plane, holeDiameter: number): SlicedTask<SceneTracker> {
   const tileSize = Math.max(MIN_TILE_SIZE, TILE_SIZE_IN_HOLES * holeDiameter);
-  const grid = createTileGrid(firstFrame.width, firstFrame.height, tileSize);
-  yield;
-  let motion = NO_MOTION;
-  let offsets = getRigidOffsets(grid.tiles, firstFrame, motion);
-  let reference = yield* warpTiles(firstFrame, grid.tiles, offsets);
-  /** The reference with its holes but without averaging. */
-  let anchor = reference.data.slice();
-  let keyframe = yield* createKeyframe(reference);
-  let obstructedView: ObstructedView | null = null;
-  let stillFrameCount = 0;
-  let knownHoles: KnownHole[] = [];
+  const grid = yield* createTileGrid(firstFrame.width, firstFrame.height, tileSize);
+  const { tiles } = grid;
+  let latestFlow = getRigidFlow(tiles, firstFrame, NO_MOTION);
+  let target = yield* createScene(yield* warpTiles(firstFrame, tiles, latestFlow));
+  let obstructedView: Scene | null = null;
+  /** The tiles in which `obstructedView` does not show `target`. */
+  let hiddenTiles: Tile[] = [];
 
-  const compareWith = (plane: Plane, frame: AlignedFrame): SlicedTask<Comparison> =>
-    compareFrames(grid, plane, frame, {
-      holeDiameter: estimateHoleDiameter(holeDiameter, knownHoles),
-      knownHoles: plane === reference ? knownHoles : [],
-    });
-
-  /** Updates `motion` and returns true when the frame shows the scene of `candidate`. */
-  const trackMotion = function* (candidate: Keyframe, pyramid: Plane[]): SlicedTask<boolean> {
-    const alignment = yield* alignFrame(candidate, pyramid, motion);
-    if (alignment.score >= MIN_ALIGNMENT_SCORE) motion = alignment.motion;
-    return alignment.score >= MIN_ALIGNMENT_SCORE;
-  };
-
-  /** Revises `main` against the previous frame. A hole in a still obstruction makes the frame the new reference. */
-  const reviseHoles = function* (plane: Plane, frame: AlignedFrame, main: Comparison | null): SlicedTask<PixelPoint[]> {
-    const comparison = yield* compareWith(plane, frame);
-    const { holes, distinctHoles, obstructedTiles } = comparison;
-    const isHidden = (index: number) => !main || main.obstructedTiles.has(index);
-    const hiddenCount = main?.obstructedTiles.size ?? grid.tiles.length;
-    const isStill =
-      holes.length <= MAX_PROVISIONAL_HOLES && [...obstructedTiles].filter(isHidden).length <= hiddenCount / 8;
-    stillFrameCount = isStill ? stillFrameCount + 1 : 0;
-    const mainHoles = main?.holes ?? [];
-    if (!isStill) return mainHoles;
-    const includesPoint = (points: PixelPoint[], hole: PixelPoint) =>
-      points.some(({ x, y }) => Math.hypot(hole.x - x, hole.y - y) < holeDiameter);
-    const newHoles = distinctHoles.filter(
-      (hole) => isHidden(grid.getTileAt(hole).index) && !includesPoint(mainHoles, hole),
-    );
-    // A mark that the previous frame also shows is moved print at the edge of the obstruction.
-    const confirmedHoles = mainHoles.filter(
-      (hole) => obstructedTiles.has(grid.getTileAt(hole).index) || includesPoint(holes, hole),
-    );
-    if (newHoles.length > 0 || stillFrameCount >= MAX_STILL_FRAME_COUNT) {
-      stillFrameCount = 0;
-      const nextKeyframe = yield* createKeyframe(frame);
-      // A covered lens is no target, however long it stays.
-      if (newHoles.length > 0 || hasEdges(nextKeyframe)) {
-        [keyframe, reference, anchor] = [nextKeyframe, { ...frame, data: frame.data.slice() }, frame.data.slice()];
-        knownHoles = comparison.knownHoles;
-      }
+  const selectScene = function* (frame: Plane): SlicedTask<Registration | undefined> {
+    const pyramid = yield* buildPyramid(frame);
+    const alignments = new Map<Scene, Alignment>();
+    // A covered lens is no target, however long it stays.
+    for (const scene of obstructedView && hasEdges(obstructedView.keyframe) ? [target, obstructedView] : [target]) {
+      alignments.set(scene, yield* alignFrame(scene.keyframe, pyramid, latestFlow.motion));
     }
-    return [...confirmedHoles, ...newHoles];
+    const minScore = Math.max(
+      MIN_ALIGNMENT_SCORE,
+      ...[...alignments.values()].map(({ score }) => score - MAX_SCORE_GAP),
+    );
+    const registrations: Registration[] = [];
+    for (const [scene, { motion, score }] of alignments) {
+      if (score < minScore) continue;
+      const templates = yield* listTemplates(tiles, scene.reference);
+      registrations.push({ scene, templates, flow: yield* estimateRigidFlow(tiles, templates, frame, motion) });
+    }
+    const [onTarget, onView] = registrations;
+    if (!onTarget || !onView) return registrations[0];
+    const comparedTiles = selectEvenly(hiddenTiles.length > 0 ? hiddenTiles : tiles, MAX_SIMILARITY_TILES);
+    const scoreScene = function* ({ scene, flow }: Registration): SlicedTask<number> {
+      return measureSimilarity(comparedTiles, scene.reference, yield* warpSparseTiles(frame, comparedTiles, flow));
+    };
+    const minSimilarity = Math.max(MIN_STILL_SIMILARITY, (yield* scoreScene(onTarget)) + MIN_SIMILARITY_GAIN);
+    return (yield* scoreScene(onView)) > minSimilarity ? onView : onTarget;
   };
 
   const findNewHoles = function* (frame: Plane): SlicedTask<PixelPoint[]> {
-    const pyramid = yield* buildPyramid(frame);
-    const showsReference = yield* trackMotion(keyframe, pyramid);
-    const previousFrame = obstructedView?.frame;
-    const isTracked =
-      showsReference || (previousFrame && (yield* trackMotion(yield* createKeyframe(previousFrame), pyramid)));
-    offsets = yield* estimateTileOffsets(grid.tiles, reference, frame, motion, obstructedView);
-    const aligned = yield* warpTiles(frame, grid.tiles, offsets);
-    const main = showsReference ? yield* compareWith(reference, aligned) : null;
-    if (main) yield* updateReference(main, anchor);
-    knownHoles = [...knownHoles, ...(main?.knownHoles ?? [])].slice(-MAX_KNOWN_HOLE_COUNT);
-    let holes = main?.holes ?? [];
-    if (main?.obstructedTiles.size === 0) {
-      obstructedView = null;
-      stillFrameCount = 0;
-      return holes;
+    const registration = yield* selectScene(frame);
+    const rigidFrame = yield* warpTiles(
+      frame,
+      tiles,
+      registration?.flow ?? getRigidFlow(tiles, frame, latestFlow.motion),
+    );
+    if (!registration) {
+      [obstructedView, hiddenTiles] = [yield* createScene(rigidFrame), tiles];
+      return [];
     }
-    if (previousFrame && isTracked) holes = yield* reviseHoles(previousFrame, aligned, main);
-    else stillFrameCount = 0;
-    const tileIndices = main?.obstructedTiles ?? new Set(grid.tiles.keys());
-    // A hidden tile may have matched the reference by chance, so its own offset would distort the view.
-    const hiddenTiles = grid.tiles.filter(({ index }) => tileIndices.has(index));
-    const view = yield* warpTiles(frame, hiddenTiles, getRigidOffsets(grid.tiles, frame, motion), aligned);
-    obstructedView = { frame: view, tileIndices };
-    return holes;
+    const { scene, templates } = registration;
+    const { reference, knownHoles } = scene;
+    const alignedFrame = yield* followLocalFlow(templates, rigidFrame);
+    const model = { holeDiameter: estimateHoleDiameter(holeDiameter, knownHoles), knownHoles };
+    const textures = yield* matchTextures(tiles, templates, alignedFrame);
+    const coveredTiles = findCoveredTiles(tiles, textures);
+    const comparison = yield* compareFrames(
+      { grid, reference, frame: alignedFrame, textures, coveredTiles },
+      model,
+      scene !== target,
+    );
+    yield* updateReference(comparison, scene.frameCount++);
+    scene.knownHoles = [...knownHoles, ...comparison.newHoles].slice(-MAX_KNOWN_HOLE_COUNT);
+    latestFlow = alignedFrame;
+
+    if (comparison.newHoles.length > 0 || scene.frameCount >= MAX_STILL_FRAME_COUNT) target = scene;
+    if (comparison.view === "replaced") target = yield* createScene(rigidFrame);
+    if (scene === target || comparison.view === "replaced") [obstructedView, hiddenTiles] = [null, []];
+    if (comparison.view === "obstructed") {
+      obstructedView = yield* createScene(rigidFrame);
+      hiddenTiles = [...new Set([...hiddenTiles, ...tiles.filter(({ index }) => comparison.changedTiles.has(index))])];
+    }
+    return comparison.newHoles.flatMap(({ centers }) => centers);
   };
 
-  return { findNewHoles, getOffsetAt: (point) => offsets[grid.getTileAt(point).index]! };
+  return { findNewHoles, getOffsetAt: (point) => latestFlow.offsets[grid.getTileAt(point).index]! };
 };

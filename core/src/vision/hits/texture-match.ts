@@ -1,14 +1,18 @@
 import type { SlicedTask } from "../../scheduling";
-import { clamp, GRAY_LEVEL, type Plane } from "./plane";
-import { getQuantile } from "./quantile";
-import { fitBrightness, MIN_MATCH_CORRELATION, MIN_TEXTURE_DEVIATION, readCells } from "./regression";
+import { MAX_UNCLIPPED_VALUE, type Plane } from "./plane";
+import { fitBrightness } from "./regression";
+import { BLACK_OFFSET } from "./tone-curve";
+import type { Template } from "./track-tile";
 import type { Tile } from "./tiles";
 
 /** Whether a tile shows the same print in two images. It is `unknown` for blank paper and for a partial match. */
 export type TextureMatch = "matched" | "changed" | "unknown";
 
-const MAX_CHANGED_CORRELATION = 0.3;
-const MIN_DETAIL_DEVIATION = 1.5 * GRAY_LEVEL;
+/** An edge is present when the frame has this fraction of its gradient, relative to the brightness. */
+const MIN_GRADIENT_RATIO = 0.3;
+const MIN_MATCHED_FRACTION = 0.7;
+const MAX_CHANGED_FRACTION = 0.4;
+const MIN_EDGE_COUNT = 4;
 
 /** A high-pass filter, which removes the slope of a soft shadow. */
 const readDetail = ({ data, width }: Plane, cells: number[]): Int16Array => {
@@ -23,29 +27,40 @@ const readDetail = ({ data, width }: Plane, cells: number[]): Int16Array => {
   return values;
 };
 
-export const matchTextures = function* (tiles: Tile[], reference: Plane, frame: Plane): SlicedTask<TextureMatch[]> {
-  const measurements: { correlation: number; deviation: number }[] = [];
-  for (const { samples } of tiles) {
-    const fit = fitBrightness(readCells(reference.data, samples), readCells(frame.data, samples));
-    const correlation = fit.deviation >= MIN_TEXTURE_DEVIATION ? fit.correlation : 0;
-    if (correlation >= MIN_MATCH_CORRELATION) {
-      measurements.push({ correlation, deviation: fit.deviation });
-    } else {
-      const detailFit = fitBrightness(readDetail(reference, samples), readDetail(frame, samples));
-      measurements.push({
-        correlation: Math.max(correlation, detailFit.correlation),
-        deviation: Math.max(detailFit.deviation, detailFit.actualDeviation),
-      });
-    }
-    yield;
+/** Returns the correlation of the fine detail of two planes within `tiles`. */
+export const measureSimilarity = (tiles: Tile[], reference: Plane, frame: Plane): number => {
+  const cells = tiles.flatMap(({ samples }) => samples);
+  return fitBrightness(readDetail(reference, cells), readDetail(frame, cells)).correlation;
+};
+
+export const matchTexture = ({ tile, edges, expectedValues }: Template, { data, width }: Plane): TextureMatch => {
+  let presentCount = 0;
+  let absentCount = 0;
+  for (let edgeIndex = 0; edgeIndex < edges.length; edgeIndex++) {
+    const { index, gradientX, gradientY, energy } = edges[edgeIndex]!;
+    const cell = tile.samples[index]!;
+    const product =
+      (data[cell + 1]! - data[cell - 1]!) * gradientX + (data[cell + width]! - data[cell - width]!) * gradientY;
+    const gain = (data[cell]! + BLACK_OFFSET) / (expectedValues[index]! + BLACK_OFFSET);
+    if (product > MIN_GRADIENT_RATIO * gain * energy) presentCount++;
+    else if (data[cell]! <= MAX_UNCLIPPED_VALUE) absentCount++;
   }
-  const noiseDeviation = getQuantile(
-    measurements.map(({ deviation }) => deviation),
-    0.1,
-  )!;
-  const minDeviation = clamp(2 * noiseDeviation, MIN_DETAIL_DEVIATION, MIN_TEXTURE_DEVIATION);
-  return measurements.map(({ correlation, deviation }) => {
-    if (correlation >= MIN_MATCH_CORRELATION) return "matched";
-    return correlation < MAX_CHANGED_CORRELATION && deviation >= minDeviation ? "changed" : "unknown";
-  });
+  const count = presentCount + absentCount;
+  if (count < MIN_EDGE_COUNT) return "unknown";
+  if (presentCount >= MIN_MATCHED_FRACTION * count) return "matched";
+  return presentCount <= MAX_CHANGED_FRACTION * count ? "changed" : "unknown";
+};
+
+/** The print shows through a shadow, but not through an object. */
+export const matchTextures = function* (
+  tiles: Tile[],
+  templates: Template[],
+  frame: Plane,
+): SlicedTask<TextureMatch[]> {
+  const textures = tiles.map((): TextureMatch => "unknown");
+  for (const template of templates) {
+    textures[template.tile.index] = matchTexture(template, frame);
+    if (template.tile.index % 16 === 0) yield;
+  }
+  return textures;
 };

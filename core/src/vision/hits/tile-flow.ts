@@ -2,103 +2,120 @@ import type { SlicedTask } from "../../scheduling";
 import type { PixelPoint } from "../image";
 import { getDisplacement, type Motion, NO_MOTION } from "./alignment";
 import { getCenter } from "./blobs";
-import { type Plane, sampleCells } from "./plane";
+import type { Plane } from "./plane";
 import { getMedian } from "./quantile";
-import { fitBrightness, MIN_MATCH_CORRELATION, readCells } from "./regression";
+import { MIN_MATCH_CORRELATION } from "./regression";
 import type { Tile } from "./tiles";
-import { type Match, trackTile } from "./track-tile";
+import { type Match, type Template, type Tensor, trackTemplate } from "./track-tile";
+import { type AlignedFrame, warpSparseTiles, warpTiles } from "./warp";
 
-const MAX_FLOW = 4;
-const MAX_FLOW_DISAGREEMENT = 0.4;
-const CORRELATION_TOLERANCE = 0.02;
+/** Each tile's displacement. `turbulence` is their median distance from the camera's motion, in cells. */
+export type Flow = { offsets: PixelPoint[]; motion: Motion; turbulence: number };
+
+const MAX_FITTED_TILES = 40;
+const MOTION_KEYS = ["x", "y", "zoom", "rotation"] as const;
+/** Fewer matches than this fix only the shift. */
+const MIN_SIMILARITY_MATCHES = 8;
+const FIT_ITERATIONS = 5;
+/** The error of one tile's match, in cells. */
+const MATCH_ERROR = 0.2;
+/** Noise alone stays under this. */
+export const MAX_CALM_TURBULENCE = 0.1;
+/** In calm air, a smaller or inexact displacement of a tile is the pull of a new hole. */
+const MIN_CALM_DEVIATION = 0.45;
 const EXACT_MATCH_CORRELATION = 0.97;
-/** When more of the tiles than this move on their own, the cause is mirage. */
-const MAX_CALM_OUTLIER_FRACTION = 0.15;
-/** Slightly under 1, so that rounding errors blended into the background decay instead of accumulating as drift. */
-const FLOW_RETENTION = 0.96;
 
-const getMedianFlow = (flows: (PixelPoint | undefined)[]): PixelPoint | undefined => {
-  const known = flows.filter((flow) => flow !== undefined);
-  if (known.length === 0) return undefined;
-  return { x: getMedian(known.map((flow) => flow.x))!, y: getMedian(known.map((flow) => flow.y))! };
-};
+export const hasMirage = ({ turbulence }: Flow): boolean => turbulence > 2 * MAX_CALM_TURBULENCE;
 
 /** Returns each tile's displacement under `motion` alone. */
-export const getRigidOffsets = (tiles: Tile[], frame: Plane, motion: Motion): PixelPoint[] =>
-  tiles.map((tile) => getDisplacement(motion, getCenter(tile), frame));
+export const getRigidFlow = (tiles: Tile[], frame: Plane, motion: Motion): Flow => ({
+  offsets: tiles.map((tile) => getDisplacement(motion, getCenter(tile), frame)),
+  motion,
+  turbulence: 0,
+});
 
-/** The previous frame, and the tiles in which it did not show the reference. */
-export type ObstructedView = { frame: Plane; tileIndices: Set<number> };
+export const selectEvenly = <Item>(items: Item[], maxCount: number): Item[] =>
+  items.filter((_, index) => (index * maxCount) % items.length < maxCount);
 
-/**
- * Returns each tile's displacement in `frame`: `motion` plus the local flow from mirage and moving paper.
- * A tile follows `obstructedView` where that matches clearly better than `reference`.
- */
-export const estimateTileOffsets = function* (
+const getInnerProduct = ({ xx, xy, yy }: Tensor, first: PixelPoint, second: PixelPoint): number =>
+  first.x * (xx * second.x + xy * second.y) + first.y * (xy * second.x + yy * second.y);
+
+const subtractPoints = (first: PixelPoint, second: PixelPoint): PixelPoint => ({
+  x: first.x - second.x,
+  y: first.y - second.y,
+});
+
+/** Returns the distance of `match` from `offset`, across the tile's print. */
+const measureDeviation = (match: Match, offset: PixelPoint): number => {
+  const error = subtractPoints(match, offset);
+  return Math.sqrt(Math.abs(getInnerProduct(match, error, error)));
+};
+
+/** Refines `start` to a fraction of a cell, by robust least squares on one parameter at a time. */
+const fitMotion = function* (matches: Map<Tile, Match>, frame: Plane, start: Motion): SlicedTask<Motion> {
+  const samples = [...matches].map(([tile, match]) => ({ center: getCenter(tile), match }));
+  const motion = { ...start };
+  for (let iteration = 0; iteration < FIT_ITERATIONS; iteration++) {
+    for (const key of MOTION_KEYS.slice(0, matches.size < MIN_SIMILARITY_MATCHES ? 2 : 4)) {
+      const unitMotion = { ...NO_MOTION, [key]: 1 };
+      let [slope, curvature] = [0, Number.EPSILON];
+      for (const { center, match } of samples) {
+        const direction = getDisplacement(unitMotion, center, frame);
+        const error = subtractPoints(match, getDisplacement(motion, center, frame));
+        const weight = 1 / (MATCH_ERROR ** 2 + getInnerProduct(match, error, error));
+        slope += weight * getInnerProduct(match, direction, error);
+        curvature += weight * getInnerProduct(match, direction, direction);
+      }
+      motion[key] += slope / curvature;
+    }
+    yield;
+  }
+  return motion;
+};
+
+const addOffset = (match: Match, { x, y }: PixelPoint): Match => ({ ...match, x: match.x + x, y: match.y + y });
+
+/** Measures the camera's exact motion and the turbulence on a few of `templates`. */
+export const estimateRigidFlow = function* (
   tiles: Tile[],
-  reference: Plane,
+  templates: Template[],
   frame: Plane,
-  motion: Motion,
-  obstructedView: ObstructedView | null,
-): SlicedTask<PixelPoint[]> {
-  const origins = getRigidOffsets(tiles, frame, motion);
-  const flows = new Array<Match | undefined>(tiles.length).fill(undefined);
-  const planes = tiles.map(() => reference);
-  const getNeighborFlow = (tile: Tile) => getMedianFlow(tile.neighbors.map((index) => flows[index]));
-
-  /** Returns false for a tile without texture. */
-  const measureFlow = (tile: Tile, initialFlow: PixelPoint, plane = planes[tile.index]!): boolean => {
-    const origin = origins[tile.index]!;
-    const match = trackTile(tile, plane, frame, { x: origin.x + initialFlow.x, y: origin.y + initialFlow.y });
-    if (!match) return false;
-    const flow = { x: match.x - origin.x, y: match.y - origin.y, correlation: match.correlation };
-    const minCorrelation = (flows[tile.index]?.correlation ?? MIN_MATCH_CORRELATION) - CORRELATION_TOLERANCE;
-    if (flow.correlation >= minCorrelation && Math.hypot(flow.x, flow.y) <= MAX_FLOW) {
-      flows[tile.index] = flow;
-      planes[tile.index] = plane;
-    }
-    return true;
-  };
-
-  const texturedTiles: Tile[] = [];
-  for (const tile of tiles) {
-    const hasObstructionTexture =
-      obstructedView?.tileIndices.has(tile.index) && measureFlow(tile, NO_MOTION, obstructedView.frame);
-    if (measureFlow(tile, NO_MOTION, reference) || hasObstructionTexture) texturedTiles.push(tile);
+  coarseMotion: Motion,
+): SlicedTask<Flow> {
+  const fittedTemplates = selectEvenly(templates, MAX_FITTED_TILES);
+  const fittedTiles = fittedTemplates.map(({ tile }) => tile);
+  const coarseFrame = yield* warpSparseTiles(frame, fittedTiles, getRigidFlow(tiles, frame, coarseMotion));
+  const matches = new Map<Tile, Match>();
+  for (const template of fittedTemplates) {
+    const match = addOffset(trackTemplate(template, coarseFrame), coarseFrame.offsets[template.tile.index]!);
+    if (match.correlation >= MIN_MATCH_CORRELATION) matches.set(template.tile, match);
     yield;
   }
-  const commonFlow = getMedianFlow(flows) ?? { x: 0, y: 0 };
+  const flow = getRigidFlow(
+    tiles,
+    frame,
+    matches.size < 3 ? coarseMotion : yield* fitMotion(matches, frame, coarseMotion),
+  );
+  const deviations = [...matches].map(([tile, match]) => measureDeviation(match, flow.offsets[tile.index]!));
+  // The zeros outvote the tiles that a hole pulls aside in a small plane.
+  return { ...flow, turbulence: getMedian([0, 0, ...deviations])! };
+};
 
-  /** Tries the flow of the tile's neighbours, which wins a near tie, and returns true when the tile keeps another. */
-  const reconcileFlow = (tile: Tile): boolean => {
-    const [flow, origin] = [flows[tile.index], origins[tile.index]!];
-    const { x, y } = getNeighborFlow(tile) ?? commonFlow;
-    if (Math.hypot((flow?.x ?? 0) - x, (flow?.y ?? 0) - y) <= MAX_FLOW_DISAGREEMENT) return false;
-    const actualValues = sampleCells(frame, tile.samples, { x: origin.x + x, y: origin.y + y });
-    const { correlation } = fitBrightness(readCells(planes[tile.index]!.data, tile.samples), actualValues);
-    if (flow && correlation >= flow.correlation - CORRELATION_TOLERANCE) {
-      flows[tile.index] = { x, y, correlation };
-      return false;
-    }
-    measureFlow(tile, { x, y });
-    return flows[tile.index] !== undefined;
-  };
-  const outliers: Tile[] = [];
-  for (const tile of texturedTiles) {
-    if (reconcileFlow(tile)) outliers.push(tile);
+/** Resamples the tiles of `rigidFrame` that mirage or moving paper has displaced. */
+export const followLocalFlow = function* (templates: Template[], rigidFrame: AlignedFrame): SlicedTask<AlignedFrame> {
+  const { source, motion, turbulence } = rigidFrame;
+  const offsets = [...rigidFrame.offsets];
+  const movedTiles: Tile[] = [];
+  const [minCorrelation, minDeviation] =
+    turbulence > MAX_CALM_TURBULENCE
+      ? [MIN_MATCH_CORRELATION, MATCH_ERROR]
+      : [EXACT_MATCH_CORRELATION, MIN_CALM_DEVIATION];
+  for (const template of templates) {
+    const match = trackTemplate(template, rigidFrame);
     yield;
+    if (match.correlation < minCorrelation || measureDeviation(match, NO_MOTION) < minDeviation) continue;
+    offsets[template.tile.index] = addOffset(match, offsets[template.tile.index]!);
+    movedTiles.push(template.tile);
   }
-  // In calm air, a lone inexact match is a tile that new holes have pulled aside.
-  if (outliers.length <= MAX_CALM_OUTLIER_FRACTION * texturedTiles.length) {
-    for (const { index } of outliers) if (flows[index]!.correlation < EXACT_MATCH_CORRELATION) flows[index] = undefined;
-  }
-
-  const offsets: PixelPoint[] = [];
-  for (const tile of tiles) {
-    const origin = origins[tile.index]!;
-    const flow = flows[tile.index] ?? getNeighborFlow(tile) ?? commonFlow;
-    offsets.push({ x: origin.x + FLOW_RETENTION * flow.x, y: origin.y + FLOW_RETENTION * flow.y });
-    yield;
-  }
-  return offsets;
+  return yield* warpTiles(source, movedTiles, { offsets, motion, turbulence }, rigidFrame);
 };

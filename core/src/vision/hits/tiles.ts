@@ -1,5 +1,6 @@
+import type { SlicedTask } from "../../scheduling";
 import type { PixelPoint } from "../image";
-import { type Bounds, clamp } from "./plane";
+import { type Bounds, clamp, GOLDEN_RATIO } from "./plane";
 
 export type Tile = Bounds & {
   index: number;
@@ -11,13 +12,18 @@ export type Tile = Bounds & {
 
 export type TileGrid = { tiles: Tile[]; getTileAt(point: PixelPoint): Tile };
 
-const SAMPLE_COUNT = 34;
-/** With `SAMPLE_COUNT`, this makes a Fibonacci lattice, which cannot line up with a printed grid. */
-const LATTICE_STEP = 21;
+/** Fibonacci lattices, which cannot line up with a printed grid. A plane of few tiles takes a denser one. */
+const SAMPLE_COUNTS = [144, 89, 55, 34];
+/** Shake moves these cells out of view. */
+const BORDER_WIDTH = 3;
+const MAX_TOTAL_SAMPLES = 3_000;
 
-export const createTileGrid = (width: number, height: number, tileSize: number): TileGrid => {
+export const createTileGrid = function* (width: number, height: number, tileSize: number): SlicedTask<TileGrid> {
   const columnCount = Math.max(1, Math.round(width / tileSize));
   const rowCount = Math.max(1, Math.round(height / tileSize));
+  const tileCount = columnCount * rowCount;
+  const sampleCount = SAMPLE_COUNTS.find((count) => count * tileCount <= MAX_TOTAL_SAMPLES) ?? SAMPLE_COUNTS.at(-1)!;
+  const latticeStep = Math.round(sampleCount / GOLDEN_RATIO);
 
   const createTile = (index: number): Tile => {
     const column = index % columnCount;
@@ -33,15 +39,19 @@ export const createTileGrid = (width: number, height: number, tileSize: number):
       }
     }
     const samples: number[] = [];
-    for (let sample = 0; sample < SAMPLE_COUNT; sample++) {
-      const x = left + (((((sample * LATTICE_STEP) % SAMPLE_COUNT) * (right - left)) / SAMPLE_COUNT) | 0);
-      const y = top + (((sample * (bottom - top)) / SAMPLE_COUNT) | 0);
-      if (x > 0 && y > 0 && x < width - 1 && y < height - 1) samples.push(y * width + x);
+    for (let sample = 0; sample < sampleCount; sample++) {
+      const x = left + (((((sample * latticeStep) % sampleCount) * (right - left)) / sampleCount) | 0);
+      const y = top + (((sample * (bottom - top)) / sampleCount) | 0);
+      if (Math.min(x, y, width - 1 - x, height - 1 - y) >= BORDER_WIDTH) samples.push(y * width + x);
     }
     return { index, left, top, right, bottom, neighbors, samples };
   };
 
-  const tiles = Array.from({ length: columnCount * rowCount }, (_, index) => createTile(index));
+  const tiles: Tile[] = [];
+  for (let index = 0; index < tileCount; index++) {
+    tiles.push(createTile(index));
+    if (index % columnCount === 0) yield;
+  }
   return {
     tiles,
     getTileAt: ({ x, y }) => {

@@ -1,5 +1,5 @@
 import type { SlicedTask } from "../../scheduling";
-import { clamp, GRAY_LEVEL, MAX_BRIGHTNESS } from "./plane";
+import { clamp, GRAY_LEVEL } from "./plane";
 import { getMedian, getQuantile } from "./quantile";
 import { readCells } from "./regression";
 import type { Tile } from "./tiles";
@@ -17,7 +17,10 @@ export type ToneCurve = {
 /** Added to both terms of a brightness ratio, which is otherwise unstable near black. */
 export const BLACK_OFFSET = 12 * GRAY_LEVEL;
 
-const MAX_TILE_COUNT = 120;
+/** The reference has headroom for highlights that its first frame clipped. */
+export const MAX_REFERENCE_VALUE = 4_095;
+
+const MAX_TILE_COUNT = 80;
 const BAND_COUNT = 5;
 const MIN_BAND_SAMPLES = 12;
 /** Cells above this fraction of a tile's highlight count as its paper. */
@@ -25,14 +28,17 @@ const PAPER_FRACTION = 0.92;
 const INK_FRACTION = 0.7;
 
 /** Interpolates between `knots`, and continues past the outer ones with `slope`. */
-const buildTable = (knots: Knot[], slope: number, length: number, minOutput: number): Int16Array => {
+const buildTable = (knots: Knot[], slope: number, length: number, minOutput: number, maxOutput: number): Int16Array => {
   const table = new Int16Array(length);
   for (let index = 0, input = 0; index <= knots.length; index++) {
     const [start, end] = [knots[index - 1], knots[index]];
     const segmentSlope = start && end ? (end.output - start.output) / (end.input - start.input) : slope;
-    const intercept = (start ?? end)!.output - segmentSlope * (start ?? end)!.input + 0.5;
-    for (const endInput = end?.input ?? length; input < endInput; input++) {
-      table[input] = clamp(intercept + segmentSlope * input, minOutput, minOutput + MAX_BRIGHTNESS);
+    const step = Math.round(4096 * segmentSlope);
+    const { input: knotInput, output: knotOutput } = (start ?? end)!;
+    let value = Math.round(4096 * (knotOutput + segmentSlope * (input - knotInput) + 0.5));
+    for (const endInput = Math.ceil(end?.input ?? length); input < endInput; input++, value += step) {
+      const output = value >> 12;
+      table[input] = output < minOutput ? minOutput : output > maxOutput ? maxOutput : output;
     }
   }
   return table;
@@ -79,7 +85,13 @@ export const fitToneCurve = function* (tiles: Tile[], reference: Int16Array, fra
   const inverseKnots = knots.map(({ input, output }) => ({ input: output, output: input }));
   return {
     exposureGain,
-    exposureTable: buildTable(knots, exposureGain, MAX_BRIGHTNESS + 1, BLACK_OFFSET),
-    inverseTable: buildTable(inverseKnots, 1 / exposureGain, 2 * MAX_BRIGHTNESS, 0),
+    exposureTable: buildTable(
+      knots,
+      exposureGain,
+      MAX_REFERENCE_VALUE + 1,
+      BLACK_OFFSET,
+      BLACK_OFFSET + MAX_REFERENCE_VALUE,
+    ),
+    inverseTable: buildTable(inverseKnots, 1 / exposureGain, MAX_REFERENCE_VALUE + 1, 0, MAX_REFERENCE_VALUE),
   };
 };

@@ -1,10 +1,11 @@
 import type { SlicedTask } from "../../scheduling";
 import type { PixelPoint } from "../image";
-import { type Bounds, clamp, createPlane, type Plane } from "./plane";
+import { type Bounds, clamp, createPlane, expandBounds, type Plane } from "./plane";
+import type { Flow } from "./tile-flow";
 import type { Tile } from "./tiles";
 
-/** A frame resampled to the reference's geometry, with the offset at which each tile was read. */
-export type AlignedFrame = Plane & { offsets: PixelPoint[] };
+/** The plane `source`, resampled to the reference's geometry. */
+export type AlignedFrame = Plane & Flow & { source: Plane };
 
 /**
  * Returns four weights that sum to 256, and the offset of the first one. A quadratic B-spline, unlike bilinear weights,
@@ -18,11 +19,12 @@ const createKernel = (offset: number) => {
 };
 
 /** Writes the tile's rows, and the three more that the vertical pass reads, to `rows`. */
-const filterRows = ({ data, width, height }: Plane, tile: Tile, offset: PixelPoint, rows: Int32Array): void => {
+const filterRows = ({ data, width, height }: Plane, tile: Bounds, offset: PixelPoint, rows: Int32Array): void => {
   const { shift, first, second, third, fourth } = createKernel(offset.x);
   const left = tile.left + shift;
   const right = tile.right + shift + 3;
   const shiftY = createKernel(offset.y).shift;
+  const isInside = left >= 0 && right <= width;
   const lastX = width - 1;
   const [x1, x2, x3] = [clamp(left, 0, lastX), clamp(left + 1, 0, lastX), clamp(left + 2, 0, lastX)];
   for (let y = tile.top, index = 0; y < tile.bottom + 3; y++) {
@@ -30,8 +32,8 @@ const filterRows = ({ data, width, height }: Plane, tile: Tile, offset: PixelPoi
     let value1 = data[rowStart + x1]!;
     let value2 = data[rowStart + x2]!;
     let value3 = data[rowStart + x3]!;
-    for (let x = left + 3; x < right; x++) {
-      const value4 = x > 0 && x < width ? data[rowStart + x]! : value3;
+    for (let cell = rowStart + left + 3, endCell = rowStart + right; cell < endCell; cell++) {
+      const value4 = isInside || (cell > rowStart && cell < rowStart + width) ? data[cell]! : value3;
       rows[index++] = first * value1 + second * value2 + third * value3 + fourth * value4;
       value1 = value2;
       value2 = value3;
@@ -40,7 +42,7 @@ const filterRows = ({ data, width, height }: Plane, tile: Tile, offset: PixelPoi
   }
 };
 
-const filterColumns = (rows: Int32Array, tile: Tile, offsetY: number, { data, width }: Plane): void => {
+const filterColumns = (rows: Int32Array, tile: Bounds, offsetY: number, { data, width }: Plane): void => {
   const { first, second, third, fourth } = createKernel(offsetY);
   const tileWidth = tile.right - tile.left;
   const endCell = tile.bottom * width;
@@ -59,20 +61,24 @@ const filterColumns = (rows: Int32Array, tile: Tile, offsetY: number, { data, wi
   }
 };
 
-/** Resamples `tiles` of `frame` at `offsets`, over a copy of `base`. Cells outside the frame repeat its border. */
-export const warpTiles = function* (
-  frame: Plane,
-  tiles: Tile[],
-  offsets: PixelPoint[],
-  base?: Plane,
-): SlicedTask<AlignedFrame> {
-  const aligned = { ...createPlane(frame.width, frame.height), offsets };
+/** Returns a plane of the size of `bounds`, resampled from `frame` at `offset`. */
+export const warpBounds = (frame: Plane, bounds: Bounds, offset: PixelPoint): Plane => {
+  const patch = createPlane(bounds.right - bounds.left, bounds.bottom - bounds.top);
+  const rows = new Int32Array(patch.width * (patch.height + 3));
+  filterRows(frame, bounds, offset, rows);
+  filterColumns(rows, { left: 0, top: 0, right: patch.width, bottom: patch.height }, offset.y, patch);
+  return patch;
+};
+
+/** Resamples `tiles` of `frame` along `flow`, over a copy of `base`. Cells outside the frame repeat its border. */
+export const warpTiles = function* (frame: Plane, tiles: Tile[], flow: Flow, base?: Plane): SlicedTask<AlignedFrame> {
+  const aligned = { ...createPlane(frame.width, frame.height), ...flow, source: frame };
   if (base) aligned.data.set(base.data);
   const rows = new Int32Array(
-    Math.max(...tiles.map(({ left, top, right, bottom }) => (right - left) * (bottom - top + 3))),
+    Math.max(0, ...tiles.map(({ left, top, right, bottom }) => (right - left) * (bottom - top + 3))),
   );
   for (const tile of tiles) {
-    const offset = offsets[tile.index]!;
+    const offset = flow.offsets[tile.index]!;
     filterRows(frame, tile, offset, rows);
     filterColumns(rows, tile, offset.y, aligned);
     yield;
@@ -80,14 +86,20 @@ export const warpTiles = function* (
   return aligned;
 };
 
+/** Resamples only `tiles`, each with a margin for gradients and small displacements. */
+export const warpSparseTiles = (frame: Plane, tiles: Tile[], flow: Flow): SlicedTask<AlignedFrame> =>
+  warpTiles(
+    frame,
+    tiles.map((tile) => ({ ...tile, ...expandBounds(tile, 2, frame) })),
+    flow,
+  );
+
 /** Returns the part of `bounds` that both the reference and `frame` show, given the offset of `tile`. */
 export const clipToView = (bounds: Bounds, tile: Tile, { offsets, width, height }: AlignedFrame): Bounds => {
   const marginX = 2 + (Math.abs(offsets[tile.index]!.x) | 0);
   const marginY = 2 + (Math.abs(offsets[tile.index]!.y) | 0);
-  return {
-    left: Math.max(bounds.left, marginX),
-    top: Math.max(bounds.top, marginY),
-    right: Math.min(bounds.right, width - marginX),
-    bottom: Math.min(bounds.bottom, height - marginY),
-  };
+  const left = Math.max(bounds.left, marginX);
+  const top = Math.max(bounds.top, marginY);
+  const right = Math.max(left, Math.min(bounds.right, width - marginX));
+  return { left, top, right, bottom: Math.max(top, Math.min(bounds.bottom, height - marginY)) };
 };

@@ -17,6 +17,8 @@ export type Recorder = {
   /** Adds a hole from 0.6 to 1 diameter from the latest one, and clear of the others. */
   addTouchingHole(): void;
   removeHoles(): void;
+  /** Replaces the image around each hole that an earlier frame has shown. */
+  redrawOldHoles(redrawHole: (image: RgbaImage, center: PixelPoint) => RgbaImage): void;
   /** Appends a frame with shake, noise and an exposure change. `composeView` draws the target into its surroundings. */
   captureFrame(disturbance?: Disturbance, composeView?: (image: RgbaImage) => RgbaImage, offset?: PixelPoint): void;
 };
@@ -68,12 +70,16 @@ export const createRecorder = (target: Target, random: RandomSource): Recorder =
     removeHoles: () => {
       [image, holes, capturedHoleCount] = [target.image, [], 0];
     },
+    redrawOldHoles: (redrawHole) => {
+      for (const hole of holes.slice(0, capturedHoleCount)) image = redrawHole(image, hole);
+    },
     captureFrame: (overrides, composeView, offset = { x: 0, y: 0 }) => {
       const disturbance = { ...createCameraDisturbance(random(1, 1e6)), ...overrides };
       const { shiftX = 0, shiftY = 0 } = disturbance;
+      const newHoles = frames.length === 0 ? [] : holes.slice(capturedHoleCount);
       frames.push({
         image: disturbImage(composeView?.(image) ?? image, disturbance),
-        newHoles: holes.slice(capturedHoleCount).map(({ x, y }) => ({ x: x + offset.x, y: y + offset.y })),
+        newHoles: newHoles.map(({ x, y }) => ({ x: x + offset.x, y: y + offset.y })),
         shift: { x: shiftX, y: shiftY },
       });
       capturedHoleCount = holes.length;

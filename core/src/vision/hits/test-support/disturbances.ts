@@ -9,6 +9,8 @@ export type Disturbance = {
   rotation?: number;
   /** The amplitude of a random wave displacement. */
   miragePx?: number;
+  /** Selects the wave. Defaults to `seed`. */
+  mirageSeed?: number;
   gain?: number;
   bias?: number;
   gamma?: number;
@@ -19,15 +21,24 @@ export type Disturbance = {
 };
 
 const NOISE_TABLE_SIZE = 1 << 16;
+const UNIT_NOISE = Float32Array.from({ length: NOISE_TABLE_SIZE }, randomNormal.source(randomLcg(0.5))());
+
+const isGray = (data: Uint8Array): boolean => {
+  for (let index = 0; index < data.length; index += 4) {
+    if (data[index] !== data[index + 1] || data[index] !== data[index + 2]) return false;
+  }
+  return true;
+};
 
 export const disturbImage = ({ data, width, height }: RgbaImage, disturbance: Disturbance): RgbaImage => {
   const { seed = 1, shiftX = 0, shiftY = 0, rotation = 0, miragePx = 0, getLight } = disturbance;
   const { gain = 1, bias = 0, gamma = 1, noise = 0 } = disturbance;
   const random = randomLcg((seed * Math.SQRT2) % 1);
-  const noiseTable = Float32Array.from({ length: NOISE_TABLE_SIZE + width }, randomNormal.source(random)(0, noise));
+  const channelCount = isGray(data) ? 1 : 3;
   const tones = Float32Array.from({ length: 256 }, (_, level) => gain * 255 * (level / 255) ** gamma + bias);
+  const randomWave = randomLcg(((disturbance.mirageSeed ?? seed) * Math.E) % 1);
   const createWave = (length: number): Float32Array => {
-    const [phase, wavelengthPx] = [random(), 60 + 120 * random()];
+    const [phase, wavelengthPx] = [randomWave(), 60 + 120 * randomWave()];
     return Float32Array.from({ length }, (_, index) => Math.sin(2 * Math.PI * (phase + index / wavelengthPx)));
   };
   const [columnWaveX, columnWaveY] = [createWave(width), createWave(width)];
@@ -43,13 +54,17 @@ export const disturbImage = ({ data, width, height }: RgbaImage, disturbance: Di
       const weightX = sourceX - Math.floor(sourceX);
       const weightY = sourceY - Math.floor(sourceY);
       const light = getLight?.(x, y) ?? 1;
-      for (let channel = 0; channel < 3; channel++) {
-        const index = 4 * (Math.floor(sourceY) * width + Math.floor(sourceX)) + channel;
+      const noiseLevel = noise * UNIT_NOISE[(noiseOffset + x) & (NOISE_TABLE_SIZE - 1)]!;
+      const sourceIndex = 4 * (Math.floor(sourceY) * width + Math.floor(sourceX));
+      const outputIndex = 4 * (y * width + x);
+      for (let channel = 0; channel < channelCount; channel++) {
+        const index = sourceIndex + channel;
         const upper = data[index]! * (1 - weightX) + data[index + 4]! * weightX;
         const lower = data[index + 4 * width]! * (1 - weightX) + data[index + 4 * width + 4]! * weightX;
-        const level = Math.round(light * (upper * (1 - weightY) + lower * weightY));
-        output[4 * (y * width + x) + channel] = tones[level]! + noiseTable[noiseOffset + x]!;
+        const level = (light * (upper * (1 - weightY) + lower * weightY) + 0.5) | 0;
+        output[outputIndex + channel] = tones[level]! + noiseLevel;
       }
+      if (channelCount === 1) output[outputIndex + 1] = output[outputIndex + 2] = output[outputIndex]!;
     }
   }
   return { data: new Uint8Array(output.buffer), width, height };
