@@ -34,8 +34,13 @@ export const createCurrentRows = (serverRows: ServerRows, queue: ChangeQueue): C
   const readVersion = (table: string, rowId: string): RowVersion | undefined =>
     queue.getOverlay(table).rows.get(rowId) ?? serverRows.getRow(table, rowId);
 
-  const getVersion = (table: string, rowId: string): RowVersion | undefined =>
-    isPartitionedTable(table) ? readVersion(table, rowId) : getIndex(table).rows.get(rowId);
+  const getVersion = (table: string, rowId: string): RowVersion | undefined => {
+    if (isPartitionedTable(table)) return readVersion(table, rowId);
+    const storedVersions = !indexes.has(table) && serverRows.findVersions(table, rowId);
+    return storedVersions
+      ? (queue.getOverlay(table).rows.get(rowId) ?? storedVersions[0])
+      : getIndex(table).rows.get(rowId);
+  };
 
   return {
     getVersion,
@@ -44,10 +49,12 @@ export const createCurrentRows = (serverRows: ServerRows, queue: ChangeQueue): C
       return reference && getVersion(reference.table, version.payload[reference.field] as string);
     },
     listVersions: (table) => Array.from(getIndex(table).rows.values()),
-    listChildren: (table, parentId) =>
-      isPartitionedTable(table)
-        ? overlayChildren(serverRows.partitionedTables[table].listChildren(parentId), queue.getOverlay(table), parentId)
-        : getIndex(table).listChildren(parentId),
+    listChildren: (table, parentId) => {
+      const children = !indexes.has(table) && serverRows.findChildren(table, parentId);
+      return children
+        ? overlayChildren(children, queue.getOverlay(table), parentId)
+        : getIndex(table).listChildren(parentId);
+    },
     getStoredSummary: (table, parentId) => {
       const overlay = queue.getOverlay(table);
       const hasQueuedRows = overlay.rows.size > 0;

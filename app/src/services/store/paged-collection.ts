@@ -1,15 +1,22 @@
 import type { SlicedTask } from "@cloverleaf/core/scheduling";
 import { ignoreWriteFailure } from "../ignore-write-failure";
-import { groupValues } from "./maps";
+import { getOrInsert, groupValues } from "./maps";
 import type { RecordGuard, RecordStorage } from "./record-storage";
 
 /** Balances the native calls of a load against the bytes that MMKV appends for one changed record. */
 const PAGE_SIZE = 32;
+/** With fewer pages left to load, parsing them all costs less than scanning their text. */
+const MIN_SCANNED_PAGE_COUNT = 8;
 
 export type PagedCollection<Value> = {
   /** The first access loads the pages that `preloadPages` has not reached. */
   readonly records: ReadonlyMap<string, Value>;
   preloadPages(): SlicedTask<void>;
+  /**
+   * Returns the records of each page that has `id` as the value of a key named `field`, and parses no other page.
+   * Returns undefined once `records` is as cheap, and when it has a page to repair.
+   */
+  findCandidates(field: string, id: string): Value[] | undefined;
   /** Upserts `values`, whose ids are distinct. After a storage error, `records` holds exactly the pages that were written. */
   saveRecords(values: Iterable<Value>): void;
 };
@@ -46,13 +53,21 @@ export const openPagedCollection = <Value>(
     unindexedPages.clear();
   };
 
-  const unloadedSuffixes = storage.listInitialKeySuffixes(keyPrefix).reverse();
+  const initialSuffixes = storage.listInitialKeySuffixes(keyPrefix);
+  const unloadedSuffixes = [...initialSuffixes].reverse();
+  /** These two serve until every page is loaded, which precedes any write. */
+  const suffixIndexesByField = new Map<string, Map<string, string[]>>();
+  const parsedPages = new Map<string, { records: Value[]; isCorrupt: boolean }>();
+
+  const parsePage = (suffix: string): { records: Value[]; isCorrupt: boolean } =>
+    getOrInsert(parsedPages, suffix, () => storage.readRecords(keyPrefix + suffix, isRecord));
 
   const loadNextPage = (): void => {
     const suffix = unloadedSuffixes.at(-1)!;
-    const { records: page, isCorrupt } = storage.readRecords(keyPrefix + suffix, isRecord);
+    const { records: page, isCorrupt } = parsePage(suffix);
     cachePage(Number(suffix), page);
     unloadedSuffixes.pop();
+    if (unloadedSuffixes.length === 0) [suffixIndexesByField, parsedPages].forEach((map) => map.clear());
     if (!isCorrupt) return;
     ignoreWriteFailure(() => {
       onCorruption?.();
@@ -62,6 +77,22 @@ export const openPagedCollection = <Value>(
 
   const loadPages = (): void => {
     while (unloadedSuffixes.length > 0) loadNextPage();
+  };
+
+  const scanField = (field: string): Map<string, string[]> => {
+    const suffixesById = new Map<string, string[]>();
+    for (const suffix of initialSuffixes) {
+      for (const id of storage.scanValues(keyPrefix + suffix, field))
+        getOrInsert(suffixesById, id, () => []).push(suffix);
+    }
+    return suffixesById;
+  };
+
+  const findCandidates = (field: string, id: string): Value[] | undefined => {
+    if (unloadedSuffixes.length < MIN_SCANNED_PAGE_COUNT) return undefined;
+    const suffixes = getOrInsert(suffixIndexesByField, field, scanField).get(id) ?? [];
+    const matchingPages = suffixes.map(parsePage);
+    return matchingPages.some((page) => page.isCorrupt) ? undefined : matchingPages.flatMap((page) => page.records);
   };
 
   const saveRecords = (values: Iterable<Value>): void => {
@@ -87,6 +118,7 @@ export const openPagedCollection = <Value>(
     *preloadPages() {
       while (unloadedSuffixes.length > 0) yield loadNextPage();
     },
+    findCandidates,
     saveRecords,
   };
 };

@@ -22,6 +22,8 @@ export type RecordStorage = Omit<KeyValueStorage, "getAllKeys"> & {
   /** Returns the remainder of each key that started with `prefix` when the storage was opened. */
   listInitialKeySuffixes(prefix: string): string[];
   readRecords<Value>(key: string, isRecord: RecordGuard<Value>): { records: Value[]; isCorrupt: boolean };
+  /** Returns the string values of every key named `field`, without parsing. A value with an escape is not decoded. */
+  scanValues(key: string, field: string): Set<string>;
   writeRecords(key: string, records: Iterable<unknown>): void;
 };
 
@@ -45,6 +47,16 @@ export const openRecordStorage = (storage: KeyValueStorage): RecordStorage => {
       const candidates = text ? text.split("\n").map(parseJson) : [];
       const records = candidates.filter((candidate) => candidate != null && isRecord(candidate)) as Value[];
       return { records, isCorrupt: records.length < candidates.length };
+    },
+    scanValues: (key, field) => {
+      const text = storage.getString(key) ?? "";
+      const marker = `"${field}":"`;
+      const values = new Set<string>();
+      for (let index = text.indexOf(marker); index >= 0; index = text.indexOf(marker, index)) {
+        index += marker.length;
+        values.add(text.slice(index, text.indexOf('"', index)));
+      }
+      return values;
     },
     writeRecords: (key, records) =>
       storage.set(key, Array.from(records, (record) => JSON.stringify(record)).join("\n")),

@@ -4,7 +4,7 @@ import { getOrInsert, groupValues } from "./maps";
 import { openPagedCollection, type PagedCollection } from "./paged-collection";
 import { openPartitionedTable, type PartitionedTable } from "./partitioned-table";
 import type { RecordStorage } from "./record-storage";
-import { isPartitionedTable } from "./row-relations";
+import { getParentId, getParentReferences, isPartitionedTable } from "./row-relations";
 import { isRowVersion, type RowVersion } from "./row-version";
 
 const KEY_PREFIX = "rows/";
@@ -15,6 +15,9 @@ export type ServerRows = {
   /** `table` must not be partitioned. */
   getTableRows(table: string): ReadonlyMap<string, RowVersion>;
   getRow(table: string, rowId: string): RowVersion | undefined;
+  /** These two answer without loading all of `table`, or return undefined when that saves nothing. */
+  findVersions(table: string, rowId: string): readonly RowVersion[] | undefined;
+  findChildren(table: string, parentId: string | null): readonly RowVersion[] | undefined;
   /** Returns every row and tombstone, those of unknown tables included, parents first. */
   listAllRows(): RowVersion[];
   /** Loads the paged tables and the summaries of the partitioned ones. */
@@ -48,6 +51,18 @@ export const openServerRows = (storage: RecordStorage, onCorruption: () => void)
     getTableRows: (table) => getTable(table).records,
     getRow: (table, rowId) =>
       isPartitionedTable(table) ? partitionedTables[table].getRow(rowId) : getTable(table).records.get(rowId),
+    findVersions: (table, rowId) =>
+      getTable(table)
+        .findCandidates("rowId", rowId)
+        ?.filter((version) => version.rowId === rowId),
+    findChildren: (table, parentId) => {
+      if (isPartitionedTable(table)) return partitionedTables[table].listChildren(parentId);
+      const [reference] = getParentReferences(table);
+      if (!reference || parentId === null) return undefined;
+      return getTable(table)
+        .findCandidates(reference.field, parentId)
+        ?.filter((version) => getParentId(version) === parentId);
+    },
     listAllRows: () =>
       [...new Set([...TABLE_NAMES, ...listStoredTables(), ...pagedTables.keys()])].flatMap((table) =>
         isPartitionedTable(table) ? partitionedTables[table].listAllRows() : [...getTable(table).records.values()],
