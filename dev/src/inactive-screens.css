@@ -6,3 +6,8 @@
   display: flex !important;
   content-visibility: hidden;
 }
+
+/* On each focus, Chromium's autofill examines every input that is not hidden. */
+[style*="display: none"] :is(input, textarea) {
+  visibility: hidden;
+}
