@@ -4,10 +4,6 @@
  */
 [style*="display: none"]:is([aria-hidden="true"], [style*="z-index: -1"]) {
   display: flex !important;
-  content-visibility: hidden;
-}
-
-/* On each focus, Chromium's autofill examines every input that is not hidden. */
-[style*="display: none"] :is(input, textarea) {
   visibility: hidden;
+  content-visibility: hidden;
 }
