@@ -13,16 +13,21 @@ export const sumCounts = (counts: readonly HitCounts[]): HitCounts => {
   return total;
 };
 
+/** Each `repeatCount` successive frames show one view, and a hit on any of them is in time. */
 export const scoreSequence = async (
   detector: HitDetector,
   frames: readonly LabelledFrame[],
   holeDiameterPx: number,
+  repeatCount = 1,
 ): Promise<HitCounts> => {
   const allHoles: PixelPoint[] = [];
   const allHits: PixelPoint[] = [];
   let [timelyCount, lateCount] = [0, 0];
-  for (const { image, newHoles, shift } of frames) {
-    const hits = (await detector.processFrame(image)).map(({ x, y }) => ({ x: x - shift.x, y: y - shift.y }));
+  for (let index = 0; index < frames.length; index += repeatCount) {
+    const { newHoles } = frames[index]!;
+    const hits: PixelPoint[] = [];
+    for (const { image, shift } of frames.slice(index, index + repeatCount))
+      hits.push(...(await detector.processFrame(image)).map(({ x, y }) => ({ x: x - shift.x, y: y - shift.y })));
     const matchCount = countMatches(hits, newHoles, holeDiameterPx);
     allHoles.push(...newHoles);
     const earlierMatchCount = countMatches(allHits, allHoles, holeDiameterPx);

@@ -14,6 +14,7 @@ export const createFrameAnalyzer = (
   const { width, height } = referenceFrame;
   const detector = createHitDetector({
     holeDiameterPx,
+    isVideo: true,
     region: region && {
       x: region.x * width,
       y: region.y * height,
@@ -23,14 +24,17 @@ export const createFrameAnalyzer = (
   });
   const convertToFractions = ({ x, y }: PixelPoint): FramePoint => ({ x: x / width, y: y / height });
   let lastReceivedAt = referenceFrame.receivedAt;
+  /** The last frame that left no hole unconfirmed. */
+  let previousFrameAt = lastReceivedAt;
 
   const queueFrame = createNewestValueQueue(async ({ bytes, receivedAt }: CameraFrame) => {
     // Decoding at the reference's size keeps detection going when the camera changes its resolution.
     const image = await photos.decodeJpeg(bytes, { size: { width, height } });
     if (!image) return;
     const holes = await detector.processFrame(image);
-    const times = { t: receivedAt, previousFrameAt: lastReceivedAt };
+    const times = { t: lastReceivedAt, previousFrameAt };
     lastReceivedAt = receivedAt;
+    if (!detector.hasUnconfirmedHoles()) previousFrameAt = receivedAt;
     onAnalysis({
       hits: holes.map(({ referencePoint }) => ({ ...convertToFractions(referencePoint), ...times })),
       viewOffset: convertToFractions(detector.getViewOffset()),

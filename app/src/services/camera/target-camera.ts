@@ -22,9 +22,9 @@ export type FrameRegion = FramePoint & { width: number; height: number };
 
 /** The position is on the reference frame, so camera shake does not spread a group. */
 export type CameraHit = FramePoint & {
-  /** `receivedAt` of the frame in which the hole was found. */
+  /** `receivedAt` of the frame that showed the hole, which is the one before the frame that confirmed it. */
   t: number;
-  /** `receivedAt` of the frame analysed before it. After a dropped link, the shot fell between this time and `t`. */
+  /** `receivedAt` of the last frame without the hole. After a dropped link, the shot fell between this time and `t`. */
   previousFrameAt: number;
 };
 

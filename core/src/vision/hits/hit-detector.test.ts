@@ -31,6 +31,15 @@ const startSequence = async (firstFrame = BLANK_TARGET, options = {}) => {
   };
 };
 
+test("in video, a hole needs a second frame, so a transient mark adds none", async () => {
+  const expectHits = await startSequence(BLANK_TARGET, { isVideo: true });
+  await expectHits(drawHoles([ON_BULL]), []);
+  await expectHits(BLANK_TARGET, []);
+  await expectHits(drawHoles([ON_PAPER]), []);
+  await expectHits(drawHoles([ON_PAPER]), [ON_PAPER]);
+  await expectHits(drawHoles([ON_PAPER]), []);
+});
+
 test("reports each new hole once, on the first frame that shows it", async () => {
   const holeArbitrary = fc.record({ x: fc.integer({ min: 4, max: 20 }), y: fc.integer({ min: 2, max: 18 }) });
   await fc.assert(

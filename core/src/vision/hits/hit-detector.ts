@@ -1,5 +1,6 @@
 import { runInTimeSlices, type SlicedTask } from "../../scheduling";
 import type { PixelPoint, RgbaImage } from "../image";
+import { createHitConfirmer, type HitConfirmer } from "./hit-confirmer";
 import { clamp } from "./plane";
 import { samplePlane, type Sampling } from "./sample-plane";
 import { createSceneTracker, type SceneTracker } from "./scene-tracker";
@@ -8,6 +9,8 @@ export type HitDetectorOptions = {
   holeDiameterPx: number;
   /** The part of the first frame in which hits count, in pixels. Defaults to the whole frame. */
   region?: (PixelPoint & { width: number; height: number }) | null;
+  /** For video: reports a hole only once a second frame shows it. Stills, one for each shot, cannot wait for that. */
+  isVideo?: boolean;
 };
 
 /** A position in the processed frame. `referencePoint` is the same position on the first frame. */
@@ -15,10 +18,12 @@ export type DetectedHit = PixelPoint & { referencePoint: PixelPoint };
 
 export type HitDetector = {
   /**
-   * Returns the holes that `image` is the first to show. The first frame is the reference, and a frame of another size
-   * is rejected with a `RangeError`. Concurrent calls run in order.
+   * Returns the holes that `image` is the first to show, or to confirm. The first frame is the reference, and a frame of
+   * another size is rejected with a `RangeError`. Concurrent calls run in order.
    */
   processFrame(image: RgbaImage): Promise<DetectedHit[]>;
+  /** True while a hole waits for its second frame. */
+  hasUnconfirmedHoles(): boolean;
   /** Returns how far the centre of the region has moved between the first and the latest frame, in pixels. */
   getViewOffset(): PixelPoint;
 };
@@ -51,13 +56,13 @@ const assertPositive = (name: string, value: number): void => {
 };
 
 export const createHitDetector = (options: HitDetectorOptions): HitDetector => {
-  const { holeDiameterPx, region } = options;
+  const { holeDiameterPx, region, isVideo } = options;
   assertPositive("holeDiameterPx", holeDiameterPx);
   if (region) {
     assertPositive("region.width", region.width);
     assertPositive("region.height", region.height);
   }
-  let scene: { size: string; sampling: Sampling; tracker: SceneTracker } | null = null;
+  let scene: { size: string; sampling: Sampling; tracker: SceneTracker; confirmer: HitConfirmer } | null = null;
   let queueTail: Promise<unknown> = Promise.resolve();
 
   const isInRegion = ({ referencePoint: { x, y } }: DetectedHit): boolean =>
@@ -71,20 +76,19 @@ export const createHitDetector = (options: HitDetectorOptions): HitDetector => {
     if (!scene) {
       const sampling = planSampling(image, options);
       const plane = yield* samplePlane(image, sampling);
-      scene = {
-        size,
-        sampling,
-        tracker: yield* createSceneTracker(plane, Math.max(MIN_HOLE_DIAMETER, holeDiameterPx / sampling.cellSizePx)),
-      };
+      const holeDiameter = Math.max(MIN_HOLE_DIAMETER, holeDiameterPx / sampling.cellSizePx);
+      const tracker = yield* createSceneTracker(plane, holeDiameter);
+      scene = { size, sampling, tracker, confirmer: createHitConfirmer(holeDiameter / 2) };
       return [];
     }
     if (size !== scene.size) throw new RangeError(`image size must be ${scene.size}, received ${size}`);
-    const { sampling, tracker } = scene;
+    const { sampling, tracker, confirmer } = scene;
     const convertToPixels = (x: number, y: number): PixelPoint => ({
       x: sampling.x + sampling.overlapPx / 2 + (x + 0.5) * sampling.cellSizePx,
       y: sampling.y + sampling.overlapPx / 2 + (y + 0.5) * sampling.cellSizePx,
     });
-    const holes = yield* tracker.findNewHoles(yield* samplePlane(image, sampling));
+    const plane = yield* samplePlane(image, sampling);
+    const holes = yield* tracker.findNewHoles(plane, isVideo ? confirmer.confirmHoles : () => true);
     return holes
       .map(({ x, y }) => {
         const offset = tracker.getOffsetAt({ x, y });
@@ -99,6 +103,7 @@ export const createHitDetector = (options: HitDetectorOptions): HitDetector => {
       queueTail = result.catch(() => {});
       return result;
     },
+    hasUnconfirmedHoles: () => scene?.confirmer.hasUnconfirmedHoles() ?? false,
     getViewOffset: () => {
       if (!scene) return { x: 0, y: 0 };
       const { width, height, cellSizePx } = scene.sampling;

@@ -22,7 +22,8 @@ import { warpSparseTiles, warpTiles } from "./warp";
 
 /** Positions are cells of the first frame. */
 export type SceneTracker = {
-  findNewHoles(frame: Plane): SlicedTask<PixelPoint[]>;
+  /** When `acceptHoles` refuses the holes of `frame`, the reference keeps out the frame, so a later one shows them again. */
+  findNewHoles(frame: Plane, acceptHoles: (centers: PixelPoint[]) => boolean): SlicedTask<PixelPoint[]>;
   /** Returns the displacement of `point` in the latest frame. */
   getOffsetAt(point: PixelPoint): PixelPoint;
 };
@@ -91,7 +92,7 @@ export const createSceneTracker = function* (firstFrame: Plane, holeDiameter: nu
     return (yield* scoreScene(onView)) > minSimilarity ? onView : onTarget;
   };
 
-  const findNewHoles = function* (frame: Plane): SlicedTask<PixelPoint[]> {
+  const findNewHoles: SceneTracker["findNewHoles"] = function* (frame, acceptHoles) {
     const registration = yield* selectScene(frame);
     const rigidFrame = yield* warpTiles(
       frame,
@@ -113,6 +114,8 @@ export const createSceneTracker = function* (firstFrame: Plane, holeDiameter: nu
       model,
       scene !== target,
     );
+    const centers = comparison.newHoles.flatMap((hole) => hole.centers);
+    if (!acceptHoles(centers)) return [];
     yield* updateReference(comparison, scene.frameCount++);
     scene.knownHoles = [...knownHoles, ...comparison.newHoles].slice(-MAX_KNOWN_HOLE_COUNT);
     latestFlow = alignedFrame;
@@ -124,7 +127,7 @@ export const createSceneTracker = function* (firstFrame: Plane, holeDiameter: nu
       obstructedView = yield* createScene(rigidFrame);
       hiddenTiles = [...new Set([...hiddenTiles, ...tiles.filter(({ index }) => comparison.changedTiles.has(index))])];
     }
-    return comparison.newHoles.flatMap(({ centers }) => centers);
+    return centers;
   };
 
   return { findNewHoles, getOffsetAt: (point) => latestFlow.offsets[grid.getTileAt(point).index]! };

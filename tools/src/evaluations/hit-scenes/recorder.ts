@@ -25,7 +25,8 @@ export type Recorder = {
 
 const MAX_PLACEMENT_ATTEMPTS = 500;
 
-export const createRecorder = (target: Target, random: RandomSource): Recorder => {
+/** Each capture appends `repeatCount` frames of one view. */
+export const createRecorder = (target: Target, random: RandomSource, repeatCount: number): Recorder => {
   const { holeDiameterPx } = target;
   const { width, height } = target.image;
   const frames: LabelledFrame[] = [];
@@ -74,15 +75,17 @@ export const createRecorder = (target: Target, random: RandomSource): Recorder =
       for (const hole of holes.slice(0, capturedHoleCount)) image = redrawHole(image, hole);
     },
     captureFrame: (overrides, composeView, offset = { x: 0, y: 0 }) => {
-      const disturbance = { ...createCameraDisturbance(random(1, 1e6)), ...overrides };
-      const { shiftX = 0, shiftY = 0 } = disturbance;
-      const newHoles = frames.length === 0 ? [] : holes.slice(capturedHoleCount);
-      frames.push({
-        image: disturbImage(composeView?.(image) ?? image, disturbance),
-        newHoles: newHoles.map(({ x, y }) => ({ x: x + offset.x, y: y + offset.y })),
-        shift: { x: shiftX, y: shiftY },
-      });
-      capturedHoleCount = holes.length;
+      for (let repeatIndex = 0; repeatIndex < repeatCount; repeatIndex++) {
+        const disturbance = { ...createCameraDisturbance(random(1, 1e6)), ...overrides };
+        const { shiftX = 0, shiftY = 0 } = disturbance;
+        const newHoles = frames.length === 0 ? [] : holes.slice(capturedHoleCount);
+        frames.push({
+          image: disturbImage(composeView?.(image) ?? image, disturbance),
+          newHoles: newHoles.map(({ x, y }) => ({ x: x + offset.x, y: y + offset.y })),
+          shift: { x: shiftX, y: shiftY },
+        });
+        capturedHoleCount = holes.length;
+      }
     },
   };
 };

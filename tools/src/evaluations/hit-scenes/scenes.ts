@@ -106,6 +106,7 @@ export const generateSequence = async (
   scene: Scene,
   seed: number,
   createPhotoTarget: PhotoTargetFactory,
+  repeatCount: number,
 ): Promise<{ frames: LabelledFrame[]; holeDiameterPx: number; statedDiameterPx: number }> => {
   const { designs = ["photo"], diameterRangePx = [11, 20], size = { width: 400, height: 340 }, encodeFrame } = scene;
   const sceneIndex = [...SHOT_SCENES, ...DISTURBANCE_SCENES].indexOf(scene);
@@ -115,7 +116,7 @@ export const generateSequence = async (
   const holeDiameterPx = random(...diameterRangePx);
   const design = designs[seed % designs.length]!;
   const target = await (design === "photo" ? createPhotoTarget : design)({ ...size, holeDiameterPx }, random);
-  const recorder = createRecorder(target, random);
+  const recorder = createRecorder(target, random, repeatCount);
   scene.script(recorder, target, random);
   if (encodeFrame) {
     for (const frame of recorder.frames) {

@@ -22,11 +22,13 @@ export const createGroupScript =
   (recorder) =>
     recordShots(recorder, () => recorder.addOverlappingHole(minFraction, maxFraction));
 
-export const recordPairs: Script = (recorder) =>
+export const recordPairs: Script = (recorder) => {
+  let shotCount = 0;
   recordShots(recorder, () => {
     recorder.addSeparateHole();
-    if (recorder.frames.length % 3 === 2) recorder.addTouchingHole();
+    if (++shotCount % 2 === 0) recorder.addTouchingHole();
   });
+};
 
 export const recordMirage: Script = (recorder, { holeDiameterPx }) =>
   recordShots(recorder, recorder.addSeparateHole, () => ({ miragePx: holeDiameterPx / 6 }));

@@ -1,0 +1,26 @@
+import type { PixelPoint } from "../image";
+
+/** A faint hole may not show in every frame. */
+const REMEMBERED_FRAME_COUNT = 2;
+
+export type HitConfirmer = {
+  /** Call once for each frame. Returns true when a recent frame showed each of `centers` too. */
+  confirmHoles(centers: PixelPoint[]): boolean;
+  hasUnconfirmedHoles(): boolean;
+};
+
+/** Mirage, a shadow or a passer-by seldom draws the same mark twice, whereas a hole stays. */
+export const createHitConfirmer = (maxDistance: number): HitConfirmer => {
+  let recentCenters: PixelPoint[][] = [];
+  const wasSeen = ({ x, y }: PixelPoint): boolean =>
+    recentCenters.flat().some((center) => Math.hypot(center.x - x, center.y - y) <= maxDistance);
+  return {
+    confirmHoles: (centers) => {
+      const isConfirmed = centers.every(wasSeen);
+      recentCenters =
+        isConfirmed && centers.length > 0 ? [] : [...recentCenters, centers].slice(-REMEMBERED_FRAME_COUNT);
+      return isConfirmed;
+    },
+    hasUnconfirmedHoles: () => recentCenters.flat().length > 0,
+  };
+};
