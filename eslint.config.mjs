@@ -74,7 +74,7 @@ export default defineConfig(
   ),
   forbidImports(
     ["app/src/services/**"],
-    [...OUTSIDE_APP, ...matchLayers("devices", "app", "screens", "components", "hooks")],
+    [...OUTSIDE_APP, ...matchLayers("devices", "app", "screens", "components", "hooks", "validation")],
     UI_RUNTIME,
   ),
 );

@@ -1,5 +1,4 @@
 import { shotStringSchema, tripSchema } from "@cloverleaf/core/schema";
-import { pickChangedValues } from "./changed-values";
 import { findFieldSchema, getFieldRules } from "./field-rules";
 
 test("reads a field's rules from the row schema", () => {
@@ -17,17 +16,4 @@ test("reads a field's rules from the row schema", () => {
     isInteger: true,
   });
   expect(() => findFieldSchema(tripSchema, "weather.rain")).toThrow('"weather.rain"');
-});
-
-test("treats null, undefined and a blank object as unchanged", () => {
-  expect(pickChangedValues({ name: "A", notes: null, weather: { tempF: undefined } }, { name: "A" })).toEqual({});
-});
-
-test("reports cleared values and invalid numbers, and keeps unknown nested fields", () => {
-  const initialValues = { notes: "x", distanceYd: null, weather: { tempF: 50, dewPointF: 40 } };
-  expect(pickChangedValues({ notes: null, distanceYd: NaN, weather: { tempF: 0 } }, initialValues)).toEqual({
-    notes: null,
-    distanceYd: NaN,
-    weather: { tempF: 0, dewPointF: 40 },
-  });
 });

@@ -1,7 +1,7 @@
 import { useRef, type PropsWithChildren, type ReactNode } from "react";
 import { useFormState, useWatch, type FieldValues } from "react-hook-form";
 import { EditorContext, useDiscardGuard, type Editor } from "../../hooks";
-import { pickChangedValues } from "../../validation/changed-values";
+import { pickChangedValues } from "../../services/changed-values";
 import { Button } from "../button/Button";
 import { ButtonRow } from "../button/ButtonRow";
 import { getRecordName } from "../record-editor/record-form";

@@ -3,7 +3,7 @@ import { use, useMemo, useState, type ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import { EditorContext, useAppNavigation, useCommit, useEditor, useIsDeleted, useSession, useUnits } from "../../hooks";
 import type { Transaction } from "../../services/store/logbook-store";
-import { pickChangedValues } from "../../validation/changed-values";
+import { pickChangedValues } from "../../services/changed-values";
 import { Banner } from "../banner/Banner";
 import { RowDangerZone } from "../danger-zone/RowDangerZone";
 import { FormScreen } from "../form-screen/FormScreen";

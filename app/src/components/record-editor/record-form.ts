@@ -5,7 +5,7 @@ import type { FieldValues } from "react-hook-form";
 import type { z } from "zod";
 import type { Editor } from "../../hooks";
 import type { LogbookReader, Transaction } from "../../services/store/logbook-store";
-import { pickChangedValues } from "../../validation/changed-values";
+import { pickChangedValues } from "../../services/changed-values";
 
 export type RecordSubmission<Table extends ListedTableName, Values> = {
   logbook: LogbookReader;

@@ -1,5 +1,5 @@
 import type { ImagePoint, Row, RowFields } from "@cloverleaf/core/schema";
-import { pickChangedValues } from "../../validation/changed-values";
+import { pickChangedValues } from "../changed-values";
 import { deleteHit } from "../recording/edit-rounds";
 import type { LogbookReader, Transaction } from "../store";
 import { measureTarget, type LoggedGroup } from "./logged-groups";

@@ -7,7 +7,7 @@ import {
   type BallisticsSetup,
   type Conditions,
 } from "../../../services/ballistics";
-import { pickChangedValues } from "../../../validation/changed-values";
+import { pickChangedValues } from "../../../services/changed-values";
 
 export type ConditionsEditor = {
   editor: Editor<Conditions>;

@@ -22,7 +22,7 @@ import {
   saveLoadProfile,
   type LoadProfileValues,
 } from "../../../services/ballistics";
-import { pickChangedValues } from "../../../validation/changed-values";
+import { pickChangedValues } from "../../../services/changed-values";
 import { VelocityFields } from "./VelocityFields";
 
 const PERCENT = createUnit("%");

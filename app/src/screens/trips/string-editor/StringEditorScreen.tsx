@@ -14,7 +14,7 @@ import {
 } from "../../../components";
 import { useAppNavigation, useEditor, useRow, useSession, type ScreenProps } from "../../../hooks";
 import { findMountedSuppressorId, getNewStringFields, getRecipeSnapshot, getStringName } from "../../../services/trips";
-import { pickChangedValues } from "../../../validation/changed-values";
+import { pickChangedValues } from "../../../services/changed-values";
 import { GunAmmoFields, suppressorForm } from "../../gear/forms";
 import { useStringEditCommit } from "../../reloading/stock/useStringEditCommit";
 import { useStringActions } from "../useStringActions";
