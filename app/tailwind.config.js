@@ -1,12 +1,26 @@
 const path = require("node:path");
 
+/** In a browser, each of these declares its variables on every element. */
+const UNUSED_PLUGINS = [
+  "backdropFilter",
+  "borderSpacing",
+  "boxShadow",
+  "contain",
+  "filter",
+  "fontVariantNumeric",
+  "gradientColorStops",
+  "ringWidth",
+  "scrollSnapType",
+  "touchAction",
+  "transform",
+];
+
 /** The variables are set by `ThemeScope`. */
 module.exports = {
   content: [path.join(__dirname, "src/**/*.tsx")],
   presets: [require("nativewind/preset")],
   darkMode: "class",
-  // In a browser, the default declares 50 unused variables on every element.
-  experimental: { optimizeUniversalDefaults: true },
+  corePlugins: Object.fromEntries(UNUSED_PLUGINS.map((name) => [name, false])),
   theme: {
     colors: {
       transparent: "transparent",
