@@ -12,6 +12,7 @@ export * from "./useLogbook";
 export * from "./useNextFrameValue";
 export * from "./useRecorder";
 export * from "./useRuntime";
+export * from "./useSettledValue";
 export * from "./useStoredValue";
 export * from "./useSyncSummary";
 export * from "./useUnits";

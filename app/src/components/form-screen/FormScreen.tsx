@@ -1,15 +1,12 @@
 import { useRef, type PropsWithChildren, type ReactNode } from "react";
 import { useFormState, useWatch, type FieldValues } from "react-hook-form";
-import { EditorContext, useDiscardGuard, type Editor } from "../../hooks";
+import { EditorContext, useDiscardGuard, useSettledValue, type Editor } from "../../hooks";
 import { pickChangedValues } from "../../services/changed-values";
 import { Button } from "../button/Button";
 import { ButtonRow } from "../button/ButtonRow";
 import { getRecordName } from "../record-editor/record-form";
 import { Screen } from "../screen/Screen";
 import { useErrorScroll } from "./useErrorScroll";
-import { useIsSettled } from "./useIsSettled";
-
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 type Props<Values extends FieldValues> = PropsWithChildren<{
   title: string;
@@ -46,7 +43,7 @@ export const FormScreen = <Values extends FieldValues>({
   );
 
   // An inline editor closes at once and leaves this Save button under the finger that pressed its own.
-  const isSettled = useIsSettled(stagedNames.length, DOUBLE_TAP_INTERVAL_MS);
+  const isSettled = useSettledValue(stagedNames.length) === stagedNames.length;
 
   const allowLeaving = (): void => {
     isSaved.current = true;
