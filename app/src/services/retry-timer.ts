@@ -7,7 +7,7 @@ type RetryTimer = {
   resetDelay(): void;
 };
 
-type BackoffOptions = {
+export type BackoffOptions = {
   initialDelayMs: number;
   maxDelayMs: number;
   /** Each delay is shortened at random by up to this fraction. */

@@ -6,7 +6,7 @@ import { waitUntil } from "../../../../server/src/test-support/wait-until";
 import { createHttpCamera } from "./http-camera";
 import { nodeCameraPlatform } from "./test-support/node-camera-platform";
 
-const FAST_TIMING = { frameIntervalMs: 10, initialRetryDelayMs: 10, maxRetryDelayMs: 40 };
+const FAST_TIMING = { frameIntervalMs: 10, backoff: { initialDelayMs: 10, maxDelayMs: 40 } };
 const CREDENTIALS = { username: "range", password: "pä:ss" };
 
 const cleanups = [];

@@ -2,6 +2,7 @@ import { FrameTooLargeError } from "@cloverleaf/core/mjpeg";
 import { createStore } from "zustand/vanilla";
 import type { FetchStream } from "../platform/fetch-stream";
 import type { PhotoService } from "../platform/photos";
+import { createRetryTimer, type BackoffOptions } from "../retry-timer";
 import { createFrameAnalyzer } from "./frame-analyzer";
 import { createNewestValueQueue } from "./newest-value-queue";
 import { requestFrames, type RequestTimeouts } from "./request-frames";
@@ -12,8 +13,7 @@ export type CameraPlatform = { fetchStream: FetchStream; photos: Pick<PhotoServi
 export type CameraTiming = RequestTimeouts & {
   /** The least time between two snapshot requests, and between two frames taken from a stream. */
   frameIntervalMs: number;
-  initialRetryDelayMs: number;
-  maxRetryDelayMs: number;
+  backoff: BackoffOptions;
 };
 
 const DEFAULT_TIMING: CameraTiming = {
@@ -21,8 +21,7 @@ const DEFAULT_TIMING: CameraTiming = {
   stallTimeoutMs: 6_000,
   frameTimeoutMs: 20_000,
   frameIntervalMs: 400,
-  initialRetryDelayMs: 500,
-  maxRetryDelayMs: 5_000,
+  backoff: { initialDelayMs: 500, maxDelayMs: 5_000 },
 };
 
 /** Decoded, a frame of this size takes 80 MB. */
@@ -53,7 +52,8 @@ export const createHttpCamera = (
   let analyzeFrame: ((frame: CameraFrame) => void) | null = null;
 
   const runLink = async (signal: AbortSignal): Promise<void> => {
-    let retryDelayMs = timing.initialRetryDelayMs;
+    const retryTimer = createRetryTimer(timing.backoff);
+    signal.addEventListener("abort", retryTimer.cancelRetry);
     const publishFrame = createNewestValueQueue(async (frame: CameraFrame) => {
       if (signal.aborted) return;
       analyzeFrame?.(frame);
@@ -66,7 +66,7 @@ export const createHttpCamera = (
       if (size.width * size.height > MAX_FRAME_PIXELS) {
         throw new FrameTooLargeError(`frame of ${size.width}x${size.height} exceeds ${MAX_FRAME_PIXELS} pixels`);
       }
-      retryDelayMs = timing.initialRetryDelayMs;
+      retryTimer.resetDelay();
       publishFrame({ bytes, width: size.width, height: size.height, receivedAt: Date.now() });
       const isNewConnection = !signal.aborted && state.getState().connection.status !== "connected";
       if (isNewConnection) state.setState({ connection: { status: "connected" } });
@@ -83,8 +83,8 @@ export const createHttpCamera = (
         const canRetry = failure === "unreachable" || (isUnreadable && state.getState().frame !== null);
         state.setState({ connection: { status: canRetry ? "reconnecting" : "failed", failure } });
         if (!canRetry) return;
-        await waitForDelay(retryDelayMs, signal);
-        retryDelayMs = Math.min(2 * retryDelayMs, timing.maxRetryDelayMs);
+        // An abort cancels the retry and leaves this promise pending, which ends the loop.
+        await new Promise<void>((resolve) => retryTimer.scheduleRetry(resolve));
       }
       await pollInterval;
     }
