@@ -165,6 +165,11 @@ test("five shots pair with five hits from the HTTP camera across a dropped link"
     await expectHitCount(page, index + 1);
   }
 
+  await pressButton(page, "Stop camera");
+  await expectTab(page, "Target, Camera: off");
+  await pressButton(page, "Undo");
+  await expectTab(page, "Target, Camera: watching");
+
   // The banner resizes the canvas, which must keep the user's zoom.
   const fittedGapPx = await measureLabelGapPx(page);
   for (let count = 0; count < 2; count++) await pressButton(page, "Zoom in");

@@ -24,8 +24,8 @@ export type CameraWatcher = {
   watch: Observable<CameraWatch | null>;
   /** Saves `frame` as a photo of the trip and watches it. Rejects when it cannot be saved. */
   startWatching(shotString: ShotString, frame: CameraFrame, setup: SheetSetup): Promise<void>;
-  /** Leaves the last frame on the trip. */
-  stopWatching(): void;
+  /** Leaves the last frame on the trip. `undo` watches that sheet again, unless another has been set up since. */
+  stopWatching(): { undo(): void };
   /** Resumes the stored sheet whenever a camera is loaded, and follows the ending of strings. */
   startTracking(): Unsubscribe;
 };
@@ -77,10 +77,11 @@ export const createCameraWatcher = (
   };
 
   const finishSheet = async (): Promise<void> => {
-    running?.detection.saveLastFrame().catch(onFailure);
+    const saving = running?.detection.saveLastFrame().catch(onFailure);
     suspendDetection();
     const sheet = storedSheet.getState();
     if (sheet) storedSheet.setValue({ ...sheet, isWatching: false });
+    await saving;
   };
 
   const handleLogbookChange = (): void => {
@@ -95,7 +96,18 @@ export const createCameraWatcher = (
 
   return {
     watch,
-    stopWatching: () => void finishSheet().catch(onFailure),
+    stopWatching: () => {
+      const sheet = storedSheet.getState();
+      const finishing = finishSheet().catch(onFailure);
+      const resumeSheet = async (): Promise<void> => {
+        // The last frame becomes the reference, so it must be stored first.
+        await finishing;
+        if (storedSheet.getState()?.photoId !== sheet?.photoId) return;
+        storedSheet.setValue(sheet);
+        await resumeDetection();
+      };
+      return { undo: () => void resumeSheet().catch(onFailure) };
+    },
     startWatching: async ({ id: stringId, tripId }, frame, { aimPoint, region, ...geometry }) => {
       const imageFields = getImageFields(await media.addImage(frame.bytes), frame);
       const { result: photoId } = store.commit("Start camera", (transaction) => {

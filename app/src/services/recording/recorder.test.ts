@@ -161,3 +161,26 @@ test("ending a string saves the last frame with its marks moved along, and the l
   expect(listStringGroups(store, shotString.id)[0].sizeIn).toBeCloseTo(1);
   expect(recorder.cameraLink.savedCamera.getState().camera.state.getState().connection.status).toBe("disconnected");
 });
+
+test("undoing a camera stop keeps the sheet and pairs the hole made meanwhile", async () => {
+  const { store, trip, recorder, fireShot, listRounds, shotString } = await createWatchedFixture();
+  await fireShot(2700, 0.3);
+  const { undo } = recorder.cameraWatcher.stopWatching();
+  await fireShot(2710, 0.4);
+  undo();
+  await advanceTime(3000);
+  recorder.cameraWatcher.stopWatching().undo();
+  await fireShot(2720, 0.5);
+  expect(listRounds(shotString).flat()).toEqual([2700, 0.3, 2710, 0.4, 2720, 0.5]);
+  expect(store.listChildRows("targetPhotos", trip.id)).toHaveLength(1);
+});
+
+test("undoing a camera stop leaves a newer sheet watched", async () => {
+  const { recorder, startCamera, shotString } = await createWatchedFixture();
+  const { undo } = recorder.cameraWatcher.stopWatching();
+  await startCamera(shotString);
+  const expectedWatch = recorder.cameraWatcher.watch.getState();
+  undo();
+  await advanceTime(1000);
+  expect(recorder.cameraWatcher.watch.getState()).toBe(expectedWatch);
+});

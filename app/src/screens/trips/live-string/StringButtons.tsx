@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Button, ButtonRow } from "../../../components";
-import { showDialog, useAppNavigation, useRecorder } from "../../../hooks";
+import { showDialog, showToast, useAppNavigation, useRecorder } from "../../../hooks";
 import type { CameraWatch, ShotString } from "../../../services/recording";
 import { useStringActions } from "../useStringActions";
 import type { LiveTab } from "./LiveTabs";
@@ -46,8 +46,12 @@ export const StringButtons = ({ shotString, tab, watch, hasKeypad, hasDraft, onT
     );
   }
 
+  const stopCamera = (): void => {
+    const { undo } = cameraWatcher.stopWatching();
+    showToast("Stopped the camera", { label: "Undo", onPress: undo });
+  };
   const cameraAction = watch
-    ? { label: "Stop camera", onPress: cameraWatcher.stopWatching }
+    ? { label: "Stop camera", onPress: stopCamera }
     : { label: "Use camera", onPress: () => navigation.navigate("CameraSetup", { stringId }) };
   const requestEnd = async (): Promise<void> => {
     if (!hasDraft || (await confirmDraftDiscard())) endString(shotString);
