@@ -2,7 +2,13 @@ import type { Row, RowFields } from "@cloverleaf/core/schema";
 import { useAccountValue, useAppNavigation, useCommit, useSession, useUnits } from "../../hooks";
 import { getStockWarnings } from "../../services/inventory";
 import type { Transaction } from "../../services/store";
-import { ACTIVE_STRING_ID, getEndedFields, getNewStringFields, listTripStrings } from "../../services/trips";
+import {
+  ACTIVE_STRING_ID,
+  findUnusedString,
+  getEndedFields,
+  getNewStringFields,
+  listTripStrings,
+} from "../../services/trips";
 import { showStockWarnings } from "../reloading/stock/stock-text";
 
 type ShotString = Row<"shotStrings">;
@@ -25,7 +31,7 @@ export const useStringActions = (): StringActions => {
   const navigation = useAppNavigation();
   const commit = useCommit();
   const units = useUnits();
-  const [, setActiveStringId] = useAccountValue(ACTIVE_STRING_ID);
+  const [activeStringId, setActiveStringId] = useAccountValue(ACTIVE_STRING_ID);
 
   const recordString: StringActions["recordString"] = (description, write) => {
     // A second tap arrives after the screen has lost focus.
@@ -48,8 +54,11 @@ export const useStringActions = (): StringActions => {
   return {
     recordString,
     startString: (trip) =>
-      recordString("Start string", (transaction) =>
-        transaction.insertRow("shotStrings", getNewStringFields(store, trip)),
+      recordString(
+        "Start string",
+        (transaction) =>
+          findUnusedString(store, trip, activeStringId) ??
+          transaction.insertRow("shotStrings", getNewStringFields(store, trip)),
       ),
     reopenString: (shotString) =>
       recordString("Reopen string", (transaction) => {

@@ -1,3 +1,4 @@
 export * from "./shot-strings";
 export * from "./trip-edits";
 export * from "./trips";
+export * from "./unused-string";

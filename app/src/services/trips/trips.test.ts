@@ -2,6 +2,7 @@ import { getCalendarDate } from "@cloverleaf/core/units";
 import {
   appendManualShot,
   changeTripSetup,
+  findUnusedString,
   getEndedFields,
   getNewStringFields,
   getNewTripFields,
@@ -103,4 +104,47 @@ test("a photo keeps its distance when the trip moves to another", () => {
   const photo = insertRow("targetPhotos", { tripId: trip.id, fileRef: trip.id, widthPx: 9, heightPx: 9, takenAt: 1 });
   expect(write((transaction) => changeTripSetup(transaction, store, trip, { distanceYd: 600 })).distanceYd).toBe(600);
   expect(store.getRow("targetPhotos", photo.id).distanceYd).toBe(200);
+});
+
+describe("findUnusedString", () => {
+  test("returns the last string only when it is active and has the trip's setup", () => {
+    const { store, trip, startString } = createLogbook();
+    const [earlierString, lastString] = [startString(), startString()];
+    expect(findUnusedString(store, trip, lastString.id)).toEqual(lastString);
+    expect(findUnusedString(store, trip, earlierString.id)).toBeUndefined();
+    expect(findUnusedString(store, { ...trip, distanceYd: 300 }, lastString.id)).toBeUndefined();
+  });
+
+  test.each([{ name: "Cold bore" }, { notes: "Misfire" }, { unmeasuredRoundCount: 3 }, { state: "ended" }])(
+    "skips a string with %j",
+    (fields) => {
+      const { store, trip, startString } = createLogbook();
+      expect(findUnusedString(store, trip, startString(fields).id)).toBeUndefined();
+    },
+  );
+
+  test("skips a string with a shot, a ladder step or a marked hole", () => {
+    const { store, write, insertRow, trip, startString } = createLogbook();
+    const recipeId = insertRow("recipes", { name: "Load" }).id;
+    const ladderTestId = insertRow("ladderTests", { name: "Ladder", recipeId }).id;
+    const photoId = insertRow("targetPhotos", {
+      tripId: trip.id,
+      fileRef: trip.id,
+      widthPx: 9,
+      heightPx: 9,
+      takenAt: 1,
+    }).id;
+    for (const addContent of [
+      (stringId) => write((transaction) => appendManualShot(transaction, store, stringId, null)),
+      (stringId) => insertRow("ladderSteps", { ladderTestId, chargeGr: 40, stringId }),
+      (stringId) => {
+        const groupId = insertRow("groups", { photoId, stringId, index: 0 }).id;
+        insertRow("impacts", { photoId, groupId, x: 0.5, y: 0.5, source: "manual" });
+      },
+    ]) {
+      const { id } = startString();
+      addContent(id);
+      expect(findUnusedString(store, trip, id)).toBeUndefined();
+    }
+  });
 });
