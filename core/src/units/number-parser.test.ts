@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { convertToUnit, parseNumber, UNITS } from ".";
+import { convertToUnit, findTypedUnit, parseNumber, UNITS } from ".";
 
 const VELOCITY = { unit: UNITS.velocity.fps, minimum: 30, maximum: 10_000 };
 const CHARGE = { unit: UNITS.weight.gr, minimum: 0.1, maximum: 400 };
@@ -73,5 +73,27 @@ describe("parseNumber", () => {
       ),
       { seed: 1 },
     );
+  });
+});
+
+describe("findTypedUnit", () => {
+  test.each([
+    ["139 gr", UNITS.weight.g, UNITS.weight.gr],
+    ["823m/s", UNITS.velocity.fps, UNITS.velocity["m/s"]],
+    ["4,5 m/s ", UNITS.wind.mph, UNITS.wind["m/s"]],
+    ["2,700 FPS", UNITS.velocity["m/s"], UNITS.velocity.fps],
+    ["71,12 mm", UNITS.length.in, UNITS.length.mm],
+  ])("reads the unit of %p", (text, fieldUnit, expected) => {
+    expect(findTypedUnit(text, fieldUnit)).toBe(expected);
+  });
+
+  test.each([
+    ["139", UNITS.weight.g],
+    ["139 gr", UNITS.weight.gr],
+    ["55 g", UNITS.weight.gr],
+    ["100 cm", UNITS.distance.yd],
+    ["10 mph", UNITS.velocity["m/s"]],
+  ])("finds no other unit in %p", (text, fieldUnit) => {
+    expect(findTypedUnit(text, fieldUnit)).toBeUndefined();
   });
 });

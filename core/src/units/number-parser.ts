@@ -1,5 +1,5 @@
 import { clampValue } from "../math";
-import { convertFromUnit, convertToUnit, createUnit, type Unit } from "./units";
+import { convertFromUnit, convertToUnit, createUnit, UNITS, type Unit } from "./units";
 
 export type NumberRules = {
   /** Unit of the text. The limits and the result are stored values. */
@@ -44,6 +44,15 @@ const describeRange = (minimum: number, maximum: number, unit: Unit): string => 
 
 const removeSymbol = (text: string, symbol: string): string =>
   symbol !== "" && text.toLowerCase().endsWith(symbol.toLowerCase()) ? text.slice(0, -symbol.length) : text;
+
+/** Returns the other unit of the quantity of `fieldUnit` whose symbol follows the number in `text`. */
+export const findTypedUnit = (text: string, fieldUnit: Unit): Unit | undefined =>
+  Object.values(UNITS)
+    .map((unitsBySymbol) => Object.values<Unit>(unitsBySymbol))
+    .find((units) => units.some(({ symbol, factor }) => symbol === fieldUnit.symbol && factor === fieldUnit.factor))
+    // In a field in grains, "55 g" more likely abbreviates grains than grams.
+    ?.filter((unit) => unit.symbol !== fieldUnit.symbol && unit !== UNITS.weight.g)
+    .find(({ symbol }) => symbol.toLowerCase() === text.replace(/^.*\d/, "").trim().toLowerCase());
 
 /** Parses typed `text` with either decimal separator, optional digit grouping and an optional unit symbol. */
 export const parseNumber = (text: string, rules: NumberRules = {}): NumberParseResult => {

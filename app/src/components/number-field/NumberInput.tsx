@@ -1,4 +1,4 @@
-import { parseNumber, type Quantity, type Unit } from "@cloverleaf/core/units";
+import { findTypedUnit, parseNumber, type Quantity, type Unit } from "@cloverleaf/core/units";
 import { useEffect, useState, type ReactNode } from "react";
 import { Platform, type TextInputProps } from "react-native";
 import type { z } from "zod";
@@ -25,7 +25,7 @@ export type NumberInputProps = FieldFrameProps &
     unit?: Quantity | Unit;
   };
 
-type Draft = { text: string; value: number | null; symbol: string | undefined; message?: string };
+type Draft = { text: string; value: number | null; symbol: string | undefined; message?: string; isConverted: boolean };
 
 export const NumberInput = ({
   value,
@@ -62,11 +62,21 @@ export const NumberInput = ({
   }, [draft]);
 
   const changeText = (text: string): void => {
-    const result = parseNumber(text, { ...rules, unit });
-    const nextDraft: Draft = { text, symbol: unit?.symbol, value: null, ...result };
+    const typedUnit = unit && findTypedUnit(text, unit);
+    const result = parseNumber(text, { ...rules, unit: typedUnit ?? unit });
+    const nextDraft: Draft = {
+      text,
+      symbol: unit?.symbol,
+      isConverted: typedUnit !== undefined,
+      value: null,
+      ...result,
+    };
     setLatestDraft(nextDraft);
     onChange(nextDraft.value, result.isValid);
   };
+
+  const valueText = storedValue === null ? "" : units.formatInputValue(storedValue, unit);
+  const suffixText = draft?.isConverted ? `= ${valueText} ${draft.symbol}` : unit?.symbol;
 
   return (
     <FieldFrame
@@ -81,9 +91,9 @@ export const NumberInput = ({
         keyboardType={(rules.minimum ?? -1) < 0 ? SIGNED_KEYBOARD_TYPE : rules.isInteger ? "number-pad" : "decimal-pad"}
         autoCorrect={false}
         {...inputProps}
-        value={draft?.text ?? (storedValue === null ? "" : units.formatInputValue(storedValue, unit))}
+        value={draft?.text ?? valueText}
         onChangeText={changeText}
-        suffix={unit?.symbol ? <AppText tone="secondary">{unit.symbol}</AppText> : null}
+        suffix={suffixText ? <AppText tone="secondary">{suffixText}</AppText> : null}
       />
     </FieldFrame>
   );
