@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { CodeGenerator, withMainActivity, type ConfigPlugin } from "expo/config-plugins";
 import { version } from "./package.json";
 
 const APPLICATION_ID = process.env.CLOVERLEAF_APPLICATION_ID || "org.cloverleaf.logbook";
@@ -24,6 +25,23 @@ const UNUSED_ANDROID_PERMISSIONS = [
   "SYSTEM_ALERT_WINDOW",
   "WRITE_EXTERNAL_STORAGE",
 ];
+
+/**
+ * React Native mounts no view while the activity is paused, so the lock's cover is too late for Android's app switcher.
+ * Unlike `FLAG_SECURE`, this leaves the user's own screenshots working.
+ */
+const withoutRecentsScreenshot: ConfigPlugin = (baseConfig) =>
+  withMainActivity(baseConfig, (activityConfig) => {
+    activityConfig.modResults.contents = CodeGenerator.mergeContents({
+      tag: "recents-screenshot",
+      src: activityConfig.modResults.contents,
+      newSrc: "    if (android.os.Build.VERSION.SDK_INT >= 33) setRecentsScreenshotEnabled(false)",
+      anchor: /super\.onCreate\(/,
+      offset: 1,
+      comment: "    //",
+    }).contents;
+    return activityConfig;
+  });
 
 const config: ExpoConfig = {
   name: "Cloverleaf",
@@ -83,10 +101,10 @@ const config: ExpoConfig = {
     "expo-secure-store",
     ["expo-sensors", { motionPermission: PERMISSION_TEXTS.motion }],
     ["expo-splash-screen", { image: "./assets/splash-icon.png", imageWidth: 160, backgroundColor: BACKGROUND_COLOR }],
-    // The library's manifest already marks scans `neverForLocation`. The option of that name would also declare the
+    // RxAndroidBle's manifest already marks scans `neverForLocation`. The option of that name would also declare the
     // location permissions a second time, limited to API 30.
     ["react-native-ble-plx", { bluetoothAlwaysPermission: PERMISSION_TEXTS.bluetooth }],
   ],
 };
 
-export default config;
+export default withoutRecentsScreenshot(config);
