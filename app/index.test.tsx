@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import axios from "axios";
 import { registerRootComponent } from "expo";
 import { getRandomValues } from "expo-crypto";
-import { setItemAsync } from "expo-secure-store";
+import { getItemAsync, setItemAsync } from "expo-secure-store";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
@@ -11,7 +11,7 @@ jest.mock("expo-crypto", () => ({ getRandomValues: jest.fn(require("node:crypto"
 jest.mock("expo-secure-store", () => {
   const secrets = new Map();
   return {
-    getItemAsync: async (key) => secrets.get(key) ?? null,
+    getItemAsync: jest.fn(async (key) => secrets.get(key) ?? null),
     setItemAsync: jest.fn(async (key, value) => void secrets.set(key, value)),
   };
 });
@@ -30,7 +30,7 @@ axios.defaults.adapter = async (config) => ({ config, status: 200, headers: {}, 
 delete globalThis.crypto;
 require("./index");
 
-test("the production entry signs in and opens every tab on the device services", async () => {
+test("the production entry signs in, opens every tab and keeps its session when mounted again", async () => {
   const [[RootComponent]] = registerRootComponent.mock.calls;
   render(<RootComponent />);
   fireEvent.changeText(await screen.findByLabelText("Server address"), "127.0.0.1:4000");
@@ -47,4 +47,10 @@ test("the production entry signs in and opens every tab on the device services",
     await act(async () => fireEvent.press(tab));
     expect(tab).toBeSelected();
   }
+
+  screen.unmount();
+  getItemAsync.mockClear();
+  render(<RootComponent />);
+  expect(await screen.findByText("No trips yet")).toBeOnTheScreen();
+  expect(getItemAsync).not.toHaveBeenCalledWith("session-token", expect.anything());
 });

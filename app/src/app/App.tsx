@@ -31,11 +31,24 @@ const createRuntime = async (services: PlatformServices): Promise<Runtime> => {
   return { services, sessionManager, deviceStorage, appLock };
 };
 
+const runtimes = new WeakMap<PlatformServices, Promise<Runtime>>();
+
+/**
+ * Android mounts the root again in the same JavaScript runtime when it recreates the activity, as after a change of text
+ * size. A second `Runtime` would write to the storage that the first one's sync engine still uses.
+ */
+const getRuntime = (services: PlatformServices): Promise<Runtime> => {
+  const runtime = runtimes.get(services) ?? createRuntime(services);
+  runtimes.set(services, runtime);
+  runtime.catch(() => runtimes.delete(services));
+  return runtime;
+};
+
 /** Renders nothing, under the splash screen, until the stored session is open. */
 const RuntimeLoader = ({ services }: Props): ReactNode => {
   const [outcome, setOutcome] = useState<{ runtime: Runtime } | { error: unknown } | null>(null);
   useEffect(() => {
-    createRuntime(services).then(
+    getRuntime(services).then(
       (runtime) => setOutcome({ runtime }),
       (error: unknown) => setOutcome({ error }),
     );
@@ -46,7 +59,6 @@ const RuntimeLoader = ({ services }: Props): ReactNode => {
   return (
     <RuntimeContext value={outcome.runtime}>
       <PreferencesProvider>
-        {/* A screen's error must stop here: creating the runtime again would open the store twice. */}
         <ErrorBoundary onError={services.hideSplashScreen}>
           <WindowRoot>
             <RootNavigator />
