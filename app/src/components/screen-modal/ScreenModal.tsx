@@ -2,12 +2,14 @@ import { useMemo, useRef, type PropsWithChildren, type ReactNode } from "react";
 import { BackHandler, Modal } from "react-native";
 import { closeDialog, feedbackState, ModalContext, useRuntime, type CloseGuard } from "../../hooks";
 import { WindowRoot } from "../window-root/WindowRoot";
+import { useAutoFocusKeyboard } from "./useAutoFocusKeyboard";
 
 type Props = PropsWithChildren<{ label: string; onClose(): void }>;
 
 /** Shows a `Screen` over the current one for as long as it is mounted, inside the caller's React context. */
 export const ScreenModal = ({ label, onClose, children }: Props): ReactNode => {
   const { appLock } = useRuntime();
+  const handleShow = useAutoFocusKeyboard();
   const closeGuard = useRef<CloseGuard | null>(null);
   const modal = useMemo(
     () => ({
@@ -32,6 +34,7 @@ export const ScreenModal = ({ label, onClose, children }: Props): ReactNode => {
       navigationBarTranslucent
       aria-label={label}
       supportedOrientations={["portrait", "landscape"]}
+      onShow={handleShow}
       onRequestClose={handleHardwareBack}
     >
       <ModalContext value={modal}>
