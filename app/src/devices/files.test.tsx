@@ -1,7 +1,9 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
+import { copyAsync } from "expo-file-system/legacy";
 import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 import { deleteExchangedFiles, files } from "./files";
 import { printer } from "./printer";
 
@@ -16,6 +18,7 @@ const writeCacheFile = (name, bytes) => {
 };
 const getSharedFile = () => new File(shareAsync.mock.lastCall[0]);
 
+copyAsync.mockImplementation(({ from, to }) => new File(from).copy(new File(to)));
 beforeEach(() => shareAsync.mockClear());
 
 test("reads a picked file whole and in chunks", async () => {
@@ -27,6 +30,21 @@ test("reads a picked file whole and in chunks", async () => {
   expect([...(await file.readBytes())]).toEqual([1, 2, 3, 4, 5]);
   expect([...(await file.readChunk(3, 10))]).toEqual([4, 5]);
   expect([...(await file.readChunk(5, 10))]).toEqual([]);
+});
+
+test("keeps the picked original on Android and removes the system's copy on iOS", async () => {
+  const uri = writeCacheFile("source", [1]);
+  getDocumentAsync.mockResolvedValue({ assets: [{ name: "a.zip", uri }] });
+  await files.pickFiles();
+  expect(getDocumentAsync).toHaveBeenLastCalledWith(expect.objectContaining({ copyToCacheDirectory: false }));
+  expect(new File(uri).exists).toBe(Platform.OS === "android");
+});
+
+test("keeps no copy when one picked file cannot be read", async () => {
+  const uris = [writeCacheFile("readable", [1]), new File(Paths.cache, "absent").uri];
+  getDocumentAsync.mockResolvedValue({ assets: uris.map((uri) => ({ name: "a.csv", uri })) });
+  await expect(files.pickFiles({ isMultiple: true })).rejects.toThrow("does not exist");
+  expect(new File(Paths.cache, "exchange", "picked", "0").exists).toBe(false);
 });
 
 test("returns no file when the picker is cancelled", async () => {

@@ -1,6 +1,8 @@
 import { getDocumentAsync, type DocumentPickerAsset } from "expo-document-picker";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { copyAsync } from "expo-file-system/legacy";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 import type { FileExchange, PickedFile } from "../services/platform";
 import { sanitizeFileName } from "./file-name";
 import { deleteIfPresent } from "./file-system";
@@ -20,8 +22,11 @@ const createEmptyDirectory = (name: "picked" | "shared"): Directory => {
   return directory;
 };
 
-const movePickedFile = ({ uri, name }: DocumentPickerAsset, file: File): PickedFile => {
-  new File(uri).moveSync(file);
+/** On iOS `uri` is the system's temporary copy. On Android it is the user's original, which may not be seekable. */
+const storePickedFile = async ({ uri, name }: DocumentPickerAsset, file: File): Promise<PickedFile> => {
+  if (Platform.OS === "ios") await new File(uri).move(file);
+  // `File.copy` transfers the size of the descriptor, which is 0 when a cloud provider streams through a pipe.
+  else await copyAsync({ from: uri, to: file.uri });
   return {
     name,
     sizeBytes: file.size,
@@ -40,10 +45,21 @@ const movePickedFile = ({ uri, name }: DocumentPickerAsset, file: File): PickedF
 
 export const files: FileExchange = {
   pickFiles: async ({ isMultiple = false } = {}) => {
-    const { assets } = await getDocumentAsync({ multiple: isMultiple, copyToCacheDirectory: true });
+    // The picker's own copy runs on the UI thread, and on iOS leaves the system's copy behind.
+    const { assets } = await getDocumentAsync({ multiple: isMultiple, copyToCacheDirectory: false });
     if (!assets) return [];
     const directory = createEmptyDirectory("picked");
-    return assets.map((asset, index) => movePickedFile(asset, new File(directory, String(index))));
+    try {
+      const pickedFiles: PickedFile[] = [];
+      for (const [index, asset] of assets.entries()) {
+        pickedFiles.push(await storePickedFile(asset, new File(directory, String(index))));
+      }
+      return pickedFiles;
+    } catch (error) {
+      // A partial copy may be what filled the device.
+      directory.delete();
+      throw error;
+    }
   },
   shareFile: async ({ fileName, mimeType, writeContent }) => {
     const file = new File(createEmptyDirectory("shared"), sanitizeFileName(fileName));
