@@ -33,11 +33,24 @@ beforeEach(() => {
 test.each([
   [30, ["android.permission.ACCESS_FINE_LOCATION"]],
   [31, ["android.permission.BLUETOOTH_SCAN", "android.permission.BLUETOOTH_CONNECT"]],
-])("Android API %i requests %j, and a refusal creates no manager", async (Version, expectedPermissions) => {
+])("a scan on Android API %i requests %j, and a refusal creates no manager", async (Version, expectedPermissions) => {
   Object.assign(Platform, { OS: "android", Version });
-  expect(await createBleTransport().checkAvailability({ shouldPrompt: true })).toBe("permission-denied");
+  const availability = await createBleTransport().checkAvailability({ shouldPrompt: true, isForScan: true });
+  expect(availability).toBe("permission-denied");
   expect(PermissionsAndroid.requestMultiple).toHaveBeenCalledWith(expectedPermissions);
   expect(BleManager).not.toHaveBeenCalled();
+});
+
+test.each([
+  [30, "ready"],
+  [31, "permission-denied"],
+])("without permissions, a connection on Android API %i is %s", async (Version, expectedAvailability) => {
+  Object.assign(Platform, { OS: "android", Version });
+  manager.onStateChange.mockImplementation((listener) => {
+    setImmediate(listener, "PoweredOn");
+    return { remove: jest.fn() };
+  });
+  expect(await createBleTransport().checkAvailability({ shouldPrompt: false })).toBe(expectedAvailability);
 });
 
 test("iOS waits for the answer to the system prompt", async () => {

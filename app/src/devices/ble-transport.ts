@@ -1,6 +1,6 @@
 import { PermissionsAndroid, Platform, type Permission } from "react-native";
 import { BleManager, ScanMode, State } from "react-native-ble-plx";
-import type { BleAdvertisement, BleAvailability, BleTransport } from "../services/platform";
+import type { BleAdvertisement, BleAvailability, BleAvailabilityOptions, BleTransport } from "../services/platform";
 import { openConnection } from "./ble-connection";
 import { awaitWithTimeout } from "./timeout";
 
@@ -14,12 +14,14 @@ const AVAILABILITY_BY_STATE: Partial<Record<State, BleAvailability>> = {
   [State.Unsupported]: "unsupported",
 };
 
-const checkAndroidPermissions = async (shouldPrompt: boolean): Promise<boolean> => {
+const checkAndroidPermissions = async ({ shouldPrompt, isForScan }: BleAvailabilityOptions): Promise<boolean> => {
+  const isApi31OrLater = Number(Platform.Version) >= 31;
+  // Before API 31 only a scan needs a permission, and an expired one-time grant must not prevent a reconnection.
+  if (!isApi31OrLater && !isForScan) return true;
   // RxAndroidBle's merged manifest marks scans `neverForLocation`, so API 31 and later need no location permission.
-  const permissions: Permission[] =
-    Number(Platform.Version) >= 31
-      ? ["android.permission.BLUETOOTH_SCAN", "android.permission.BLUETOOTH_CONNECT"]
-      : ["android.permission.ACCESS_FINE_LOCATION"];
+  const permissions: Permission[] = isApi31OrLater
+    ? ["android.permission.BLUETOOTH_SCAN", "android.permission.BLUETOOTH_CONNECT"]
+    : ["android.permission.ACCESS_FINE_LOCATION"];
   if (shouldPrompt) await PermissionsAndroid.requestMultiple(permissions);
   return (await Promise.all(permissions.map((permission) => PermissionsAndroid.check(permission)))).every(Boolean);
 };
@@ -63,9 +65,9 @@ export const createBleTransport = (): BleTransport => {
     });
 
   return {
-    checkAvailability: async ({ shouldPrompt }) => {
+    checkAvailability: async (options) => {
       try {
-        if (Platform.OS === "android" && !(await checkAndroidPermissions(shouldPrompt))) return "permission-denied";
+        if (Platform.OS === "android" && !(await checkAndroidPermissions(options))) return "permission-denied";
         return (await awaitWithTimeout(readAvailability(getManager()), STATE_TIMEOUT_MS)) ?? "powered-off";
       } catch {
         return "unsupported";

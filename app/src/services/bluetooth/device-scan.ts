@@ -43,7 +43,7 @@ export const scanForDevices = <Device>(
   };
 
   reportStatus("scanning");
-  void transport.checkAvailability({ shouldPrompt: true }).then((availability) => {
+  void transport.checkAvailability({ shouldPrompt: true, isForScan: true }).then((availability) => {
     if (availability !== "ready") return reportStatus(availability);
     if (!isActive) return;
     const timer = setTimeout(() => reportStatus("finished"), SCAN_DURATION_MS);

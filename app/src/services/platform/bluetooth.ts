@@ -3,6 +3,13 @@ import type { Unsubscribe } from "../observable";
 export type BleUnavailableReason = "powered-off" | "permission-denied" | "unsupported";
 export type BleAvailability = "ready" | BleUnavailableReason;
 
+export type BleAvailabilityOptions = {
+  /** Asks for a missing permission. iOS asks on first use regardless. */
+  shouldPrompt: boolean;
+  /** A scan may need more permissions than a connection. */
+  isForScan?: boolean;
+};
+
 /** `deviceId` is valid on this phone only. UUIDs are in lower case. */
 export type BleAdvertisement = { deviceId: string; name: string | null; serviceUuids: readonly string[] };
 
@@ -22,8 +29,8 @@ export type BleConnection = {
 };
 
 export type BleTransport = {
-  /** With `shouldPrompt`, asks for a missing permission; iOS asks on first use regardless. Never rejects. */
-  checkAvailability(options: { shouldPrompt: boolean }): Promise<BleAvailability>;
+  /** Never rejects. */
+  checkAvailability(options: BleAvailabilityOptions): Promise<BleAvailability>;
   /** Reports every nearby device, possibly repeatedly. Scans may overlap. */
   startScan(onAdvertisement: (advertisement: BleAdvertisement) => void, onFailure: () => void): Unsubscribe;
   /** Resolves after MTU negotiation and service discovery, or rejects after a timeout. */
