@@ -1,5 +1,7 @@
 import { printAsync, printToFileAsync, type FilePrintOptions } from "expo-print";
+import { Platform } from "react-native";
 import type { Printer, PrintJob } from "../services/platform";
+import { downscaleEmbeddedPhotos } from "./embedded-photos";
 import { temporaryFiles } from "./file-system";
 import { files } from "./files";
 
@@ -8,9 +10,11 @@ const PAPER_SIZES_PT = { letter: { width: 612, height: 792 }, a4: { width: 595, 
 const MARGINS_PT = { top: 34, right: 34, bottom: 34, left: 34 };
 /** iOS rejects with this code when the user dismisses the print sheet. */
 const CANCELLATION_CODE = "ERR_PRINT_INCOMPLETE";
+/** Android's WebView loads the HTML as a base64 `data:` URL, and drops one over 20 MiB: 15.5 MB of HTML. */
+const MAX_ANDROID_HTML_LENGTH = 14_000_000;
 
-const createPrintOptions = ({ html, paperSize }: PrintJob): FilePrintOptions => ({
-  html,
+const createPrintOptions = async ({ html, paperSize }: PrintJob): Promise<FilePrintOptions> => ({
+  html: Platform.OS === "android" ? await downscaleEmbeddedPhotos(html, MAX_ANDROID_HTML_LENGTH) : html,
   ...PAPER_SIZES_PT[paperSize],
   margins: MARGINS_PT,
   // Android's WebView would otherwise apply the phone's text size to the page.
@@ -18,12 +22,12 @@ const createPrintOptions = ({ html, paperSize }: PrintJob): FilePrintOptions => 
 });
 
 export const printer: Printer = {
-  printHtml: (job) =>
-    printAsync(createPrintOptions(job)).catch((error: Error & { code?: string }) => {
+  printHtml: async (job) =>
+    printAsync(await createPrintOptions(job)).catch((error: Error & { code?: string }) => {
       if (error.code !== CANCELLATION_CODE) throw error;
     }),
   sharePdf: async (job) => {
-    const { uri } = await printToFileAsync(createPrintOptions(job));
+    const { uri } = await printToFileAsync(await createPrintOptions(job));
     const bytes = await temporaryFiles.readFile(uri).finally(() => temporaryFiles.deleteFile(uri));
     await files.shareFile({
       fileName: job.fileName,
