@@ -6,12 +6,12 @@ import { parseISO } from "date-fns/parseISO";
 import type { LogbookReader, Transaction } from "../store";
 import { findMountedSuppressorId, getRecipeSnapshot } from "./shot-strings";
 
-const SETUP_FIELDS = ["gunId", "ammoId", "distanceYd"] as const;
+export const SETUP_FIELDS = ["gunId", "ammoId", "distanceYd"] as const;
 
 type SetupField = (typeof SETUP_FIELDS)[number];
 type Trip = Row<"trips">;
-type PhotoUpdate = { photo: Row<"targetPhotos">; fields: Partial<RowFields<"targetPhotos">> };
-type StringUpdate = { shotString: Row<"shotStrings">; fields: Partial<RowFields<"shotStrings">> };
+export type PhotoUpdate = { photo: Row<"targetPhotos">; fields: Partial<RowFields<"targetPhotos">> };
+export type StringUpdate = { shotString: Row<"shotStrings">; fields: Partial<RowFields<"shotStrings">> };
 
 /** Moves the strings dated `previousDate` to the date of `trip`. Stock and cleaning counts replay strings by time. */
 export const moveStringsToTripDate = (
@@ -91,4 +91,27 @@ export const changeTripSetup = (
   const updatedTrip = transaction.updateRow("trips", trip, setup);
   preservePhotoSetups(transaction, logbook, updatedTrip, trip);
   return updatedTrip;
+};
+
+/** Deletes `shotString`. A photo that only this string was linked to keeps its setup, and so its measurements. */
+export const deleteString = (
+  transaction: Transaction,
+  logbook: LogbookReader,
+  shotString: Row<"shotStrings">,
+): void => {
+  const trip = logbook.getRow("trips", shotString.tripId);
+  for (const photo of logbook.listChildRows("targetPhotos", shotString.tripId)) {
+    const linkedIds = new Set(
+      logbook
+        .listChildRows("groups", photo.id)
+        .flatMap(({ stringId }) => logbook.getRow("shotStrings", stringId)?.id ?? []),
+    );
+    if (linkedIds.size !== 1 || !linkedIds.has(shotString.id)) continue;
+    const setup = { ...shotString, distanceYd: photo.distanceYd ?? shotString.distanceYd };
+    for (const field of SETUP_FIELDS) {
+      if (setup[field] != null && setup[field] !== (photo[field] ?? trip?.[field]))
+        transaction.updateRow("targetPhotos", photo, { [field]: setup[field] });
+    }
+  }
+  transaction.deleteRow("shotStrings", shotString);
 };

@@ -2,6 +2,7 @@ import { getCalendarDate } from "@cloverleaf/core/units";
 import {
   appendManualShot,
   changeTripSetup,
+  deleteString,
   findUnusedString,
   getEndedFields,
   getNewStringFields,
@@ -12,6 +13,7 @@ import {
 } from ".";
 import { countTotalRounds } from "../round-counts";
 import { createTestStore } from "../store/test-support";
+import { getPhotoDistanceYd } from "../targets";
 
 const createLogbook = () => {
   const store = createTestStore();
@@ -104,6 +106,16 @@ test("a photo keeps its distance when the trip moves to another", () => {
   const photo = insertRow("targetPhotos", { tripId: trip.id, fileRef: trip.id, widthPx: 9, heightPx: 9, takenAt: 1 });
   expect(write((transaction) => changeTripSetup(transaction, store, trip, { distanceYd: 600 })).distanceYd).toBe(600);
   expect(store.getRow("targetPhotos", photo.id).distanceYd).toBe(200);
+});
+
+test("a photo keeps its distance when its string is deleted", () => {
+  const { store, write, insertRow, trip, startString } = createLogbook();
+  const shotString = startString({ distanceYd: 25 });
+  const photo = insertRow("targetPhotos", { tripId: trip.id, fileRef: trip.id, widthPx: 9, heightPx: 9, takenAt: 1 });
+  const group = insertRow("groups", { photoId: photo.id, stringId: shotString.id, index: 0 });
+  write((transaction) => deleteString(transaction, store, shotString));
+  expect(store.isDeleted("shotStrings", shotString.id)).toBe(true);
+  expect(getPhotoDistanceYd(store, store.getRow("targetPhotos", photo.id), [group])).toBe(25);
 });
 
 describe("findUnusedString", () => {

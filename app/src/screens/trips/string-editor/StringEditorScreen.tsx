@@ -13,7 +13,13 @@ import {
   TextField,
 } from "../../../components";
 import { useAppNavigation, useEditor, useRow, useSession, type ScreenProps } from "../../../hooks";
-import { findMountedSuppressorId, getNewStringFields, getRecipeSnapshot, getStringName } from "../../../services/trips";
+import {
+  deleteString,
+  findMountedSuppressorId,
+  getNewStringFields,
+  getRecipeSnapshot,
+  getStringName,
+} from "../../../services/trips";
 import { pickChangedValues } from "../../../services/changed-values";
 import { GunAmmoFields, suppressorForm } from "../../gear/forms";
 import { useStringEditCommit } from "../../reloading/stock/useStringEditCommit";
@@ -90,7 +96,7 @@ const StringForm = ({ trip, shotString }: Props): ReactNode => {
         noun="string"
         recordName={getStringName(store, shotString)}
         consequence="Its shots are deleted, and its rounds no longer count."
-        deleteRecord={(transaction) => transaction.deleteRow("shotStrings", shotString)}
+        deleteRecord={(transaction) => deleteString(transaction, store, shotString)}
         onDeleted={() => {
           allowLeaving();
           // The deleted string's own screen closes too.
