@@ -67,6 +67,14 @@ const runLadder = async (page: Page) => {
   await expect(page.getByRole("row").nth(2)).toContainText(/40\.9\s*3 shots\s*2705\s*±16\s*6\.6\s*3\.4-41\.2\s*13/);
 };
 
+const correctLadderDistance = async (page: Page) => {
+  await pressButton(page, "Edit ladder");
+  await fillFields(page, { Distance: "200" });
+  for (const name of ["Save ladder", "Change", /^40\.6 gr/]) await pressButton(page, name);
+  await expect(getText(page, "String 1 • Tikka • 200 yd • 40.6 gr • Match load")).toBeVisible();
+  await pressButton(page, "Done");
+};
+
 const adoptCharge = async (page: Page) => {
   await chooseOption(page, "Use in recipe", "40.9 gr");
   await expect(getText(page, "The recipe is now 40.9 gr at 2705 fps.")).toBeVisible();
@@ -154,6 +162,15 @@ const exceedStock = async (page: Page) => {
 test("a handloader's season, from an empty account", async ({ page, account }) => {
   test.slow();
   await signIn(page, account);
-  for (const runStep of [writeRecipe, runLadder, adoptCharge, measureLoad, trueLoad, shootTwoGuns, exceedStock])
+  for (const runStep of [
+    writeRecipe,
+    runLadder,
+    correctLadderDistance,
+    adoptCharge,
+    measureLoad,
+    trueLoad,
+    shootTwoGuns,
+    exceedStock,
+  ])
     await test.step(runStep.name, () => runStep(page));
 });

@@ -1,3 +1,4 @@
+export * from "./ladder-edits";
 export * from "./ladder-links";
 export * from "./ladder-report";
 export * from "./ladder-steps";

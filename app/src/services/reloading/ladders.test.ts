@@ -7,6 +7,7 @@ import {
   getStepGroup,
   linkLadderString,
   linkSheetGroups,
+  listLadderSetupUpdates,
   listLadderSteps,
   listLadderStrings,
   listRecipeHistory,
@@ -141,4 +142,15 @@ test("changing the ammo of a trip leaves its ladder's strings alone", () => {
   const trip = store.getRow("trips", startStep(0).tripId);
   const ammoId = insertRow("ammo", { name: "Factory", type: "rifle" }).id;
   expect(listSetupUpdates(store, { ...trip, ammoId }, trip)).toEqual([]);
+});
+
+test("a corrected recipe or distance reaches the ladder's strings, which keep their charges", () => {
+  const { store, insertRow, ladderTest, startStep } = createLadder();
+  const shotString = startStep(1);
+  const recipeId = insertRow("recipes", { name: "Other", chargeGr: 30 }).id;
+  const ammoId = insertRow("ammo", { name: "Other", type: "rifle", recipeId }).id;
+  expect(listLadderSetupUpdates(store, { ...ladderTest, recipeId, distanceYd: 300 }, ladderTest)).toMatchObject([
+    { shotString, fields: { ammoId, powderId: null, chargeGr: 41.5, distanceYd: 300 } },
+  ]);
+  expect(listLadderSetupUpdates(store, { ...ladderTest, name: "Renamed", gunId: null }, ladderTest)).toEqual([]);
 });

@@ -1,9 +1,10 @@
 import { formatCharges } from "@cloverleaf/core/ladder";
 import { formatDate, type UnitFormatter } from "@cloverleaf/core/units";
-import { useMemo, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { RecordEditor, type RecordForm } from "../../../components";
-import { useUnits, type ScreenProps } from "../../../hooks";
-import { listLadderSteps, writeLadderCharges } from "../../../services/reloading";
+import { useSession, useUnits, type ScreenProps } from "../../../hooks";
+import { listLadderSetupUpdates, listLadderSteps, writeLadderCharges } from "../../../services/reloading";
+import { useSetupUpdateOffer } from "../../trips/useSetupUpdateOffer";
 import { createLadderFormSchema, ladderFieldsSchema, resolveCharges, type LadderValues } from "./ladder-form-schema";
 import { LadderFields } from "./LadderFields";
 
@@ -40,13 +41,24 @@ const createLadderForm = (units: UnitFormatter): RecordForm<"ladderTests", Ladde
 export const LadderEditorScreen = ({ route, navigation }: ScreenProps<"LadderEditor">): ReactNode => {
   const { ladderTestId, recipeId } = route.params;
   const units = useUnits();
+  const { store } = useSession();
+  const offerSetupUpdates = useSetupUpdateOffer();
+  const [previousLadder] = useState(() => store.getRow("ladderTests", ladderTestId));
+
+  const leaveEditor = (rowId: string): void => {
+    if (!previousLadder) return navigation.replace("LadderDetail", { ladderTestId: rowId });
+    const ladderTest = store.getRow("ladderTests", rowId) ?? previousLadder;
+    offerSetupUpdates(() => listLadderSetupUpdates(store, ladderTest, previousLadder));
+    navigation.goBack();
+  };
+
   return (
     <RecordEditor
       form={useMemo(() => createLadderForm(units), [units])}
       rowId={ladderTestId}
       initialValues={recipeId ? { recipeId } : undefined}
       canDelete={false}
-      onSaved={ladderTestId ? undefined : (rowId) => navigation.replace("LadderDetail", { ladderTestId: rowId })}
+      onSaved={leaveEditor}
     />
   );
 };

@@ -1,5 +1,4 @@
 import { tripSchema, type RowFields } from "@cloverleaf/core/schema";
-import { formatCount } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
 import {
   DateField,
@@ -12,7 +11,7 @@ import {
   WeatherFields,
   type RecordForm,
 } from "../../../components";
-import { showToast, useSession, type ScreenProps } from "../../../hooks";
+import { useSession, type ScreenProps } from "../../../hooks";
 import {
   getNewTripFields,
   listPhotoSetupUpdates,
@@ -21,7 +20,7 @@ import {
   preservePhotoSetups,
 } from "../../../services/trips";
 import { GunAmmoFields, rangeForm } from "../../gear/forms";
-import { useStringEditCommit } from "../../reloading/stock/useStringEditCommit";
+import { useSetupUpdateOffer } from "../useSetupUpdateOffer";
 
 const tripForm: RecordForm<"trips", RowFields<"trips">> = {
   table: "trips",
@@ -53,44 +52,16 @@ const tripForm: RecordForm<"trips", RowFields<"trips">> = {
 
 export const TripEditorScreen = ({ route, navigation }: ScreenProps<"TripEditor">): ReactNode => {
   const { store } = useSession();
-  const commit = useStringEditCommit();
+  const offerSetupUpdates = useSetupUpdateOffer();
   const [previousTrip] = useState(() => store.getRow("trips", route.params.tripId));
-
-  // A changed setup may be a correction or the setup of the next string, and only the user knows which.
-  const offerSetupUpdates = (tripId: string): void => {
-    const trip = store.getRow("trips", tripId);
-    if (!trip || !previousTrip) return;
-    const applyUpdates = (): void => {
-      const updates = listSetupUpdates(store, trip, previousTrip);
-      commit(
-        "Edit strings",
-        (transaction) => {
-          for (const { shotString, fields } of updates) transaction.updateRow("shotStrings", shotString, fields);
-          for (const { photo, fields } of listPhotoSetupUpdates(store, trip, previousTrip))
-            transaction.updateRow("targetPhotos", photo, fields);
-        },
-        {
-          stringIds: updates.map(({ shotString }) => shotString.id),
-          undoMessage: `Earlier ${updates.length > 0 ? "strings" : "photos"} updated.`,
-        },
-      );
-    };
-    const stringCount = listSetupUpdates(store, trip, previousTrip).length;
-    const photoCount = listPhotoSetupUpdates(store, trip, previousTrip).length;
-    const countTexts = [
-      stringCount > 0 && formatCount(stringCount, "earlier string"),
-      photoCount > 0 && formatCount(photoCount, "earlier photo"),
-    ].filter(Boolean);
-    if (countTexts.length > 0)
-      showToast(`Change ${countTexts.join(" and ")} too?`, {
-        label: "Change",
-        onPress: applyUpdates,
-      });
-  };
 
   const leaveEditor = (tripId: string): void => {
     if (!previousTrip) return navigation.replace("TripDetail", { tripId });
-    offerSetupUpdates(tripId);
+    const trip = store.getRow("trips", tripId) ?? previousTrip;
+    offerSetupUpdates(
+      () => listSetupUpdates(store, trip, previousTrip),
+      () => listPhotoSetupUpdates(store, trip, previousTrip),
+    );
     navigation.goBack();
   };
 
