@@ -181,3 +181,25 @@ test("Start string returns to a string that was left empty", async ({ page, acco
   for (const name of ["Back", "Start string", "Back"]) await pressButton(page, name);
   await expect(getButton(page, /^String \d/)).toHaveText([/1 round/, /0 rounds/]);
 });
+
+test("choosing a gun replaces ammo of another caliber", async ({ page, account }) => {
+  for (const [name, caliber, date] of [
+    ["CZ", ".22 LR", "2026-05-01"],
+    ["Tikka", "6.5 Creedmoor", "2026-06-01"],
+  ]) {
+    const gunId = (await account.insertRow("guns", { name, caliber, type: "rifle" })).id;
+    const ammoId = (await account.insertRow("ammo", { name: `${name} load`, caliber, type: "rifle" })).id;
+    await account.insertRow("trips", { date, gunId, ammoId });
+  }
+  await signIn(page, account);
+  await pressButton(page, "New Trip");
+  await chooseOption(page, "Gun", "CZ");
+  await expect(getButton(page, "Ammo or recipe: CZ load")).toBeVisible();
+  await pressButton(page, "New gun");
+  await fillFields(page, { Name: "Bergara", Caliber: ".308 Winchester" });
+  await pressButton(page, "Save gun");
+  await expect(getButton(page, "Ammo or recipe: Choose")).toBeVisible();
+  await chooseOption(page, "Ammo or recipe", "CZ load");
+  await pressButton(page, "Save trip");
+  await expectValue(page, "Ammo", "CZ load");
+});

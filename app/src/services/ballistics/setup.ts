@@ -35,7 +35,7 @@ export type BallisticsSetup = {
 };
 
 /** Returns false only when the gun and the ammo name known cartridges with different bullet diameters. */
-const isAmmoCompatible = (gun: Row<"guns"> | undefined, ammo: Row<"ammo">): boolean => {
+export const isAmmoCompatible = (gun: Row<"guns"> | undefined, ammo: Row<"ammo">): boolean => {
   const [gunCaliber, ammoCaliber] = [gun, ammo].map((row) => findCaliber(row?.caliber ?? ""));
   return !gunCaliber || !ammoCaliber || gunCaliber.bulletDiameterIn === ammoCaliber.bulletDiameterIn;
 };

@@ -1,9 +1,10 @@
 import { findCaliber } from "@cloverleaf/core/calibers";
 import type { Row, RowFields } from "@cloverleaf/core/schema";
-import type { ReactNode } from "react";
-import { useWatch, type Control } from "react-hook-form";
+import { useEffect, useRef, type ReactNode } from "react";
+import { useController, useWatch, type Control } from "react-hook-form";
 import { RecordField } from "../../../components";
-import { useFormRow, useUnits } from "../../../hooks";
+import { useFormRow, useSession, useUnits } from "../../../hooks";
+import { findLatestLoad, isAmmoCompatible } from "../../../services/ballistics";
 import { getAmmoMetadata } from "../gear-text";
 import { ammoForm } from "./ammo-form";
 import { gunForm } from "./gun-form";
@@ -19,14 +20,33 @@ type Props<Values extends GunAndAmmo> = {
 export const getNewAmmoValues = (gun: Row<"guns"> | undefined): Partial<RowFields<"ammo">> | undefined =>
   gun && { type: gun.type, caliber: gun.caliber, bulletDiameterIn: findCaliber(gun.caliber ?? "")?.bulletDiameterIn };
 
-/** The gun and ammo pickers of any form with `gunId` and `ammoId`. */
+/** The gun and ammo pickers of any form with `gunId` and `ammoId`. Choosing a gun replaces ammo that cannot fit it. */
 export const GunAmmoFields = <Values extends GunAndAmmo>(props: Props<Values>): ReactNode => {
   const control = props.control as unknown as Control<GunAndAmmo>;
   const units = useUnits();
   const gun = useFormRow("guns", useWatch({ control, name: "gunId" }));
+  const { store } = useSession();
+  const ammoField = useController({ control, name: "ammoId" }).field;
+  const selectedAmmo = useFormRow("ammo", ammoField.value);
+  const chosenGunId = useRef<string | null>(null);
+
+  const handleGunChange = (gunId: string | null): void => {
+    chosenGunId.current = gunId;
+    props.onGunChange?.(gunId);
+  };
+  // A gun created inline is readable only in the render after `handleGunChange`.
+  useEffect(() => {
+    if (gun?.id !== chosenGunId.current) return;
+    chosenGunId.current = null;
+    if (!selectedAmmo || isAmmoCompatible(gun, selectedAmmo)) return;
+    const ammoId = findLatestLoad(store, gun.id)?.ammoId ?? null;
+    ammoField.onChange(ammoId);
+    props.onAmmoChange?.(ammoId);
+  });
+
   return (
     <>
-      <RecordField control={control} name="gunId" label="Gun" form={gunForm} onChange={props.onGunChange} />
+      <RecordField control={control} name="gunId" label="Gun" form={gunForm} onChange={handleGunChange} />
       <RecordField
         control={control}
         name="ammoId"
