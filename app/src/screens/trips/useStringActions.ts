@@ -7,6 +7,7 @@ import {
   findUnusedString,
   getEndedFields,
   getNewStringFields,
+  insertPhotoStrings,
   listTripStrings,
 } from "../../services/trips";
 import { showStockWarnings } from "../reloading/stock/stock-text";
@@ -22,6 +23,7 @@ type StringActions = {
   endStrings(shotStrings: readonly ShotString[]): void;
   /** Adds a string that is already ended. Returns false when the commit failed. */
   logEndedString(fields: RowFields<"shotStrings">, writeRelatedRows: (transaction: Transaction) => void): boolean;
+  logPhotoRounds(trip: Row<"trips">): void;
   /** Ends the trip's recording strings too. */
   closeTrip(trip: Row<"trips">): void;
 };
@@ -76,6 +78,8 @@ export const useStringActions = (): StringActions => {
         writeRelatedRows(transaction);
         return [transaction.insertRow("shotStrings", { ...fields, ...getEndedFields(store, fields) })];
       }),
+    logPhotoRounds: (trip) =>
+      void commitEnding("Log rounds", (transaction) => insertPhotoStrings(transaction, store, trip)),
     closeTrip: (trip) =>
       void commitEnding("Close trip", (transaction) => {
         transaction.updateRow("trips", trip, { isClosed: true });

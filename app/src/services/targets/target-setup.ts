@@ -2,7 +2,7 @@ import { estimateBulletDiameterIn } from "@cloverleaf/core/calibers";
 import type { Row } from "@cloverleaf/core/schema";
 import { countStringRounds } from "../round-counts";
 import type { LogbookReader } from "../store";
-import { listTripStrings } from "../trips";
+import { canCoverAnotherPhoto, listTripStrings } from "../trips";
 
 type OptionalId = string | null | undefined;
 type StringLink = Pick<Row<"groups">, "stringId">;
@@ -53,13 +53,17 @@ export const getPhotoDistanceYd = (
   logbook.getRow("trips", photo.tripId)?.distanceYd ??
   null;
 
-/** Returns the trip's strings that have no group on another photo, in firing order. A sole string always counts. */
+/** Returns the trip's strings that have no group on another photo, in firing order. A sole string may cover several. */
 const listCandidateStrings = (logbook: LogbookReader, photo: PhotoIds): Row<"shotStrings">[] => {
   const shotStrings = listTripStrings(logbook, photo.tripId);
   const linkedIds = logbook
     .listChildRows("targetPhotos", photo.tripId)
     .flatMap(({ id }) => (id === photo.id ? [] : logbook.listChildRows("groups", id).map((group) => group.stringId)));
-  return shotStrings.filter(({ id }) => shotStrings.length === 1 || !linkedIds.includes(id));
+  return shotStrings.filter(
+    (shotString) =>
+      !linkedIds.includes(shotString.id) ||
+      (shotStrings.length === 1 && canCoverAnotherPhoto(logbook, shotString, photo)),
+  );
 };
 
 /** Returns the likely string of each proposed group, given their `holeCounts`, or null where there is no good guess. */

@@ -1,3 +1,4 @@
+export * from "./photo-rounds";
 export * from "./shot-strings";
 export * from "./trip-edits";
 export * from "./trips";

@@ -28,7 +28,7 @@ export const TripStrings = ({ tripId }: Props): ReactNode => {
             : "No strings yet. Start one to record velocities, or just log a round count."}
         </AppText>
       )}
-      {cards.length === 0 && <UncountedHolesBanner tripId={tripId} />}
+      <UncountedHolesBanner tripId={tripId} />
       {cards.map(({ stringId, content }) => (
         <ListCard key={stringId} {...content} onPress={() => navigation.navigate("LiveString", { stringId })} />
       ))}
