@@ -44,7 +44,7 @@ test("a metric shooter logs trips offline on two devices, which then agree", asy
     await pressButton(page, "Save gun");
     await pressButton(page, "Ammo or recipe: Choose");
     await fillFields(page, { Name: "Übung 10,9 g", Velocity: "800", BC: "0,462", "Bullet weight": "168 gr" });
-    await expect(getText(page, "= 10,886 g")).toBeVisible();
+    await expect(getText(page, "That is 10,886 g.")).toBeVisible();
     await pressButton(page, "Save ammo");
     await fillFields(page, { Distance: "300" });
     await expect(page.getByRole("group", { name: /^Elevation: Up 1\d clicks, Up 1,\d\d MIL$/ })).toBeVisible();

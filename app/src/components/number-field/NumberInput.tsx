@@ -76,13 +76,13 @@ export const NumberInput = ({
   };
 
   const valueText = storedValue === null ? "" : units.formatInputValue(storedValue, unit);
-  const suffixText = draft?.isConverted ? `= ${valueText} ${draft.symbol}` : unit?.symbol;
+  const helpText = draft?.isConverted && storedValue !== null ? `That is ${valueText} ${draft.symbol}.` : help;
 
   return (
     <FieldFrame
       label={label}
       isRequired={isRequired}
-      help={help}
+      help={helpText}
       error={error || draft === idleDraft ? (draft?.message ?? error) : undefined}
     >
       <PromptInput
@@ -93,7 +93,7 @@ export const NumberInput = ({
         {...inputProps}
         value={draft?.text ?? valueText}
         onChangeText={changeText}
-        suffix={suffixText ? <AppText tone="secondary">{suffixText}</AppText> : null}
+        suffix={unit?.symbol ? <AppText tone="secondary">{unit.symbol}</AppText> : null}
       />
     </FieldFrame>
   );
