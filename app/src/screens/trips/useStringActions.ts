@@ -56,12 +56,10 @@ export const useStringActions = (): StringActions => {
   return {
     recordString,
     startString: (trip) =>
-      recordString(
-        "Start string",
-        (transaction) =>
-          findUnusedString(store, trip, activeStringId) ??
-          transaction.insertRow("shotStrings", getNewStringFields(store, trip)),
-      ),
+      recordString("Start string", (transaction) => {
+        const fields = getNewStringFields(store, trip);
+        return findUnusedString(store, fields, activeStringId) ?? transaction.insertRow("shotStrings", fields);
+      }),
     reopenString: (shotString) =>
       recordString("Reopen string", (transaction) => {
         const trip = store.getRow("trips", shotString.tripId);
@@ -76,7 +74,8 @@ export const useStringActions = (): StringActions => {
     logEndedString: (fields, writeRelatedRows) =>
       commitEnding("Log rounds", (transaction) => {
         writeRelatedRows(transaction);
-        return [transaction.insertRow("shotStrings", { ...fields, ...getEndedFields(store, fields) })];
+        const unusedId = findUnusedString(store, fields, activeStringId)?.id;
+        return [transaction.insertRow("shotStrings", { ...fields, ...getEndedFields(store, fields) }, unusedId)];
       }),
     logPhotoRounds: (trip) =>
       void commitEnding("Log rounds", (transaction) => insertPhotoStrings(transaction, store, trip)),

@@ -122,16 +122,18 @@ describe("findUnusedString", () => {
   test("returns the last string only when it is active and has the trip's setup", () => {
     const { store, trip, startString } = createLogbook();
     const [earlierString, lastString] = [startString(), startString()];
-    expect(findUnusedString(store, trip, lastString.id)).toEqual(lastString);
-    expect(findUnusedString(store, trip, earlierString.id)).toBeUndefined();
-    expect(findUnusedString(store, { ...trip, distanceYd: 300 }, lastString.id)).toBeUndefined();
+    expect(findUnusedString(store, getNewStringFields(store, trip), lastString.id)).toEqual(lastString);
+    expect(findUnusedString(store, getNewStringFields(store, trip), earlierString.id)).toBeUndefined();
+    expect(
+      findUnusedString(store, getNewStringFields(store, trip, { distanceYd: 300 }), lastString.id),
+    ).toBeUndefined();
   });
 
   test.each([{ name: "Cold bore" }, { notes: "Misfire" }, { unmeasuredRoundCount: 3 }, { state: "ended" }])(
     "skips a string with %j",
     (fields) => {
       const { store, trip, startString } = createLogbook();
-      expect(findUnusedString(store, trip, startString(fields).id)).toBeUndefined();
+      expect(findUnusedString(store, getNewStringFields(store, trip), startString(fields).id)).toBeUndefined();
     },
   );
 
@@ -156,7 +158,7 @@ describe("findUnusedString", () => {
     ]) {
       const { id } = startString();
       addContent(id);
-      expect(findUnusedString(store, trip, id)).toBeUndefined();
+      expect(findUnusedString(store, getNewStringFields(store, trip), id)).toBeUndefined();
     }
   });
 });

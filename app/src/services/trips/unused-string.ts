@@ -1,9 +1,11 @@
-import type { Row } from "@cloverleaf/core/schema";
+import type { Row, RowFields } from "@cloverleaf/core/schema";
 import { pickChangedValues } from "../changed-values";
 import type { LogbookReader } from "../store";
-import { getNewStringFields, listTripStrings } from "./shot-strings";
+import { listTripStrings } from "./shot-strings";
 
 type ShotString = Row<"shotStrings">;
+
+const EMPTY_FIELDS = { state: "recording", name: null, notes: null, unmeasuredRoundCount: null };
 
 const hasMarkedHoles = (logbook: LogbookReader, { id, tripId }: ShotString): boolean =>
   logbook
@@ -11,23 +13,22 @@ const hasMarkedHoles = (logbook: LogbookReader, { id, tripId }: ShotString): boo
     .flatMap((photo) => logbook.listChildRows("impacts", photo.id))
     .some(({ groupId }) => logbook.getRow("groups", groupId)?.stringId === id);
 
-const hasContent = (logbook: LogbookReader, shotString: ShotString): boolean =>
-  Boolean(shotString.name || shotString.notes || shotString.unmeasuredRoundCount) ||
+const hasLinkedRows = (logbook: LogbookReader, shotString: ShotString): boolean =>
   logbook.listChildRows("shots", shotString.id).length > 0 ||
   logbook.listRows("ladderSteps").some(({ stringId }) => stringId === shotString.id) ||
   hasMarkedHoles(logbook, shotString);
 
 /**
- * Returns the last string of `trip` when it equals a new one. Only `activeStringId` qualifies, since another string may
- * be in use on another device.
+ * Returns the trip's last string when it is empty and recording, and has the setup of `fields`. Only `activeStringId`
+ * qualifies, since another string may be in use on another device.
  */
 export const findUnusedString = (
   logbook: LogbookReader,
-  trip: Row<"trips">,
+  fields: RowFields<"shotStrings">,
   activeStringId: string | null,
 ): ShotString | undefined => {
-  const lastString = listTripStrings(logbook, trip.id).at(-1);
-  if (lastString?.id !== activeStringId || hasContent(logbook, lastString)) return undefined;
-  const newFields = getNewStringFields(logbook, trip, { startedAt: lastString.startedAt });
-  return Object.keys(pickChangedValues(newFields, lastString)).length === 0 ? lastString : undefined;
+  const lastString = listTripStrings(logbook, fields.tripId).at(-1);
+  if (lastString?.id !== activeStringId || hasLinkedRows(logbook, lastString)) return undefined;
+  const expectedFields = { ...fields, ...EMPTY_FIELDS, startedAt: lastString.startedAt };
+  return Object.keys(pickChangedValues(expectedFields, lastString)).length === 0 ? lastString : undefined;
 };
