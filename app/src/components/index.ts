@@ -51,6 +51,7 @@ export * from "./section/CollapsibleSection";
 export * from "./section/Section";
 export * from "./select-input/SelectInput";
 export * from "./stored-photo/StoredPhoto";
+export * from "./stored-photo/usePhotoUri";
 export * from "./swipe-to-delete/SwipeToDelete";
 export * from "./tab-strip/TabStrip";
 export * from "./tag/Tag";

@@ -18,7 +18,7 @@ test("writes, lists, reads and deletes a file of one account", async () => {
   await directory.deleteFile("photo-1");
   await directory.deleteFile("photo-1");
   expect(await directory.readFile("photo-1")).toBeNull();
-  expect(await directory.getFileUri("photo-1")).toBeNull();
+  expect(directory.getFileUri("photo-1")).toBeNull();
   expect(await directory.getUploadPart("photo-1")).toBeNull();
 });
 
@@ -34,7 +34,7 @@ test("keeps the stored file and lists no other when a write fails", async () => 
 
 test("returns an upload part whose own properties describe the file", async () => {
   await directory.writeFile("photo-1", BYTES);
-  const expected = { uri: await directory.getFileUri("photo-1"), name: "photo-1.jpg", type: "image/jpeg" };
+  const expected = { uri: directory.getFileUri("photo-1"), name: "photo-1.jpg", type: "image/jpeg" };
   expect({ ...(await directory.getUploadPart("photo-1")) }).toEqual(expected);
 });
 

@@ -36,7 +36,7 @@ const openDirectory = (directoryName: string): MediaDirectory => {
       stagingFile.moveSync(targetFile, { overwrite: true });
     },
     readFile: async (mediaId) => findFile(mediaId)?.bytes() ?? null,
-    getFileUri: async (mediaId) => findFile(mediaId)?.uri ?? null,
+    getFileUri: (mediaId) => findFile(mediaId)?.uri ?? null,
     getUploadPart: async (mediaId) => {
       const file = findFile(mediaId);
       // axios sends through XMLHttpRequest, for which React Native copies a part's own properties. `File` has only getters.

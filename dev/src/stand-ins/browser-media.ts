@@ -1,33 +1,35 @@
 import type { MediaDirectory, MediaFileSystem } from "@cloverleaf/app/services/platform";
-import { clear, createStore, del, get, keys, set, type UseStore } from "idb-keyval";
+import { clear, createStore, del, entries, set, type UseStore } from "idb-keyval";
 
 const openStore = (directoryName: string): UseStore => createStore(`media.${directoryName}`, "files");
 
+/** A phone looks a file up synchronously, so `listMediaIds`, which the app calls first, opens a handle to each. */
 const openDirectory = (directoryName: string): MediaDirectory => {
   const store = openStore(directoryName);
-  const objectUrls = new Map<string, string>();
-  const readFile = async (mediaId: string) => (await get<Uint8Array<ArrayBuffer>>(mediaId, store)) ?? null;
-  const readBlob = async (mediaId: string): Promise<Blob | null> => {
-    const bytes = await readFile(mediaId);
-    return bytes && new File([bytes], `${mediaId}.jpg`, { type: "image/jpeg" });
+  const handles = new Map<string, { file: File; uri: string }>();
+  const openHandle = (mediaId: string, blob: Blob): string => {
+    const file = new File([blob], `${mediaId}.jpg`, { type: "image/jpeg" });
+    handles.set(mediaId, { file, uri: URL.createObjectURL(file) });
+    return mediaId;
   };
 
   return {
-    listMediaIds: () => keys<string>(store),
-    writeFile: (mediaId, bytes) => {
-      objectUrls.delete(mediaId);
-      return set(mediaId, bytes.slice(), store);
+    listMediaIds: async () => (await entries<string, Blob>(store)).map((entry) => openHandle(...entry)),
+    writeFile: async (mediaId, bytes) => {
+      const blob = new Blob([bytes.slice()]);
+      await set(mediaId, blob, store);
+      openHandle(mediaId, blob);
     },
-    readFile,
-    getFileUri: async (mediaId) => {
-      const blob = await readBlob(mediaId);
-      if (!blob) return null;
-      const url = objectUrls.get(mediaId) ?? URL.createObjectURL(blob);
-      objectUrls.set(mediaId, url);
-      return url;
+    readFile: async (mediaId) => {
+      const buffer = await handles.get(mediaId)?.file.arrayBuffer();
+      return buffer ? new Uint8Array(buffer) : null;
     },
-    getUploadPart: readBlob,
-    deleteFile: (mediaId) => del(mediaId, store),
+    getFileUri: (mediaId) => handles.get(mediaId)?.uri ?? null,
+    getUploadPart: async (mediaId) => handles.get(mediaId)?.file ?? null,
+    deleteFile: async (mediaId) => {
+      await del(mediaId, store);
+      handles.delete(mediaId);
+    },
   };
 };
 

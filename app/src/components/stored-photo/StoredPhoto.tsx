@@ -1,10 +1,9 @@
 import { Image } from "expo-image";
-import { useEffect, useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useStore } from "zustand";
-import { useSession } from "../../hooks";
 import { AppText } from "../app-text/AppText";
 import { ScanlineSuppressor } from "../scanlines/Scanlines";
+import { usePhotoUri } from "./usePhotoUri";
 
 type Props = {
   fileRef: string;
@@ -16,20 +15,7 @@ type Props = {
 
 /** Fills its parent with a logbook photo, which is downloaded first when this device lacks it. */
 export const StoredPhoto = ({ fileRef, label, contentFit = "cover", fallback }: Props): ReactNode => {
-  const { media } = useSession();
-  const [lookup, setLookup] = useState<{ fileRef: string; uri: string | null } | null>(null);
-  const uri = lookup?.fileRef === fileRef ? lookup.uri : undefined;
-  const fileVersion = useStore(media.status, (status) => (uri ? null : status.fileVersion));
-
-  useEffect(() => {
-    if (fileVersion === null) return;
-    let isCurrent = true;
-    void media.getImageUri(fileRef).then((foundUri) => isCurrent && setLookup({ fileRef, uri: foundUri }));
-    return () => {
-      isCurrent = false;
-    };
-  }, [fileRef, fileVersion, media]);
-
+  const uri = usePhotoUri(fileRef);
   return (
     <View className="flex-1 items-center justify-center bg-surface">
       <ScanlineSuppressor />
@@ -41,6 +27,7 @@ export const StoredPhoto = ({ fileRef, label, contentFit = "cover", fallback }: 
           accessibilityLabel={label}
           contentFit={contentFit}
           cachePolicy="memory"
+          loading="eager"
           style={StyleSheet.absoluteFill}
         />
       ) : null}

@@ -1,17 +1,22 @@
 import type { Point } from "@cloverleaf/core/groups";
 import type { ImagePoint } from "@cloverleaf/core/schema";
-import { Group, Line, type AnimatedProp } from "@shopify/react-native-skia";
+import { Canvas, Group, Line, Picture, type SkPicture, type AnimatedProp } from "@shopify/react-native-skia";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useDerivedValue, type DerivedValue } from "react-native-reanimated";
-import type { CanvasLine, CanvasMarker } from "./canvas-content";
+import { useTheme } from "../../theme";
+import type { CanvasBackground, CanvasLine, CanvasMarker } from "./canvas-content";
+import { GridBackground } from "./GridBackground";
 import { MarkerShape } from "./MarkerShape";
 import { OutlinedStroke, STROKE_WIDTHS } from "./OutlinedStroke";
+import { PhotoLayer } from "./PhotoLayer";
 import { convertToViewPoint, type CanvasLayout, type Viewport } from "./viewport";
 
-/** `children` is the background, at the size of `layout.content`. */
+/** `children` are Skia elements in the view's coordinates. */
 export type CanvasSceneProps = PropsWithChildren<{
   layout: CanvasLayout;
   viewport: DerivedValue<Viewport>;
+  background: CanvasBackground;
+  framePicture: SkPicture | null;
   markers: readonly CanvasMarker[];
   lines: readonly CanvasLine[];
   draggedId: string | null;
@@ -19,7 +24,8 @@ export type CanvasSceneProps = PropsWithChildren<{
 }>;
 
 export const CanvasScene = (props: CanvasSceneProps): ReactNode => {
-  const { layout, viewport, markers, lines, draggedId, dragPoint, children } = props;
+  const { layout, viewport, background, framePicture, markers, lines, draggedId, dragPoint, children } = props;
+  const { colors } = useTheme();
   const { width, height } = layout.content;
   const transform = useDerivedValue(() => {
     const origin = convertToViewPoint(layout, viewport.get(), { x: 0, y: 0 });
@@ -40,27 +46,42 @@ export const CanvasScene = (props: CanvasSceneProps): ReactNode => {
     id === draggedId ? dragPosition : { x: x * width, y: y * height };
 
   return (
-    <Group transform={transform}>
-      {children}
-      {lines.map(({ points, isClosed, isSelected }, lineIndex) => (
-        <OutlinedStroke key={lineIndex} widths={strokeWidths} isSelected={isSelected}>
-          {(isClosed ? points : points.slice(0, -1)).map((point, index) => (
-            <Line key={index} p1={getPosition(point)} p2={getPosition(points[(index + 1) % points.length]!)} />
+    <>
+      {background.kind === "photo" && background.uri ? (
+        <PhotoLayer uri={background.uri} layout={layout} viewport={viewport} />
+      ) : null}
+      <Canvas style={{ flex: 1 }}>
+        <Group transform={transform}>
+          {background.kind === "grid" && (
+            <GridBackground sideLength={width} cellCount={background.cellCount} colors={colors} />
+          )}
+          {framePicture && (
+            <Group transform={[{ scaleX: width }, { scaleY: height }]}>
+              <Picture picture={framePicture} />
+            </Group>
+          )}
+          {lines.map(({ points, isClosed, isSelected }, lineIndex) => (
+            <OutlinedStroke key={lineIndex} widths={strokeWidths} isSelected={isSelected}>
+              {(isClosed ? points : points.slice(0, -1)).map((point, index) => (
+                <Line key={index} p1={getPosition(point)} p2={getPosition(points[(index + 1) % points.length]!)} />
+              ))}
+            </OutlinedStroke>
           ))}
-        </OutlinedStroke>
-      ))}
-      {markers.map((marker) => (
-        <Group
-          key={marker.id}
-          transform={
-            marker.id === draggedId
-              ? dragTransform
-              : [{ translateX: marker.x * width }, { translateY: marker.y * height }]
-          }
-        >
-          <MarkerShape marker={marker} contentWidth={width} strokeWidths={strokeWidths} inverseZoom={inverseZoom} />
+          {markers.map((marker) => (
+            <Group
+              key={marker.id}
+              transform={
+                marker.id === draggedId
+                  ? dragTransform
+                  : [{ translateX: marker.x * width }, { translateY: marker.y * height }]
+              }
+            >
+              <MarkerShape marker={marker} contentWidth={width} strokeWidths={strokeWidths} inverseZoom={inverseZoom} />
+            </Group>
+          ))}
         </Group>
-      ))}
-    </Group>
+        {children}
+      </Canvas>
+    </>
   );
 };

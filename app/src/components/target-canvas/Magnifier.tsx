@@ -1,13 +1,12 @@
-import { Group, Rect } from "@shopify/react-native-skia";
 import type { ReactNode } from "react";
-import { useDerivedValue } from "react-native-reanimated";
+import { View } from "react-native";
+import Animated, { useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
 import { PHOTO_MARKER_COLORS } from "../../theme";
 import { CanvasScene, type CanvasSceneProps } from "./CanvasScene";
-import { OutlinedStroke } from "./OutlinedStroke";
 import { convertToViewPoint } from "./viewport";
 
 const SIDE_LENGTH = 120;
-const BOUNDS = { x: 0, y: 0, width: SIDE_LENGTH, height: SIDE_LENGTH };
+const VIEW_SIZE = { width: SIDE_LENGTH, height: SIDE_LENGTH };
 const MARGIN = 8;
 const FINGER_CLEARANCE = 48;
 const MAGNIFICATION = 4;
@@ -23,25 +22,18 @@ export const Magnifier = (scene: CanvasSceneProps): ReactNode => {
     y: dragPoint.get().y,
     zoom: Math.min(viewport.get().zoom * MAGNIFICATION, maxZoom),
   }));
-  const transform = useDerivedValue(() => {
+  const positionStyle = useAnimatedStyle(() => {
     const { x, y } = convertToViewPoint(layout, viewport.get(), dragPoint.get());
     const isLeftCovered = Math.max(x, y) < SIDE_LENGTH + FINGER_CLEARANCE;
-    return [{ translateX: isLeftCovered ? layout.view.width - SIDE_LENGTH - MARGIN : MARGIN }, { translateY: MARGIN }];
+    return { transform: [{ translateX: isLeftCovered ? layout.view.width - SIDE_LENGTH - 2 * MARGIN : 0 }] };
   });
+  const { outline, stroke } = PHOTO_MARKER_COLORS;
   return (
-    <Group transform={transform}>
-      <Group clip={BOUNDS}>
-        <Rect rect={BOUNDS} color={PHOTO_MARKER_COLORS.outline} />
-        <CanvasScene
-          {...scene}
-          layout={{ view: BOUNDS, content: layout.content }}
-          viewport={magnifiedViewport}
-          lines={[]}
-        />
-      </Group>
-      <OutlinedStroke>
-        <Rect rect={BOUNDS} />
-      </OutlinedStroke>
-    </Group>
+    <Animated.View style={[{ position: "absolute", left: MARGIN, top: MARGIN }, positionStyle]}>
+      <View className="absolute -inset-[3px] border" style={{ borderColor: outline, backgroundColor: stroke }} />
+      <View className="overflow-hidden" style={{ ...VIEW_SIZE, backgroundColor: outline }}>
+        <CanvasScene {...scene} layout={{ ...layout, view: VIEW_SIZE }} viewport={magnifiedViewport} lines={[]} />
+      </View>
+    </Animated.View>
   );
 };

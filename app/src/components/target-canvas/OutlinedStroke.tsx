@@ -12,13 +12,13 @@ type Props = PropsWithChildren<{ widths?: StrokeWidths; isSelected?: boolean }>;
 export const getMarkerColor = (isSelected = false): string =>
   isSelected ? PHOTO_MARKER_COLORS.selected : PHOTO_MARKER_COLORS.stroke;
 
-/** Strokes its shapes over a dark outline, which shows on any paper. */
+/** Strokes its shapes over a dark outline, which shows on any paper. Round caps would need several more GPU shaders. */
 export const OutlinedStroke = ({ widths = STROKE_WIDTHS, isSelected, children }: Props): ReactNode => (
   <>
-    <Group style="stroke" strokeCap="round" strokeWidth={widths.outline} color={PHOTO_MARKER_COLORS.outline}>
+    <Group style="stroke" strokeCap="square" strokeWidth={widths.outline} color={PHOTO_MARKER_COLORS.outline}>
       {children}
     </Group>
-    <Group style="stroke" strokeCap="round" strokeWidth={widths.stroke} color={getMarkerColor(isSelected)}>
+    <Group style="stroke" strokeCap="square" strokeWidth={widths.stroke} color={getMarkerColor(isSelected)}>
       {children}
     </Group>
   </>

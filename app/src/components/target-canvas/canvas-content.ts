@@ -1,8 +1,9 @@
 import type { ImagePoint } from "@cloverleaf/core/schema";
 
-/** `jpegBytes` may be replaced several times a second, and is null while loading. A grid is square. */
+/** A stored photo, a camera frame, which may be replaced several times a second, or a square grid. */
 export type CanvasBackground =
-  | { kind: "photo"; jpegBytes: Uint8Array | null; widthPx: number; heightPx: number }
+  | { kind: "photo"; uri: string | null | undefined; widthPx: number; heightPx: number }
+  | { kind: "frame"; jpegBytes: Uint8Array; widthPx: number; heightPx: number }
   | { kind: "grid"; cellCount: number };
 
 /** `x` and `y` are fractions of the background from its top left. */

@@ -2,7 +2,7 @@ import type { ImagePoint } from "@cloverleaf/core/schema";
 import isDeepEqual from "fast-deep-equal";
 import { useEffect, useRef } from "react";
 import { useSharedValue, type SharedValue } from "react-native-reanimated";
-import { fitViewport, FULL_VIEWPORT, type CanvasLayout, type Viewport } from "./viewport";
+import { fitViewport, type CanvasLayout, type Viewport } from "./viewport";
 
 /** Returns a viewport that fits `focusPoints` when they or `focusKey` change. A new `layout` keeps the user's zoom. */
 export const useFittedViewport = (
@@ -10,14 +10,15 @@ export const useFittedViewport = (
   focusPoints: readonly ImagePoint[],
   focusKey: string | undefined,
 ): SharedValue<Viewport> => {
-  const viewport = useSharedValue(FULL_VIEWPORT);
-  const lastFit = useRef<{ focusId: string; viewport: Viewport } | null>(null);
-  const focusId = JSON.stringify([focusKey, focusPoints]);
   const { x, y, zoom } = fitViewport(layout, focusPoints);
+  const viewport = useSharedValue({ x, y, zoom });
+  const focusId = JSON.stringify([focusKey, focusPoints]);
+  const lastFit = useRef({ focusId, viewport: { x, y, zoom } });
   useEffect(() => {
-    if (lastFit.current?.focusId === focusId && !isDeepEqual(viewport.get(), lastFit.current.viewport)) return;
+    const current = viewport.get();
+    if (lastFit.current.focusId === focusId && !isDeepEqual(current, lastFit.current.viewport)) return;
     lastFit.current = { focusId, viewport: { x, y, zoom } };
-    viewport.set({ x, y, zoom });
+    if (!isDeepEqual(current, lastFit.current.viewport)) viewport.set({ x, y, zoom });
   }, [viewport, x, y, zoom, focusId]);
   return viewport;
 };

@@ -66,7 +66,7 @@ export const createMediaService = async (options: MediaServiceOptions): Promise<
 
   const readOrDownload = async <Value>(
     fileRef: string,
-    readLocalFile: () => Promise<Value | null>,
+    readLocalFile: () => Value | null | Promise<Value | null>,
     downloadFile: (fileRef: string) => Promise<unknown> = downloader.downloadFile,
   ) => {
     if (signal.aborted || !isValidFileRef(fileRef)) return null;
@@ -98,6 +98,7 @@ export const createMediaService = async (options: MediaServiceOptions): Promise<
       uploader?.requestRun();
       return fileRef;
     },
+    findLocalImageUri: (fileRef) => (localFiles.fileRefs.has(fileRef) ? directory.getFileUri(fileRef) : null),
     getImageUri: (fileRef) => readOrDownload(fileRef, () => directory.getFileUri(fileRef)).catch(() => null),
     readImage: (fileRef) => createImageReader()(fileRef),
     syncNow: async () => {

@@ -8,7 +8,7 @@ export const createInMemoryMediaDirectory = (): MediaDirectory => {
     listMediaIds: async () => [...files.keys()],
     writeFile: async (mediaId, bytes) => void files.set(mediaId, { bytes: new Uint8Array(bytes) }),
     readFile: async (mediaId) => files.get(mediaId)?.bytes.slice() ?? null,
-    getFileUri: async (mediaId) => {
+    getFileUri: (mediaId) => {
       const file = files.get(mediaId);
       return file ? (file.dataUri ??= `data:image/jpeg;base64,${fromByteArray(file.bytes)}`) : null;
     },

@@ -33,6 +33,8 @@ export type MediaService = {
    * passes the original `fileRef`, and a file already stored under it is kept. Rejects with a `MediaError`.
    */
   addImage(jpegBytes: Uint8Array, fileRef?: string): Promise<string>;
+  /** Returns null unless the file is on this device. */
+  findLocalImageUri(fileRef: string): string | null;
   /** Downloads and keeps the file if necessary. Returns null when it is not available; never rejects. */
   getImageUri(fileRef: string): Promise<string | null>;
   /** Like `getImageUri`, for the JPEG bytes. */

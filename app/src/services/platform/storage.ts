@@ -26,7 +26,7 @@ export type MediaDirectory = {
   writeFile(mediaId: string, bytes: Uint8Array): Promise<void>;
   readFile(mediaId: string): Promise<Uint8Array | null>;
   /** Returns a URI for display. It changes between launches, so it must not be stored. */
-  getFileUri(mediaId: string): Promise<string | null>;
+  getFileUri(mediaId: string): string | null;
   /** Returns the value that this platform's `FormData` takes as a file part. */
   getUploadPart(mediaId: string): Promise<Blob | null>;
   deleteFile(mediaId: string): Promise<void>;

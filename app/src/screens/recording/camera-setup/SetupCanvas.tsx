@@ -28,7 +28,7 @@ export const SetupCanvas = ({ frame, step, draft, onMoveMark }: Props): ReactNod
   return (
     <TargetCanvas
       label="Camera picture with its marks"
-      background={{ kind: "photo", jpegBytes: frame.bytes, widthPx: frame.width, heightPx: frame.height }}
+      background={{ kind: "frame", jpegBytes: frame.bytes, widthPx: frame.width, heightPx: frame.height }}
       markers={markers}
       lines={[line]}
       onMoveMarker={onMoveMark}

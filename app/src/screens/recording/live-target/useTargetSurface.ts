@@ -1,8 +1,7 @@
 import type { ImagePoint } from "@cloverleaf/core/schema";
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useState } from "react";
-import type { CanvasBackground } from "../../../components";
-import { useSession, useUnits } from "../../../hooks";
+import { usePhotoUri, type CanvasBackground } from "../../../components";
+import { useUnits } from "../../../hooks";
 import type { CameraWatch, LiveTarget, ShotString } from "../../../services/recording";
 import { useCameraState } from "../useCameraState";
 import { computeGridSize, createGridGeometry, createPhotoGeometry, type TargetGeometry } from "./target-geometry";
@@ -17,15 +16,10 @@ export const useTargetSurface = (
   { photo, hits }: LiveTarget,
   watch: CameraWatch | null,
 ): TargetSurface => {
-  const { media } = useSession();
   const units = useUnits();
   const isFocused = useIsFocused();
   const { frame } = useCameraState(isFocused ? watch?.camera : undefined, (state) => state);
-  const [storedImage, setStoredImage] = useState<{ fileRef: string; bytes: Uint8Array | null } | null>(null);
-  const fileRef = frame ? undefined : photo?.fileRef;
-  useEffect(() => {
-    if (fileRef) void media.readImage(fileRef).then((bytes) => setStoredImage({ fileRef, bytes }));
-  }, [fileRef, media]);
+  const uri = usePhotoUri(photo?.fileRef);
 
   if (!photo) {
     const { cellSizeIn, cellCount } = computeGridSize(shotString.distanceYd, units.preferences.length !== "in", hits);
@@ -37,10 +31,12 @@ export const useTargetSurface = (
     };
   }
   const frameOffset = frame && watch ? watch.getFrameOffset() : ZERO_OFFSET;
-  const jpegBytes = frame?.bytes ?? (storedImage?.fileRef === photo.fileRef ? storedImage.bytes : null);
+  const { widthPx, heightPx } = photo;
   return {
     ...createPhotoGeometry(photo.id, frameOffset),
-    background: { kind: "photo", jpegBytes, widthPx: photo.widthPx, heightPx: photo.heightPx },
+    background: frame
+      ? { kind: "frame", jpegBytes: frame.bytes, widthPx, heightPx }
+      : { kind: "photo", uri, widthPx, heightPx },
     frameOffset,
     caption: null,
   };

@@ -1,5 +1,5 @@
 import { renderHook } from "@testing-library/react-native";
-import { usePhotoPicture } from "./usePhotoPicture";
+import { useFramePicture } from "./useFramePicture";
 
 const mockLiveObjects = new Set();
 
@@ -24,7 +24,7 @@ jest.mock("@shopify/react-native-skia", () => {
 
 test("a stream of frames leaves only the displayed picture allocated, and none after unmounting", () => {
   jest.useFakeTimers();
-  const { result, rerender, unmount } = renderHook(usePhotoPicture, { initialProps: Uint8Array.of(0) });
+  const { result, rerender, unmount } = renderHook(useFramePicture, { initialProps: Uint8Array.of(0) });
   for (let frameIndex = 1; frameIndex <= 50; frameIndex++) rerender(Uint8Array.of(frameIndex));
   jest.runAllTimers();
   expect([...mockLiveObjects]).toEqual([result.current]);
@@ -36,7 +36,7 @@ test("a stream of frames leaves only the displayed picture allocated, and none a
 test("a replaced picture stays allocated for as long as no frame is drawn", () => {
   jest.useFakeTimers();
   jest.spyOn(globalThis, "requestAnimationFrame").mockReturnValue(0);
-  const { result, rerender } = renderHook(usePhotoPicture, { initialProps: Uint8Array.of(0) });
+  const { result, rerender } = renderHook(useFramePicture, { initialProps: Uint8Array.of(0) });
   const replacedPicture = result.current;
   rerender(Uint8Array.of(1));
   jest.advanceTimersByTime(60_000);

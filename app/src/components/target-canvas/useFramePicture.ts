@@ -11,7 +11,7 @@ const disposeAfterFrames = (picture: SkPicture | null, frameCount: number): void
 };
 
 /** Records the image, because Skia's `Image` element ignores mipmaps and so drops thin lines when zoomed out. */
-const recordPhoto = (jpegBytes: Uint8Array): SkPicture | null => {
+const recordFrame = (jpegBytes: Uint8Array): SkPicture | null => {
   // The copy gives a view its own buffer, which the native `fromBytes` reads whole.
   const data = Skia.Data.fromBytes(new Uint8Array(jpegBytes));
   const image = Skia.Image.MakeImageFromEncoded(data);
@@ -28,10 +28,10 @@ const recordPhoto = (jpegBytes: Uint8Array): SkPicture | null => {
 };
 
 /** Returns `jpegBytes` drawn in the unit square, and frees it once replaced, without waiting for the garbage collector. */
-export const usePhotoPicture = (jpegBytes: Uint8Array | null): SkPicture | null => {
+export const useFramePicture = (jpegBytes: Uint8Array | null): SkPicture | null => {
   const [picture, setPicture] = useState<SkPicture | null>(null);
   useEffect(() => {
-    const nextPicture = jpegBytes && recordPhoto(jpegBytes);
+    const nextPicture = jpegBytes && recordFrame(jpegBytes);
     setPicture(nextPicture);
     return () => disposeAfterFrames(nextPicture, DISPOSAL_FRAME_COUNT);
   }, [jpegBytes]);
