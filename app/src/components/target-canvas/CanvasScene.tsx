@@ -1,87 +1,53 @@
 import type { Point } from "@cloverleaf/core/groups";
 import type { ImagePoint } from "@cloverleaf/core/schema";
-import { Canvas, Group, Line, Picture, type SkPicture, type AnimatedProp } from "@shopify/react-native-skia";
-import type { PropsWithChildren, ReactNode } from "react";
+import { Canvas, createPicture, Picture, type SkPicture } from "@shopify/react-native-skia";
+import { useMemo, type ReactNode } from "react";
 import { useDerivedValue, type DerivedValue } from "react-native-reanimated";
 import { useTheme } from "../../theme";
-import type { CanvasBackground, CanvasLine, CanvasMarker } from "./canvas-content";
-import { GridBackground } from "./GridBackground";
-import { MarkerShape } from "./MarkerShape";
-import { OutlinedStroke, STROKE_WIDTHS } from "./OutlinedStroke";
+import type { CanvasBackground } from "./canvas-content";
 import { PhotoLayer } from "./PhotoLayer";
-import { convertToViewPoint, type CanvasLayout, type Viewport } from "./viewport";
+import { drawFrame, drawGrid, drawMarks } from "./scene-drawing";
+import type { SceneMarks } from "./scene-shapes";
+import type { Viewport } from "./viewport";
 
-/** `children` are Skia elements in the view's coordinates. */
-export type CanvasSceneProps = PropsWithChildren<{
-  layout: CanvasLayout;
-  viewport: DerivedValue<Viewport>;
+export type CanvasSceneProps = Pick<SceneMarks, "layout" | "markers" | "lines" | "draggedId"> & {
   background: CanvasBackground;
   framePicture: SkPicture | null;
-  markers: readonly CanvasMarker[];
-  lines: readonly CanvasLine[];
-  draggedId: string | null;
+  viewport: DerivedValue<Viewport>;
   dragPoint: DerivedValue<ImagePoint>;
-}>;
+  lassoPath: DerivedValue<Point[]>;
+};
 
+/** Fills its parent with the background and the marks, which a gesture redraws on the UI thread. */
 export const CanvasScene = (props: CanvasSceneProps): ReactNode => {
-  const { layout, viewport, background, framePicture, markers, lines, draggedId, dragPoint, children } = props;
+  const { layout, viewport, background, framePicture, markers, lines, draggedId, dragPoint, lassoPath } = props;
   const { colors } = useTheme();
-  const { width, height } = layout.content;
-  const transform = useDerivedValue(() => {
-    const origin = convertToViewPoint(layout, viewport.get(), { x: 0, y: 0 });
-    return [{ translateX: origin.x }, { translateY: origin.y }, { scale: viewport.get().zoom }];
+  // The worklet must not capture `background`, because that would copy each frame's bytes to the UI thread.
+  const gridCellCount = background.kind === "grid" ? background.cellCount : 0;
+  const picture = useDerivedValue(() => {
+    const scene = {
+      layout,
+      markers,
+      lines,
+      draggedId,
+      viewport: viewport.get(),
+      dragPoint: dragPoint.get(),
+      lassoPath: lassoPath.get(),
+    };
+    return createPicture((canvas) => {
+      if (framePicture) drawFrame(canvas, scene, framePicture);
+      if (gridCellCount > 0) drawGrid(canvas, scene, gridCellCount, colors);
+      drawMarks(canvas, scene);
+    });
   });
-  const inverseZoom = useDerivedValue(() => [{ scale: 1 / viewport.get().zoom }]);
-  const strokeWidths = {
-    stroke: useDerivedValue(() => STROKE_WIDTHS.stroke / viewport.get().zoom),
-    outline: useDerivedValue(() => STROKE_WIDTHS.outline / viewport.get().zoom),
-  };
-  const dragPosition = useDerivedValue(() => ({ x: dragPoint.get().x * width, y: dragPoint.get().y * height }));
-  const dragTransform = useDerivedValue(() => [
-    { translateX: dragPosition.get().x },
-    { translateY: dragPosition.get().y },
-  ]);
-
-  const getPosition = ({ id, x, y }: CanvasLine["points"][number]): AnimatedProp<Point> =>
-    id === draggedId ? dragPosition : { x: x * width, y: y * height };
-
+  // `Canvas` records its whole tree again whenever its children change.
+  const pictureElement = useMemo(() => <Picture picture={picture} />, [picture]);
   return (
     <>
       {background.kind === "photo" && background.uri ? (
         <PhotoLayer uri={background.uri} layout={layout} viewport={viewport} />
       ) : null}
-      <Canvas style={{ flex: 1 }}>
-        <Group transform={transform}>
-          {background.kind === "grid" && (
-            <GridBackground sideLength={width} cellCount={background.cellCount} colors={colors} />
-          )}
-          {framePicture && (
-            <Group transform={[{ scaleX: width }, { scaleY: height }]}>
-              <Picture picture={framePicture} />
-            </Group>
-          )}
-          {lines.map(({ points, isClosed, isSelected }, lineIndex) => (
-            <OutlinedStroke key={lineIndex} widths={strokeWidths} isSelected={isSelected}>
-              {(isClosed ? points : points.slice(0, -1)).map((point, index) => (
-                <Line key={index} p1={getPosition(point)} p2={getPosition(points[(index + 1) % points.length]!)} />
-              ))}
-            </OutlinedStroke>
-          ))}
-          {markers.map((marker) => (
-            <Group
-              key={marker.id}
-              transform={
-                marker.id === draggedId
-                  ? dragTransform
-                  : [{ translateX: marker.x * width }, { translateY: marker.y * height }]
-              }
-            >
-              <MarkerShape marker={marker} contentWidth={width} strokeWidths={strokeWidths} inverseZoom={inverseZoom} />
-            </Group>
-          ))}
-        </Group>
-        {children}
-      </Canvas>
+      <Canvas style={{ flex: 1 }}>{pictureElement}</Canvas>
     </>
   );
 };

@@ -3,8 +3,7 @@ import Animated, { useAnimatedStyle, type DerivedValue } from "react-native-rean
 import { GLYPH_WIDTH_RATIO, PHOTO_MARKER_COLORS } from "../../theme";
 import { AppText } from "../app-text/AppText";
 import type { CanvasMarker } from "./canvas-content";
-import { MARKER_GLYPHS } from "./MarkerShape";
-import { getMarkerColor } from "./OutlinedStroke";
+import { getRingRadius } from "./scene-shapes";
 import { convertToViewPoint, type CanvasLayout, type Viewport } from "./viewport";
 
 /** Fixed, because larger labels would cover the neighbouring holes. */
@@ -15,12 +14,12 @@ type Props = { marker: CanvasMarker; layout: CanvasLayout; viewport: DerivedValu
 
 /** A view over the canvas, so that it uses the font that the app has loaded already. */
 export const MarkerLabel = ({ marker, layout, viewport }: Props): ReactNode => {
-  const { x, y, kind, diameter, label = "", isSelected } = marker;
-  const { ringRadius = 0 } = MARKER_GLYPHS[kind];
+  const { kind, label = "", isSelected } = marker;
+  const color = isSelected ? PHOTO_MARKER_COLORS.selected : PHOTO_MARKER_COLORS.stroke;
   const width = label.length * FONT_SIZE * GLYPH_WIDTH_RATIO + 2 * HORIZONTAL_PADDING;
   const positionStyle = useAnimatedStyle(() => {
-    const center = convertToViewPoint(layout, viewport.get(), { x, y });
-    const offset = Math.SQRT1_2 * (diameter ? (diameter * layout.content.width * viewport.get().zoom) / 2 : ringRadius);
+    const center = convertToViewPoint(layout, viewport.get(), marker);
+    const offset = Math.SQRT1_2 * getRingRadius(layout, viewport.get().zoom, marker);
     // A label changes sides where the edge of the view would cut it.
     const isLeft = offset > 0 && center.x + offset + width > layout.view.width && center.x <= layout.view.width;
     const isBelow = offset > 0 && center.y - offset < FONT_SIZE && center.y >= 0;
@@ -38,7 +37,7 @@ export const MarkerLabel = ({ marker, layout, viewport }: Props): ReactNode => {
       <AppText
         allowFontScaling={false}
         className="text-center"
-        style={{ fontSize: FONT_SIZE, lineHeight: FONT_SIZE, color: getMarkerColor(isSelected) }}
+        style={{ fontSize: FONT_SIZE, lineHeight: FONT_SIZE, color }}
       >
         {label}
       </AppText>

@@ -1,5 +1,4 @@
 import type { ImagePoint } from "@cloverleaf/core/schema";
-import { Points } from "@shopify/react-native-skia";
 import { useMemo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
@@ -8,7 +7,6 @@ import type { CanvasBackground, CanvasLine, CanvasMarker } from "./canvas-conten
 import { CanvasScene } from "./CanvasScene";
 import { Magnifier } from "./Magnifier";
 import { MarkerLabel } from "./MarkerLabel";
-import { OutlinedStroke } from "./OutlinedStroke";
 import { useCanvasGestures, type CanvasHandlers } from "./useCanvasGestures";
 import { useFittedViewport } from "./useFittedViewport";
 import { useFramePicture } from "./useFramePicture";
@@ -49,18 +47,12 @@ export const ZoomableTarget = ({
     viewport.set(clampViewport({ x, y, zoom: viewport.get().zoom * factor }));
   };
 
-  const scene = { layout, viewport, background, framePicture, markers, lines, draggedId, dragPoint };
+  const scene = { layout, viewport, background, framePicture, markers, lines, draggedId, dragPoint, lassoPath };
   return (
     <>
       <GestureDetector gesture={gesture}>
         <View accessible role="img" aria-label={label} collapsable={false} style={{ flex: 1 }}>
-          <CanvasScene {...scene}>
-            {handlers.onLasso && (
-              <OutlinedStroke isSelected>
-                <Points mode="polygon" points={lassoPath} />
-              </OutlinedStroke>
-            )}
-          </CanvasScene>
+          <CanvasScene {...scene} />
           {draggedId !== null && <Magnifier {...scene} />}
         </View>
       </GestureDetector>

@@ -20,8 +20,6 @@ import {
 const DRAG_RADIUS = 28;
 const TAP_RADIUS = 12;
 const TOUCH_SLOP = 6;
-/** One point outside the view, which draws nothing. */
-const IDLE_LASSO: Point[] = [{ x: -1, y: -1 }];
 
 export type CanvasHandlers = {
   /** `marker` is the one under the finger, if any. Taps outside the background are ignored. */
@@ -54,7 +52,7 @@ export const useCanvasGestures = (
   const panMode = useSharedValue<PanMode>({ kind: "pan" });
   const dragPoint = useSharedValue<ImagePoint>({ x: 0, y: 0 });
   const focalPoint = useSharedValue<Point>({ x: 0, y: 0 });
-  const lassoPath = useSharedValue(IDLE_LASSO);
+  const lassoPath = useSharedValue<Point[]>([]);
   const draggableMarkers = markers.filter((marker) => marker.isDraggable);
   const isLassoEnabled = onLasso !== undefined;
 
@@ -75,7 +73,7 @@ export const useCanvasGestures = (
     "worklet";
     const { kind } = panMode.get();
     if (kind === "drag") scheduleOnRN(setDraggedId, null);
-    if (kind === "lasso") lassoPath.set(IDLE_LASSO);
+    if (kind === "lasso") lassoPath.set([]);
     panMode.set({ kind: "pan" });
   };
 
