@@ -19,6 +19,7 @@ import {
   addTargetPhoto,
   chooseLibraryFile,
   getTargetCanvas,
+  locatePixels,
   locateSheetPoint,
   setLetterScale,
   tracePointerPath,
@@ -128,6 +129,21 @@ test("acceptance 7: a group 1 in low at 100 yd on 0.25 MOA clicks needs Up 4", a
   await dispatchTouches("touchEnd", []);
   await selectTab(page, "Result");
   await expectValue(page, "Clicks to the aim point", "Up 38");
+});
+
+test("a mark is drawn on its hole when zoomed in", async ({ page, account }) => {
+  const hole = { x: 4.6, y: 5.2 };
+  await openScaledTarget(page, account, [hole]);
+  await tracePointerPath(page, [hole]);
+  await pressButton(page, "Next: Groups");
+  await selectTab(page, "Holes");
+  for (let count = 0; count < 3; count++) await pressButton(page, "Zoom in");
+  await expect(async () => {
+    const mark = await locatePixels(page, (red, green) => green - red > 100);
+    const photoHole = await locatePixels(page, (red, _green, blue) => red < 130 && red > blue);
+    expect(Math.hypot(mark.x - photoHole.x, mark.y - photoHole.y)).toBeLessThan(2);
+    expect(mark.x).toBeGreaterThan(240);
+  }).toPass({ timeout: 15_000 });
 });
 
 test("an upside-down photo of two bulls gives the clicks of the target as it hung", async ({ page, account }) => {

@@ -1,8 +1,11 @@
 import type { Point } from "@cloverleaf/core/groups";
 import { expect, type Page } from "@playwright/test";
+import sharp from "sharp";
 import { computeLayout, convertToViewPoint, FULL_VIEWPORT } from "../../app/src/components/target-canvas/viewport";
 import { convertSheetPoint, SAMPLE_IMAGE_SIZE } from "../../server/src/demo/sample-target-image";
 import { pressButton, selectRadio } from "./actions";
+
+const ZOOM_BUTTONS_HEIGHT = 110;
 
 export const getTargetCanvas = (page: Page) => page.getByRole("img", { name: "Target photo with its marks" });
 
@@ -23,6 +26,20 @@ export const tracePointerPath = async (page: Page, sheetPoints: readonly Point[]
   await page.mouse.down();
   for (const { x, y } of path) await page.mouse.move(x, y, { steps: 4 });
   await page.mouse.up();
+};
+
+/** Returns the centre of the box around the canvas pixels that `isMatch` accepts, above the zoom buttons. */
+export const locatePixels = async (page: Page, isMatch: (red: number, green: number, blue: number) => boolean) => {
+  const screenshot = await getTargetCanvas(page).screenshot();
+  const { data, info } = await sharp(screenshot).removeAlpha().raw().toBuffer({ resolveWithObject: true });
+  const [xValues, yValues] = [new Set<number>(), new Set<number>()];
+  for (let index = 0; index < info.width * (info.height - ZOOM_BUTTONS_HEIGHT); index++) {
+    if (!isMatch(data[3 * index], data[3 * index + 1], data[3 * index + 2])) continue;
+    xValues.add(index % info.width);
+    yValues.add(Math.floor(index / info.width));
+  }
+  const [x, y] = [xValues, yValues].map((values) => (Math.min(...values) + Math.max(...values)) / 2);
+  return { x, y };
 };
 
 export const chooseLibraryFile = async (page: Page, buffer: Buffer) => {

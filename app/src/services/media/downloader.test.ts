@@ -36,6 +36,7 @@ describe("downloads", () => {
     await sender.syncAll();
     await receiver.syncAll();
     expect(await media.getImageUri(fileRef)).toBeNull();
+    expect(media.findLocalImageUri(fileRef)).toBeNull();
     expect(media.status.getState()).toMatchObject({ pendingDownloadCount: 1, failure: null, fileVersion: 0 });
 
     sender.interceptor = null;
@@ -43,6 +44,7 @@ describe("downloads", () => {
 
     await waitForState(media.status, ({ fileVersion }) => fileVersion === 1);
     expect(await receiver.device.listMediaIds()).toEqual([fileRef]);
+    expect(media.findLocalImageUri(fileRef)).toMatch(/^data:image\/jpeg/);
   });
 
   it("stop polling for a file that never arrives, and ask again on return to the app", async () => {
