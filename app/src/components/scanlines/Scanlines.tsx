@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { Canvas, Fill, LinearGradient } from "@shopify/react-native-skia";
-import { memo, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { createLayerStack, SCANLINES_PREFERENCE, useDeviceValue, useIsTopmost } from "../../hooks";
@@ -22,7 +22,10 @@ export const Scanlines = memo((): ReactNode => {
   const [isEnabled] = useDeviceValue(SCANLINES_PREFERENCE);
   const isSuppressed = useStore(visiblePhotos, (photoIds) => photoIds.length > 0);
   const { isDark } = useTheme();
-  if (!isEnabled || !isDark) return null;
+  // A canvas is slow to create, so it is mounted at its first use and from then on only hidden.
+  const [hasBeenVisible, setHasBeenVisible] = useState(false);
+  if (!isSuppressed && !hasBeenVisible) setHasBeenVisible(true);
+  if (!isEnabled || !isDark || !hasBeenVisible) return null;
   return (
     <View
       aria-hidden
