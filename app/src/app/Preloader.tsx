@@ -6,7 +6,8 @@ import { startTransition, useEffect, useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { Chart, SwipeToDelete, type ChartSeries } from "../components";
+import { Chart, SwipeToDelete, type CanvasMarker, type ChartSeries } from "../components";
+import { ZoomableTarget } from "../components/target-canvas/ZoomableTarget";
 import { useSession } from "../hooks";
 import { gunForm } from "../screens/gear/forms";
 import { resolveSetup } from "../services/ballistics";
@@ -32,6 +33,8 @@ const MODULE_GETTERS: readonly (() => unknown)[] = [
 
 const SAMPLE_SERIES: ChartSeries[] = [{ kind: "line", points: [{ x: 0, y: 0 }] }];
 const SAMPLE_AXIS = { title: "" };
+const SAMPLE_SIZE = { width: 1, height: 1 };
+const SAMPLE_MARKERS: CanvasMarker[] = [{ id: "", kind: "aim", x: 0, y: 0, label: " " }];
 
 function* fillCaches(store: LogbookStore): SlicedTask<void> {
   yield* store.preloadTables();
@@ -64,7 +67,7 @@ export const Preloader = (): ReactNode => {
   }, [isPulling, store]);
   useEffect(() => setHasSamples(false), [hasSamples]);
 
-  // The gesture, chart and image libraries evaluate most of their modules only when a component mounts, so
+  // The gesture, chart, image and canvas libraries evaluate most of their modules only when a component mounts, so
   // one of each is mounted once.
   return (
     hasSamples && (
@@ -72,6 +75,12 @@ export const Preloader = (): ReactNode => {
         <SwipeToDelete onDelete={() => {}} />
         <Chart label="" series={SAMPLE_SERIES} xAxis={SAMPLE_AXIS} yAxis={SAMPLE_AXIS} />
         <Image />
+        <ZoomableTarget
+          label=""
+          viewSize={SAMPLE_SIZE}
+          background={{ kind: "grid", cellCount: 1 }}
+          markers={SAMPLE_MARKERS}
+        />
       </View>
     )
   );

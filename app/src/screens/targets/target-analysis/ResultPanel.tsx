@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from "react";
+import { Deferred } from "../../../components";
 import { GroupResult } from "./GroupResult";
 import { GroupStepper } from "./GroupStepper";
 import { OverlayResult } from "./OverlayResult";
@@ -18,8 +19,10 @@ export const ResultPanel = ({ editor }: Props): ReactNode => {
       {isOverlayFirst && <OverlayResult groups={groups} />}
       <GroupStepper editor={editor} />
       {selectedGroup && <GroupResult editor={editor} group={selectedGroup} />}
-      {!isOverlayFirst && <OverlayResult groups={groups} />}
-      {selectedGroup && !isDistanceFirst && <TargetDistanceInput editor={editor} />}
+      <Deferred>
+        {!isOverlayFirst && <OverlayResult groups={groups} />}
+        {selectedGroup && !isDistanceFirst && <TargetDistanceInput editor={editor} />}
+      </Deferred>
     </>
   );
 };

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
-import { Button, DangerZone, ErrorText, IconButton } from "../../../components";
+import { Button, DangerZone, Deferred, ErrorText, IconButton } from "../../../components";
 import { GroupsPanel } from "./GroupsPanel";
 import { HolesPanel } from "./HolesPanel";
 import { ResultPanel } from "./ResultPanel";
@@ -29,15 +29,17 @@ export const StepFooter = ({ editor }: Props): ReactNode => {
           <View className="gap-2">
             <Panel editor={editor} />
             {(step === "Scale" || step === "Result") && (
-              <View className="pt-5">
-                <DangerZone
-                  noun="photo"
-                  recordName="this photo"
-                  consequence="Its holes and groups are deleted too."
-                  deleteRecord={(transaction) => transaction.deleteRow("targetPhotos", photo)}
-                  onDeleted={editor.closeEditor}
-                />
-              </View>
+              <Deferred>
+                <View className="pt-5">
+                  <DangerZone
+                    noun="photo"
+                    recordName="this photo"
+                    consequence="Its holes and groups are deleted too."
+                    deleteRecord={(transaction) => transaction.deleteRow("targetPhotos", photo)}
+                    onDeleted={editor.closeEditor}
+                  />
+                </View>
+              </Deferred>
             )}
           </View>
         </ScrollView>
