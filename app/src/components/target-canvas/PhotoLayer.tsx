@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { PixelRatio } from "react-native";
+import { PixelRatio, Platform } from "react-native";
 import Animated, { useAnimatedStyle, type DerivedValue } from "react-native-reanimated";
 import { convertToViewPoint, type CanvasLayout, type Viewport } from "./viewport";
 
@@ -29,7 +29,8 @@ export const PhotoLayer = ({ uri, layout, viewport }: Props): ReactNode => {
       <Image
         source={{ uri }}
         accessibilityLabel=""
-        allowDownscaling={false}
+        // With "fill", Android downscales only a bitmap that is too large to draw, whereas iOS would fit the view.
+        allowDownscaling={Platform.OS === "android"}
         contentFit="fill"
         cachePolicy="memory"
         loading="eager"

@@ -127,6 +127,10 @@ export const useCanvasGestures = (
     });
   const tap = Gesture.Tap()
     .maxDistance(TOUCH_SLOP)
+    // A tap has no maximum pointer count of its own.
+    .onTouchesDown(({ numberOfTouches }, stateManager) => {
+      if (numberOfTouches > 1) stateManager.fail();
+    })
     .onEnd(({ x, y }, isCompleted) => {
       if (isCompleted) scheduleOnRN(reportTap, { x, y }, viewport.get());
     });

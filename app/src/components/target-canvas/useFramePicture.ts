@@ -27,7 +27,7 @@ const recordFrame = (jpegBytes: Uint8Array): SkPicture | null => {
   return picture;
 };
 
-/** Returns `jpegBytes` drawn in the unit square, and frees it once replaced, without waiting for the garbage collector. */
+/** Returns `jpegBytes` drawn in the unit square, and releases it once replaced: the garbage collector ignores its size. */
 export const useFramePicture = (jpegBytes: Uint8Array | null): SkPicture | null => {
   const [picture, setPicture] = useState<SkPicture | null>(null);
   useEffect(() => {
