@@ -71,6 +71,12 @@ test("the quantity from merged usage equals the balance of the last history line
     fc.property(fc.array(event, { maxLength: 20, size: "max" }), (events) => {
       const { quantity, lines } = replayStock(events);
       expect(quantity).toBe(lines.at(-1)?.balance ?? 0);
+
+      const entries = events.filter(({ kind }) => kind !== "usage");
+      const unsortedStrings = events
+        .filter(({ kind }) => kind === "usage")
+        .map((usage) => ({ ...usage, roundCount: Math.round(10 * usage.quantity) }));
+      expect(createStockLedger(entries, [{ quantityPerRound: 0.1, strings: unsortedStrings }]).quantity).toBe(quantity);
     }),
     { seed: 6, numRuns: 500 },
   );

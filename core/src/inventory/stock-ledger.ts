@@ -80,21 +80,37 @@ const replayEvents = (events: readonly StockEvent[]): StockLedger => {
   return { quantity: roundQuantity(quantity), lines, prices };
 };
 
+/** Returns the index of the last of the sorted `boundaries` that is at most `timestamp`, searching from `startIndex`. */
+const findIntervalIndex = (boundaries: Float64Array, timestamp: number, startIndex: number): number => {
+  let index = startIndex;
+  while (boundaries[index]! > timestamp) index--;
+  while (boundaries[index + 1]! <= timestamp) index++;
+  return index;
+};
+
 /** Sums the usage between consecutive entry and cutoff times. Clamping a sum equals clamping each of its terms. */
 const mergeUsage = (entries: readonly StockEvent[], usages: readonly StockUsage[]): StockEvent[] => {
-  const startTimes = new Set(entries.flatMap((entry) => [entry.recordedAt, entry.usageCutoffAt ?? entry.recordedAt]));
-  const totals = [-Infinity, ...startTimes]
-    .sort((first, second) => first - second)
-    .map((recordedAt): StockEvent => ({ id: "", kind: "usage", recordedAt, quantity: 0 }));
-  let index = 0;
-  for (const { quantityPerRound, strings } of usages) {
-    strings.forEach(({ recordedAt, roundCount }) => {
-      while (totals[index]!.recordedAt > recordedAt) index--;
-      while (index + 1 < totals.length && totals[index + 1]!.recordedAt <= recordedAt) index++;
-      totals[index]!.quantity += quantityPerRound * roundCount;
-    });
-  }
-  return [...entries, ...totals.filter(({ quantity }) => quantity > 0)];
+  const timestamps = [-Infinity, Infinity];
+  entries.forEach(({ recordedAt, usageCutoffAt }) => timestamps.push(recordedAt, usageCutoffAt ?? Infinity));
+  const boundaries = new Float64Array(timestamps).sort();
+  const totalsByInterval: StockEvent[] = [];
+  usages.forEach(({ quantityPerRound, strings }) => {
+    // Strings are mostly in time order, so each iteration sums a run of them that lies in one interval.
+    for (let stringIndex = 0, intervalIndex = 0; stringIndex < strings.length;) {
+      intervalIndex = findIntervalIndex(boundaries, strings[stringIndex]!.recordedAt, intervalIndex);
+      const startTime = boundaries[intervalIndex]!;
+      const endTime = boundaries[intervalIndex + 1]!;
+      let runRoundCount = 0;
+      for (; stringIndex < strings.length; stringIndex++) {
+        const { recordedAt, roundCount } = strings[stringIndex]!;
+        if (recordedAt < startTime || recordedAt >= endTime) break;
+        runRoundCount += roundCount;
+      }
+      const total = (totalsByInterval[intervalIndex] ??= { id: "", kind: "usage", recordedAt: startTime, quantity: 0 });
+      total.quantity += quantityPerRound * runRoundCount;
+    }
+  });
+  return entries.concat(totalsByInterval.filter(Boolean));
 };
 
 const listUsageEvents = ({ quantityPerRound, strings }: StockUsage): StockEvent[] =>
