@@ -1,7 +1,5 @@
 import { polygonHull } from "d3-polygon";
-import type { Point } from "../statistics";
-
-export const computeDistance = (start: Point, end: Point): number => Math.hypot(end.x - start.x, end.y - start.y);
+import { computeDistance, type Point } from "../math";
 
 /** Returns the z component of (`first` - `origin`) × (`second` - `origin`). */
 export const computeCrossProduct = (origin: Point, first: Point, second: Point): number =>

@@ -1,5 +1,5 @@
 import { inverse, Matrix, solve } from "ml-matrix";
-import type { Point } from "../statistics";
+import type { Point } from "../math";
 
 /** A 3×3 projective transform in row-major order. */
 export type Homography = readonly [number, number, number, number, number, number, number, number, number];

@@ -1,5 +1,4 @@
-export type { Point } from "../statistics";
-export { computeDistance } from "./geometry";
+export type { Point } from "../math";
 export * from "./group-layout";
 export * from "./group-text";
 export * from "./lasso";

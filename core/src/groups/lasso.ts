@@ -1,4 +1,4 @@
-import type { Point } from "../statistics";
+import type { Point } from "../math";
 import { computeCrossProduct } from "./geometry";
 
 const computeWindingNumber = (path: readonly Point[], point: Point): number => {

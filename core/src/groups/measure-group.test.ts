@@ -1,5 +1,6 @@
 import fc from "fast-check";
-import { computeDistance, measureGroup } from ".";
+import { computeDistance } from "../math";
+import { measureGroup } from ".";
 
 const SETUP = { aimPoint: { x: 0, y: 0 }, distanceYd: 100, clickValue: 0.25, clickUnit: "MOA" };
 const measureHoles = (coordinates, overrides = {}) =>

@@ -1,9 +1,10 @@
 import { mean } from "simple-statistics";
 import { convertInchesToClicks } from "../ballistics";
+import { computeDistance, type Point } from "../math";
 import type { AngularUnit } from "../schema";
-import { computeCenterUncertainty, computeCentroid, type Point } from "../statistics";
+import { computeCenterUncertainty, computeCentroid } from "../statistics";
 import { convertInchesToAngle } from "../units";
-import { computeDistance, findFarthestPair } from "./geometry";
+import { findFarthestPair } from "./geometry";
 
 /** Points are inches on the target, x right and y up. */
 export type GroupInputs = {

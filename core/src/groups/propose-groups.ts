@@ -1,6 +1,6 @@
 import { mean, median } from "simple-statistics";
-import { computeCentroid, estimateAxisDeviation, type Point } from "../statistics";
-import { computeDistance } from "./geometry";
+import { computeDistance, type Point } from "../math";
+import { computeCentroid, estimateAxisDeviation } from "../statistics";
 import { buildSpanningTree, cutSpanningTree, type TreeEdge } from "./spanning-tree";
 
 /** Aim points on one sheet are at least this far apart. */

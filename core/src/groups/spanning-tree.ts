@@ -1,4 +1,4 @@
-import type { Point } from "../statistics";
+import type { Point } from "../math";
 
 export type TreeEdge = { parentIndex: number; childIndex: number; length: number };
 

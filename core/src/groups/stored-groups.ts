@@ -1,5 +1,5 @@
+import type { Point } from "../math";
 import type { Row } from "../schema";
-import type { Point } from "../statistics";
 import { measureGroup, type GroupMeasurement } from "./measure-group";
 import { createTargetMapping, type PhotoGeometry } from "./target-mapping";
 

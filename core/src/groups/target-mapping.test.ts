@@ -1,5 +1,6 @@
 import fc from "fast-check";
-import { computeDistance, createTargetMapping } from ".";
+import { computeDistance } from "../math";
+import { createTargetMapping } from ".";
 
 const IMAGE = { widthPx: 2000, heightPx: 1000 };
 const SCALE = { start: { x: 0.1, y: 0.1 }, end: { x: 0.25, y: 0.5 }, lengthIn: 5 };

@@ -1,6 +1,6 @@
+import { computeDistance, type Point } from "../math";
 import type { ImagePoint, Row } from "../schema";
-import type { Point } from "../statistics";
-import { computeCrossProduct, computeDistance } from "./geometry";
+import { computeCrossProduct } from "./geometry";
 import { applyHomography, computeWeight, fitHomography, invertHomography, type Homography } from "./homography";
 
 /** Marks closer than this give a scale that is mostly placement error. */

@@ -1,2 +1,3 @@
 export * from "./clamp";
 export * from "./nearest-matching";
+export * from "./points";

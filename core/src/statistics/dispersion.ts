@@ -1,12 +1,11 @@
 import { mean } from "simple-statistics";
+import type { Point } from "../math";
 import {
   createChiSquareInterval,
   estimatePooledStandardDeviation,
   SIGNIFICANCE_LEVEL,
   type PooledEstimate,
 } from "./intervals";
-
-export type Point = { x: number; y: number };
 
 /** Mean radius of a circular normal distribution, in standard deviations of one axis. */
 const RAYLEIGH_MEAN = Math.sqrt(Math.PI / 2);

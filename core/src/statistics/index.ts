@@ -1,3 +1,4 @@
+export type { Point } from "../math";
 export * from "./dispersion";
 export * from "./intervals";
 export * from "./outliers";

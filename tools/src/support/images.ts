@@ -1,4 +1,4 @@
-import { matchNearestFirst } from "@cloverleaf/core/math";
+import { computeDistance, matchNearestFirst } from "@cloverleaf/core/math";
 import type { PixelPoint, RgbaImage } from "@cloverleaf/core/vision";
 import sharp from "sharp";
 
@@ -18,6 +18,6 @@ export const countMatches = (
   holeDiameterPx: number,
 ): number =>
   matchNearestFirst(detections, labels, (detection, label) => {
-    const distancePx = Math.hypot(detection.x - label.x, detection.y - label.y);
+    const distancePx = computeDistance(detection, label);
     return distancePx <= Math.max(3, holeDiameterPx / 2) ? distancePx : null;
   }).length;

@@ -6,7 +6,10 @@ import { readLabelledPhotos } from "./labelled-photos";
 import { initializeTensorBackend } from "./networks/convolution-layer";
 import { FONT_FAMILIES } from "./scenes/painter";
 import { loadPhotoScene } from "./scenes/scene-sets";
-import { runTrainingRound, type TrainedStage, TRAINING_ROUNDS } from "./training-rounds";
+import { runTrainingRound, scaleRound, type TrainedStage, TRAINING_ROUNDS } from "./training-rounds";
+
+/** Multiplies the number of scenes and steps. */
+const TRAINING_SCALE = Number(process.env.TRAINING_SCALE ?? 1);
 
 const printStatus = (message: string): void => console.log(`${process.uptime().toFixed(0).padStart(5)} s  ${message}`);
 
@@ -18,7 +21,7 @@ const trainCascade = async (dataDirectory: string): Promise<QuantizedLayer[][]> 
   let stages: TrainedStage[] = [];
   for (const [index, round] of TRAINING_ROUNDS.entries()) {
     const networks = stages.map(({ network }) => network);
-    stages = await runTrainingRound(round, photos, networks, (message) =>
+    stages = await runTrainingRound(scaleRound(round, TRAINING_SCALE), photos, networks, (message) =>
       printStatus(`round ${index + 1}, ${message}`),
     );
   }

@@ -35,6 +35,18 @@ export const TRAINING_ROUNDS: readonly TrainingRound[] = [
   },
 ];
 
+/** Returns `round` with `scale` times its scenes and steps, rounded up. */
+export const scaleRound = (round: TrainingRound, scale: number): TrainingRound => {
+  const scaleCount = (count: number): number => Math.ceil(scale * count);
+  return {
+    ...round,
+    syntheticCount: scaleCount(round.syntheticCount),
+    cropsPerPhoto: scaleCount(round.cropsPerPhoto),
+    backgroundCount: scaleCount(round.backgroundCount),
+    stepCounts: round.stepCounts.map(scaleCount),
+  };
+};
+
 const CALIBRATION_SAMPLE_COUNT = 1000;
 
 /** Generates the scenes of `round`, then trains each stage on what the stages before it let through. */
@@ -62,7 +74,7 @@ export const runTrainingRound = async (
       peakLearningRate: peakLearningRate * round.learningRateFactor,
     };
     optimizeNetwork(random, network, samples, options, (step) => {
-      if (step % (stepCount / 10) === 0)
+      if (step % Math.ceil(stepCount / 10) === 0)
         onStatus(`stage ${index + 1}: step ${step} of ${stepCount} on ${samples.length} samples`);
     });
     const calibrationPatches = Array.from({ length: CALIBRATION_SAMPLE_COUNT }, () => random.pick(samples).patch);

@@ -1,4 +1,5 @@
-import type { IntervalEstimate, Point } from "..";
+import type { Point } from "../../math";
+import type { IntervalEstimate } from "..";
 
 /** A grid of aim points with `shotCount` shots at each. */
 type SheetLayout = Record<"columnCount" | "rowCount" | "shotCount" | "deviation" | "spacing", number>;

@@ -1,17 +1,9 @@
 import type { SlicedTask } from "../../scheduling";
-import type { PixelPoint } from "../image";
+import { type Bounds, getExtent, uniteBounds } from "./bounds";
 import type { ChangeMap } from "./change-map";
-import type { Bounds } from "./plane";
 
 /** A set of changed cells. `excess` is how far they exceed their tolerances in total, in tolerances. */
 export type Blob = Bounds & { cells: number[]; excess: number };
-
-export const getCenter = ({ left, top, right, bottom }: Bounds): PixelPoint => ({
-  x: (left + right - 1) / 2,
-  y: (top + bottom - 1) / 2,
-});
-
-export const getExtent = ({ left, top, right, bottom }: Bounds): number => Math.max(right - left, bottom - top);
 
 export const createBlob = (cells: number[], { significance, frame: { width } }: ChangeMap): Blob => {
   let minX = width;
@@ -65,13 +57,6 @@ export const findBlobs = function* (changedCells: number[], map: ChangeMap): Sli
   }
   return blobs;
 };
-
-const uniteBounds = (first: Bounds, second: Bounds): Bounds => ({
-  left: Math.min(first.left, second.left),
-  top: Math.min(first.top, second.top),
-  right: Math.max(first.right, second.right),
-  bottom: Math.max(first.bottom, second.bottom),
-});
 
 /** Joins blobs that together fit within `maxExtent`: a printed line or a torn rim splits one hole into fragments. */
 export const mergeFragments = function* (fragments: Blob[], maxExtent: number): SlicedTask<Blob[]> {

@@ -1,3 +1,4 @@
+import { clampValue } from "../../math";
 import type { ChangeMap } from "./change-map";
 import { isEvenlyLit } from "./illumination";
 import { type HoleModel, includesTransition, measureHoleDistance } from "./known-holes";
@@ -10,7 +11,7 @@ import {
   touchesBorder,
 } from "./mark-context";
 import { hasHoleShape, type Mark } from "./marks";
-import { clamp, GRAY_LEVEL } from "./plane";
+import { GRAY_LEVEL } from "./plane";
 import { MAX_CALM_TURBULENCE } from "./tile-flow";
 
 /** `removed-hole` is a mark that the reference has and the frame lacks: a patched hole, or one on a replaced target. */
@@ -42,7 +43,7 @@ const MIN_RIM_RIVAL_RATIO = 4;
 const measureUnsteadiness = ({ lighting }: Mark, { frame, illumination }: ChangeMap): number => {
   const mirage = (frame.turbulence - MAX_CALM_TURBULENCE) / (STRONG_MIRAGE_TURBULENCE - MAX_CALM_TURBULENCE);
   const shadow = isEvenlyLit(lighting) ? 0.3 : 0.8;
-  return clamp(mirage, illumination.hasShadowEdge ? shadow : 0, 1);
+  return clampValue(mirage, illumination.hasShadowEdge ? shadow : 0, 1);
 };
 
 /** A hole that erases a digit or fills a gap between holes also looks like a removal, but then the card has not moved. */

@@ -5,9 +5,9 @@ import { type ChangeMap, computeChangeMap, type FramePair } from "./change-map";
 import { classifyMark, MIN_STRENGTH } from "./classify-mark";
 import { findChanges } from "./find-changes";
 import { locateHoles } from "./hole-centers";
-import { isEvenlyLit } from "./illumination";
+import { getTileLighting, isOnShadowEdge } from "./illumination";
 import { createKnownHole, hasVanished, type HoleModel, type KnownHole, measureHoleDistance } from "./known-holes";
-import { getStrength, getTileLighting, hasHoleShape, measureBlob } from "./marks";
+import { getStrength, hasHoleShape, measureBlob } from "./marks";
 import { findObstructedTiles, listBlobTiles } from "./obstructions";
 import { type Evidence, selectHoles, showsOtherScene } from "./select-holes";
 import { hasMirage } from "./tile-flow";
@@ -34,11 +34,11 @@ const classifyBlobs = function* (
   model: HoleModel,
 ): SlicedTask<Evidence["marks"]> {
   // The remains of a shadow's edge say nothing about the rest of the frame.
-  const isOnShadowEdge = (blob: Blob) => map.illumination.hasShadowEdge && !isEvenlyLit(getTileLighting(blob, map));
-  const totalExcess = sum(allBlobs.map((blob) => (isOnShadowEdge(blob) ? 0 : blob.excess)));
+  const isShadowResidual = (blob: Blob) => isOnShadowEdge(getTileLighting(blob, map), map.illumination);
+  const totalExcess = sum(allBlobs.map((blob) => (isShadowResidual(blob) ? 0 : blob.excess)));
   const marks: Evidence["marks"] = { noise: [], hole: [], "removed-hole": [], obstruction: [] };
   for (const blob of blobs) {
-    const mark = measureBlob(blob, map, model.holeDiameter, isOnShadowEdge(blob) ? 1 : totalExcess / blob.excess - 1);
+    const mark = measureBlob(blob, map, model.holeDiameter, isShadowResidual(blob) ? 1 : totalExcess / blob.excess - 1);
     yield;
     marks[classifyMark(mark, map, model)].push(mark);
     yield;

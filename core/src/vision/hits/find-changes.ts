@@ -1,6 +1,7 @@
 import type { SlicedTask } from "../../scheduling";
+import { getExtent } from "./bounds";
 import { getDiscArea, getMaxHoleExtent, getStrength } from "./marks";
-import { type Blob, createBlob, findBlobs, getExtent, mergeFragments } from "./blobs";
+import { type Blob, createBlob, findBlobs, mergeFragments } from "./blobs";
 import type { ChangeMap } from "./change-map";
 import { type HoleModel, ignoreBackerChanges } from "./known-holes";
 import { getQuantile } from "./quantile";

@@ -1,3 +1,4 @@
+import { computeDistance } from "../../math";
 import type { PixelPoint } from "../image";
 
 /** A faint hole may not show in every frame. */
@@ -12,8 +13,8 @@ export type HitConfirmer = {
 /** Mirage, a shadow or a passer-by seldom draws the same mark twice, whereas a hole stays. */
 export const createHitConfirmer = (maxDistance: number): HitConfirmer => {
   let recentCenters: PixelPoint[][] = [];
-  const wasSeen = ({ x, y }: PixelPoint): boolean =>
-    recentCenters.flat().some((center) => Math.hypot(center.x - x, center.y - y) <= maxDistance);
+  const wasSeen = (point: PixelPoint): boolean =>
+    recentCenters.flat().some((center) => computeDistance(center, point) <= maxDistance);
   return {
     confirmHoles: (centers) => {
       const isConfirmed = centers.every(wasSeen);

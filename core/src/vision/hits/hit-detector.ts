@@ -1,7 +1,7 @@
+import { clampValue } from "../../math";
 import { runInTimeSlices, type SlicedTask } from "../../scheduling";
 import type { PixelPoint, RgbaImage } from "../image";
 import { createHitConfirmer, type HitConfirmer } from "./hit-confirmer";
-import { clamp } from "./plane";
 import { samplePlane, type Sampling } from "./sample-plane";
 import { createSceneTracker, type SceneTracker } from "./scene-tracker";
 
@@ -40,10 +40,10 @@ const REGION_MARGIN_IN_HOLES = 5;
 const planSampling = (image: RgbaImage, { holeDiameterPx, region }: HitDetectorOptions): Sampling => {
   const bounds = region ?? { x: 0, y: 0, width: image.width, height: image.height };
   const marginPx = REGION_MARGIN_IN_HOLES * holeDiameterPx;
-  const x = clamp(Math.floor(bounds.x - marginPx), 0, image.width - 1);
-  const y = clamp(Math.floor(bounds.y - marginPx), 0, image.height - 1);
-  const widthPx = clamp(Math.ceil(bounds.x + bounds.width + marginPx), x + 1, image.width) - x;
-  const heightPx = clamp(Math.ceil(bounds.y + bounds.height + marginPx), y + 1, image.height) - y;
+  const x = clampValue(Math.floor(bounds.x - marginPx), 0, image.width - 1);
+  const y = clampValue(Math.floor(bounds.y - marginPx), 0, image.height - 1);
+  const widthPx = clampValue(Math.ceil(bounds.x + bounds.width + marginPx), x + 1, image.width) - x;
+  const heightPx = clampValue(Math.ceil(bounds.y + bounds.height + marginPx), y + 1, image.height) - y;
   const minCellSizePx = Math.ceil(Math.sqrt((widthPx * heightPx) / MAX_CELL_COUNT));
   const cellSizePx = Math.min(widthPx, heightPx, Math.max(minCellSizePx, Math.round(holeDiameterPx / CELLS_PER_HOLE)));
   const overlapPx = Math.min(cellSizePx >> 1, widthPx - cellSizePx, heightPx - cellSizePx);

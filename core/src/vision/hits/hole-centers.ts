@@ -1,12 +1,13 @@
 import { mean } from "simple-statistics";
+import { clampValue } from "../../math";
 import type { SlicedTask } from "../../scheduling";
+import { computeCentroid } from "../../statistics";
 import type { PixelPoint } from "../image";
 import { getDiscArea, type Mark } from "./marks";
 import { isRound } from "./known-holes";
-import { clamp, type Plane } from "./plane";
-import { addCluster, findSpanningDisc, getCentroid, listDiscPoints, measureAxes } from "./point-clusters";
+import { type Plane, readCells } from "./plane";
+import { addCluster, findSpanningDisc, listDiscPoints, measureAxes } from "./point-clusters";
 import { getQuantile } from "./quantile";
-import { readCells } from "./regression";
 
 /** Two holes fill less of the disc that spans them than one does. The longer the blob, the less proof a pair needs. */
 const MIN_PAIR_LENGTH_FRACTION = 1.3;
@@ -22,7 +23,7 @@ const createPaperMask = (points: PixelPoint[], difference: number, { data, width
   const changedCells = new Set(points.map(({ x, y }) => y * width + x));
   const holeBrightness = getQuantile(readCells(data, [...changedCells]), difference > 0 ? 0.75 : 0.25)!;
   const getPaperFraction = (cell: number): number =>
-    changedCells.has(cell) ? 0 : clamp((holeBrightness - (data[cell] ?? holeBrightness)) / difference, 0, 1);
+    changedCells.has(cell) ? 0 : clampValue((holeBrightness - (data[cell] ?? holeBrightness)) / difference, 0, 1);
   return { changedCells, getPaperFraction };
 };
 
@@ -36,7 +37,7 @@ const fitDisc = function* (
   frame: Plane,
   holeDiameter: number,
 ): SlicedTask<PixelPoint> {
-  const centroid = getCentroid(points);
+  const centroid = computeCentroid(points);
   if (points.length > 0.8 * getDiscArea(holeDiameter)) return centroid;
   const { width } = frame;
   const { changedCells, getPaperFraction } = createPaperMask(points, difference, frame);

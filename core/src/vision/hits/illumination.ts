@@ -1,8 +1,10 @@
+import { clampValue } from "../../math";
 import type { SlicedTask } from "../../scheduling";
-import { clamp, type Plane } from "./plane";
+import { type Bounds, getCenter } from "./bounds";
+import type { Plane } from "./plane";
 import { MAX_GAIN, MIN_GAIN, UNIT_GAIN } from "./shadows";
 import type { TextureMatch } from "./texture-match";
-import type { Tile } from "./tiles";
+import type { Tile, TileGrid } from "./tiles";
 import { BLACK_OFFSET, fitToneCurve, type ToneCurve } from "./tone-curve";
 
 export type TileLighting = {
@@ -17,6 +19,15 @@ export type Illumination = ToneCurve & { tiles: TileLighting[]; hasShadowEdge: b
 /** False near the edge of a shadow or of a plain object. */
 export const isEvenlyLit = ({ gainRatio }: TileLighting): boolean => gainRatio <= 1.2;
 
+export const isOnShadowEdge = (lighting: TileLighting, { hasShadowEdge }: Illumination): boolean =>
+  hasShadowEdge && !isEvenlyLit(lighting);
+
+/** Returns the lighting of the tile at the centre of `bounds`. */
+export const getTileLighting = (
+  bounds: Bounds,
+  { illumination, grid }: { illumination: Illumination; grid: TileGrid },
+): TileLighting => illumination.tiles[grid.getTileAt(getCenter(bounds)).index]!;
+
 const MAX_TILES_AROUND_HOLE = 6;
 
 type Quartiles = Record<"lower" | "median" | "upper", number>;
@@ -29,7 +40,8 @@ const measureGains = ({ samples }: Tile, reference: Int16Array, frame: Int16Arra
     ratios[index] = ((frame[cell]! + BLACK_OFFSET) << 10) / table[reference[cell]!]!;
   }
   ratios.sort();
-  const getQuartile = (rank: number) => clamp(ratios[(rank * samples.length) >> 2] ?? UNIT_GAIN, MIN_GAIN, MAX_GAIN);
+  const getQuartile = (rank: number) =>
+    clampValue(ratios[(rank * samples.length) >> 2] ?? UNIT_GAIN, MIN_GAIN, MAX_GAIN);
   return { lower: getQuartile(1), median: getQuartile(2), upper: getQuartile(3) };
 };
 

@@ -1,8 +1,9 @@
+import { clampValue, computeDistance } from "../../math";
 import type { PixelPoint } from "../image";
-import { getTileLighting, type Mark, type Transition } from "./marks";
+import { getTileLighting } from "./illumination";
+import type { Mark, Transition } from "./marks";
 import type { ChangeMap } from "./change-map";
 import { getClippingError } from "./mark-context";
-import { clamp } from "./plane";
 import { getMedian } from "./quantile";
 
 /** A reported mark, with the centres of its holes and the change that it made to each cell. */
@@ -30,12 +31,12 @@ export const createKnownHole = (mark: Mark, centers: PixelPoint[], { differences
 export const estimateHoleDiameter = (statedDiameter: number, knownHoles: readonly KnownHole[]): number => {
   const isDisc = (hole: Mark) => isRound(hole) && hole.solidity > 0.55;
   const diameters = knownHoles.filter(isDisc).map(({ length, width }) => Math.sqrt(length * width));
-  return clamp(getMedian([statedDiameter, ...diameters])!, statedDiameter, MAX_DIAMETER_RATIO * statedDiameter);
+  return clampValue(getMedian([statedDiameter, ...diameters])!, statedDiameter, MAX_DIAMETER_RATIO * statedDiameter);
 };
 
 /** Returns the distance from `mark` to the nearest known hole, in diameters. */
 export const measureHoleDistance = ({ center }: Mark, { holeDiameter, knownHoles }: HoleModel): number =>
-  Math.min(...knownHoles.flatMap(({ centers }) => centers.map(({ x, y }) => Math.hypot(center.x - x, center.y - y)))) /
+  Math.min(...knownHoles.flatMap(({ centers }) => centers.map((holeCenter) => computeDistance(center, holeCenter)))) /
   holeDiameter;
 
 export const includesTransition = (transitions: readonly Transition[], { before, after }: Transition): boolean =>

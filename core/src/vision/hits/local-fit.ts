@@ -1,8 +1,9 @@
+import { clampValue } from "../../math";
 import type { SlicedTask } from "../../scheduling";
-import { getCenter } from "./blobs";
+import { type Bounds, getCenter, listCells } from "./bounds";
 import type { ChangeMap } from "./change-map";
 import { isEvenlyLit } from "./illumination";
-import { type Bounds, clamp, createPlane, getLocalRange, listCells, MAX_BRIGHTNESS, type Plane } from "./plane";
+import { createPlane, getLocalRange, MAX_BRIGHTNESS, type Plane } from "./plane";
 import { getMedian } from "./quantile";
 import { UNIT_GAIN } from "./shadows";
 import { BLACK_OFFSET } from "./tone-curve";
@@ -42,7 +43,8 @@ const renderReference = (map: ChangeMap, bounds: Bounds, { x, y, xx, xy, yx, yy 
     let sourceX = Math.round(4096 * (bounds.left - 2 + x - xx + xy * position));
     let sourceY = Math.round(4096 * (bounds.top - 2 + row + y - yx + yy * position));
     for (const endIndex = index + patch.width; index < endIndex; index++, sourceX += stepX, sourceY += stepY) {
-      const cell = clamp((sourceY >> 12) * width + (sourceX >> 12), 0, lastCell);
+      const sourceCell = (sourceY >> 12) * width + (sourceX >> 12);
+      const cell = sourceCell < 0 ? 0 : sourceCell > lastCell ? lastCell : sourceCell;
       const weightX = (sourceX >> 6) & 63;
       const weightY = (sourceY >> 6) & 63;
       const upper = data[cell]! * (64 - weightX) + data[cell + 1]! * weightX;
@@ -89,7 +91,11 @@ export const fitReference = function* (map: ChangeMap, bounds: Bounds): SlicedTa
   const bases = createTerms(createArray);
   const { x, y, xx, xy, yx, yy, gain: values, gainX, gainY, dark, bright, blur } = bases;
   const coefficients = createTerms(() => 0);
-  const maxDistortion = clamp(DISTORTION_PER_TURBULENCE * (frame.turbulence - NOISE_TURBULENCE), 0, MAX_DISTORTION);
+  const maxDistortion = clampValue(
+    DISTORTION_PER_TURBULENCE * (frame.turbulence - NOISE_TURBULENCE),
+    0,
+    MAX_DISTORTION,
+  );
   const limits: Terms<number> = {
     ...createTerms(() => maxDistortion),
     ...FIXED_LIMITS,
@@ -139,7 +145,7 @@ export const fitReference = function* (map: ChangeMap, bounds: Bounds): SlicedTa
     let largestStep = 0;
     for (const term of TERMS) {
       const start = coefficients[term];
-      coefficients[term] = clamp(
+      coefficients[term] = clampValue(
         start + projectResiduals(residuals, bases[term], weights),
         -limits[term],
         limits[term],

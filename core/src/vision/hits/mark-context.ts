@@ -1,6 +1,7 @@
+import { expandBounds, listCells, listRingCells } from "./bounds";
 import type { ChangeMap } from "./change-map";
 import type { Mark } from "./marks";
-import { expandBounds, GRAY_LEVEL, listCells, listRingCells } from "./plane";
+import { GRAY_LEVEL } from "./plane";
 import { getMedian } from "./quantile";
 import { isClippedChange } from "./reference";
 import { matchTexture } from "./texture-match";

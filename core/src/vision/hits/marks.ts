@@ -1,10 +1,12 @@
 import { sum } from "simple-statistics";
+import { computeCentroid } from "../../statistics";
 import type { PixelPoint } from "../image";
-import { type Blob, getCenter, getExtent } from "./blobs";
+import type { Blob } from "./blobs";
+import { expandBounds, getExtent, listCells, listRingCells } from "./bounds";
 import type { ChangeMap } from "./change-map";
-import type { TileLighting } from "./illumination";
-import { expandBounds, listCells, listRingCells, type Plane } from "./plane";
-import { getCentroid, measureAxes } from "./point-clusters";
+import { getTileLighting, type TileLighting } from "./illumination";
+import type { Plane } from "./plane";
+import { measureAxes } from "./point-clusters";
 import { getQuantile } from "./quantile";
 
 /** `solidity` is the fraction of the ellipse of `length` and `width` that `points` fill. */
@@ -47,9 +49,6 @@ export const getStrength = ({ excess }: Blob, holeDiameter: number): number => e
 export const hasHoleShape = ({ length, width }: Mark, holeDiameter: number): boolean =>
   width > 0.55 * holeDiameter && length < Math.min(1.8 * width, getMaxHoleExtent(holeDiameter) - 1.5);
 
-export const getTileLighting = (blob: Blob, { illumination, grid }: ChangeMap): TileLighting =>
-  illumination.tiles[grid.getTileAt(getCenter(blob)).index]!;
-
 const listMagnitudes = (cells: number[], { differences }: ChangeMap): number[] =>
   cells.map((cell) => Math.abs(differences[cell]!));
 
@@ -58,7 +57,7 @@ const measureOutline = (cells: number[], planeWidth: number): Outline => {
   const { length, width } = measureAxes(points);
   return {
     points,
-    center: getCentroid(points),
+    center: computeCentroid(points),
     length,
     width,
     solidity: points.length / ((Math.PI / 4) * length * width),

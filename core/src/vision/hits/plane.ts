@@ -13,43 +13,11 @@ export const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 /** Row-major brightness values. Each cell is the mean of a square of source pixels. */
 export type Plane = { data: Int16Array; width: number; height: number };
 
-/** `right` and `bottom` are exclusive. */
-export type Bounds = { left: number; top: number; right: number; bottom: number };
-
-export const clamp = (value: number, min: number, max: number): number =>
-  value < min ? min : value > max ? max : value;
-
 export const createPlane = (width: number, height: number): Plane => ({
   data: new Int16Array(width * height),
   width,
   height,
 });
-
-/** Returns `bounds` grown by `margin`, without the outermost cells of `plane`, which lack neighbours. */
-export const expandBounds = (bounds: Bounds, margin: number, plane: Plane): Bounds => ({
-  left: Math.max(1, bounds.left - margin),
-  top: Math.max(1, bounds.top - margin),
-  right: Math.min(plane.width - 1, bounds.right + margin),
-  bottom: Math.min(plane.height - 1, bounds.bottom + margin),
-});
-
-export const listCells = ({ left, top, right, bottom }: Bounds, planeWidth: number): number[] => {
-  const cells: number[] = [];
-  for (let y = top; y < bottom; y++) for (let x = left; x < right; x++) cells.push(y * planeWidth + x);
-  return cells;
-};
-
-/** Returns the cells that are more than `innerMargin` and at most `outerMargin` outside `bounds`. */
-export const listRingCells = (bounds: Bounds, innerMargin: number, outerMargin: number, plane: Plane): number[] => {
-  const inner = expandBounds(bounds, innerMargin, plane);
-  const outer = expandBounds(bounds, outerMargin, plane);
-  return [
-    { ...outer, bottom: inner.top },
-    { ...inner, left: outer.left, right: inner.left },
-    { ...inner, left: inner.right, right: outer.right },
-    { ...outer, top: inner.bottom },
-  ].flatMap((side) => listCells(side, plane.width));
-};
 
 /**
  * Returns the brightness range of `cell` and its four neighbours, or the largest step to a cell two away if that is
@@ -67,6 +35,13 @@ export const getLocalRange = ({ data, width }: Plane, cell: number): number => {
   const farBelow = data[cell + 2 * width]! - center;
   const range = Math.max(center, left, right, above, below) - Math.min(center, left, right, above, below);
   return Math.max(range, farLeft, -farLeft, farRight, -farRight, farAbove, -farAbove, farBelow, -farBelow) || range;
+};
+
+export const readCells = (data: Int16Array, cells: readonly number[]): Int16Array => {
+  const count = cells.length;
+  const values = new Int16Array(count);
+  for (let index = 0; index < count; index++) values[index] = data[cells[index]!]!;
+  return values;
 };
 
 /** Returns the bilinear values of `plane` at `cells` displaced by `offset`. */

@@ -1,4 +1,5 @@
 import type { SlicedTask } from "../../scheduling";
+import { computeCentroid } from "../../statistics";
 import type { PixelPoint } from "../image";
 
 const CLUSTERING_ITERATIONS = 5;
@@ -9,14 +10,9 @@ const getSquaredDistance = (first: PixelPoint, second: PixelPoint): number =>
 const getMean = (points: PixelPoint[], getValue: (point: PixelPoint) => number): number =>
   points.reduce((sum, point) => sum + getValue(point), 0) / points.length;
 
-export const getCentroid = (points: PixelPoint[]): PixelPoint => ({
-  x: getMean(points, (point) => point.x),
-  y: getMean(points, (point) => point.y),
-});
-
 /** Returns the axes of the ellipse that has the second moments of `points`. */
 export const measureAxes = (points: PixelPoint[]): { length: number; width: number } => {
-  const center = getCentroid(points);
+  const center = computeCentroid(points);
   const xx = getMean(points, ({ x }) => (x - center.x) ** 2) + 1 / 12;
   const yy = getMean(points, ({ y }) => (y - center.y) ** 2) + 1 / 12;
   const xy = getMean(points, ({ x, y }) => (x - center.x) * (y - center.y));
@@ -28,15 +24,15 @@ export const measureAxes = (points: PixelPoint[]): { length: number; width: numb
 export const findSpanningDisc = (points: PixelPoint[]): { center: PixelPoint; diameter: number } => {
   const findFarthest = (origin: PixelPoint) =>
     points.reduce((best, next) => (getSquaredDistance(next, origin) > getSquaredDistance(best, origin) ? next : best));
-  const start = findFarthest(getCentroid(points));
+  const start = findFarthest(computeCentroid(points));
   const end = findFarthest(start);
-  return { center: getCentroid([start, end]), diameter: Math.sqrt(getSquaredDistance(start, end)) + 0.5 };
+  return { center: computeCentroid([start, end]), diameter: Math.sqrt(getSquaredDistance(start, end)) + 0.5 };
 };
 
 /** One step of k-means with k + 1 clusters, seeded at the point that is farthest from its centre. */
 export const addCluster = function* (clusters: PixelPoint[][]): SlicedTask<PixelPoint[][]> {
   const points = clusters.flat();
-  let centers = clusters.map(getCentroid);
+  let centers = clusters.map(computeCentroid);
   const distances = clusters.flatMap((cluster, index) =>
     cluster.map((point) => getSquaredDistance(point, centers[index]!)),
   );
@@ -49,7 +45,7 @@ export const addCluster = function* (clusters: PixelPoint[][]): SlicedTask<Pixel
       groups[centerDistances.indexOf(Math.min(...centerDistances))]!.push(point);
     }
     result = groups.filter((group) => group.length > 0);
-    centers = result.map(getCentroid);
+    centers = result.map(computeCentroid);
     yield;
   }
   return result;

@@ -1,18 +1,10 @@
+import { clampValue } from "../../math";
 import type { SlicedTask } from "../../scheduling";
-import { getCenter } from "./blobs";
+import { type Bounds, expandBounds, listCells } from "./bounds";
 import type { ChangeMap } from "./change-map";
 import type { Comparison } from "./compare-frames";
-import { isEvenlyLit } from "./illumination";
-import {
-  type Bounds,
-  clamp,
-  expandBounds,
-  listCells,
-  MAX_BRIGHTNESS,
-  MAX_UNCLIPPED_VALUE,
-  MIN_UNCLIPPED_VALUE,
-  type Plane,
-} from "./plane";
+import { getTileLighting, isEvenlyLit } from "./illumination";
+import { MAX_BRIGHTNESS, MAX_UNCLIPPED_VALUE, MIN_UNCLIPPED_VALUE, type Plane } from "./plane";
 import { UNIT_GAIN } from "./shadows";
 import { BLACK_OFFSET, MAX_REFERENCE_VALUE } from "./tone-curve";
 import { clipToView } from "./warp";
@@ -66,15 +58,15 @@ const blendBounds = (
 
 /** Adds the differences within `bounds` to the reference. They exclude the shadows and the blur of the frame. */
 const addDifferences = (map: ChangeMap, bounds: Bounds): void => {
-  const { reference, frame, illumination, grid, gains, differences, significance } = map;
-  const lighting = illumination.tiles[grid.getTileAt(getCenter(bounds)).index]!;
+  const { reference, frame, illumination, gains, differences, significance } = map;
+  const lighting = getTileLighting(bounds, map);
   for (const cell of listCells(bounds, frame.width)) {
     const isClipped = frame.data[cell]! > MAX_UNCLIPPED_VALUE;
     if (isClipped && !significance[cell]) continue;
     const gain = isEvenlyLit(lighting) ? lighting.gain : gains[cell]! / UNIT_GAIN || lighting.gain;
     const expected = Math.min(gain * illumination.exposureTable[reference.data[cell]!]!, MAX_BRIGHTNESS + BLACK_OFFSET);
     const value = Math.round((expected + differences[cell]!) / gain);
-    reference.data[cell] = illumination.inverseTable[clamp(value, 0, MAX_REFERENCE_VALUE)]!;
+    reference.data[cell] = illumination.inverseTable[clampValue(value, 0, MAX_REFERENCE_VALUE)]!;
     reference.anchor[cell] = reference.data[cell];
     reference.observations[cell] = frame.data[cell]!;
     differences[cell] = 0;

@@ -1,8 +1,9 @@
+import { clampValue } from "../../math";
 import type { SlicedTask } from "../../scheduling";
-import { type Blob, getCenter } from "./blobs";
+import type { Blob } from "./blobs";
+import { expandBounds, getCenter, listCells } from "./bounds";
 import { type ChangeMap, getNoiseTolerance } from "./change-map";
 import { fitReference, type LocalFit } from "./local-fit";
-import { clamp, expandBounds, listCells } from "./plane";
 import { isClippedChange } from "./reference";
 import { clipToView } from "./warp";
 
@@ -48,7 +49,7 @@ export const refineBlob = function* (
   refinedCells: Set<number>,
 ): SlicedTask<number> {
   const { frame, reference, differences, significance } = map;
-  const margin = clamp(Math.ceil(WINDOW_MARGIN_IN_HOLES * holeDiameter), MIN_WINDOW_MARGIN, MAX_WINDOW_MARGIN);
+  const margin = clampValue(Math.ceil(WINDOW_MARGIN_IN_HOLES * holeDiameter), MIN_WINDOW_MARGIN, MAX_WINDOW_MARGIN);
   const fit = yield* fitReference(
     map,
     clipToView(expandBounds(blob, margin, frame), map.grid.getTileAt(getCenter(blob)), frame),

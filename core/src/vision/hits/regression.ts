@@ -1,14 +1,5 @@
 /** The least-squares line from expected to actual brightness. */
-export type BrightnessFit = { gain: number; bias: number; correlation: number };
-
-export const MIN_MATCH_CORRELATION = 0.8;
-
-export const readCells = (data: Int16Array, cells: readonly number[]): Int16Array => {
-  const count = cells.length;
-  const values = new Int16Array(count);
-  for (let index = 0; index < count; index++) values[index] = data[cells[index]!]!;
-  return values;
-};
+type BrightnessFit = { gain: number; bias: number; correlation: number };
 
 export const fitBrightness = (expectedValues: Int16Array, actualValues: Int16Array): BrightnessFit => {
   const count = expectedValues.length;

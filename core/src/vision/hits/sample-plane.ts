@@ -1,7 +1,7 @@
+import { clampValue } from "../../math";
 import type { SlicedTask } from "../../scheduling";
-import { packImage } from "../holes/packed-image";
-import type { PixelPoint, RgbaImage } from "../image";
-import { clamp, GOLDEN_RATIO, createPlane, GRAY_LEVEL, type Plane } from "./plane";
+import { packImage, type PixelPoint, type RgbaImage } from "../image";
+import { createPlane, GOLDEN_RATIO, GRAY_LEVEL, type Plane } from "./plane";
 
 /** The source position of a plane's first cell, the cell's side in pixels, and the plane's size in cells. */
 export type Sampling = PixelPoint & {
@@ -16,7 +16,7 @@ const MAX_SPARSE_PIXELS = 700_000;
 
 /** Returns the offsets of the pixels that a cell averages. Every row and every column has equally many. */
 const listTaps = ({ cellSizePx, overlapPx, width, height }: Sampling, imageWidth: number): number[] => {
-  const tapsPerRow = clamp(Math.round(MAX_SPARSE_PIXELS / (2 * width * height * cellSizePx)), 1, cellSizePx);
+  const tapsPerRow = clampValue(Math.round(MAX_SPARSE_PIXELS / (2 * width * height * cellSizePx)), 1, cellSizePx);
   const getPhase = (column: number) => (column * GOLDEN_RATIO + 0.5) % 1;
   const columns = Array.from({ length: cellSizePx }, (_, column) => column).sort(
     (first, second) => getPhase(first) - getPhase(second),

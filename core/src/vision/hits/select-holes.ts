@@ -1,6 +1,6 @@
 import type { ChangeMap } from "./change-map";
 import type { MarkKind } from "./classify-mark";
-import { isEvenlyLit } from "./illumination";
+import { isEvenlyLit, isOnShadowEdge } from "./illumination";
 import { type HoleModel, measureHoleDistance } from "./known-holes";
 import { hasHoleShape, type Mark } from "./marks";
 import { hasMirage } from "./tile-flow";
@@ -25,8 +25,8 @@ export const showsOtherScene = ({ marks, obstructedTiles, isProvisional }: Evide
   // When as many marks disappear as appear, they have moved: an insect, or the staples of a fresh target.
   const addedCount = holes.filter(({ removalRatio }) => removalRatio < 1).length;
   if (removedHoles.length > 0 && (obstructedFraction > 0 || removedHoles.length >= addedCount)) return true;
-  const isOnShadowEdge = ({ lighting }: Mark) => map.illumination.hasShadowEdge && !isEvenlyLit(lighting);
-  return holes.length > MAX_DOUBTFUL_HOLE_COUNT && (obstructedFraction > 0 || holes.some(isOnShadowEdge));
+  const hasHoleOnShadowEdge = holes.some(({ lighting }) => isOnShadowEdge(lighting, map.illumination));
+  return holes.length > MAX_DOUBTFUL_HOLE_COUNT && (obstructedFraction > 0 || hasHoleOnShadowEdge);
 };
 
 /** Returns the holes that are credible beside the frame's other changes. */

@@ -1,4 +1,5 @@
-import { type Bounds, type Plane } from "./plane";
+import type { Bounds } from "./bounds";
+import type { Plane } from "./plane";
 import { BLACK_OFFSET } from "./tone-curve";
 
 /** The fixed-point value of a gain of 1. */

@@ -1,10 +1,9 @@
 import type { SlicedTask } from "../../scheduling";
 import type { PixelPoint } from "../image";
 import { getDisplacement, type Motion, NO_MOTION } from "./alignment";
-import { getCenter } from "./blobs";
+import { getCenter } from "./bounds";
 import type { Plane } from "./plane";
 import { getMedian } from "./quantile";
-import { MIN_MATCH_CORRELATION } from "./regression";
 import type { Tile } from "./tiles";
 import { type Match, type Template, type Tensor, trackTemplate } from "./track-tile";
 import { type AlignedFrame, warpSparseTiles, warpTiles } from "./warp";
@@ -23,6 +22,7 @@ const MATCH_ERROR = 0.2;
 export const MAX_CALM_TURBULENCE = 0.1;
 /** In calm air, a smaller or inexact displacement of a tile is the pull of a new hole. */
 const MIN_CALM_DEVIATION = 0.45;
+const MIN_MATCH_CORRELATION = 0.8;
 const EXACT_MATCH_CORRELATION = 0.97;
 
 export const hasMirage = ({ turbulence }: Flow): boolean => turbulence > 2 * MAX_CALM_TURBULENCE;

@@ -1,6 +1,8 @@
+import { clampValue } from "../../math";
 import type { SlicedTask } from "../../scheduling";
 import type { PixelPoint } from "../image";
-import { type Bounds, clamp, GOLDEN_RATIO } from "./plane";
+import type { Bounds } from "./bounds";
+import { GOLDEN_RATIO } from "./plane";
 
 export type Tile = Bounds & {
   index: number;
@@ -55,8 +57,8 @@ export const createTileGrid = function* (width: number, height: number, tileSize
   return {
     tiles,
     getTileAt: ({ x, y }) => {
-      const column = clamp(Math.floor((x * columnCount) / width), 0, columnCount - 1);
-      return tiles[clamp(Math.floor((y * rowCount) / height), 0, rowCount - 1) * columnCount + column]!;
+      const column = clampValue(Math.floor((x * columnCount) / width), 0, columnCount - 1);
+      return tiles[clampValue(Math.floor((y * rowCount) / height), 0, rowCount - 1) * columnCount + column]!;
     },
   };
 };

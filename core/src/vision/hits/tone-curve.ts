@@ -1,7 +1,7 @@
+import { clampValue } from "../../math";
 import type { SlicedTask } from "../../scheduling";
-import { clamp, GRAY_LEVEL } from "./plane";
+import { GRAY_LEVEL, readCells } from "./plane";
 import { getMedian, getQuantile } from "./quantile";
-import { readCells } from "./regression";
 import type { Tile } from "./tiles";
 
 type Knot = { input: number; output: number };
@@ -81,7 +81,7 @@ export const fitToneCurve = function* (tiles: Tile[], reference: Int16Array, fra
     if (output < knots[0]!.output) knots.unshift({ input, output });
   }
   const ink = knots[0]!.input < (2 * paperLevel) / 3 ? knots[0]! : { input: -1, output: BLACK_OFFSET };
-  const exposureGain = clamp((paper.output - ink.output) / (paper.input - ink.input), 0.1, 10);
+  const exposureGain = clampValue((paper.output - ink.output) / (paper.input - ink.input), 0.1, 10);
   const inverseKnots = knots.map(({ input, output }) => ({ input: output, output: input }));
   return {
     exposureGain,

@@ -1,7 +1,8 @@
+import { clampValue } from "../../math";
 import type { SlicedTask } from "../../scheduling";
 import type { PixelPoint } from "../image";
-import { clamp, GRAY_LEVEL, type Plane, sampleCells } from "./plane";
-import { fitBrightness, readCells } from "./regression";
+import { GRAY_LEVEL, type Plane, readCells, sampleCells } from "./plane";
+import { fitBrightness } from "./regression";
 import type { Tile } from "./tiles";
 
 /** A structure tensor with a trace of 1: how well the print fixes each direction. */
@@ -71,8 +72,8 @@ export const trackTemplate = ({ tile: { samples }, edges, expectedValues }: Temp
     // Damping stops a tile with one straight edge from sliding along it.
     const damping = 0.05 * trace;
     const determinant = (xx + damping) * (yy + damping) - xy * xy;
-    const stepX = clamp((2 * ((yy + damping) * errorX - xy * errorY)) / determinant, -0.7, 0.7);
-    const stepY = clamp((2 * ((xx + damping) * errorY - xy * errorX)) / determinant, -0.7, 0.7);
+    const stepX = clampValue((2 * ((yy + damping) * errorX - xy * errorY)) / determinant, -0.7, 0.7);
+    const stepY = clampValue((2 * ((xx + damping) * errorY - xy * errorX)) / determinant, -0.7, 0.7);
     match = { x: match.x + stepX, y: match.y + stepY, correlation, xx: xx / trace, xy: xy / trace, yy: yy / trace };
     if (Math.hypot(stepX, stepY) < CONVERGED_STEP) break;
   }

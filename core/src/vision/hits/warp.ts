@@ -1,6 +1,8 @@
+import { clampValue } from "../../math";
 import type { SlicedTask } from "../../scheduling";
 import type { PixelPoint } from "../image";
-import { type Bounds, clamp, createPlane, expandBounds, type Plane } from "./plane";
+import { type Bounds, expandBounds } from "./bounds";
+import { createPlane, type Plane } from "./plane";
 import type { Flow } from "./tile-flow";
 import type { Tile } from "./tiles";
 
@@ -26,9 +28,9 @@ const filterRows = ({ data, width, height }: Plane, tile: Bounds, offset: PixelP
   const shiftY = createKernel(offset.y).shift;
   const isInside = left >= 0 && right <= width;
   const lastX = width - 1;
-  const [x1, x2, x3] = [clamp(left, 0, lastX), clamp(left + 1, 0, lastX), clamp(left + 2, 0, lastX)];
-  for (let y = tile.top, index = 0; y < tile.bottom + 3; y++) {
-    const rowStart = clamp(y + shiftY, 0, height - 1) * width;
+  const [x1, x2, x3] = [clampValue(left, 0, lastX), clampValue(left + 1, 0, lastX), clampValue(left + 2, 0, lastX)];
+  for (let y = tile.top + shiftY, endY = tile.bottom + shiftY + 3, index = 0; y < endY; y++) {
+    const rowStart = (y < 0 ? 0 : y < height ? y : height - 1) * width;
     let value1 = data[rowStart + x1]!;
     let value2 = data[rowStart + x2]!;
     let value3 = data[rowStart + x3]!;

@@ -1,7 +1,7 @@
 import type { SlicedTask } from "../../scheduling";
-import type { PixelPoint } from "../image";
-import { type PackedImage, resampleGrid } from "./packed-image";
+import type { PackedImage, PixelPoint } from "../image";
 import { computeLuma } from "./patch-encoding";
+import { resampleGrid } from "./resample-grid";
 
 /** A possible hole. `x` and `y` are in hole diameters from the top-left corner of the photo. */
 export type Candidate = PixelPoint & { score: number };

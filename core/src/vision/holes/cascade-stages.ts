@@ -1,7 +1,7 @@
-import type { PixelPoint } from "../image";
+import type { PackedImage, PixelPoint } from "../image";
 import { type Candidate, OVERVIEW_DIAMETER_PX, OVERVIEW_MARGIN_PX } from "./blob-proposals";
-import { type PackedImage, resampleGrid } from "./packed-image";
 import { encodePatch } from "./patch-encoding";
+import { resampleGrid } from "./resample-grid";
 
 export type PatchSource = { photo: PackedImage; overview: PackedImage; holeDiameterPx: number };
 

@@ -1,10 +1,10 @@
 import type { SlicedTask } from "../../scheduling";
+import type { PackedImage } from "../image";
 import { type Candidate, createOverview, proposeBlobs } from "./blob-proposals";
 import { averageExtraViews, mapCandidates, runStage } from "./candidate-scoring";
 import { CASCADE_STAGES, selectSurvivors, sortByScore } from "./cascade-stages";
 import { fitCleanDisc } from "./clean-discs";
 import { isAccepted } from "./hole-selection";
-import type { PackedImage } from "./packed-image";
 import type { Network } from "./quantized-network";
 import { penalizeRepeatedMarks } from "./repeated-marks";
 import { createSalienceMeasure } from "./salience";

@@ -1,9 +1,9 @@
+import { clampValue } from "../../math";
 import { runInTimeSlices, type SlicedTask, type SliceOptions } from "../../scheduling";
-import type { PixelPoint, RgbaImage } from "../image";
+import { packImage, type PixelPoint, type RgbaImage } from "../image";
 import { runCascade } from "./cascade";
 import cascadeWeights from "./cascade-weights.json";
 import { computeConfidence, selectHoles } from "./hole-selection";
-import { packImage } from "./packed-image";
 import { compileNetwork, type Network } from "./quantized-network";
 
 /** The detector uses no finer detail than this, so larger photos can be downscaled first. Never upscale. */
@@ -41,8 +41,8 @@ function* findHoles(
   for (const [index, layers] of cascadeWeights.entries()) networks[index] ??= yield* compileNetwork(layers);
   const candidates = yield* runCascade(packImage(image), holeDiameterPx, networks);
   return selectHoles(candidates, expectedHoleCount).map(({ x, y, score }) => ({
-    x: Math.min(width, Math.max(0, x * holeDiameterPx)),
-    y: Math.min(height, Math.max(0, y * holeDiameterPx)),
+    x: clampValue(x * holeDiameterPx, 0, width),
+    y: clampValue(y * holeDiameterPx, 0, height),
     confidence: computeConfidence(score),
   }));
 }

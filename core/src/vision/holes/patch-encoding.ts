@@ -1,4 +1,4 @@
-import type { PackedImage } from "./packed-image";
+import type { PackedImage } from "../image";
 
 /**
  * A cell covers 2 × 2 pixels. Its channels are their four luma values in scan order, red minus green, blue minus green,

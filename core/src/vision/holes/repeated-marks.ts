@@ -1,5 +1,5 @@
+import { computeDistance } from "../../math";
 import type { SlicedTask } from "../../scheduling";
-import type { PixelPoint } from "../image";
 import type { Candidate } from "./blob-proposals";
 import { type PatchSource, resamplePatch } from "./cascade-stages";
 import { computeLuma } from "./patch-encoding";
@@ -27,9 +27,6 @@ const normalizeVector = (vector: readonly number[]): number[] => {
   const length = Math.hypot(...vector) || 1;
   return vector.map((value) => value / length);
 };
-
-const measureDistance = (first: PixelPoint, second: PixelPoint): number =>
-  Math.hypot(first.x - second.x, first.y - second.y);
 
 const describeMark = (source: PatchSource, candidate: Candidate): Mark => {
   const lumas = Array.from(resamplePatch(source, candidate, PATCH_SPAN, PATCH_SIZE).pixels, computeLuma);
@@ -60,10 +57,10 @@ const isCopy = ({ appearance, gradients }: Mark, other: Mark): boolean => {
 /** True when the step from `mark` to one copy recurs between other marks, as in a row or a parallelogram. */
 const isOnLattice = (mark: Mark, copies: readonly Mark[]): boolean =>
   copies.some((copy) => {
-    const tolerance = LATTICE_TOLERANCE.absolute + LATTICE_TOLERANCE.relative * measureDistance(mark, copy);
+    const tolerance = LATTICE_TOLERANCE.absolute + LATTICE_TOLERANCE.relative * computeDistance(mark, copy);
     return copies.some(({ x, y }) => {
       const node = { x: x + copy.x - mark.x, y: y + copy.y - mark.y };
-      return [mark, ...copies].some((other) => measureDistance(node, other) < tolerance);
+      return [mark, ...copies].some((other) => computeDistance(node, other) < tolerance);
     });
   });
 
@@ -77,7 +74,7 @@ export function* penalizeRepeatedMarks(source: PatchSource, candidates: readonly
   const latticeCopies = new Map<Mark | undefined, Mark[]>();
   for (const [index, mark] of marks.entries()) {
     const copies: Mark[] = [];
-    const neighbors = marks.map((other) => ({ other, distance: measureDistance(mark, other) }));
+    const neighbors = marks.map((other) => ({ other, distance: computeDistance(mark, other) }));
     for (const { other } of neighbors.sort((first, second) => first.distance - second.distance)) {
       if (other !== mark && isCopy(mark, other) && copies.push(other) === NEAREST_COPY_COUNT) break;
     }

@@ -1,6 +1,5 @@
-import type { PixelPoint } from "../image";
+import type { PackedImage, PixelPoint } from "../image";
 import { OVERVIEW_DIAMETER_PX, OVERVIEW_MARGIN_PX } from "./blob-proposals";
-import type { PackedImage } from "./packed-image";
 
 const RING_POINT_COUNT = 16;
 const RING_RADIUS_PX = 1.4 * OVERVIEW_DIAMETER_PX;

@@ -1,17 +1,10 @@
+import { computeDistance } from "@cloverleaf/core/math";
 import type { PixelPoint, RgbaImage } from "@cloverleaf/core/vision";
 import { readFileSync } from "node:fs";
 import path from "node:path";
 import sharp from "sharp";
 import { median, quantile } from "simple-statistics";
-import {
-  blendLevels,
-  getDistance,
-  mapPixels,
-  type RandomSource,
-  selectRandomItem,
-  type Target,
-  type TargetOptions,
-} from "./target";
+import { blendLevels, mapPixels, type RandomSource, selectRandomItem, type Target, type TargetOptions } from "./target";
 
 type PhotoLabel = { file: string; targetId: string; width: number; holeDiameterPx: number; holes: PixelPoint[] };
 type Photo = { image: RgbaImage; holes: PixelPoint[]; paperLevel: number };
@@ -49,7 +42,9 @@ const loadPhoto = async (directory: string, label: PhotoLabel): Promise<Photo> =
 const listHolePatches = ({ image, holes, paperLevel }: Photo): HolePatch[] =>
   holes.flatMap((center) => {
     const ring = readRing(image, center, PATCH_RADIUS_IN_HOLES * SOURCE_DIAMETER_PX);
-    const hasNeighbor = holes.some((hole) => hole !== center && getDistance(hole, center) < 1.3 * SOURCE_DIAMETER_PX);
+    const hasNeighbor = holes.some(
+      (hole) => hole !== center && computeDistance(hole, center) < 1.3 * SOURCE_DIAMETER_PX,
+    );
     if (hasNeighbor || quantile(ring, 0.8) - quantile(ring, 0.2) > 0.15 * paperLevel) return [];
     return { image, center, backgroundLevel: median(ring), isOnInk: median(ring) < 0.55 * paperLevel };
   });

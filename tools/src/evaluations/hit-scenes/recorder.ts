@@ -1,3 +1,4 @@
+import { computeDistance } from "@cloverleaf/core/math";
 import type { PixelPoint, RgbaImage } from "@cloverleaf/core/vision";
 import { listDiscPoints } from "../../../../core/src/vision/hits/point-clusters";
 import {
@@ -6,7 +7,7 @@ import {
   disturbImage,
 } from "../../../../core/src/vision/hits/test-support/disturbances";
 import type { LabelledFrame } from "../../support/hit-counts";
-import { getDistance, type RandomSource, type Target } from "./target";
+import type { RandomSource, Target } from "./target";
 
 export type Recorder = {
   frames: LabelledFrame[];
@@ -41,14 +42,14 @@ export const createRecorder = (target: Target, random: RandomSource, repeatCount
   ): void => {
     for (let attempt = 0; attempt < MAX_PLACEMENT_ATTEMPTS; attempt++) {
       const point = { x: x + random(-spreadPx, spreadPx), y: y + random(-spreadPx, spreadPx) };
-      if (target.holes.some((hole) => getDistance(hole, point) < holeDiameterPx) || !isValid(point)) continue;
+      if (target.holes.some((hole) => computeDistance(hole, point) < holeDiameterPx) || !isValid(point)) continue;
       holes.push(point);
       image = target.drawHole(image, point);
       return;
     }
   };
   const hasHoleWithin = (point: PixelPoint, radiusPx: number): boolean =>
-    holes.some((hole) => getDistance(hole, point) < radiusPx);
+    holes.some((hole) => computeDistance(hole, point) < radiusPx);
 
   return {
     frames,
@@ -63,7 +64,7 @@ export const createRecorder = (target: Target, random: RandomSource, repeatCount
     addTouchingHole: () => {
       const isTouching = (point: PixelPoint) =>
         holes.every((hole) => {
-          const distance = getDistance(hole, point) / holeDiameterPx;
+          const distance = computeDistance(hole, point) / holeDiameterPx;
           return hole === holes.at(-1) ? distance > 0.6 && distance < 1 : distance > 1;
         });
       addHole(holeDiameterPx, isTouching, holes.at(-1));

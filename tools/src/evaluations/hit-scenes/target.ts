@@ -1,3 +1,4 @@
+import { clampValue } from "@cloverleaf/core/math";
 import type { PixelPoint, RgbaImage } from "@cloverleaf/core/vision";
 
 /** Returns a seeded uniform value from `min` up to `max`. */
@@ -16,11 +17,8 @@ export type Target = {
 export const selectRandomItem = <Item>(items: readonly Item[], random: RandomSource): Item =>
   items[Math.floor(random(0, items.length))]!;
 
-export const getDistance = (first: PixelPoint, second: PixelPoint): number =>
-  Math.hypot(first.x - second.x, first.y - second.y);
-
 export const blendLevels = (from: number, to: number, weight: number): number =>
-  from + (to - from) * Math.min(1, Math.max(0, weight));
+  from + (to - from) * clampValue(weight, 0, 1);
 
 /** Returns a copy of the gray `image` in which `getLevel` sets the pixels within `radiusPx` of `center` on each axis. */
 export const mapPixels = (

@@ -1,3 +1,4 @@
+import { clampValue } from "@cloverleaf/core/math";
 import type { PixelPoint } from "@cloverleaf/core/vision";
 import { createPatchPermutation, OFFSET_UNIT, SYMMETRY_COUNT, transformOffset } from "@cloverleaf/core/vision/holes";
 import type { Random } from "../random";
@@ -28,7 +29,7 @@ const drawSample = (random: Random, samples: readonly Sample[]): Sample => {
   }
 };
 
-const clampError = (error: number): number => Math.max(-HUBER_DELTA, Math.min(HUBER_DELTA, error));
+const clampError = (error: number): number => clampValue(error, -HUBER_DELTA, HUBER_DELTA);
 
 /** Returns the gradient of one sample's loss, cross-entropy of the label plus Huber loss of the offset, and sets its priority. */
 const differentiateLoss = (sample: Sample, symmetry: number, [logit, x, y]: Float32Array): number[] => {

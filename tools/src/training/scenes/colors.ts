@@ -1,3 +1,4 @@
+import { clampValue } from "@cloverleaf/core/math";
 import type { Random } from "../random";
 
 export type Color = readonly [red: number, green: number, blue: number];
@@ -23,7 +24,7 @@ const FLUORESCENT_COLORS: readonly Color[] = [
 ];
 
 export const formatColor = (color: Color, alpha = 1): string =>
-  `rgba(${color.map((value) => Math.round(Math.min(255, Math.max(0, value)))).join()},${alpha.toFixed(3)})`;
+  `rgba(${color.map((value) => Math.round(clampValue(value, 0, 255))).join()},${alpha.toFixed(3)})`;
 
 export const mixColors = (first: Color, second: Color, fraction: number): Color => [
   first[0] + (second[0] - first[0]) * fraction,

@@ -1,3 +1,4 @@
+import { clampValue, computeDistance } from "@cloverleaf/core/math";
 import type { PixelPoint } from "@cloverleaf/core/vision";
 import { median, quantile } from "simple-statistics";
 import type { Random } from "../random";
@@ -12,8 +13,9 @@ export type HoleCutout = { photo: Scene; center: PixelPoint; surround: Color; is
 const BULLET_RADIUS_PER_LABEL = 0.42;
 
 const readColor = ({ image }: Scene, x: number, y: number): Color => {
-  const column = Math.min(image.width - 2, Math.max(0, Math.round(x) - 1));
-  const start = (Math.min(image.height - 2, Math.max(0, Math.round(y) - 1)) * image.width + column) * 4;
+  const column = clampValue(Math.round(x) - 1, 0, image.width - 2);
+  const row = clampValue(Math.round(y) - 1, 0, image.height - 2);
+  const start = (row * image.width + column) * 4;
   const average = (index: number): number =>
     (image.data[index]! +
       image.data[index + 4]! +
@@ -26,10 +28,7 @@ const readColor = ({ image }: Scene, x: number, y: number): Color => {
 export const findHoleCutouts = (photo: Scene): HoleCutout[] =>
   photo.holes.flatMap((center) => {
     const radius = photo.holeDiameterPx * 0.75;
-    if (
-      photo.holes.some((other) => other !== center && Math.hypot(other.x - center.x, other.y - center.y) < 1.7 * radius)
-    )
-      return [];
+    if (photo.holes.some((other) => other !== center && computeDistance(other, center) < 1.7 * radius)) return [];
     const ring = Array.from({ length: 63 }, (_, index) =>
       readColor(photo, center.x + radius * Math.cos(index / 10), center.y + radius * Math.sin(index / 10)),
     );

@@ -1,3 +1,4 @@
+import { clampValue } from "@cloverleaf/core/math";
 import type { PixelPoint } from "@cloverleaf/core/vision";
 import type { Random } from "../random";
 import type { Color } from "./colors";
@@ -5,7 +6,7 @@ import type { SheetMaterial } from "./target-designs";
 
 type LinearTransform = { a: number; b: number; c: number; d: number };
 
-export const clampUnit = (value: number): number => (value < 0 ? 0 : value > 1 ? 1 : value);
+export const clampUnit = (value: number): number => clampValue(value, 0, 1);
 
 /** The pixels of a square scene while holes are cut into it. `transform` maps sheet coordinates to pixel offsets. */
 export class SheetRaster {

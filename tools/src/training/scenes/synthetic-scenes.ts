@@ -1,3 +1,4 @@
+import { computeDistance } from "@cloverleaf/core/math";
 import type { PixelPoint, RgbaImage } from "@cloverleaf/core/vision";
 import { createCanvas } from "@napi-rs/canvas";
 import type { Random } from "../random";
@@ -19,9 +20,6 @@ type ScenePainter = Painter & { size: number };
 
 /** `cutoutShare` of the single holes are taken from `cutouts`; all others are drawn. */
 type SceneContents = { designs: readonly TargetDesign[]; cutouts?: readonly HoleCutout[]; cutoutShare?: number };
-
-const measureDistance = (first: PixelPoint, second: PixelPoint): number =>
-  Math.hypot(first.x - second.x, first.y - second.y);
 
 /** Returns a painter on a new canvas that views the sheet at a random resolution, rotation and tilt. */
 export const createScenePainter = (random: Random, maxForeshortening: number): ScenePainter => {
@@ -53,7 +51,7 @@ const pickHolePositions = (random: Random, sheetCorner: PixelPoint): PixelPoint[
       ? { x: anchor.x + distance * Math.cos(angle), y: anchor.y + distance * Math.sin(angle) }
       : pickPoint(random);
     const isOnSheet = position.x < sheetCorner.x - 0.2 && position.y < sheetCorner.y - 0.2;
-    if (isOnSheet && positions.every((other) => measureDistance(other, position) >= 0.55)) positions.push(position);
+    if (isOnSheet && positions.every((other) => computeDistance(other, position) >= 0.55)) positions.push(position);
   });
   return positions;
 };
@@ -67,12 +65,12 @@ const drawHoles = (
   const groupStyle = pickHoleStyle(random);
   for (const position of positions) drawSplatter(raster, random, position, groupStyle);
   for (const position of positions) {
-    const neighbours = positions.filter((other) => other !== position && measureDistance(other, position) < 1.05);
+    const neighbours = positions.filter((other) => other !== position && computeDistance(other, position) < 1.05);
     if (neighbours.length === 0 && cutouts && random.bernoulli(cutoutShare))
       pasteHoleCutout(raster, random, position, cutouts);
     else drawHole(raster, random, position, neighbours.length > 0 ? groupStyle : pickHoleStyle(random));
     for (const neighbour of neighbours) {
-      if (random.bernoulli(1.1 - measureDistance(neighbour, position))) cutBridge(raster, random, position, neighbour);
+      if (random.bernoulli(1.1 - computeDistance(neighbour, position))) cutBridge(raster, random, position, neighbour);
     }
   }
 };

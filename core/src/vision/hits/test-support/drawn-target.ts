@@ -2,7 +2,7 @@ import type { PixelPoint, RgbaImage } from "../../image";
 
 export const PAPER_LEVEL = 215;
 export const INK_LEVEL = 35;
-export const BACKER_LEVEL = 105;
+const BACKER_LEVEL = 105;
 
 /** Returns a copy of `image` with an antialiased ellipse. */
 export const drawEllipse = (image: RgbaImage, center: PixelPoint, radii: PixelPoint, level: number): RgbaImage => {

@@ -1,15 +1,7 @@
-import type { RgbaImage } from "../image";
-
-/** One little-endian RGBA word a pixel, so that an interpreter reads all channels with one load. */
-export type PackedImage = { pixels: Int32Array; width: number; height: number };
+import type { PackedImage } from "../image";
 
 /** A grid of output pixels, each `pitch` source pixels wide, whose top-left corner is at (`left`, `top`). */
 type SamplingGrid = { left: number; top: number; pitch: number; width: number; height: number };
-
-export const packImage = ({ data, width, height }: RgbaImage): PackedImage => {
-  const alignedData = data.byteOffset % 4 === 0 ? data : new Uint8Array(data);
-  return { pixels: new Int32Array(alignedData.buffer, alignedData.byteOffset, width * height), width, height };
-};
 
 /** Returns three source indices for each of `count` output pixels, clamped to the source's `length`. */
 const computeTaps = (start: number, pitch: number, count: number, length: number): Int32Array => {
