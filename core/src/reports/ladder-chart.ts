@@ -24,10 +24,10 @@ export const renderLadderChart = (plot: LadderPlot, width: number, height: numbe
       labelledTicks.push(tick);
   }
 
-  const drawText = (x: number, y: number, anchor: string, text: string): Html =>
+  const renderText = (x: number, y: number, anchor: string, text: string): Html =>
     html`<text x="${x}" y="${y}" text-anchor="${anchor}">${text}</text>`;
-  const drawShot = ({ x, y }: LadderPoint): string => `M${scaleX(x) + 5} ${scaleY(y) - 2}l4 4m0 -4l-4 4`;
-  const drawEstimate = ({ x, y, low, high }: LadderPoint): Html => {
+  const formatShotPath = ({ x, y }: LadderPoint): string => `M${scaleX(x) + 5} ${scaleY(y) - 2}l4 4m0 -4l-4 4`;
+  const renderEstimate = ({ x, y, low, high }: LadderPoint): Html => {
     const interval =
       low === undefined || high === undefined ? "" : `M${scaleX(x) - 4} ${scaleY(low)}h8m-4 0V${scaleY(high)}m-4 0h8`;
     return html`<path class="estimate" d="M${scaleX(x) - 2.5} ${scaleY(y) - 2.5}h5v5h-5z${interval}" stroke="#000" />`;
@@ -39,20 +39,20 @@ export const renderLadderChart = (plot: LadderPlot, width: number, height: numbe
     viewBox="0 0 ${width} ${height}"
     font-size="${FONT_SIZE}"
   >
-    <g font-weight="bold">${drawText(0, FONT_SIZE + 1, "start", plot.yTitle)}</g>
+    <g font-weight="bold">${renderText(0, FONT_SIZE + 1, "start", plot.yTitle)}</g>
     ${scaleY
       .ticks(tickCount)
       .map((value) => [
         html`<path d="M${left} ${scaleY(value)}H${right}" stroke="#ccc" stroke-width="0.5" />`,
-        drawText(left - 4, scaleY(value) + 3, "end", units.formatTrimmedNumber(value, 3)),
+        renderText(left - 4, scaleY(value) + 3, "end", units.formatTrimmedNumber(value, 3)),
       ])}
     <path d="M${left} ${top}V${bottom}H${right}" fill="none" stroke="#000" />
     ${labelledTicks.map(({ x, text, sampleSize }) => [
-      drawText(scaleX(x), bottom + 13, "middle", text),
-      drawText(scaleX(x), bottom + 25, "middle", `n=${sampleSize}`),
+      renderText(scaleX(x), bottom + 13, "middle", text),
+      renderText(scaleX(x), bottom + 25, "middle", `n=${sampleSize}`),
     ])}
-    ${drawText(right, bottom + 39, "end", plot.xTitle)}
-    <path d="${shots.map(drawShot)}" stroke="#666" stroke-width="0.75" />
-    ${estimates.map(drawEstimate)}
+    ${renderText(right, bottom + 39, "end", plot.xTitle)}
+    <path d="${shots.map(formatShotPath)}" stroke="#666" stroke-width="0.75" />
+    ${estimates.map(renderEstimate)}
   </svg>`;
 };

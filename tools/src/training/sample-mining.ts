@@ -15,7 +15,7 @@ import type { Sample } from "./networks/optimization";
 import { OUTPUT_COUNT, predictBatch, type TrainableNetwork } from "./networks/trainable-network";
 import type { Random } from "./random";
 import type { Scene } from "./scenes/scene";
-import { STAGE_RECIPES } from "./stage-recipes";
+import { STAGE_HYPERPARAMETERS } from "./stage-hyperparameters";
 
 /** The number of candidates that each stage passes on while mining. It replaces the detector's score thresholds. */
 const MINED_SURVIVOR_COUNT = 140;
@@ -52,7 +52,7 @@ const runTrainedStages = (source: PatchSource, networks: readonly TrainableNetwo
 /** Collects samples for the stage after `networks`: what those stages pass on, and a jittered view of each hole. */
 export const mineSamples = (random: Random, scene: Scene, networks: readonly TrainableNetwork[]): Sample[] => {
   const stage = CASCADE_STAGES[networks.length]!;
-  const { positiveDistance, negativeDistance, negativeCount } = STAGE_RECIPES[networks.length]!;
+  const { positiveDistance, negativeDistance, negativeCount } = STAGE_HYPERPARAMETERS[networks.length]!;
   const source = createPatchSource(scene);
   const holes = scene.holes.map(({ x, y }) => ({ x: x / scene.holeDiameterPx, y: y / scene.holeDiameterPx }));
   const sceneSize = scene.image.width / scene.holeDiameterPx;

@@ -6,19 +6,19 @@ import { createRandom } from "./random";
 import { mineSamples } from "./sample-mining";
 import type { Scene } from "./scenes/scene";
 import { decodeScene, generateTrainingScenes, type SceneMix } from "./scenes/scene-sets";
-import { STAGE_RECIPES } from "./stage-recipes";
+import { STAGE_HYPERPARAMETERS } from "./stage-hyperparameters";
 
 /** `stepCounts` has one entry for each stage. */
 type TrainingRound = SceneMix & { stepCounts: number[]; learningRateFactor: number };
 
 export type TrainedStage = { network: TrainableNetwork; quantizedLayers: QuantizedLayer[] };
 
-/** The second round continues on new scenes, with a greater share of photographed holes and of backgrounds. */
+/** The second round continues on new scenes, with a greater fraction of photographed holes and of backgrounds. */
 export const TRAINING_ROUNDS: readonly TrainingRound[] = [
   {
     seed: 0,
     syntheticCount: 3600,
-    cutoutShare: 0.25,
+    cutoutFraction: 0.25,
     cropsPerPhoto: 50,
     backgroundCount: 0,
     stepCounts: [40_000, 25_000, 15_000],
@@ -27,7 +27,7 @@ export const TRAINING_ROUNDS: readonly TrainingRound[] = [
   {
     seed: 10_000,
     syntheticCount: 1900,
-    cutoutShare: 0.4,
+    cutoutFraction: 0.4,
     cropsPerPhoto: 36,
     backgroundCount: 400,
     stepCounts: [20_000, 12_000, 22_000],
@@ -59,7 +59,7 @@ export const runTrainingRound = async (
   onStatus("generating scenes");
   const scenes = await generateTrainingScenes(photos, round);
   const stages: TrainedStage[] = [];
-  for (const [index, { hiddenShapes, peakLearningRate }] of STAGE_RECIPES.entries()) {
+  for (const [index, { hiddenShapes, peakLearningRate }] of STAGE_HYPERPARAMETERS.entries()) {
     const random = createRandom(round.seed + index);
     const earlierNetworks = stages.map(({ network }) => network);
     onStatus(`stage ${index + 1}: mining ${scenes.length} scenes`);

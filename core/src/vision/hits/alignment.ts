@@ -22,9 +22,9 @@ const MIN_EDGE_ENERGY = (10 * GRAY_LEVEL) ** 2;
 const MIN_EDGE_COUNT = 4;
 const SEARCH_RADIUS = 6;
 const CONFIDENT_SCORE = 0.6;
-/** Keeps a parameter that the scene does not constrain, such as the rotation of concentric rings, at its last value. */
+/** Keeps a parameter that the scene does not constrain, such as a shift along parallel lines, at its last value. */
 const MIN_SCORE_GAIN = 0.004;
-/** A change of zoom or rotation must match this many more edges. */
+/** A change of zoom or rotation must match this many more edges, since concentric rings constrain no rotation. */
 const MIN_ANGLE_EDGE_GAIN = 2;
 
 export const getDisplacement = (motion: Motion, point: PixelPoint, plane: Plane): PixelPoint => {
@@ -33,10 +33,10 @@ export const getDisplacement = (motion: Motion, point: PixelPoint, plane: Plane)
   return { x: motion.x + motion.zoom * x - motion.rotation * y, y: motion.y + motion.zoom * y + motion.rotation * x };
 };
 
-export const buildPyramid = function* (plane: Plane): SlicedTask<Plane[]> {
+export function* buildPyramid(plane: Plane): SlicedTask<Plane[]> {
   yield;
   return plane.data.length > MAX_COARSEST_CELLS ? [plane, ...(yield* buildPyramid(halvePlane(plane)))] : [plane];
-};
+}
 
 const findStrongestEdge = ({ data, width, height }: Plane, left: number, top: number, blockSize: number): Edge => {
   const step = Math.ceil(blockSize / 7);
@@ -54,7 +54,7 @@ const findStrongestEdge = ({ data, width, height }: Plane, left: number, top: nu
   return edge;
 };
 
-export const createKeyframe = function* (source: Plane): SlicedTask<Keyframe> {
+export function* createKeyframe(source: Plane): SlicedTask<Keyframe> {
   const keyframe: Keyframe = [];
   for (const plane of yield* buildPyramid(source)) {
     const blockSize = Math.max(4, Math.ceil(Math.sqrt(plane.data.length / BLOCK_COUNT)));
@@ -70,7 +70,7 @@ export const createKeyframe = function* (source: Plane): SlicedTask<Keyframe> {
     keyframe.push(edges.filter((edge) => edge.energy >= minEnergy));
   }
   return keyframe;
-};
+}
 
 export const hasEdges = (keyframe: Keyframe): boolean => keyframe[0]!.length >= MIN_EDGE_COUNT;
 
@@ -95,7 +95,7 @@ const scoreMotion = (edges: Edge[], plane: Plane, motion: Motion, cellSize: numb
 };
 
 /** Coordinate ascent on each level of `pyramid`, coarsest first. */
-const refineMotion = function* (keyframe: Keyframe, pyramid: Plane[], motion: Motion): SlicedTask<Alignment> {
+function* refineMotion(keyframe: Keyframe, pyramid: Plane[], motion: Motion): SlicedTask<Alignment> {
   let best = { motion, score: 0 };
   let coarserScore = 0;
   for (let level = pyramid.length - 1; level >= 0; level--) {
@@ -118,9 +118,9 @@ const refineMotion = function* (keyframe: Keyframe, pyramid: Plane[], motion: Mo
   }
   // Mirage moves thin lines off their cells on the finest level.
   return { ...best, score: Math.max(best.score, (best.score + coarserScore) / 2) };
-};
+}
 
-const searchTranslation = function* (keyframe: Keyframe, pyramid: Plane[]): SlicedTask<Motion> {
+function* searchTranslation(keyframe: Keyframe, pyramid: Plane[]): SlicedTask<Motion> {
   const level = pyramid.length - 1;
   const cellSize = 2 ** level;
   let best = { motion: NO_MOTION, score: 0 };
@@ -133,10 +133,10 @@ const searchTranslation = function* (keyframe: Keyframe, pyramid: Plane[]): Slic
     yield;
   }
   return best.motion;
-};
+}
 
 /** Finds the camera's motion to about half a cell. */
-export const alignFrame = function* (keyframe: Keyframe, pyramid: Plane[], lastMotion: Motion): SlicedTask<Alignment> {
+export function* alignFrame(keyframe: Keyframe, pyramid: Plane[], lastMotion: Motion): SlicedTask<Alignment> {
   if (!hasEdges(keyframe)) return { motion: lastMotion, score: 1 };
   const tracked = yield* refineMotion(keyframe, pyramid, lastMotion);
   if (tracked.score >= CONFIDENT_SCORE) return tracked;
@@ -144,4 +144,4 @@ export const alignFrame = function* (keyframe: Keyframe, pyramid: Plane[], lastM
   const nearby = yield* refineMotion(keyframe, pyramid.slice(0, 1), lastMotion);
   const searched = yield* refineMotion(keyframe, pyramid, yield* searchTranslation(keyframe, pyramid));
   return [tracked, nearby, searched].reduce((best, next) => (next.score > best.score ? next : best));
-};
+}

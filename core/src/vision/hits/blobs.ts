@@ -31,7 +31,7 @@ export const createBlob = (cells: number[], { significance, frame: { width } }: 
 };
 
 /** Returns the connected components of `changedCells`. */
-export const findBlobs = function* (changedCells: number[], map: ChangeMap): SlicedTask<Blob[]> {
+export function* findBlobs(changedCells: number[], map: ChangeMap): SlicedTask<Blob[]> {
   const { width, data } = map.frame;
   const pending = new Uint8Array(data.length);
   for (let index = 0; index < changedCells.length; index++) pending[changedCells[index]!] = 1;
@@ -56,10 +56,10 @@ export const findBlobs = function* (changedCells: number[], map: ChangeMap): Sli
     blobs.push(createBlob(cells, map));
   }
   return blobs;
-};
+}
 
 /** Joins blobs that together fit within `maxExtent`: a printed line or a torn rim splits one hole into fragments. */
-export const mergeFragments = function* (fragments: Blob[], maxExtent: number): SlicedTask<Blob[]> {
+export function* mergeFragments(fragments: Blob[], maxExtent: number): SlicedTask<Blob[]> {
   const blobs: Blob[] = [];
   const blobsByRow: Blob[][] = [];
   for (const fragment of [...fragments].sort((first, second) => second.excess - first.excess)) {
@@ -78,4 +78,4 @@ export const mergeFragments = function* (fragments: Blob[], maxExtent: number): 
     yield;
   }
   return blobs;
-};
+}

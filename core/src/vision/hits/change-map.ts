@@ -50,7 +50,7 @@ const MAX_EVEN_GAIN_RATIO = 1.12;
 const QUARTILES_PER_TOLERANCE = 2.6;
 
 /** Measures the tolerances on the frame itself, so that they follow the camera's noise and the day's mirage. */
-const measureTolerances = function* (
+function* measureTolerances(
   { grid, reference, frame, textures }: FramePair,
   illumination: Illumination,
 ): SlicedTask<Tolerances> {
@@ -100,7 +100,7 @@ const measureTolerances = function* (
     ),
     edgeTolerance: Math.max(MIN_EDGE_TOLERANCE, getTolerance(edgeFractions)),
   };
-};
+}
 
 const compareTile = (map: ChangeMap, tile: Tile): void => {
   const { reference, illumination, noiseTolerances, gains, differences, significance, changedCells } = map;
@@ -140,7 +140,7 @@ export const getNoiseTolerance = ({ noiseTolerances, reference }: ChangeMap, cel
   noiseTolerances[reference.data[cell]! >> BAND_SHIFT]!;
 
 /** Finds the cells of the aligned `frame` that light, noise and small displacements of `reference` do not explain. */
-export const computeChangeMap = function* (pair: FramePair, holeDiameter: number): SlicedTask<ChangeMap> {
+export function* computeChangeMap(pair: FramePair, holeDiameter: number): SlicedTask<ChangeMap> {
   const { grid, reference, frame, textures, coveredTiles } = pair;
   const illumination = yield* estimateIllumination(grid.tiles, reference, frame, textures);
   const cellCount = frame.data.length;
@@ -166,4 +166,4 @@ export const computeChangeMap = function* (pair: FramePair, holeDiameter: number
     yield compareTile(map, tile);
   }
   return map;
-};
+}

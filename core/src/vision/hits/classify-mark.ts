@@ -37,7 +37,7 @@ const MAX_NOVEL_RATIO = 0.5;
 /** The new part of an overlapping hole is about a radius from the older hole's centre. */
 const MIN_HOLE_DISTANCE = 0.25;
 const MAX_RIM_DISTANCE = 0.8;
-const MIN_RIM_RIVAL_RATIO = 4;
+const MIN_RIM_OTHER_EXCESS_RATIO = 4;
 
 /** Returns a value from 0, in calm air and even light, to 1 in strong mirage. */
 const measureUnsteadiness = ({ lighting }: Mark, { frame, illumination }: ChangeMap): number => {
@@ -61,28 +61,29 @@ const getMinContrast = (mark: Mark, map: ChangeMap): number => {
 };
 
 const getMinStrength = (mark: Mark, unsteadiness: number, holeDistance: number): number => {
-  const ambiguity = mark.removalRatio > MAX_NOVEL_RATIO && holeDistance > 1 ? 1 : Math.min(1, 2 * mark.rivalRatio);
+  const ambiguity =
+    mark.removalRatio > MAX_NOVEL_RATIO && holeDistance > 1 ? 1 : Math.min(1, 2 * mark.otherExcessRatio);
   // Displaced print is as salient in the reference as in the frame, and its differences cancel out.
   const displacementLikeness = Math.min(1.5, mark.removalRatio) ** 1.5 * (4 - 3 * mark.netChange);
-  // Mirage rarely changes only one place.
+  // Mirage rarely produces a single mark.
   const displacementStrength =
-    UNSTEADY_STRENGTH * Math.min(unsteadiness * displacementLikeness, 1 + 8 * mark.rivalRatio);
+    UNSTEADY_STRENGTH * Math.min(unsteadiness * displacementLikeness, 1 + 8 * mark.otherExcessRatio);
   return MIN_STRENGTH + AMBIGUITY_STRENGTH * ambiguity + MIN_UNSTEADY_STRENGTH * unsteadiness + displacementStrength;
 };
 
-/** A sliver is a shot when nothing else changed. Otherwise another shot moved a torn rim. */
-const isSpeck = ({ points, length, solidity, rivalRatio }: Mark, holeDiameter: number): boolean =>
-  points.length < (0.08 + 0.16 * Math.min(1, rivalRatio)) * holeDiameter ** 2 ||
+/** A small mark is a shot when nothing else changed. Otherwise another shot moved a torn rim. */
+const isUndersized = ({ points, length, solidity, otherExcessRatio }: Mark, holeDiameter: number): boolean =>
+  points.length < (0.08 + 0.16 * Math.min(1, otherExcessRatio)) * holeDiameter ** 2 ||
   length < 0.45 * holeDiameter ||
   solidity < 0.2;
 
 /** True for a long mark that is too thin or too sparse for a chain of holes. */
-const isStreak = ({ length, width, solidity }: Mark, holeDiameter: number): boolean =>
+const isThinOrSparseChain = ({ length, width, solidity }: Mark, holeDiameter: number): boolean =>
   length > 2 * holeDiameter + 2 && (width < 0.85 * holeDiameter || solidity < 0.5);
 
 export const classifyMark = (mark: Mark, map: ChangeMap, model: HoleModel): MarkKind => {
   const { holeDiameter } = model;
-  const { strength, removalRatio, rivalRatio } = mark;
+  const { strength, removalRatio, otherExcessRatio } = mark;
   const unsteadiness = measureUnsteadiness(mark, map);
   const holeDistance = measureHoleDistance(mark, model);
   const isIsolated = mark.surroundRatio <= MAX_SURROUND_RATIO;
@@ -99,17 +100,22 @@ export const classifyMark = (mark: Mark, map: ChangeMap, model: HoleModel): Mark
 
   const mayBeShadow = map.illumination.hasShadowEdge || !isEvenlyLit(mark.lighting);
   if (mayBeShadow && isShadowCorner(mark, map, holeDiameter)) return rejectMark(MAX_SHADOW_STRENGTH);
-  if (touchesBorder(mark, map) && !((isWhole || holeDistance < 1) && rivalRatio < 0.25))
+  if (touchesBorder(mark, map) && !((isWhole || holeDistance < 1) && otherExcessRatio < 0.25))
     return rejectMark(MIN_OBSTRUCTION_STRENGTH);
-  const isSliver = mark.length > Math.min(2.5 * mark.width, 2.2 * holeDiameter);
-  const isScattered = mark.solidity < 0.45 * unsteadiness && rivalRatio > 1;
-  const isDisplacedPrint = isScattered || (isSliver && (unsteadiness > 0.25 || rivalRatio > 1));
-  if (!isIsolated || isDisplacedPrint || isSpeck(mark, holeDiameter)) return "noise";
-  if (mark.clutter > MAX_CLUTTER || isStreak(mark, holeDiameter)) return rejectMark(MIN_OBSTRUCTION_STRENGTH);
+  const isElongated = mark.length > Math.min(2.5 * mark.width, 2.2 * holeDiameter);
+  const isScattered = mark.solidity < 0.45 * unsteadiness && otherExcessRatio > 1;
+  const isDisplacedPrint = isScattered || (isElongated && (unsteadiness > 0.25 || otherExcessRatio > 1));
+  if (!isIsolated || isDisplacedPrint || isUndersized(mark, holeDiameter)) return "noise";
+  if (mark.clutter > MAX_CLUTTER || isThinOrSparseChain(mark, holeDiameter))
+    return rejectMark(MIN_OBSTRUCTION_STRENGTH);
   if (hidesPrint(mark, map, holeDiameter)) return "obstruction";
 
   // Mirage displaces an older hole, and another shot moves its rim.
   const rimWeight =
-    isWhole && mark.netChange > 0.6 ? unsteadiness / 3 : rivalRatio > MIN_RIM_RIVAL_RATIO ? 1 : unsteadiness;
+    isWhole && mark.netChange > 0.6
+      ? unsteadiness / 3
+      : otherExcessRatio > MIN_RIM_OTHER_EXCESS_RATIO
+        ? 1
+        : unsteadiness;
   return holeDistance < MIN_HOLE_DISTANCE + rimWeight * (MAX_RIM_DISTANCE - MIN_HOLE_DISTANCE) ? "noise" : "hole";
 };

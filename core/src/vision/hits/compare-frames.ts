@@ -9,7 +9,7 @@ import { getTileLighting, isOnShadowEdge } from "./illumination";
 import { createKnownHole, hasVanished, type HoleModel, type KnownHole, measureHoleDistance } from "./known-holes";
 import { getStrength, hasHoleShape, measureBlob } from "./marks";
 import { findObstructedTiles, listBlobTiles } from "./obstructions";
-import { type Evidence, selectHoles, showsOtherScene } from "./select-holes";
+import { type Evidence, selectHoleMarks, showsOtherScene } from "./select-holes";
 import { hasMirage } from "./tile-flow";
 
 export type Comparison = {
@@ -27,7 +27,7 @@ const MAX_MARK_COUNT = 24;
 /** An irregular mark within this many diameters of a stronger new hole is a tear from the same shot. */
 const MAX_FRAGMENT_DISTANCE = 1.1;
 
-const classifyBlobs = function* (
+function* classifyBlobs(
   blobs: Blob[],
   allBlobs: Blob[],
   map: ChangeMap,
@@ -44,14 +44,10 @@ const classifyBlobs = function* (
     yield;
   }
   return marks;
-};
+}
 
 /** Finds the holes that the frame has and the reference lacks. */
-export const compareFrames = function* (
-  pair: FramePair,
-  model: HoleModel,
-  isProvisional: boolean,
-): SlicedTask<Comparison> {
+export function* compareFrames(pair: FramePair, model: HoleModel, isProvisional: boolean): SlicedTask<Comparison> {
   const { frame, coveredTiles } = pair;
   const { holeDiameter, knownHoles } = model;
   const map = yield* computeChangeMap(pair, holeDiameter);
@@ -79,7 +75,7 @@ export const compareFrames = function* (
   if (showsOtherScene(evidence, map)) return isObstructed ? { ...otherScene, view: "obstructed" } : otherScene;
 
   const newHoles: KnownHole[] = [];
-  for (const mark of selectHoles(evidence, map, model)) {
+  for (const mark of selectHoleMarks(evidence, map, model)) {
     const isNearNewHole = measureHoleDistance(mark, { holeDiameter, knownHoles: newHoles }) < MAX_FRAGMENT_DISTANCE;
     if (isNearNewHole && !hasHoleShape(mark, holeDiameter)) continue;
     newHoles.push(createKnownHole(mark, yield* locateHoles(mark, frame, holeDiameter), map));
@@ -88,4 +84,4 @@ export const compareFrames = function* (
   const isSteady = !isObstructed && !hasShadowEdge && !hasMirage(frame);
   const permanentChanges = isSteady && newHoles.length > 0 ? blobs.slice(0, MAX_MARK_COUNT) : newHoles;
   return { map, newHoles, permanentChanges, view: isObstructed ? "obstructed" : "clear", changedTiles };
-};
+}

@@ -18,9 +18,9 @@ const MIN_OBSTRUCTION_EXCESS = 0.7;
 const MAX_FIT_COST = 5_000;
 const MAX_FRAGMENT_COUNT = 150;
 /** One more than the holes of a ten-shot string that was fired while the link was down. */
-const MIN_CROWD_COUNT = 11;
-const MIN_CROWD_STRENGTH = 0.1;
-const MAX_CROWD_GAP_IN_HOLES = 1.5;
+const MIN_TEXTURE_BLOB_COUNT = 11;
+const MIN_TEXTURE_STRENGTH = 0.1;
+const MAX_TEXTURE_GAP_IN_HOLES = 1.5;
 const MAX_TRIMMED_CELLS = 2_000;
 const MAX_SIGNIFICANCE_RATIO = 8;
 
@@ -40,11 +40,11 @@ const trimBlob = (blob: Blob, map: ChangeMap): Blob => {
 };
 
 /** Returns the blobs that are parts of one moving texture, such as grass or a patterned coat. */
-const findCrowdedBlobs = (blobs: Blob[], holeDiameter: number): Set<Blob> => {
-  const strongBlobs = blobs.filter((blob) => getStrength(blob, holeDiameter) > MIN_CROWD_STRENGTH);
-  if (strongBlobs.length < MIN_CROWD_COUNT) return new Set();
-  const maxGap = MAX_CROWD_GAP_IN_HOLES * holeDiameter;
-  const isCrowded = ({ left, top, right, bottom }: Blob) =>
+const findTextureBlobs = (blobs: Blob[], holeDiameter: number): Set<Blob> => {
+  const strongBlobs = blobs.filter((blob) => getStrength(blob, holeDiameter) > MIN_TEXTURE_STRENGTH);
+  if (strongBlobs.length < MIN_TEXTURE_BLOB_COUNT) return new Set();
+  const maxGap = MAX_TEXTURE_GAP_IN_HOLES * holeDiameter;
+  const hasStrongNeighbors = ({ left, top, right, bottom }: Blob) =>
     strongBlobs.filter(
       (other) =>
         other.left - right < maxGap &&
@@ -52,11 +52,11 @@ const findCrowdedBlobs = (blobs: Blob[], holeDiameter: number): Set<Blob> => {
         other.top - bottom < maxGap &&
         top - other.bottom < maxGap,
     ).length > 1;
-  return new Set(blobs.filter(isCrowded));
+  return new Set(blobs.filter(hasStrongNeighbors));
 };
 
 /** Groups the changed cells of `map`, and keeps what a local fit of the reference does not explain. */
-export const findChanges = function* (map: ChangeMap, { holeDiameter, knownHoles }: HoleModel): SlicedTask<Changes> {
+export function* findChanges(map: ChangeMap, { holeDiameter, knownHoles }: HoleModel): SlicedTask<Changes> {
   const compareExcess = (first: Blob, second: Blob) => second.excess - first.excess;
   const groupCells = function* (cells: number[]): SlicedTask<Blob[]> {
     const fragments: Blob[] = [];
@@ -82,10 +82,10 @@ export const findChanges = function* (map: ChangeMap, { holeDiameter, knownHoles
   }
   ignoreBackerChanges(knownHoles, map);
   const blobs = yield* groupCells([...refinedCells].filter((cell) => map.significance[cell]));
-  const crowdedBlobs = findCrowdedBlobs(blobs, holeDiameter);
-  const isObstruction = (blob: Blob) => crowdedBlobs.has(blob) || isOversized(blob, holeDiameter);
+  const textureBlobs = findTextureBlobs(blobs, holeDiameter);
+  const isObstruction = (blob: Blob) => textureBlobs.has(blob) || isOversized(blob, holeDiameter);
   return {
     blobs: blobs.filter((blob) => !isObstruction(blob)),
     obstructions: [...obstructions, ...blobs.filter(isObstruction)],
   };
-};
+}

@@ -6,7 +6,7 @@ import type { PixelPoint } from "../image";
 import { getDiscArea, type Mark } from "./marks";
 import { isRound } from "./known-holes";
 import { type Plane, readCells } from "./plane";
-import { addCluster, findSpanningDisc, listDiscPoints, measureAxes } from "./point-clusters";
+import { reclusterWithNewCenter, findSpanningDisc, listDiscPoints, measureAxes } from "./point-clusters";
 import { getQuantile } from "./quantile";
 
 /** Two holes fill less of the disc that spans them than one does. The longer the blob, the less proof a pair needs. */
@@ -31,7 +31,7 @@ const createPaperMask = (points: PixelPoint[], difference: number, { data, width
  * The visible part of an overlapping hole lies off its centre. This moves a disc from the centroid of `points` to where
  * it covers them and the least intact paper. `difference` is the brightness change that made them.
  */
-const fitDisc = function* (
+function* fitDisc(
   points: PixelPoint[],
   difference: number,
   frame: Plane,
@@ -53,10 +53,10 @@ const fitDisc = function* (
     yield;
   }
   return { x: best.x, y: best.y };
-};
+}
 
 /** Returns the centre of each hole in `mark`, in cells. */
-export const locateHoles = function* (mark: Mark, frame: Plane, holeDiameter: number): SlicedTask<PixelPoint[]> {
+export function* locateHoles(mark: Mark, frame: Plane, holeDiameter: number): SlicedTask<PixelPoint[]> {
   const { points, width, solidity } = mark;
   const peakDifference = mark.gain * (mark.after - mark.before);
   const blurredDiameter = Math.hypot(holeDiameter, 2);
@@ -80,9 +80,9 @@ export const locateHoles = function* (mark: Mark, frame: Plane, holeDiameter: nu
   };
   let clusters = [points];
   for (let count = 1; count < MAX_HOLE_COUNT && clusters.some(hasSeveralHoles); count++) {
-    clusters = yield* addCluster(clusters);
+    clusters = yield* reclusterWithNewCenter(clusters);
   }
   const centers: PixelPoint[] = [];
   for (const cluster of clusters) centers.push(yield* fitDisc(cluster, peakDifference, frame, holeDiameter));
   return centers;
-};
+}

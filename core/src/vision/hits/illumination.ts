@@ -46,7 +46,7 @@ const measureGains = ({ samples }: Tile, reference: Int16Array, frame: Int16Arra
 };
 
 /** Models the light in `frame` as a global exposure change of `reference` and a gain for each tile. */
-export const estimateIllumination = function* (
+export function* estimateIllumination(
   tiles: Tile[],
   reference: Plane,
   frame: Plane,
@@ -77,4 +77,4 @@ export const estimateIllumination = function* (
     tiles: lightings,
     hasShadowEdge: lightings.filter(isEvenlyLit).length < tiles.length - MAX_TILES_AROUND_HOLE,
   };
-};
+}

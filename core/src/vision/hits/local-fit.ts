@@ -12,8 +12,10 @@ import { warpBounds } from "./warp";
 /** The predicted value, its local range and the residual at each of `cells`. `cost` counts cells over all iterations. */
 export type LocalFit = { cells: number[]; values: Int16Array; ranges: Int16Array; residuals: Int16Array; cost: number };
 
-/** The first six are an affine displacement in cells; its slopes apply from the centre to the edge of the window. */
-const TERMS = ["x", "y", "xx", "xy", "yx", "yy", "gain", "gainX", "gainY", "dark", "bright", "blur"] as const;
+const PHOTOMETRIC_TERMS = ["gain", "gainX", "gainY", "dark", "bright", "blur"] as const;
+/** An affine displacement in cells, whose slopes apply from the centre to the edge of the window. */
+const AFFINE_TERMS = ["x", "y", "xx", "xy", "yx", "yy"] as const;
+const TERMS = [...AFFINE_TERMS, ...PHOTOMETRIC_TERMS];
 type Terms<Value> = Record<(typeof TERMS)[number], Value>;
 
 const MAX_ITERATIONS = 4;
@@ -79,7 +81,7 @@ const subtractBasis = (residuals: Int16Array, basis: Int16Array, coefficient: nu
  * Fits the reference to the frame within `bounds`, with a bounded displacement, light, contrast and blur. None of these
  * can draw a hole, so a hole stays in the residuals while mirage, flexing paper and a change of focus do not.
  */
-export const fitReference = function* (map: ChangeMap, bounds: Bounds): SlicedTask<LocalFit> {
+export function* fitReference(map: ChangeMap, bounds: Bounds): SlicedTask<LocalFit> {
   const { frame, gains } = map;
   const tileIndex = map.grid.getTileAt(getCenter(bounds)).index;
   const tileGain = Math.round(UNIT_GAIN * map.illumination.tiles[tileIndex]!.gain);
@@ -136,7 +138,7 @@ export const fitReference = function* (map: ChangeMap, bounds: Bounds): SlicedTa
         residuals[index] = actualValues[index]! - Math.min(MAX_BRIGHTNESS, value - BLACK_OFFSET);
       }
     }
-    for (const term of TERMS.slice(6)) subtractBasis(residuals, bases[term], coefficients[term]);
+    for (const term of PHOTOMETRIC_TERMS) subtractBasis(residuals, bases[term], coefficients[term]);
     for (let index = 0; index < cells.length; index += 2) {
       const scale = noiseTolerance + (ranges[index]! >> 2);
       weights[index] = (256 * noiseTolerance * scale) / (scale * scale + residuals[index]! * residuals[index]!);
@@ -157,4 +159,4 @@ export const fitReference = function* (map: ChangeMap, bounds: Bounds): SlicedTa
     if (largestStep < CONVERGED_STEP) break;
   }
   return { cells, values, ranges, residuals, cost };
-};
+}

@@ -22,7 +22,7 @@ export type Mark = Blob &
     /** See `getStrength`. */
     strength: number;
     /** The excess of the other changes in the frame over its own. */
-    rivalRatio: number;
+    otherExcessRatio: number;
     peakCell: number;
     lighting: TileLighting;
     /** The frame's contrast relative to the reference's. */
@@ -84,7 +84,7 @@ const measureInpaintingError = (blob: Blob, { data, width }: Plane): number => {
   return minError / (2 * blob.cells.length);
 };
 
-export const measureBlob = (blob: Blob, map: ChangeMap, holeDiameter: number, rivalRatio: number): Mark => {
+export const measureBlob = (blob: Blob, map: ChangeMap, holeDiameter: number, otherExcessRatio: number): Mark => {
   const { frame, reference, differences, significance } = map;
   const lighting = getTileLighting(blob, map);
   const gain = map.illumination.exposureGain * lighting.gain;
@@ -105,7 +105,7 @@ export const measureBlob = (blob: Blob, map: ChangeMap, holeDiameter: number, ri
     before: reference.data[peakCell]!,
     after: reference.data[peakCell]! + differences[peakCell]! / gain,
     strength: getStrength(blob, holeDiameter),
-    rivalRatio,
+    otherExcessRatio,
     peakCell,
     lighting,
     gain,

@@ -19,7 +19,7 @@ export const findCoveredTiles = (tiles: Tile[], textures: TextureMatch[]): Set<n
   );
 };
 
-export const listBlobTiles = function* (blobs: Blob[], { grid, frame }: ChangeMap): SlicedTask<Set<number>> {
+export function* listBlobTiles(blobs: Blob[], { grid, frame }: ChangeMap): SlicedTask<Set<number>> {
   const tiles = new Set<number>();
   for (const { cells } of blobs) {
     const step = cells.length > 300 ? 29 : 5;
@@ -29,7 +29,7 @@ export const listBlobTiles = function* (blobs: Blob[], { grid, frame }: ChangeMa
     yield;
   }
   return tiles;
-};
+}
 
 const addNeighbors = (indices: Set<number>, tiles: Tile[], isIncluded = (_index: number) => true): void => {
   for (const index of [...indices])
@@ -37,7 +37,7 @@ const addNeighbors = (indices: Set<number>, tiles: Tile[], isIncluded = (_index:
 };
 
 /** Returns the indices of the tiles in which the reference is not reliably visible. */
-export const findObstructedTiles = function* (obstructions: Blob[], map: ChangeMap): SlicedTask<Set<number>> {
+export function* findObstructedTiles(obstructions: Blob[], map: ChangeMap): SlicedTask<Set<number>> {
   const { grid, textures, coveredTiles } = map;
   const obstructedTiles = new Set([...coveredTiles, ...(yield* listBlobTiles(obstructions, map))]);
   // A plain object on blank paper is invisible, so only matching print ends an obstruction.
@@ -45,4 +45,4 @@ export const findObstructedTiles = function* (obstructions: Blob[], map: ChangeM
   yield;
   addNeighbors(obstructedTiles, grid.tiles);
   return obstructedTiles;
-};
+}

@@ -29,8 +29,8 @@ export const findSpanningDisc = (points: PixelPoint[]): { center: PixelPoint; di
   return { center: computeCentroid([start, end]), diameter: Math.sqrt(getSquaredDistance(start, end)) + 0.5 };
 };
 
-/** One step of k-means with k + 1 clusters, seeded at the point that is farthest from its centre. */
-export const addCluster = function* (clusters: PixelPoint[][]): SlicedTask<PixelPoint[][]> {
+/** Runs k-means with one more cluster than `clusters`, seeded at the point that is farthest from its centre. */
+export function* reclusterWithNewCenter(clusters: PixelPoint[][]): SlicedTask<PixelPoint[][]> {
   const points = clusters.flat();
   let centers = clusters.map(computeCentroid);
   const distances = clusters.flatMap((cluster, index) =>
@@ -49,7 +49,7 @@ export const addCluster = function* (clusters: PixelPoint[][]): SlicedTask<Pixel
     yield;
   }
   return result;
-};
+}
 
 export const listDiscPoints = (center: PixelPoint, radius: number): PixelPoint[] => {
   const points: PixelPoint[] = [];

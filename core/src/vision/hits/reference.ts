@@ -17,7 +17,7 @@ export type Reference = Plane & {
   observations: Int16Array;
 };
 
-/** Bounds the time for each frame. The tiles of a larger plane take turns. */
+/** Bounds the time for each frame. The tiles of a larger plane are blended in round-robin order. */
 const MAX_BLENDED_CELLS = 40_000;
 /** A stronger change is a hole that a later frame may confirm, or something transient. */
 const MAX_BLENDED_SIGNIFICANCE = 2;
@@ -74,7 +74,7 @@ const addDifferences = (map: ChangeMap, bounds: Bounds): void => {
 };
 
 /** Copies permanent changes into the compared reference, and averages noise and slow changes into its visible tiles. */
-export const updateReference = function* (comparison: Comparison, frameIndex: number): SlicedTask<void> {
+export function* updateReference(comparison: Comparison, frameIndex: number): SlicedTask<void> {
   const { map, permanentChanges, view } = comparison;
   for (const blob of permanentChanges) yield addDifferences(map, expandBounds(blob, HOLE_MARGIN, map.frame));
   // A part of the obstruction or the shadow may have gone unnoticed.
@@ -86,4 +86,4 @@ export const updateReference = function* (comparison: Comparison, frameIndex: nu
     if (tile.samples.some((cell) => map.frame.data[cell]! > MAX_UNCLIPPED_VALUE)) continue;
     yield blendBounds(map, clipToView(tile, tile, map.frame), lighting.gain);
   }
-};
+}

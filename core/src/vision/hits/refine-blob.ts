@@ -42,7 +42,7 @@ const measureEdgeTolerance = (
  * Rewrites `map` around `blob` from a local fit, except at `refinedCells`, to which it adds the cells that it judged.
  * Returns the cost of the fit.
  */
-export const refineBlob = function* (
+export function* refineBlob(
   blob: Blob,
   map: ChangeMap,
   holeDiameter: number,
@@ -67,4 +67,4 @@ export const refineBlob = function* (
     significance[cell] = hasChanged ? Math.abs(residual) / tolerance : 0;
   });
   return fit.cost;
-};
+}

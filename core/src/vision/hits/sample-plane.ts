@@ -57,7 +57,7 @@ const sumRow = (pixels: Int32Array, rowStart: number, taps: number[], cellSizePx
   }
 };
 
-export const samplePlane = function* (image: RgbaImage, sampling: Sampling): SlicedTask<Plane> {
+export function* samplePlane(image: RgbaImage, sampling: Sampling): SlicedTask<Plane> {
   const { x, y, cellSizePx, width, height } = sampling;
   const { pixels } = packImage(image);
   const taps = listTaps(sampling, image.width);
@@ -71,4 +71,4 @@ export const samplePlane = function* (image: RgbaImage, sampling: Sampling): Sli
     yield;
   }
   return plane;
-};
+}

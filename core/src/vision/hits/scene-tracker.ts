@@ -22,7 +22,7 @@ import { warpSparseTiles, warpTiles } from "./warp";
 
 /** Positions are cells of the first frame. */
 export type SceneTracker = {
-  /** When `acceptHoles` refuses the holes of `frame`, the reference keeps out the frame, so a later one shows them again. */
+  /** When `acceptHoles` refuses the holes of `frame`, the reference is not updated, so a later one shows them again. */
   findNewHoles(frame: Plane, acceptHoles: (centers: PixelPoint[]) => boolean): SlicedTask<PixelPoint[]>;
   /** Returns the displacement of `point` in the latest frame. */
   getOffsetAt(point: PixelPoint): PixelPoint;
@@ -37,7 +37,7 @@ const MIN_TILE_SIZE = 16;
 /** Keeps a hole to a small part of a tile, so that the tile's medians ignore it. */
 const TILE_SIZE_IN_HOLES = 2.5;
 const MIN_ALIGNMENT_SCORE = 0.35;
-/** A scene whose alignment scores this much less than the other needs no closer look. */
+/** A scene whose alignment scores this much less than the other is discarded before its flow is estimated. */
 const MAX_SCORE_GAP = 0.25;
 const MAX_KNOWN_HOLE_COUNT = 16;
 const MAX_SIMILARITY_TILES = 40;
@@ -47,15 +47,15 @@ const MIN_SIMILARITY_GAIN = 0.02;
 /** An obstruction that is still for this many frames becomes part of the target. */
 const MAX_STILL_FRAME_COUNT = 240;
 
-const createScene = function* (plane: Plane): SlicedTask<Scene> {
+function* createScene(plane: Plane): SlicedTask<Scene> {
   return { reference: createReference(plane), keyframe: yield* createKeyframe(plane), knownHoles: [], frameCount: 0 };
-};
+}
 
 /**
  * Compares each frame with a target that obstructions never enter, so a hole made behind one is found when it leaves.
  * An obstruction may also be a fresh target, so a frame that repeats the obstructed view is compared with that instead.
  */
-export const createSceneTracker = function* (firstFrame: Plane, holeDiameter: number): SlicedTask<SceneTracker> {
+export function* createSceneTracker(firstFrame: Plane, holeDiameter: number): SlicedTask<SceneTracker> {
   const tileSize = Math.max(MIN_TILE_SIZE, TILE_SIZE_IN_HOLES * holeDiameter);
   const grid = yield* createTileGrid(firstFrame.width, firstFrame.height, tileSize);
   const { tiles } = grid;
@@ -131,4 +131,4 @@ export const createSceneTracker = function* (firstFrame: Plane, holeDiameter: nu
   };
 
   return { findNewHoles, getOffsetAt: (point) => latestFlow.offsets[grid.getTileAt(point).index]! };
-};
+}

@@ -2,7 +2,7 @@ import type { Bounds } from "./bounds";
 import type { Plane } from "./plane";
 import { BLACK_OFFSET } from "./tone-curve";
 
-/** The fixed-point value of a gain of 1. */
+/** The fixed-point value of a gain of 1. The pixel loops multiply and divide by it with a shift of 10 bits. */
 export const UNIT_GAIN = 1024;
 
 export const MIN_GAIN = UNIT_GAIN / 4;

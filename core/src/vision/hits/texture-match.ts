@@ -52,15 +52,11 @@ export const matchTexture = ({ tile, edges, expectedValues }: Template, { data, 
 };
 
 /** The print shows through a shadow, but not through an object. */
-export const matchTextures = function* (
-  tiles: Tile[],
-  templates: Template[],
-  frame: Plane,
-): SlicedTask<TextureMatch[]> {
+export function* matchTextures(tiles: Tile[], templates: Template[], frame: Plane): SlicedTask<TextureMatch[]> {
   const textures = tiles.map((): TextureMatch => "unknown");
   for (const template of templates) {
     textures[template.tile.index] = matchTexture(template, frame);
     if (template.tile.index % 16 === 0) yield;
   }
   return textures;
-};
+}

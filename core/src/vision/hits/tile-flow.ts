@@ -5,7 +5,7 @@ import { getCenter } from "./bounds";
 import type { Plane } from "./plane";
 import { getMedian } from "./quantile";
 import type { Tile } from "./tiles";
-import { type Match, type Template, type Tensor, trackTemplate } from "./track-tile";
+import { type TileMatch, type Template, type StructureTensor, trackTemplate } from "./track-tile";
 import { type AlignedFrame, warpSparseTiles, warpTiles } from "./warp";
 
 /** Each tile's displacement. `turbulence` is their median distance from the camera's motion, in cells. */
@@ -37,7 +37,7 @@ export const getRigidFlow = (tiles: Tile[], frame: Plane, motion: Motion): Flow 
 export const selectEvenly = <Item>(items: Item[], maxCount: number): Item[] =>
   items.filter((_, index) => (index * maxCount) % items.length < maxCount);
 
-const getInnerProduct = ({ xx, xy, yy }: Tensor, first: PixelPoint, second: PixelPoint): number =>
+const getInnerProduct = ({ xx, xy, yy }: StructureTensor, first: PixelPoint, second: PixelPoint): number =>
   first.x * (xx * second.x + xy * second.y) + first.y * (xy * second.x + yy * second.y);
 
 const subtractPoints = (first: PixelPoint, second: PixelPoint): PixelPoint => ({
@@ -46,13 +46,13 @@ const subtractPoints = (first: PixelPoint, second: PixelPoint): PixelPoint => ({
 });
 
 /** Returns the distance of `match` from `offset`, across the tile's print. */
-const measureDeviation = (match: Match, offset: PixelPoint): number => {
+const measureDeviation = (match: TileMatch, offset: PixelPoint): number => {
   const error = subtractPoints(match, offset);
   return Math.sqrt(Math.abs(getInnerProduct(match, error, error)));
 };
 
 /** Refines `start` to a fraction of a cell, by robust least squares on one parameter at a time. */
-const fitMotion = function* (matches: Map<Tile, Match>, frame: Plane, start: Motion): SlicedTask<Motion> {
+function* fitMotion(matches: Map<Tile, TileMatch>, frame: Plane, start: Motion): SlicedTask<Motion> {
   const samples = [...matches].map(([tile, match]) => ({ center: getCenter(tile), match }));
   const motion = { ...start };
   for (let iteration = 0; iteration < FIT_ITERATIONS; iteration++) {
@@ -71,12 +71,12 @@ const fitMotion = function* (matches: Map<Tile, Match>, frame: Plane, start: Mot
     yield;
   }
   return motion;
-};
+}
 
-const addOffset = (match: Match, { x, y }: PixelPoint): Match => ({ ...match, x: match.x + x, y: match.y + y });
+const addOffset = (match: TileMatch, { x, y }: PixelPoint): TileMatch => ({ ...match, x: match.x + x, y: match.y + y });
 
 /** Measures the camera's exact motion and the turbulence on a few of `templates`. */
-export const estimateRigidFlow = function* (
+export function* estimateRigidFlow(
   tiles: Tile[],
   templates: Template[],
   frame: Plane,
@@ -85,7 +85,7 @@ export const estimateRigidFlow = function* (
   const fittedTemplates = selectEvenly(templates, MAX_FITTED_TILES);
   const fittedTiles = fittedTemplates.map(({ tile }) => tile);
   const coarseFrame = yield* warpSparseTiles(frame, fittedTiles, getRigidFlow(tiles, frame, coarseMotion));
-  const matches = new Map<Tile, Match>();
+  const matches = new Map<Tile, TileMatch>();
   for (const template of fittedTemplates) {
     const match = addOffset(trackTemplate(template, coarseFrame), coarseFrame.offsets[template.tile.index]!);
     if (match.correlation >= MIN_MATCH_CORRELATION) matches.set(template.tile, match);
@@ -97,12 +97,12 @@ export const estimateRigidFlow = function* (
     matches.size < 3 ? coarseMotion : yield* fitMotion(matches, frame, coarseMotion),
   );
   const deviations = [...matches].map(([tile, match]) => measureDeviation(match, flow.offsets[tile.index]!));
-  // The zeros outvote the tiles that a hole pulls aside in a small plane.
+  // In a plane of few tiles, the zeros keep the tiles that a hole displaces from setting the median.
   return { ...flow, turbulence: getMedian([0, 0, ...deviations])! };
-};
+}
 
 /** Resamples the tiles of `rigidFrame` that mirage or moving paper has displaced. */
-export const followLocalFlow = function* (templates: Template[], rigidFrame: AlignedFrame): SlicedTask<AlignedFrame> {
+export function* followLocalFlow(templates: Template[], rigidFrame: AlignedFrame): SlicedTask<AlignedFrame> {
   const { source, motion, turbulence } = rigidFrame;
   const offsets = [...rigidFrame.offsets];
   const movedTiles: Tile[] = [];
@@ -118,4 +118,4 @@ export const followLocalFlow = function* (templates: Template[], rigidFrame: Ali
     movedTiles.push(template.tile);
   }
   return yield* warpTiles(source, movedTiles, { offsets, motion, turbulence }, rigidFrame);
-};
+}

@@ -20,7 +20,7 @@ const SAMPLE_COUNTS = [144, 89, 55, 34];
 const BORDER_WIDTH = 3;
 const MAX_TOTAL_SAMPLES = 3_000;
 
-export const createTileGrid = function* (width: number, height: number, tileSize: number): SlicedTask<TileGrid> {
+export function* createTileGrid(width: number, height: number, tileSize: number): SlicedTask<TileGrid> {
   const columnCount = Math.max(1, Math.round(width / tileSize));
   const rowCount = Math.max(1, Math.round(height / tileSize));
   const tileCount = columnCount * rowCount;
@@ -61,4 +61,4 @@ export const createTileGrid = function* (width: number, height: number, tileSize
       return tiles[clampValue(Math.floor((y * rowCount) / height), 0, rowCount - 1) * columnCount + column]!;
     },
   };
-};
+}

@@ -45,7 +45,7 @@ const buildTable = (knots: Knot[], slope: number, length: number, minOutput: num
 };
 
 /** Fits the exposure change. Each tone is measured against the paper of its own tile, so that a shadow cancels out. */
-export const fitToneCurve = function* (tiles: Tile[], reference: Int16Array, frame: Int16Array): SlicedTask<ToneCurve> {
+export function* fitToneCurve(tiles: Tile[], reference: Int16Array, frame: Int16Array): SlicedTask<ToneCurve> {
   const step = Math.ceil(tiles.length / MAX_TILE_COUNT);
   const cellGroups = tiles.filter((_, index) => index % step === 0).map(({ samples }) => samples);
   const highlights = cellGroups.map((cells) => getQuantile(readCells(reference, cells), 0.9) ?? 0);
@@ -94,4 +94,4 @@ export const fitToneCurve = function* (tiles: Tile[], reference: Int16Array, fra
     ),
     inverseTable: buildTable(inverseKnots, 1 / exposureGain, MAX_REFERENCE_VALUE + 1, 0, MAX_REFERENCE_VALUE),
   };
-};
+}

@@ -6,9 +6,9 @@ import { fitBrightness } from "./regression";
 import type { Tile } from "./tiles";
 
 /** A structure tensor with a trace of 1: how well the print fixes each direction. */
-export type Tensor = { xx: number; xy: number; yy: number };
+export type StructureTensor = { xx: number; xy: number; yy: number };
 
-export type Match = PixelPoint & Tensor & { correlation: number };
+export type TileMatch = PixelPoint & StructureTensor & { correlation: number };
 
 type Edge = { index: number; gradientX: number; gradientY: number; energy: number };
 
@@ -34,7 +34,7 @@ export const createTemplate = (tile: Tile, { data, width }: Plane): Template | n
   return edges.length < MIN_EDGE_COUNT ? null : { tile, edges, expectedValues: readCells(data, samples) };
 };
 
-export const listTemplates = function* (tiles: Tile[], reference: Plane): SlicedTask<Template[]> {
+export function* listTemplates(tiles: Tile[], reference: Plane): SlicedTask<Template[]> {
   const templates: Template[] = [];
   for (const tile of tiles) {
     const template = createTemplate(tile, reference);
@@ -42,11 +42,11 @@ export const listTemplates = function* (tiles: Tile[], reference: Plane): Sliced
     if (tile.left === 0) yield;
   }
   return templates;
-};
+}
 
 /** Lucas-Kanade with gain and bias, and Cauchy weights so that a new hole does not pull the tile. */
-export const trackTemplate = ({ tile: { samples }, edges, expectedValues }: Template, frame: Plane): Match => {
-  let match: Match = { x: 0, y: 0, correlation: 0, xx: 0, xy: 0, yy: 0 };
+export const trackTemplate = ({ tile: { samples }, edges, expectedValues }: Template, frame: Plane): TileMatch => {
+  let match: TileMatch = { x: 0, y: 0, correlation: 0, xx: 0, xy: 0, yy: 0 };
   for (let iteration = 0; iteration < MAX_ITERATIONS; iteration++) {
     const actualValues = iteration === 0 ? readCells(frame.data, samples) : sampleCells(frame, samples, match);
     const { gain, bias, correlation } = fitBrightness(expectedValues, actualValues);

@@ -73,7 +73,7 @@ export const warpBounds = (frame: Plane, bounds: Bounds, offset: PixelPoint): Pl
 };
 
 /** Resamples `tiles` of `frame` along `flow`, over a copy of `base`. Cells outside the frame repeat its border. */
-export const warpTiles = function* (frame: Plane, tiles: Tile[], flow: Flow, base?: Plane): SlicedTask<AlignedFrame> {
+export function* warpTiles(frame: Plane, tiles: Tile[], flow: Flow, base?: Plane): SlicedTask<AlignedFrame> {
   const aligned = { ...createPlane(frame.width, frame.height), ...flow, source: frame };
   if (base) aligned.data.set(base.data);
   const rows = new Int32Array(
@@ -86,7 +86,7 @@ export const warpTiles = function* (frame: Plane, tiles: Tile[], flow: Flow, bas
     yield;
   }
   return aligned;
-};
+}
 
 /** Resamples only `tiles`, each with a margin for gradients and small displacements. */
 export const warpSparseTiles = (frame: Plane, tiles: Tile[], flow: Flow): SlicedTask<AlignedFrame> =>

@@ -12,7 +12,7 @@ export const OVERVIEW_DIAMETER_PX = 5;
 /** The overview repeats the photo's edge by this much, so that filters and patches need no bounds checks. */
 export const OVERVIEW_MARGIN_PX = 5;
 
-/** A blob must differ from its surround by this many luma levels plus this share of the surround. */
+/** A blob must differ from its surround by this many luma levels plus this fraction of the surround. */
 const MIN_CONTRAST = { absolute: 1.5, relative: 0.02 };
 
 const BAND_PIXEL_COUNT = 2048;

@@ -11,13 +11,13 @@ import {
 import { createPatchPermutation } from "./patch-symmetries";
 import type { Network } from "./quantized-network";
 
-/** The last network scores doubtful candidates again in each of these views, and all their logits are averaged. */
+/** The last network scores ambiguous candidates again in each of these views, and all their logits are averaged. */
 const EXTRA_VIEWS = [
   { symmetry: 3, scale: 0.88 },
   { symmetry: 5, scale: 1.1 },
 ];
-const MAX_DOUBTFUL_SCORE = 2.5;
-const MAX_DOUBTFUL_COUNT = 20;
+const MAX_AMBIGUOUS_SCORE = 2.5;
+const MAX_AMBIGUOUS_COUNT = 20;
 
 export function* mapCandidates(
   candidates: readonly Candidate[],
@@ -38,9 +38,11 @@ export const averageExtraViews = (
     permutation: createPatchPermutation(stage.cellCount, symmetry),
     scaledStage: { ...stage, patchSpan: stage.patchSpan! * scale },
   }));
-  const doubtful = candidates.filter(({ score }) => score < MAX_DOUBTFUL_SCORE).slice(0, MAX_DOUBTFUL_COUNT);
+  const ambiguousCandidates = candidates
+    .filter(({ score }) => score < MAX_AMBIGUOUS_SCORE)
+    .slice(0, MAX_AMBIGUOUS_COUNT);
   return mapCandidates(candidates, (candidate) => {
-    if (!doubtful.includes(candidate)) return candidate;
+    if (!ambiguousCandidates.includes(candidate)) return candidate;
     const scoreSum = views.reduce((sum, { permutation, scaledStage }) => {
       const patch = extractPatch(source, scaledStage, candidate);
       return sum + network(permutation.map((index) => patch[index]!))[0]!;

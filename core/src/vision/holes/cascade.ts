@@ -17,14 +17,25 @@ const MIN_SALIENCE = 1.1;
 const MAX_CLUTTER_PENALTY = 0.8;
 const CLEAR_SALIENCE = 6;
 
-/** Progress after the overview, the proposals, their salience, each stage, the extra views and the final check. */
-const PHASE_ENDS = [0.08, 0.13, 0.17, 0.42, 0.68, 0.9, 0.95, 1];
+type ProgressRange = readonly [start: number, end: number];
 
-function* reportPhase<Result>(phaseIndex: number, task: SlicedTask<Result>): SlicedTask<Result> {
-  const start = PHASE_ENDS[phaseIndex - 1] ?? 0;
+const PROGRESS = {
+  overview: [0, 0.08],
+  proposals: [0.08, 0.13],
+  salience: [0.13, 0.17],
+  stages: [
+    [0.17, 0.42],
+    [0.42, 0.68],
+    [0.68, 0.9],
+  ],
+  extraViews: [0.9, 0.95],
+  finalCheck: [0.95, 1],
+} as const;
+
+function* scaleProgress<Result>([start, end]: ProgressRange, task: SlicedTask<Result>): SlicedTask<Result> {
   for (let step = task.next(); ; step = task.next()) {
     if (step.done) return step.value;
-    yield start + (PHASE_ENDS[phaseIndex]! - start) * (step.value ?? 0);
+    yield start + (end - start) * (step.value ?? 0);
   }
 }
 
@@ -34,37 +45,37 @@ export function* runCascade(
   holeDiameterPx: number,
   networks: readonly Network[],
 ): SlicedTask<Candidate[]> {
-  const overview = yield* reportPhase(0, createOverview(photo, holeDiameterPx));
+  const overview = yield* scaleProgress(PROGRESS.overview, createOverview(photo, holeDiameterPx));
   const source = { photo, overview, holeDiameterPx };
-  let candidates = yield* reportPhase(1, proposeBlobs(overview));
+  let candidates = yield* scaleProgress(PROGRESS.proposals, proposeBlobs(overview));
   if (candidates.length > MAX_BLOB_COUNT) candidates = sortByScore(candidates).slice(0, MAX_BLOB_COUNT);
 
   const measureSalience = createSalienceMeasure(overview);
-  candidates = yield* reportPhase(
-    2,
+  candidates = yield* scaleProgress(
+    PROGRESS.salience,
     mapCandidates(candidates, (blob) => ({ ...blob, score: measureSalience(blob) })),
   );
   candidates = sortByScore(candidates.filter(({ score }) => score >= MIN_SALIENCE));
   const survivorsByStage: Candidate[][] = [];
   for (const [index, stage] of CASCADE_STAGES.entries()) {
-    candidates = yield* reportPhase(3 + index, runStage(source, stage, networks[index]!, candidates));
+    candidates = yield* scaleProgress(PROGRESS.stages[index]!, runStage(source, stage, networks[index]!, candidates));
     survivorsByStage.push(candidates);
   }
-  candidates = yield* reportPhase(6, averageExtraViews(source, networks.at(-1)!, candidates));
+  candidates = yield* scaleProgress(PROGRESS.extraViews, averageExtraViews(source, networks.at(-1)!, candidates));
   const penalizeClutter = (candidate: Candidate): Candidate => ({
     ...candidate,
     score: candidate.score - MAX_CLUTTER_PENALTY * Math.max(0, 1 - measureSalience(candidate) / CLEAR_SALIENCE),
   });
   candidates = sortByScore(candidates.map(penalizeClutter));
   if (candidates.some(isAccepted)) {
-    const rescored = yield* reportPhase(7, penalizeRepeatedMarks(source, candidates));
+    const rescored = yield* scaleProgress(PROGRESS.finalCheck, penalizeRepeatedMarks(source, candidates));
     // A photographed target has been shot, so when every result repeats, the holes themselves are regular.
     return rescored.some(isAccepted) ? sortByScore(rescored) : candidates;
   }
 
   // The networks take a perfect disc for print or a binder hole. On a sheet with no torn hole, a wadcutter made it.
-  const discs = yield* reportPhase(
-    7,
+  const discs = yield* scaleProgress(
+    PROGRESS.finalCheck,
     mapCandidates(survivorsByStage[0]!.slice(0, MAX_DISC_COUNT), (point) => fitCleanDisc(source, point)),
   );
   return selectSurvivors([...discs, ...candidates], CASCADE_STAGES.at(-1)!);

@@ -9,6 +9,7 @@ const PATCH_SIZE = 20;
 const PIXEL_SIZE = PATCH_SPAN / PATCH_SIZE;
 
 const DISC_SCORE = ACCEPTANCE_SCORE + 0.1;
+/** 40 levels, in the units of `computeLuma`. */
 const MIN_LUMA_CONTRAST = 8 * 40;
 const DIAMETER_TOLERANCE = 0.25;
 

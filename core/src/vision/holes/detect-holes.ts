@@ -17,7 +17,7 @@ export type DetectedHole = PixelPoint & { confidence: number };
 export type HoleDetectionOptions = SliceOptions & {
   /** The bullet's diameter in pixels of the image. */
   holeDiameterPx: number;
-  /** The number of shots fired at the sheet. It settles doubtful candidates, and is neither a quota nor a limit. */
+  /** The number of shots fired at the sheet. It settles ambiguous candidates, and is neither a quota nor a limit. */
   expectedHoleCount?: number;
 };
 

@@ -3,7 +3,7 @@ import type { Candidate } from "./blob-proposals";
 /** The logit that makes a candidate a hole. */
 export const ACCEPTANCE_SCORE = 0.5;
 
-/** An expected count lowers the bar by this much until it is reached, and raises it by as much afterwards. */
+/** Subtracted from `ACCEPTANCE_SCORE` until `expectedHoleCount` is reached, and added to it afterwards. */
 const EXPECTED_COUNT_MARGIN = 2;
 
 export const isAccepted = ({ score }: Candidate): boolean => score > ACCEPTANCE_SCORE;

@@ -12,12 +12,12 @@ export const transformOffset = ({ x, y }: PixelPoint, symmetry: number): PixelPo
 /** Returns, for each value of a transformed patch, its index in the original patch. */
 export const createPatchPermutation = (cellCount: number, symmetry: number): Int16Array => {
   const permutation = new Int16Array(cellCount * cellCount * CELL_CHANNEL_COUNT);
-  const centre = cellCount - 0.5;
+  const center = cellCount - 0.5;
   const getCellStart = (x: number, y: number): number => ((y >> 1) * cellCount + (x >> 1)) * CELL_CHANNEL_COUNT;
   for (let y = 0; y < 2 * cellCount; y++) {
     for (let x = 0; x < 2 * cellCount; x++) {
-      const offset = transformOffset({ x: x - centre, y: y - centre }, symmetry);
-      const [targetX, targetY] = [offset.x + centre, offset.y + centre];
+      const offset = transformOffset({ x: x - center, y: y - center }, symmetry);
+      const [targetX, targetY] = [offset.x + center, offset.y + center];
       const [source, target] = [getCellStart(x, y), getCellStart(targetX, targetY)];
       permutation[target + (targetY & 1) * 2 + (targetX & 1)] = source + (y & 1) * 2 + (x & 1);
       for (let channel = 4; channel < CELL_CHANNEL_COUNT; channel++) permutation[target + channel] = source + channel;

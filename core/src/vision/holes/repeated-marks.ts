@@ -14,7 +14,7 @@ const MAX_SQUARED_DIFFERENCE = 0.12;
 const NEAREST_COPY_COUNT = 5;
 const REPETITION_PENALTY = 4;
 
-/** How far a mark may be from a lattice node: a fixed part in diameters, and a share of the spacing for perspective. */
+/** How far a mark may be from a lattice node: a fixed part in diameters, and a fraction of the spacing for perspective. */
 const LATTICE_TOLERANCE = { absolute: 0.08, relative: 0.008 };
 
 const computeDotProduct = (first: readonly number[], second: readonly number[]): number => {

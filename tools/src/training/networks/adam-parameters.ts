@@ -1,6 +1,6 @@
 const [MOMENTUM_DECAY, VARIANCE_DECAY] = [0.9, 0.995];
 
-/** Trainable values with the state of the AdamW optimiser. */
+/** Trainable values with the state of the AdamW optimiser, which TensorFlow.js does not provide. */
 export class AdamParameters {
   private readonly momenta: Float32Array;
   private readonly variances: Float32Array;

@@ -18,7 +18,7 @@ type OptimizationOptions = { cellCount: number; stepCount: number; peakLearningR
 
 const BATCH_SIZE = 60;
 const MIN_PRIORITY = 0.08;
-const WARMUP_SHARE = 0.03;
+const WARMUP_FRACTION = 0.03;
 /** The offset error, in `OFFSET_UNIT`s, at which its Huber loss turns linear. */
 const HUBER_DELTA = 0.35;
 
@@ -61,7 +61,7 @@ export const optimizeNetwork = (
       return { sample, symmetry };
     });
     const progress = step / stepCount;
-    trainBatch(network, patches, peakLearningRate * Math.min(progress / WARMUP_SHARE, 1.005 - progress), (outputs) =>
+    trainBatch(network, patches, peakLearningRate * Math.min(progress / WARMUP_FRACTION, 1.005 - progress), (outputs) =>
       Float32Array.from(
         batch.flatMap(({ sample, symmetry }, row) =>
           differentiateLoss(sample, symmetry, outputs.subarray(row * OUTPUT_COUNT)),

@@ -3,8 +3,8 @@ import { predictBatch, type TrainableNetwork } from "./trainable-network";
 
 const MAX_WEIGHT = 127;
 
-/** The share of activations that may saturate. */
-const SATURATED_SHARE = 2e-5;
+/** The fraction of activations that may saturate. */
+const SATURATED_FRACTION = 2e-5;
 
 /** Converts `network` to 8-bit weights, with activation ranges measured on `calibrationPatches`. */
 export const quantizeNetwork = (
@@ -15,7 +15,7 @@ export const quantizeNetwork = (
   return network.map((layer, layerIndex) => {
     const { kernelSize, stride, channelCount } = layer.shape;
     const activations = predictBatch(network.slice(0, layerIndex + 1), calibrationPatches);
-    const ceiling = activations.sort()[Math.floor(activations.length * (1 - SATURATED_SHARE))]!;
+    const ceiling = activations.sort()[Math.floor(activations.length * (1 - SATURATED_FRACTION))]!;
     const outputStep = layer.isHidden ? ceiling / MAX_ACTIVATION : 1;
     const weightSteps = Array.from(layer.biases.values, (bias, channel) => {
       const magnitudes = layer.weights.values.filter((_, index) => index % channelCount === channel).map(Math.abs);

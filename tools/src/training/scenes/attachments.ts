@@ -1,4 +1,4 @@
-import { type Color, formatColor, mixColors, pickBlack, pickCardboard, pickColoredInk, pickGrey } from "./colors";
+import { type Color, formatColor, mixColors, pickBlack, pickCardboard, pickColoredInk, pickGray } from "./colors";
 import { drawAt, drawShape, fillRectangle, type Painter, pickPoint, repeatAction } from "./painter";
 
 type Attachment = (painter: Painter, paper: Color, backer: Color) => void;
@@ -16,7 +16,7 @@ const drawStaple: Attachment = (painter) => {
   for (const side of [-1, 1])
     fillRectangle(painter, [(side * length) / 2, 0, width * 1.3, width * 1.3], pickBlack(random), 0.7);
   enableShadow(painter, 1);
-  fillRectangle(painter, [0, 0, length, width], pickGrey(random, 60, 220));
+  fillRectangle(painter, [0, 0, length, width], pickGray(random, 60, 220));
 };
 
 const drawPaster: Attachment = (painter, paper) => {
@@ -36,7 +36,7 @@ const drawThumbtack: Attachment = (painter) => {
   const { context, random } = painter;
   const radius = random.uniform(0.55, 1);
   enableShadow(painter, 2.5);
-  drawShape(painter, "circle", radius, random.bernoulli(0.7) ? pickColoredInk(random) : pickGrey(random, 130, 240));
+  drawShape(painter, "circle", radius, random.bernoulli(0.7) ? pickColoredInk(random) : pickGray(random, 130, 240));
   context.shadowColor = "transparent";
   drawAt(painter, pickPoint(random, radius * 0.4), 0, () =>
     drawShape(painter, "circle", radius * 0.18, [250, 250, 250]),
@@ -53,7 +53,7 @@ const drawBinderHole: Attachment = (painter, _paper, backer) => {
 
 const drawSpecks: Attachment = (painter) => {
   const { context, random } = painter;
-  const color = pickGrey(random, 20, 240);
+  const color = pickGray(random, 20, 240);
   repeatAction(random.integer(1, 8), () =>
     drawAt(painter, pickPoint(random, 2.5), random.angle(), () => {
       context.scale(1, random.uniform(0.3, 1));
@@ -76,9 +76,9 @@ const drawNail: Attachment = (painter) => {
   const { random } = painter;
   const [length, width] = [random.uniform(1, 3.5), random.uniform(0.2, 0.6)];
   enableShadow(painter, 2);
-  fillRectangle(painter, [length / 2, 0, length, width], pickGrey(random, 20, 120));
-  fillRectangle(painter, [length / 2, 0, length * 0.9, width / 4], pickGrey(random, 120, 240));
-  drawShape(painter, "circle", width, pickGrey(random, 30, 150));
+  fillRectangle(painter, [length / 2, 0, length, width], pickGray(random, 20, 120));
+  fillRectangle(painter, [length / 2, 0, length * 0.9, width / 4], pickGray(random, 120, 240));
+  drawShape(painter, "circle", width, pickGray(random, 30, 150));
 };
 
 const ATTACHMENTS = [

@@ -1,7 +1,7 @@
 import type { Random } from "../random";
 import { drawAttachments } from "./attachments";
 import { captureScene, drawLighting } from "./camera";
-import { type Color, formatColor, mixColors, pickBacker, pickGrey } from "./colors";
+import { type Color, formatColor, mixColors, pickBacker, pickGray } from "./colors";
 import { drawAt, fillRectangle, type Painter, pickPoint, repeatAction, SCENE_SIZE } from "./painter";
 import type { EncodedScene } from "./scene";
 import { createScenePainter, readImage } from "./synthetic-scenes";
@@ -26,7 +26,7 @@ const drawGlossyCurve = ({ context, random }: Painter, color: Color): void => {
   const [radius, width] = [random.logUniform(0.9, 7), random.uniform(0.15, 0.7)];
   const [aspect, sweep] = [random.uniform(0.5, 1), random.uniform(2, 6)];
   for (const [strokeColor, lineWidth] of [
-    [pickGrey(random, 5, 110), width],
+    [pickGray(random, 5, 110), width],
     [color, width / 4],
   ] as const) {
     context.beginPath();
@@ -44,7 +44,7 @@ export const generateBackgroundScene = (random: Random): Promise<EncodedScene> =
   const surface = pickBacker(random);
   drawSurface(painter, surface, false);
   repeatAction(random.pick([0, 6, 20]), () => {
-    const color = mixColors(surface, pickGrey(random, 60, 255), random.uniform(0.4, 1));
+    const color = mixColors(surface, pickGray(random, 60, 255), random.uniform(0.4, 1));
     drawAt(painter, pickPoint(random), random.angle(), () =>
       random.pick([drawRibbedStrip, drawGlossyCurve])(painter, color),
     );

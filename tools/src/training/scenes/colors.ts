@@ -38,12 +38,12 @@ export const jitterColor = (random: Random, [red, green, blue]: Color, deviation
   blue + random.normal(deviation),
 ];
 
-export const pickGrey = (random: Random, min: number, max: number): Color => {
+export const pickGray = (random: Random, min: number, max: number): Color => {
   const level = random.uniform(min, max);
   return jitterColor(random, [level, level, level], 2);
 };
 
-export const pickBlack = (random: Random): Color => pickGrey(random, 8, 60);
+export const pickBlack = (random: Random): Color => pickGray(random, 8, 60);
 
 export const pickColoredInk = (random: Random): Color => jitterColor(random, random.pick(INK_COLORS), 18);
 
@@ -55,7 +55,7 @@ export const pickCardboard = (random: Random): Color =>
   jitterColor(random, mixColors([140, 100, 60], [210, 180, 135], random.uniform(0, 1)), 4);
 
 export const pickPaper = (random: Random): Color => {
-  const white = pickGrey(random, 232, 253);
+  const white = pickGray(random, 232, 253);
   if (random.bernoulli(0.7)) return white;
   return mixColors(white, random.bernoulli(0.7) ? [225, 200, 145] : pickFluorescent(random), random.uniform(0.2, 1));
 };
@@ -63,12 +63,12 @@ export const pickPaper = (random: Random): Color => {
 /** Returns the colour of whatever lies behind the sheet: a shadow, a scanner lid, cardboard, a table or coloured card. */
 export const pickBacker = (random: Random): Color =>
   random.pick([
-    pickGrey(random, 0, 45),
-    pickGrey(random, 0, 45),
-    pickGrey(random, 215, 255),
-    pickGrey(random, 215, 255),
-    pickGrey(random, 45, 215),
+    pickGray(random, 0, 45),
+    pickGray(random, 0, 45),
+    pickGray(random, 215, 255),
+    pickGray(random, 215, 255),
+    pickGray(random, 45, 215),
     pickCardboard(random),
     mixColors(pickCardboard(random), [70, 25, 10], random.uniform(0.2, 0.9)),
-    mixColors(pickColoredInk(random), pickGrey(random, 0, 255), random.uniform(0, 0.5)),
+    mixColors(pickColoredInk(random), pickGray(random, 0, 255), random.uniform(0, 0.5)),
   ]);

@@ -1,5 +1,5 @@
 import type { PixelPoint } from "@cloverleaf/core/vision";
-import { formatColor, jitterColor, pickBlack, pickColoredInk, pickGrey } from "./colors";
+import { formatColor, jitterColor, pickBlack, pickColoredInk, pickGray } from "./colors";
 import { drawAt, type Painter, pickPoint, repeatAction } from "./painter";
 
 /** Each glyph is a list of strokes; each stroke is a run of digit pairs, the x and y of its control points. */
@@ -44,7 +44,7 @@ const selectPen = ({ context, random }: Painter, maxLineWidth: number): void => 
     pickBlack(random),
     pickBlack(random),
     blue,
-    pickGrey(random, 70, 150),
+    pickGray(random, 70, 150),
     pickColoredInk(random),
   ]);
   context.strokeStyle = formatColor(color, random.uniform(0.7, 1));

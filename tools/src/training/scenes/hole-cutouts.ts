@@ -16,13 +16,13 @@ const readColor = ({ image }: Scene, x: number, y: number): Color => {
   const column = clampValue(Math.round(x) - 1, 0, image.width - 2);
   const row = clampValue(Math.round(y) - 1, 0, image.height - 2);
   const start = (row * image.width + column) * 4;
-  const average = (index: number): number =>
+  const averageChannel = (index: number): number =>
     (image.data[index]! +
       image.data[index + 4]! +
       image.data[index + image.width * 4]! +
       image.data[index + image.width * 4 + 4]!) /
     4;
-  return [average(start), average(start + 1), average(start + 2)];
+  return [averageChannel(start), averageChannel(start + 1), averageChannel(start + 2)];
 };
 
 export const findHoleCutouts = (photo: Scene): HoleCutout[] =>

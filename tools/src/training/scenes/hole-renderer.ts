@@ -1,6 +1,6 @@
 import type { PixelPoint } from "@cloverleaf/core/vision";
 import type { Random } from "../random";
-import { jitterColor, pickGrey } from "./colors";
+import { jitterColor, pickGray } from "./colors";
 import { createHoleRays, type HoleRay, type HoleStyle, RAY_COUNT } from "./hole-shapes";
 import { clampUnit, type SheetRaster } from "./sheet-raster";
 import { sampleNoise } from "./textures";
@@ -23,16 +23,16 @@ export const drawSplatter = (raster: SheetRaster, random: Random, center: PixelP
 export const drawHole = (raster: SheetRaster, random: Random, center: PixelPoint, style: HoleStyle): void => {
   const rays = createHoleRays(random, style, raster.lightAngle);
   const radiusPx = raster.holeDiameterPx / 2;
-  const wipeColor = jitterColor(random, pickGrey(random, 10, 130 - 90 * style.wipeStrength), 3);
+  const wipeColor = jitterColor(random, pickGray(random, 10, 130 - 90 * style.wipeStrength), 3);
   const [noiseX, noiseY, noiseFrequency] = [random.uniform(0, 256), random.uniform(0, 256), random.uniform(2, 6)];
   const [crackWidth, crackShadow] = [random.logUniform(0.04, 0.17) + 0.4 / radiusPx, random.logUniform(0.05, 0.5)];
-  const [fibreStrength, rimShadow] = [random.uniform(0.35, 1), random.uniform(0, 0.5)];
+  const [fiberStrength, rimShadow] = [random.uniform(0.35, 1), random.uniform(0, 0.5)];
   const [scaleU, scaleV] = [random.logUniform(0.92, 1.14), random.logUniform(0.92, 1.14)];
   raster.visitDisc(center, 2.1, (index, u, v) => {
     const radius = Math.sqrt((u * scaleU) ** 2 + (v * scaleV) ** 2);
     const angle = Math.atan2(v, u);
     const ray = getRay(rays, angle);
-    if (radius > 1.45 && radius > ray.crackLength && radius > ray.openingRadius + ray.fibreWidth + 0.2) return;
+    if (radius > 1.45 && radius > ray.crackLength && radius > ray.openingRadius + ray.fiberWidth + 0.2) return;
     const noise = sampleNoise(noiseX + u * noiseFrequency, noiseY + v * noiseFrequency);
 
     const depth = ray.wipeRadius - radius;
@@ -49,8 +49,8 @@ export const drawHole = (raster: SheetRaster, random: Random, center: PixelPoint
     const crack = taper * clampUnit(1 - Math.abs(crackOffset) / crackWidth);
     const crackFlank = taper * clampUnit(1 - Math.abs(crackOffset + 0.1) / crackWidth);
     const edgeDistance = radius - ray.openingRadius + 0.04 * noise;
-    const fibre = clampUnit((ray.fibreWidth * (1 + noise) - edgeDistance) * radiusPx) * fibreStrength;
-    raster.blendPixel(index, raster.material.paper, Math.max(fibre, crack * style.crackStrength));
+    const fiber = clampUnit((ray.fiberWidth * (1 + noise) - edgeDistance) * radiusPx) * fiberStrength;
+    raster.blendPixel(index, raster.material.paper, Math.max(fiber, crack * style.crackStrength));
 
     const shadow = Math.max(crackShadow * crackFlank, rimShadow * clampUnit(1 - edgeDistance * 7) * (1 + noise));
     raster.shadePixel(index, (1 + (ray.petalShade - 1) * clampUnit(1 + depth * 4)) * (1 - shadow));

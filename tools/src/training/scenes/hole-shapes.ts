@@ -9,12 +9,12 @@ export type HoleStyle = {
   wipeStrength: number;
   wipeWidth: number;
   wipeSoftness: number;
-  /** The share of `wipeStrength` that remains on the petals inside the ring. */
+  /** The fraction of `wipeStrength` that remains on the petals inside the ring. */
   petalSoiling: number;
   mottling: number;
   crackLength: number;
   crackStrength: number;
-  fibreWidth: number;
+  fiberWidth: number;
   tearProbability: number;
 };
 
@@ -24,7 +24,7 @@ export type HoleRay = {
   wipeRadius: number;
   wipeStrength: number;
   petalShade: number;
-  fibreWidth: number;
+  fiberWidth: number;
   splatterRadius: number;
   crackAngle: number;
   crackLength: number;
@@ -44,7 +44,7 @@ export const pickHoleStyle = (random: Random): HoleStyle => {
     mottling: uniform(0.15, 0.7),
     crackLength: uniform(0.9, 1.65),
     crackStrength: uniform(0.15, 1),
-    fibreWidth: logUniform(0.02, 0.2),
+    fiberWidth: logUniform(0.02, 0.2),
     tearProbability: 0.12,
   };
   const spitzer = {
@@ -53,7 +53,7 @@ export const pickHoleStyle = (random: Random): HoleStyle => {
     mottling: uniform(0.08, 0.4),
     crackLength: uniform(0.7, 1.3),
     crackStrength: uniform(0.05, 0.7),
-    fibreWidth: logUniform(0.01, 0.1),
+    fiberWidth: logUniform(0.01, 0.1),
   };
   const closed = { openingRadius: uniform(0, 0.3) };
   const wadcutter = {
@@ -106,7 +106,7 @@ export const createHoleRays = (random: Random, style: HoleStyle, lightAngle: num
       random.normal(0.05),
       random.normal(0.045),
     ];
-    const fibreWidth = style.fibreWidth * random.logUniform(0.2, 2.5);
+    const fiberWidth = style.fiberWidth * random.logUniform(0.2, 2.5);
     for (let index = start; index < end; index++) {
       const fraction = (index + 0.5 - start) / (end - start);
       const angle = 2 * Math.PI * ((index + 0.5) / RAY_COUNT - 0.5);
@@ -122,7 +122,7 @@ export const createHoleRays = (random: Random, style: HoleStyle, lightAngle: num
         wipeRadius: 1 + bulge + 0.07 * sampleRing(1) + 0.05 * sampleRing(5),
         wipeStrength: style.wipeStrength * wipeFactor * (1 + wipeSkew * skew),
         petalShade: 1 + shade + relief * (Math.cos(angle - lightAngle) - 0.4),
-        fibreWidth,
+        fiberWidth,
         splatterRadius: splatterRadius * (1 + 0.25 * sampleRing(1.2) + 0.16 * sampleRing(3.5)),
         crackAngle: 2 * Math.PI * ((fraction < 0.5 ? start : end) / RAY_COUNT - 0.5),
         crackLength: fraction < 0.5 ? startCrackLength : endCrackLength,

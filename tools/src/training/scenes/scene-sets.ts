@@ -12,7 +12,7 @@ import { VALIDATION_DESIGNS } from "./validation-designs";
 export type SceneMix = {
   seed: number;
   syntheticCount: number;
-  cutoutShare: number;
+  cutoutFraction: number;
   cropsPerPhoto: number;
   backgroundCount: number;
 };
@@ -37,7 +37,7 @@ export const generateTrainingScenes = async (photos: readonly Scene[], mix: Scen
   const contents = {
     designs: TRAINING_DESIGNS,
     cutouts: photos.flatMap(findHoleCutouts),
-    cutoutShare: mix.cutoutShare,
+    cutoutFraction: mix.cutoutFraction,
   };
   while (scenes.length < mix.syntheticCount)
     scenes.push(await generateScene(seedNextScene(FIRST_SEEDS.synthetic), contents));

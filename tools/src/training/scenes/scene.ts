@@ -1,6 +1,6 @@
 import type { PixelPoint, RgbaImage } from "@cloverleaf/core/vision";
 
-export type SceneLabels = { holeDiameterPx: number; holes: PixelPoint[] };
+type SceneLabels = { holeDiameterPx: number; holes: PixelPoint[] };
 
 /** An image with its true holes and the diameter that the detector is told. */
 export type Scene = SceneLabels & { image: RgbaImage };

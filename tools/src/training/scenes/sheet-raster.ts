@@ -10,7 +10,7 @@ export const clampUnit = (value: number): number => clampValue(value, 0, 1);
 
 /** The pixels of a square scene while holes are cut into it. `transform` maps sheet coordinates to pixel offsets. */
 export class SheetRaster {
-  /** The share of each pixel where the paper is gone. */
+  /** The fraction of each pixel where the paper is gone. */
   private readonly openings: Float32Array;
 
   constructor(
@@ -79,8 +79,9 @@ export class SheetRaster {
     });
     for (let index = 0; index < this.openings.length; index++) {
       if (this.openings[index] === 0) continue;
-      const litShare = offsets.reduce((sum, offset) => sum + (this.openings[index + offset] ?? 0), 0) / offsets.length;
-      const light = ambientLight * (1 - shadowStrength * (1 - litShare));
+      const litFraction =
+        offsets.reduce((sum, offset) => sum + (this.openings[index + offset] ?? 0), 0) / offsets.length;
+      const light = ambientLight * (1 - shadowStrength * (1 - litFraction));
       const color: Color = [
         backerData[index * 4]! * light,
         backerData[index * 4 + 1]! * light,

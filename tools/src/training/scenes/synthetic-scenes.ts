@@ -18,8 +18,8 @@ import { drawNoise, drawSurface } from "./textures";
 
 type ScenePainter = Painter & { size: number };
 
-/** `cutoutShare` of the single holes are taken from `cutouts`; all others are drawn. */
-type SceneContents = { designs: readonly TargetDesign[]; cutouts?: readonly HoleCutout[]; cutoutShare?: number };
+/** `cutoutFraction` of the single holes are taken from `cutouts`; all others are drawn. */
+type SceneContents = { designs: readonly TargetDesign[]; cutouts?: readonly HoleCutout[]; cutoutFraction?: number };
 
 /** Returns a painter on a new canvas that views the sheet at a random resolution, rotation and tilt. */
 export const createScenePainter = (random: Random, maxForeshortening: number): ScenePainter => {
@@ -60,17 +60,17 @@ const drawHoles = (
   raster: SheetRaster,
   random: Random,
   positions: readonly PixelPoint[],
-  { cutouts, cutoutShare = 0 }: SceneContents,
+  { cutouts, cutoutFraction = 0 }: SceneContents,
 ): void => {
   const groupStyle = pickHoleStyle(random);
   for (const position of positions) drawSplatter(raster, random, position, groupStyle);
   for (const position of positions) {
-    const neighbours = positions.filter((other) => other !== position && computeDistance(other, position) < 1.05);
-    if (neighbours.length === 0 && cutouts && random.bernoulli(cutoutShare))
+    const neighbors = positions.filter((other) => other !== position && computeDistance(other, position) < 1.05);
+    if (neighbors.length === 0 && cutouts && random.bernoulli(cutoutFraction))
       pasteHoleCutout(raster, random, position, cutouts);
-    else drawHole(raster, random, position, neighbours.length > 0 ? groupStyle : pickHoleStyle(random));
-    for (const neighbour of neighbours) {
-      if (random.bernoulli(1.1 - computeDistance(neighbour, position))) cutBridge(raster, random, position, neighbour);
+    else drawHole(raster, random, position, neighbors.length > 0 ? groupStyle : pickHoleStyle(random));
+    for (const neighbor of neighbors) {
+      if (random.bernoulli(1.1 - computeDistance(neighbor, position))) cutBridge(raster, random, position, neighbor);
     }
   }
 };

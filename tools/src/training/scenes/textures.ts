@@ -1,6 +1,6 @@
 import { createCanvas } from "@napi-rs/canvas";
 import { createRandom } from "../random";
-import { type Color, formatColor, mixColors, pickGrey } from "./colors";
+import { type Color, formatColor, mixColors, pickGray } from "./colors";
 import { drawAt, fillRectangle, type Painter, pickPoint, repeatAction, SHEET_EXTENT } from "./painter";
 
 const NOISE_SIZE = 256;
@@ -53,7 +53,7 @@ export const drawSurface = (painter: Painter, color: Color, isPlain: boolean): v
     ];
     repeatAction(500, () =>
       drawAt(painter, pickPoint(random, 14), random.angle(), () => {
-        context.fillStyle = formatColor(mixColors(color, pickGrey(random, 0, 255), contrast));
+        context.fillStyle = formatColor(mixColors(color, pickGray(random, 0, 255), contrast));
         context.beginPath();
         context.ellipse(0, 0, size * elongation * random.uniform(0.5, 2), size * random.uniform(0.5, 2), 0, 0, 7);
         context.fill();

@@ -1,7 +1,7 @@
 import type { LayerShape } from "./networks/convolution-layer";
 
 /** How the network of one cascade stage is trained. Distances are in hole diameters. */
-type StageRecipe = {
+type StageHyperparameters = {
   hiddenShapes: LayerShape[];
   peakLearningRate: number;
   /** A patch nearer than this to a hole is a positive sample. */
@@ -15,8 +15,8 @@ type StageRecipe = {
 const createShapes = (...shapes: [kernelSize: number, stride: number, channelCount: number][]): LayerShape[] =>
   shapes.map(([kernelSize, stride, channelCount]) => ({ kernelSize, stride, channelCount }));
 
-/** One recipe for each of `CASCADE_STAGES`. */
-export const STAGE_RECIPES: readonly StageRecipe[] = [
+/** One entry for each of `CASCADE_STAGES`. */
+export const STAGE_HYPERPARAMETERS: readonly StageHyperparameters[] = [
   {
     hiddenShapes: createShapes([5, 1, 64], [1, 1, 32]),
     peakLearningRate: 0.002,
