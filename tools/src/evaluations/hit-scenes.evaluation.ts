@@ -1,5 +1,4 @@
 import { createHitDetector } from "@cloverleaf/core/vision";
-import path from "node:path";
 import { formatCounts, type HitCounts, reportTotal, scoreSequence, sumCounts } from "../support/hit-counts";
 import { loadPhotoTargets, type PhotoTargetFactory } from "./hit-scenes/photo-target";
 import { DISTURBANCE_SCENES, generateSequence, type Scene, SHOT_SCENES } from "./hit-scenes/scenes";
@@ -38,12 +37,12 @@ const evaluateScenes = async (
   return sumCounts(sceneCounts);
 };
 
-const runEvaluation = async (photoDirectory: string): Promise<void> => {
-  const createPhotoTarget = await loadPhotoTargets(photoDirectory);
+const runEvaluation = async (dataDirectory: string): Promise<void> => {
+  const createPhotoTarget = await loadPhotoTargets(dataDirectory);
   reportTotal(await evaluateScenes(SHOT_SCENES, createPhotoTarget, FRAMES_PER_SHOT), MIN_RECALL, MIN_PRECISION);
   const disturbanceCounts = await evaluateScenes(DISTURBANCE_SCENES, createPhotoTarget);
   console.log(formatCounts("total without shots", disturbanceCounts));
   if (disturbanceCounts.falseHitCount > 0) process.exitCode = 1;
 };
 
-void runEvaluation(path.join(process.argv[2]!, "targets/photos"));
+void runEvaluation(process.argv[2]!);

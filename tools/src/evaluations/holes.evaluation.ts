@@ -1,6 +1,6 @@
 import { detectHoles } from "@cloverleaf/core/vision";
-import { DetectionScore } from "../training/detection-scores";
-import { type PhotoSplit, readLabelledPhotos } from "../training/labelled-photos";
+import { DetectionScore } from "../support/detection-scores";
+import { type PhotoSplit, readLabelledPhotos } from "../support/labelled-photos";
 import { generateValidationScene, loadPhotoScene } from "../training/scenes/scene-sets";
 
 const MIN_UNTRAINED_F1 = 0.8;

@@ -1,15 +1,15 @@
+import { COMPONENT_KINDS } from "@cloverleaf/core/inventory";
 import { type Change, deriveId } from "@cloverleaf/core/schema";
 import { createList, createRowGenerator, type RowGenerator } from "./row-generator";
 
 /** Each trip has 5 strings of 10 shots, so these sizes hold 10,000 and 100,000 shots. */
-export const TRIP_COUNTS = { usual: 200, large: 2_000 } as const;
+const TRIP_COUNTS = { usual: 200, large: 2_000 } as const;
 export type LogbookSize = keyof typeof TRIP_COUNTS;
 export const LOGBOOK_SIZES = Object.keys(TRIP_COUNTS) as readonly LogbookSize[];
 
 const FIRST_TRIP_TIME = Date.UTC(2016, 0, 1, 9);
 const TEN_YEARS_MS = 3_652 * 86_400_000;
 const CALIBERS = ["6.5 Creedmoor", ".308 Winchester", ".223 Remington", "6mm Dasher"];
-const COMPONENT_KINDS = ["powder", "primer", "brass", "bullet"] as const;
 
 /** Adds a gun with its accessories, a recipe with its components, and a range. */
 const addGear = ({ addRow, drawId, pickItem }: RowGenerator, index: number) => {

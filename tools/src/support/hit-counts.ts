@@ -1,5 +1,5 @@
 import type { HitDetector, PixelPoint, RgbaImage } from "@cloverleaf/core/vision";
-import { countMatches } from "./images";
+import { countMatches } from "./detection-scores";
 
 /** `newHoles` are positions before the camera's `shift`. */
 export type LabelledFrame = { image: RgbaImage; newHoles: PixelPoint[]; shift: PixelPoint };

@@ -2,7 +2,7 @@ import type { QuantizedLayer } from "@cloverleaf/core/vision/holes";
 import { GlobalFonts } from "@napi-rs/canvas";
 import { existsSync, writeFileSync } from "node:fs";
 import sharp from "sharp";
-import { readLabelledPhotos } from "./labelled-photos";
+import { readLabelledPhotos } from "../support/labelled-photos";
 import { initializeTensorBackend } from "./networks/convolution-layer";
 import { FONT_FAMILIES } from "./scenes/painter";
 import { loadPhotoScene } from "./scenes/scene-sets";

@@ -1,12 +1,10 @@
 import { computeDistance } from "@cloverleaf/core/math";
 import type { PixelPoint, RgbaImage } from "@cloverleaf/core/vision";
-import { readFileSync } from "node:fs";
-import path from "node:path";
 import sharp from "sharp";
 import { median, quantile } from "simple-statistics";
+import { type LabelledPhoto, readLabelledPhotos } from "../../support/labelled-photos";
 import { blendLevels, mapPixels, type RandomSource, selectRandomItem, type Target, type TargetOptions } from "./target";
 
-type PhotoLabel = { file: string; targetId: string; width: number; holeDiameterPx: number; holes: PixelPoint[] };
 type Photo = { image: RgbaImage; holes: PixelPoint[]; paperLevel: number };
 type HolePatch = { image: RgbaImage; center: PixelPoint; backgroundLevel: number; isOnInk: boolean };
 
@@ -30,9 +28,9 @@ const renderGrayImage = async (pipeline: ReturnType<typeof sharp>): Promise<Rgba
   return { data: new Uint8Array(pixels.buffer), width: info.width, height: info.height };
 };
 
-const loadPhoto = async (directory: string, label: PhotoLabel): Promise<Photo> => {
+const loadPhoto = async (label: LabelledPhoto): Promise<Photo> => {
   const scale = SOURCE_DIAMETER_PX / label.holeDiameterPx;
-  const image = await renderGrayImage(sharp(path.join(directory, label.file)).resize(Math.round(scale * label.width)));
+  const image = await renderGrayImage(sharp(label.filePath).resize(Math.round(scale * label.width)));
   const holes = label.holes.map(({ x, y }) => ({ x: scale * x, y: scale * y }));
   const nearbyLevels = [3, 6, 9].flatMap((radius) => readRing(image, holes[0]!, radius * SOURCE_DIAMETER_PX));
   return { image, holes, paperLevel: quantile(nearbyLevels, 0.9) };
@@ -50,13 +48,13 @@ const listHolePatches = ({ image, holes, paperLevel }: Photo): HolePatch[] =>
   });
 
 /** Loads one photo of each `shootsoft` card. A target is a crop of one, and its new holes are real ones from any. */
-export const loadPhotoTargets = async (directory: string): Promise<PhotoTargetFactory> => {
-  const labels = (JSON.parse(readFileSync(path.join(directory, "labels.json"), "utf8")) as PhotoLabel[]).filter(
-    ({ file, holes }) => file.startsWith("shootsoft") && holes.length > 0,
+export const loadPhotoTargets = async (dataDirectory: string): Promise<PhotoTargetFactory> => {
+  const labels = readLabelledPhotos(dataDirectory).filter(
+    ({ source, holes }) => source === "shootsoft" && holes.length > 0,
   );
   const photos: Photo[] = [];
   for (const label of new Map(labels.map((entry) => [entry.targetId, entry])).values()) {
-    photos.push(await loadPhoto(directory, label));
+    photos.push(await loadPhoto(label));
   }
   const patches = photos.flatMap(listHolePatches);
 

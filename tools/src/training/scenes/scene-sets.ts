@@ -1,5 +1,5 @@
 import { decodeImage } from "../../support/images";
-import type { LabelledPhoto } from "../labelled-photos";
+import type { LabelledPhoto } from "../../support/labelled-photos";
 import { createRandom, type Random } from "../random";
 import { createPhotoAugmenter } from "./augmented-scenes";
 import { generateBackgroundScene } from "./background-scenes";

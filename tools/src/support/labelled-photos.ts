@@ -8,7 +8,7 @@ import path from "node:path";
  */
 export type PhotoSplit = "training" | "validation" | "test" | "unseen";
 
-type PhotoLabel = { file: string; targetId: string; holeDiameterPx: number; holes: PixelPoint[] };
+type PhotoLabel = { file: string; targetId: string; width: number; holeDiameterPx: number; holes: PixelPoint[] };
 
 export type LabelledPhoto = PhotoLabel & { filePath: string; source: string; split: PhotoSplit };
 

@@ -1,9 +1,20 @@
+import { computeDistance, matchNearestFirst } from "@cloverleaf/core/math";
 import type { PixelPoint } from "@cloverleaf/core/vision";
-import { countMatches } from "../support/images";
+
+/** Counts one-to-one matches, nearest first, within max(3 px, half of `holeDiameterPx`). */
+export const countMatches = (
+  detections: readonly PixelPoint[],
+  labels: readonly PixelPoint[],
+  holeDiameterPx: number,
+): number =>
+  matchNearestFirst(detections, labels, (detection, label) => {
+    const distancePx = computeDistance(detection, label);
+    return distancePx <= Math.max(3, holeDiameterPx / 2) ? distancePx : null;
+  }).length;
 
 /** Accumulates precision, recall and F1 over images. */
 export class DetectionScore {
-  imageCount = 0;
+  private imageCount = 0;
   private matchCount = 0;
   private detectionCount = 0;
   private labelCount = 0;
