@@ -31,7 +31,7 @@ const drawSample = (random: Random, samples: readonly Sample[]): Sample => {
 
 const clampError = (error: number): number => clampValue(error, -HUBER_DELTA, HUBER_DELTA);
 
-/** Returns the gradient of one sample's loss, cross-entropy of the label plus Huber loss of the offset, and sets its priority. */
+/** Returns the gradient of the label's cross-entropy plus the offset's Huber loss, and sets `sample.priority`. */
 const differentiateLoss = (sample: Sample, symmetry: number, [logit, x, y]: Float32Array): number[] => {
   const offset = sample.offset && transformOffset(sample.offset, symmetry);
   const labelError = sample.label === null ? 0 : 1 / (1 + Math.exp(-logit!)) - sample.label;
