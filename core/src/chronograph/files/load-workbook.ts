@@ -1,4 +1,4 @@
-import { CFB, read, type WorkBook } from "@e965/xlsx";
+import { read, type WorkBook } from "@e965/xlsx";
 import { unzipSync, zipSync } from "fflate";
 import {
   BYTES_PER_MEGABYTE,
@@ -7,11 +7,10 @@ import {
   createTruncationError,
   createUnknownFormatError,
 } from "./errors";
-import { checkContainerLinks } from "./xls-container";
+import { readWorkbookStream } from "./xls-container";
 import { sanitizeRecords } from "./xls-records";
 
 const MAX_CONTENT_MEGABYTES = 4;
-const SECTOR_LENGTH = 512;
 const UNUSED_ENTRY_PATTERN = /^xl\/(?:media|theme)\//;
 
 const checkContentSize = (byteCount: number): void => {
@@ -33,17 +32,11 @@ const removeUnusedEntries = (archive: Uint8Array): Uint8Array => {
   return zipSync(entries, { level: 0 });
 };
 
-/** SheetJS reads an XLS file that was cut short as one with fewer sheets, so the stream's length is checked first. */
 const extractWorkbookStream = (container: Uint8Array): Uint8Array => {
   checkContentSize(container.length);
-  if (container.length % SECTOR_LENGTH !== 0) throw createTruncationError("its end is missing");
-  checkContainerLinks(container);
-  const stream: { size: number; content: number[] } | null = CFB.find(CFB.parse(container), "Workbook");
-  if (!stream) throw createUnknownFormatError();
-  if (stream.content.length < stream.size) throw createTruncationError("its end is missing");
-  const content = new Uint8Array(stream.content);
-  sanitizeRecords(content);
-  return content;
+  const stream = readWorkbookStream(container);
+  sanitizeRecords(stream);
+  return stream;
 };
 
 export const loadWorkbook = (bytes: Uint8Array, isArchive: boolean): WorkBook => {

@@ -1,7 +1,11 @@
-import { createDataView } from "../packets/data-view";
-import { createTruncationError } from "./errors";
+import { CFB } from "@e965/xlsx";
+import { createDataView } from "../data-view";
+import { createTruncationError, createUnknownFormatError } from "./errors";
 
 // Offsets and lengths of the Compound File Binary format.
+const SECTOR_LENGTH = 512;
+/** Version 4 of the format has sectors of 2 ** 12 bytes. */
+const LARGE_SECTOR_SHIFT = 12;
 const SECTOR_SHIFT_OFFSET = 30;
 const DIRECTORY_START_OFFSET = 48;
 /** The header lists 109 allocation table sectors, which cover more than the size limit of a workbook. */
@@ -13,7 +17,10 @@ const ENTRY_LINK_OFFSETS = [68, 72, 76];
 
 const createIndexError = (): Error => createTruncationError("its index is corrupt");
 
-/** `links` holds the successors of each node. A negative or absent node ends a path. */
+/**
+ * Throws for a cycle or a node with two predecessors. `links` holds the successors of each node, and a negative or
+ * absent node ends a path.
+ */
 const checkForest = (links: readonly (readonly number[])[]): void => {
   const successors = links.map((nodes) => nodes.filter((node) => node >= 0 && node < links.length));
   const linkedNodes = successors.flat();
@@ -24,10 +31,11 @@ const checkForest = (links: readonly (readonly number[])[]): void => {
 };
 
 /** SheetJS follows a cycle of sectors or of directory entries without end, so `container` must have neither. */
-export const checkContainerLinks = (container: Uint8Array): void => {
+const checkContainerLinks = (container: Uint8Array): void => {
   const view = createDataView(container);
   const readIndex = (offset: number): number => view.getInt32(offset, true);
-  const sectorLength = view.getUint16(SECTOR_SHIFT_OFFSET, true) === 12 ? 4096 : 512;
+  const hasLargeSectors = view.getUint16(SECTOR_SHIFT_OFFSET, true) === LARGE_SECTOR_SHIFT;
+  const sectorLength = hasLargeSectors ? 2 ** LARGE_SECTOR_SHIFT : SECTOR_LENGTH;
   const getSectorOffset = (sector: number): number => (sector + 1) * sectorLength;
   const nextSectors = Array.from({ length: Math.floor(container.length / sectorLength) - 1 }, (_, sector) => {
     const tableSector = readIndex(TABLE_SECTORS_OFFSET + 4 * Math.floor((4 * sector) / sectorLength));
@@ -45,4 +53,14 @@ export const checkContainerLinks = (container: Uint8Array): void => {
   }
   if (entryLinks.some((links) => links?.some((index) => entryLinks[index] === null))) throw createIndexError();
   checkForest(entryLinks.map((links) => links ?? []));
+};
+
+/** SheetJS reads a truncated XLS file as one with fewer sheets, so the lengths are checked here. */
+export const readWorkbookStream = (container: Uint8Array): Uint8Array => {
+  if (container.length % SECTOR_LENGTH !== 0) throw createTruncationError("its end is missing");
+  checkContainerLinks(container);
+  const stream: { size: number; content: number[] } | null = CFB.find(CFB.parse(container), "Workbook");
+  if (!stream) throw createUnknownFormatError();
+  if (stream.content.length < stream.size) throw createTruncationError("its end is missing");
+  return new Uint8Array(stream.content);
 };

@@ -1,13 +1,12 @@
-import { createDataView } from "../packets/data-view";
+import { createDataView } from "../data-view";
 import { createTruncationError } from "./errors";
 
 const HEADER_LENGTH = 4;
 const MAX_RECORD_LENGTH = 8224;
 
 // Record types of BIFF8, by their names in [MS-XLS].
-const FORMULA = 0x0006;
 const CELL_TYPES = {
-  FORMULA,
+  FORMULA: 0x0006,
   MUL_RK: 0x00bd,
   R_STRING: 0x00d6,
   LABEL_SST: 0x00fd,
@@ -34,7 +33,7 @@ const STRUCTURE_TYPES = {
   EOF: 0x000a,
   DATE_1904: 0x0022,
   FILE_PASS: 0x002f,
-  CONTINUE: 0x003c,
+  CONTINUE: CELL_TABLE_TYPES.CONTINUE,
   CODE_PAGE: 0x0042,
   BOUND_SHEET: 0x0085,
   XF: 0x00e0,
@@ -79,7 +78,7 @@ export const sanitizeRecords = (stream: Uint8Array): void => {
   records.forEach(({ offset, type, length }, index) => {
     if (!cellTableTypes.has(type) && isCell(index - 1) && isCell(index + 1)) throw createRecordError();
     if (!parsedTypes.has(type)) view.setUint16(offset, SKIPPED_TYPE, true);
-    if (type !== FORMULA) return;
+    if (type !== CELL_TYPES.FORMULA) return;
     if (length < FORMULA_TOKENS_OFFSET) throw createRecordError();
     view.setUint16(offset + HEADER_LENGTH + FORMULA_TOKENS_OFFSET - 2, SKIPPED_TOKENS_LENGTH, true);
   });

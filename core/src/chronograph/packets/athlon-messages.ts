@@ -1,6 +1,6 @@
 import { METERS_PER_FOOT } from "../../units";
+import { createDataView } from "../data-view";
 import { ATHLON_CODES, ATHLON_FRAME_TYPES, type AthlonMessage } from "./athlon-frames";
-import { createDataView } from "./data-view";
 
 export type AthlonShot = {
   shotNumber: number;

@@ -1,6 +1,6 @@
 import { METERS_PER_FOOT } from "../../units";
+import { createDataView } from "../data-view";
 import { decodeText } from "../text";
-import { createDataView } from "./data-view";
 
 const MAX_VELOCITY_FPS = 10_000;
 const SPEED_OF_LIGHT_MPS = 299_792_458;

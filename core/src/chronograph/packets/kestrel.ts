@@ -1,6 +1,6 @@
 import { weatherSchema } from "../../schema";
 import { convertFromUnit, createUnit, UNITS, type Unit } from "../../units";
-import { createDataView } from "./data-view";
+import { createDataView } from "../data-view";
 
 /** A field is null when the meter marks it missing or it is outside the range of `weatherSchema`. */
 export type WeatherMeterReading = Record<"windMph" | "tempF" | "humidityPct" | "pressureInHg", number | null>;
