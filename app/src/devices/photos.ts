@@ -1,3 +1,4 @@
+import { waitForDelay } from "@cloverleaf/core/scheduling";
 import { Camera } from "expo-camera";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { createElement } from "react";
@@ -22,7 +23,7 @@ export const createPhotoService = (temporaryFiles: TemporaryFiles): PhotoService
       if (!source) return { kind: "cancelled" };
       const [result] = await Promise.all([
         normalizePhoto(source, temporaryFiles),
-        Platform.OS === "ios" && new Promise((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MS)),
+        Platform.OS === "ios" && waitForDelay(PICKER_DISMISSAL_MS),
       ]);
       return result;
     } catch {

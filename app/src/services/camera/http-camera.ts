@@ -1,4 +1,5 @@
 import { FrameTooLargeError } from "@cloverleaf/core/mjpeg";
+import { waitForDelay } from "@cloverleaf/core/scheduling";
 import { createStore } from "zustand/vanilla";
 import type { FetchStream } from "../platform/fetch-stream";
 import type { PhotoService } from "../platform/photos";
@@ -27,18 +28,6 @@ const DEFAULT_TIMING: CameraTiming = {
 /** Decoded, a frame of this size takes 80 MB. */
 const MAX_FRAME_PIXELS = 20_000_000;
 
-/** Resolves after `delayMs`, or as soon as `signal` aborts. */
-const waitForDelay = (delayMs: number, signal: AbortSignal): Promise<void> =>
-  new Promise((resolve) => {
-    const finishWaiting = () => {
-      clearTimeout(timer);
-      signal.removeEventListener("abort", finishWaiting);
-      resolve();
-    };
-    const timer = setTimeout(finishWaiting, signal.aborted ? 0 : delayMs);
-    signal.addEventListener("abort", finishWaiting);
-  });
-
 /** A snapshot is read as a stream that ends after one frame, so one loop serves both kinds of address. */
 export const createHttpCamera = (
   { fetchStream, photos }: CameraPlatform,
@@ -58,7 +47,7 @@ export const createHttpCamera = (
       if (signal.aborted) return;
       analyzeFrame?.(frame);
       state.setState({ frame });
-      await waitForDelay(timing.frameIntervalMs, signal);
+      await waitForDelay(timing.frameIntervalMs);
     });
     const acceptFrame = (bytes: Uint8Array): boolean => {
       const size = photos.getImageSize(bytes);
@@ -74,7 +63,7 @@ export const createHttpCamera = (
     };
 
     while (!signal.aborted) {
-      const pollInterval = waitForDelay(timing.frameIntervalMs, signal);
+      const pollInterval = waitForDelay(timing.frameIntervalMs);
       const failure = await requestFrames({ fetchStream, source, timeouts: timing, signal, acceptFrame });
       if (signal.aborted) return;
       if (failure) {
