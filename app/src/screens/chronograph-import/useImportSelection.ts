@@ -10,7 +10,7 @@ import {
   type ImportSource,
   type StepAssignment,
 } from "../../services/chronograph-import";
-import { assignSheetGroup } from "../../services/reloading";
+import { assignSheetGroup, listLadderSteps } from "../../services/reloading";
 
 export type ImportSelection = {
   /** In display order: those selected by default, the other new ones, and those already imported. */
@@ -41,6 +41,7 @@ export const useImportSelection = (
   const selectedCandidates = selectCandidates(candidates, date, choices);
   const stepAssignment = assignSteps(
     selectedCandidates,
+    ladderTestId ? listLadderSteps(store, ladderTestId) : [],
     steps,
     stepChoices?.ladderTestId === ladderTestId ? stepChoices?.assignment : {},
   );

@@ -24,7 +24,7 @@ const addTrip = (store, date = "2026-05-01") =>
 
 const importSources = async (store, trip, sources, { setup = {}, steps = [] } = {}) => {
   const candidates = selectCandidates(listImportCandidates(store, trip.id, sources), trip.date);
-  const stringImport = { trip, candidates, setup, stepAssignment: assignSteps(candidates, steps) };
+  const stringImport = { trip, candidates, setup, stepAssignment: assignSteps(candidates, steps, steps) };
   await store.commitInSlices("Import", (transaction) => writeImportedStrings(transaction, store, stringImport));
   return candidates.map(({ id }) => store.getRow("shotStrings", id));
 };
@@ -135,6 +135,10 @@ test.each([
     [null, "heavy", "light"],
   ],
   [
+    ["2,689 g", "N140 2.657g"],
+    ["heavy", "light"],
+  ],
+  [
     ["Dasher 10:40", "Dasher 10:41"],
     ["light", "heavy"],
   ],
@@ -152,7 +156,16 @@ test.each([
       assignSteps(
         names.map((name, index) => ({ key: `s${index}`, name })),
         steps,
+        steps,
       ),
     ),
   ).toEqual(expectedStepIds);
+});
+
+test("a string that names a charge which has a string is offered no other charge", () => {
+  const steps = [
+    { id: "fired", chargeGr: 41 },
+    { id: "free", chargeGr: 41.5 },
+  ];
+  expect(assignSteps([{ key: "repeat", name: "41.0 gr" }], steps, steps.slice(1))).toEqual({ repeat: null });
 });
