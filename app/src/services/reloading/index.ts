@@ -5,4 +5,5 @@ export * from "./ladder-steps";
 export * from "./ladder-strings";
 export * from "./recipe-ammo";
 export * from "./recipe-charge";
+export * from "./recipe-edits";
 export * from "./recipe-history";

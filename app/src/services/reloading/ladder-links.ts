@@ -22,6 +22,16 @@ export const listLinkableStrings = (
   ];
 };
 
+/** Removes the string of `step`, with the step's group when that belongs to a string. */
+export const unlinkLadderString = (
+  transaction: Transaction,
+  logbook: LogbookReader,
+  step: Row<"ladderSteps">,
+): void => {
+  const groupString = logbook.getRow("shotStrings", logbook.getRow("groups", step.groupId)?.stringId);
+  transaction.updateRow("ladderSteps", step, { stringId: null, ...(groupString && { groupId: null }) });
+};
+
 /** Moves `shotString` to `step`, and gives it the step's charge and the ladder's `ammoId` so that stock follows. */
 export const linkLadderString = (
   transaction: Transaction,
@@ -29,8 +39,7 @@ export const linkLadderString = (
   { step, shotString, ammoId }: { step: Row<"ladderSteps">; shotString: Row<"shotStrings">; ammoId: string },
 ): void => {
   const previousStep = findStringStep(logbook, shotString.id);
-  if (previousStep && previousStep.id !== step.id)
-    transaction.updateRow("ladderSteps", previousStep, { stringId: null, groupId: null });
+  if (previousStep && previousStep.id !== step.id) unlinkLadderString(transaction, logbook, previousStep);
   transaction.updateRow("ladderSteps", step, { stringId: shotString.id });
   transaction.updateRow("shotStrings", shotString, {
     ...(shotString.ammoId !== ammoId && { ...getRecipeSnapshot(logbook, ammoId), ammoId }),

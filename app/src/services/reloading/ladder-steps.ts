@@ -17,15 +17,17 @@ export const listLadderStrings = (logbook: LogbookReader, ladderTestId: string):
 export const findStringStep = (logbook: LogbookReader, stringId: string): LadderStep | undefined =>
   logbook.listRows("ladderSteps").find((step) => step.stringId === stringId);
 
-/** Returns the step's linked group unless it now belongs to another string, else its string's group with most holes. */
+/**
+ * Returns the step's linked group unless it now belongs to another string, else its string's group with most holes.
+ * The group of a deleted string stays only until the step's new string has one.
+ */
 export const getStepGroup = (logbook: LogbookReader, step: LadderStep): LoggedGroup | null => {
   const linkedGroup = getLoggedGroup(logbook, step.groupId);
   const shotString = logbook.getRow("shotStrings", step.stringId);
   if (!shotString) return linkedGroup;
-  const groupString = logbook.getRow("shotStrings", linkedGroup?.stringId) ?? shotString;
-  return linkedGroup && groupString === shotString
-    ? linkedGroup
-    : (listStringGroups(logbook, shotString.id)[0] ?? null);
+  if (linkedGroup && (linkedGroup.stringId ?? shotString.id) === shotString.id) return linkedGroup;
+  const orphanedGroup = logbook.getRow("shotStrings", linkedGroup?.stringId) ? null : linkedGroup;
+  return listStringGroups(logbook, shotString.id)[0] ?? orphanedGroup;
 };
 
 export const listLadderResults = (logbook: LogbookReader, ladderTestId: string): ChargeResult[] =>

@@ -17,7 +17,8 @@ const findOpenTrip = (
 
 /**
  * Starts the string of `step` in `tripId`, else in today's open trip, else in a new trip.
- * It keeps the gun, suppressor and distance of the ladder's previous string in that trip.
+ * It keeps the gun, suppressor and distance of the ladder's previous string in that trip, unless the ladder was edited
+ * during the trip after that string started.
  */
 export const startLadderString = (
   transaction: Transaction,
@@ -38,10 +39,18 @@ export const startLadderString = (
   const [previous] = ladderStrings
     .filter((shotString) => shotString.tripId === trip.id)
     .sort((first, second) => second.startedAt - first.startedAt);
-  const setup = previous
-    ? { gunId: previous.gunId, suppressorId: previous.suppressorId, distanceYd: previous.distanceYd }
-    : { gunId: gunId ?? trip.gunId, distanceYd: distanceYd ?? trip.distanceYd };
-  const fields = getNewStringFields(logbook, trip, { ...setup, ammoId, chargeGr: step.chargeGr });
+  const { updatedAt } = ladderTest;
+  const isInherited = previous && (updatedAt <= previous.startedAt || getCalendarDate(updatedAt) !== trip.date);
+  const fallback = previous ?? trip;
+  const setup = isInherited
+    ? { gunId: previous.gunId, distanceYd: previous.distanceYd }
+    : { gunId: gunId ?? fallback.gunId, distanceYd: distanceYd ?? fallback.distanceYd };
+  const fields = getNewStringFields(logbook, trip, {
+    ...setup,
+    ...(previous && previous.gunId === setup.gunId && { suppressorId: previous.suppressorId }),
+    ammoId,
+    chargeGr: step.chargeGr,
+  });
   const shotString = transaction.insertRow("shotStrings", fields);
   transaction.updateRow("ladderSteps", step, { stringId: shotString.id });
   return shotString;

@@ -2,15 +2,19 @@ import { formatCharges, parseCharges } from "@cloverleaf/core/ladder";
 import { createUnitFormatter, getCalendarDate, IMPERIAL_UNITS, METRIC_UNITS } from "@cloverleaf/core/units";
 import {
   adoptLadderCharge,
+  applyChargeCorrections,
   assignSheetGroup,
   getLadderReport,
   getStepGroup,
   linkLadderString,
   linkSheetGroups,
+  listChargeCorrections,
+  listLadderPhotoUpdates,
   listLadderSetupUpdates,
   listLadderSteps,
   listLadderStrings,
   listRecipeHistory,
+  listRecipeUpdates,
   proposeSheetAssignment,
   startLadderString,
   writeLadderCharges,
@@ -153,4 +157,103 @@ test("a corrected recipe or distance reaches the ladder's strings, which keep th
     { shotString, fields: { ammoId, powderId: null, chargeGr: 41.5, distanceYd: 300 } },
   ]);
   expect(listLadderSetupUpdates(store, { ...ladderTest, name: "Renamed", gunId: null }, ladderTest)).toEqual([]);
+});
+
+test("a corrected distance leaves a string that had its own", () => {
+  const { store, write, ladderTest, startStep } = createLadder();
+  const [first, second] = [startStep(0), startStep(1)];
+  write((transaction) => transaction.updateRow("shotStrings", second, { distanceYd: 300 }));
+  expect(listLadderSetupUpdates(store, { ...ladderTest, distanceYd: 110 }, ladderTest)).toEqual([
+    { shotString: first, fields: { distanceYd: 110 } },
+  ]);
+});
+
+test("a corrected distance reaches a photo unless its group follows a string", () => {
+  const { store, write, insertRow, ladderTest, listSteps, startStep } = createLadder();
+  const { photoId, groupIds } = addSheet(insertRow, startStep(0).tripId);
+  const listUpdates = (stepIndex) => {
+    const assignment = { [listSteps()[stepIndex].id]: groupIds[0] };
+    write((transaction) => linkSheetGroups(transaction, store, { ladderTestId: ladderTest.id, photoId, assignment }));
+    return listLadderPhotoUpdates(store, { ...ladderTest, distanceYd: 300 }, ladderTest);
+  };
+  expect(listUpdates(0)).toEqual([]);
+  expect(listUpdates(1)).toMatchObject([{ photo: { id: photoId }, fields: { distanceYd: 300 } }]);
+});
+
+test("the next string takes the gun and distance of a ladder that was edited after the previous one", () => {
+  jest.useFakeTimers({ now: new Date(2026, 4, 1, 10) });
+  const { write, insertRow, ladderTest, startStep, gun } = createLadder();
+  insertRow("suppressors", { name: "Can", gunId: gun.id });
+  startStep(0);
+  jest.advanceTimersByTime(60_000);
+  const setup = { gunId: insertRow("guns", { name: "Carbine", type: "rifle" }).id, distanceYd: 300 };
+  write((transaction) => transaction.updateRow("ladderTests", ladderTest, setup));
+  expect(startStep(1)).toMatchObject({ ...setup, suppressorId: null });
+  jest.useRealTimers();
+});
+
+test.each([
+  { previousGr: [41, 41.5, 42], editedGr: [41.2, 41.5, 42], expectedGr: [41.2, 41.5, 42] },
+  { previousGr: [41, 41.5, 42], editedGr: [41.5, 42, 42.5], expectedGr: [41.5, 42, 42.5] },
+  { previousGr: [14.5, 41, 42], editedGr: [41, 41.5, 42], expectedGr: [41.5, 41, 42] },
+])("correcting $previousGr to $editedGr gives the strings $expectedGr", ({ previousGr, editedGr, expectedGr }) => {
+  const { store, write, ladderTest, setCharges, listSteps, startStep } = createLadder();
+  setCharges(previousGr);
+  const stringIds = previousGr.map((_, index) => startStep(index).id);
+  const previousSteps = listSteps();
+  setCharges(editedGr);
+  const corrections = listChargeCorrections(store, ladderTest.id, previousSteps);
+  write((transaction) => applyChargeCorrections(transaction, store, corrections));
+  expect(stringIds.map((id) => store.getRow("shotStrings", id).chargeGr)).toEqual(expectedGr);
+  expect(stringIds.map((id) => listSteps().find((step) => step.stringId === id).chargeGr)).toEqual(expectedGr);
+});
+
+test("replacing an unfired charge or removing a fired one is no correction", () => {
+  const { store, ladderTest, setCharges, listSteps, startStep } = createLadder();
+  startStep(0);
+  for (const chargesGr of [
+    [41, 41.5, 43],
+    [41.5, 43],
+  ]) {
+    const previousSteps = listSteps();
+    setCharges(chargesGr);
+    expect(listChargeCorrections(store, ladderTest.id, previousSteps)).toEqual([]);
+  }
+});
+
+test("a group that was linked before the string stays with its charge when the string moves", () => {
+  const { store, write, insertRow, addString, listSteps, trip, ammo } = createLadder();
+  const [groupId] = addSheet(insertRow, trip.id).groupIds;
+  write((transaction) => transaction.updateRow("ladderSteps", listSteps()[0], { groupId }));
+  const shotString = addString(3, 2);
+  for (const step of listSteps())
+    write((transaction) => linkLadderString(transaction, store, { step, shotString, ammoId: ammo.id }));
+  expect(listSteps()[0]).toMatchObject({ stringId: null, groupId });
+});
+
+test("a charge that is fired again shows the deleted string's group only until it has a new one", () => {
+  const { store, write, insertRow, listSteps, startStep, ladderTest } = createLadder();
+  const deletedString = startStep(0);
+  const { photoId, groupIds } = addSheet(insertRow, deletedString.tripId);
+  const assignment = { [listSteps()[0].id]: groupIds[0] };
+  write((transaction) => linkSheetGroups(transaction, store, { ladderTestId: ladderTest.id, photoId, assignment }));
+  write((transaction) => transaction.deleteRow("shotStrings", deletedString));
+  const stringId = startStep(0).id;
+  expect(getStepGroup(store, listSteps()[0]).id).toBe(groupIds[0]);
+  write((transaction) => transaction.updateRow("groups", store.getRow("groups", groupIds[1]), { stringId }));
+  expect(getStepGroup(store, listSteps()[0]).id).toBe(groupIds[1]);
+});
+
+test("a corrected recipe reaches the strings that had its values, and a ladder's string keeps its charge", () => {
+  const { store, write, insertRow, addString, setCharges, startStep, recipe } = createLadder();
+  setCharges([40, 41]);
+  const [ladderString, plainString] = [startStep(0), addString(5, 2)];
+  addString(5, 3, { chargeGr: 39, primerId: null });
+  const primerId = insertRow("components", { kind: "primer", name: "Other", unit: "count" }).id;
+  write((transaction) => transaction.updateRow("recipes", recipe, { chargeGr: 44, primerId }));
+  const updates = listRecipeUpdates(store, recipe);
+  expect(Object.fromEntries(updates.map(({ shotString, fields }) => [shotString.id, fields]))).toEqual({
+    [ladderString.id]: { primerId },
+    [plainString.id]: { chargeGr: 44, primerId },
+  });
 });

@@ -3,10 +3,16 @@ import { formatDate, type UnitFormatter } from "@cloverleaf/core/units";
 import { useMemo, useState, type ReactNode } from "react";
 import { RecordEditor, type RecordForm } from "../../../components";
 import { useSession, useUnits, type ScreenProps } from "../../../hooks";
-import { listLadderSetupUpdates, listLadderSteps, writeLadderCharges } from "../../../services/reloading";
+import {
+  listLadderPhotoUpdates,
+  listLadderSetupUpdates,
+  listLadderSteps,
+  writeLadderCharges,
+} from "../../../services/reloading";
 import { useSetupUpdateOffer } from "../../trips/useSetupUpdateOffer";
 import { createLadderFormSchema, ladderFieldsSchema, resolveCharges, type LadderValues } from "./ladder-form-schema";
 import { LadderFields } from "./LadderFields";
+import { useChargeCorrectionOffer } from "./useChargeCorrectionOffer";
 
 const createLadderForm = (units: UnitFormatter): RecordForm<"ladderTests", LadderValues> => ({
   table: "ladderTests",
@@ -43,13 +49,19 @@ export const LadderEditorScreen = ({ route, navigation }: ScreenProps<"LadderEdi
   const units = useUnits();
   const { store } = useSession();
   const offerSetupUpdates = useSetupUpdateOffer();
+  const offerChargeCorrections = useChargeCorrectionOffer();
   const [previousLadder] = useState(() => store.getRow("ladderTests", ladderTestId));
+  const [previousSteps] = useState(() => (ladderTestId ? listLadderSteps(store, ladderTestId) : []));
 
-  const leaveEditor = (rowId: string): void => {
+  const leaveEditor = async (rowId: string): Promise<void> => {
     if (!previousLadder) return navigation.replace("LadderDetail", { ladderTestId: rowId });
     const ladderTest = store.getRow("ladderTests", rowId) ?? previousLadder;
-    offerSetupUpdates(() => listLadderSetupUpdates(store, ladderTest, previousLadder));
     navigation.goBack();
+    await offerChargeCorrections(rowId, previousSteps);
+    offerSetupUpdates(
+      () => listLadderSetupUpdates(store, ladderTest, previousLadder),
+      () => listLadderPhotoUpdates(store, ladderTest, previousLadder),
+    );
   };
 
   return (

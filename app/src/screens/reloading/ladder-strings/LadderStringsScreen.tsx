@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { AppText, IconButton, LinkRow, MissingRecordScreen, Screen, ScreenModal, Section } from "../../../components";
 import { useCommit, useRow, useSession, type ScreenProps } from "../../../hooks";
-import { getRecipeAmmoId } from "../../../services/reloading";
+import { getRecipeAmmoId, unlinkLadderString } from "../../../services/reloading";
 import { getStringName } from "../../../services/trips";
 import type { StepSummary } from "../reloading-text";
 import { useStepSummaries } from "../useStepSummaries";
@@ -20,13 +20,9 @@ export const LadderStringsScreen = ({ route }: ScreenProps<"LadderStrings">): Re
   const openSummary = summaries.find(({ step }) => step.id === openStepId);
   const closeChoices = (): void => setOpenStepId(null);
   const unlinkString = ({ step, chargeText }: StepSummary): unknown =>
-    commit(
-      "Unlink string from ladder",
-      (transaction) => transaction.updateRow("ladderSteps", step, { stringId: null, groupId: null }),
-      {
-        undoMessage: `Unlinked ${chargeText}`,
-      },
-    );
+    commit("Unlink string from ladder", (transaction) => unlinkLadderString(transaction, store, step), {
+      undoMessage: `Unlinked ${chargeText}`,
+    });
 
   return (
     <Screen title="Link strings">

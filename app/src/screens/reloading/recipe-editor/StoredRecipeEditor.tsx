@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from "react";
 import { RecordEditor } from "../../../components";
 import { useAppNavigation, useSession } from "../../../hooks";
+import { listRecipeUpdates } from "../../../services/reloading";
+import { useSetupUpdateOffer } from "../../trips/useSetupUpdateOffer";
 import { recipeForm } from "../forms/recipe-form";
 import { useVelocityReview } from "./useVelocityReview";
 
@@ -10,10 +12,12 @@ export const StoredRecipeEditor = ({ recipeId, focusedField }: Props): ReactNode
   const { store } = useSession();
   const navigation = useAppNavigation();
   const reviewVelocities = useVelocityReview();
+  const offerSetupUpdates = useSetupUpdateOffer();
   const [original] = useState(() => store.getRow("recipes", recipeId));
-  const leaveEditor = (): void => {
+  const leaveEditor = async (): Promise<void> => {
     navigation.goBack();
-    void reviewVelocities(recipeId, original);
+    const isNewLoad = await reviewVelocities(recipeId, original);
+    if (original && !isNewLoad) offerSetupUpdates(() => listRecipeUpdates(store, original));
   };
 
   return (
