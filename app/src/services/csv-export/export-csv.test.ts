@@ -20,8 +20,8 @@ const { gun, shotString } = logbook.commit("Seed", ({ insertRow, deleteRow }) =>
   return { gun, shotString };
 }).result;
 
-const readSheet = async (title, units = createUnitFormatter(IMPERIAL_UNITS)) => {
-  const bytes = await collectChunks((writeChunk) => exportSheet({ logbook, units }, title, writeChunk));
+const readSheet = async (title, units = createUnitFormatter(IMPERIAL_UNITS), store = logbook) => {
+  const bytes = await collectChunks((writeChunk) => exportSheet({ logbook: store, units }, title, writeChunk));
   return Papa.parse(strFromU8(bytes), { header: true, skipEmptyLines: true }).data;
 };
 
@@ -48,6 +48,29 @@ test("includes the derived figures", async () => {
     { "Size (in)": "1", "Size (MOA)": "0.955", "Offset up (in)": "-2" },
   ]);
   expect((await readSheet("Holes")).map((row) => row["Right (in)"]).sort()).toEqual(["0", "1"]);
+});
+
+test("a group with no string names its trip's gun and ammo, unless the trip's strings differ in them", async () => {
+  const store = createTestStore();
+  const insertRow = (table, fields) =>
+    store.commit("Seed", (transaction) => transaction.insertRow(table, fields)).result.id;
+  const gunId = insertRow("guns", { name: "Tikka", type: "rifle" });
+  const ammoIds = ["Match", "Hunting"].map((name) => insertRow("ammo", { name, type: "rifle" }));
+  const tripId = insertRow("trips", { date: "2026-05-01", gunId, ammoId: ammoIds[0] });
+  const scale = { start: { x: 0, y: 0 }, end: { x: 1, y: 0 }, lengthIn: 10 };
+  const photoId = insertRow("targetPhotos", {
+    tripId,
+    fileRef: tripId,
+    widthPx: 900,
+    heightPx: 900,
+    takenAt: 1,
+    scale,
+  });
+  const groupId = insertRow("groups", { photoId, index: 0 });
+  insertRow("impacts", { photoId, groupId, x: 0.5, y: 0.5, source: "manual" });
+  expect(await readSheet("Groups", undefined, store)).toMatchObject([{ Gun: "Tikka", Ammo: "Match" }]);
+  for (const ammoId of ammoIds) insertRow("shotStrings", { tripId, gunId, ammoId, state: "ended", startedAt: 1 });
+  expect(await readSheet("Holes", undefined, store)).toMatchObject([{ Gun: "Tikka", Ammo: "" }]);
 });
 
 test("follows the user's units and decimal separator", async () => {

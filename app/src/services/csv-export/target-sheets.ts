@@ -1,24 +1,41 @@
 import { createQuantityColumn, type CsvColumn } from "@cloverleaf/core/csv";
 import type { Row } from "@cloverleaf/core/schema";
 import { createUnit } from "@cloverleaf/core/units";
+import { listCandidateSetups } from "../load-comparison";
 import type { LogbookReader } from "../store";
 import { getLoggedGroup, listPhotoGroups, listTripPhotos, type LoggedGroup } from "../targets";
 import { listTripStrings } from "../trips";
 import { createFieldColumns, type SheetContext } from "./field-columns";
-import { createSheet, createStringColumns, sortRows, type SheetFactory } from "./sheet";
+import { createSheet, sortRows, type SheetFactory } from "./sheet";
 
-type TripGroup = LoggedGroup & { tripId: string; groupNumber: number };
+type GroupSetup = Pick<Row<"shotStrings">, "gunId" | "ammoId" | "chargeGr">;
+type TripGroup = LoggedGroup & GroupSetup & { tripId: string; groupNumber: number };
 
-const listTripGroups = (logbook: LogbookReader, { id: tripId }: Row<"trips">): TripGroup[] =>
+/** A group with no string has the gun and ammo that its candidate setups share, and the charge of its ladder step. */
+const getGroupSetup = (logbook: LogbookReader, trip: Row<"trips">, group: LoggedGroup): GroupSetup => {
+  const shotString = logbook.getRow("shotStrings", group.stringId);
+  const photo = logbook.getRow("targetPhotos", group.photoId);
+  if (shotString || !photo) return shotString ?? {};
+  const step = logbook.listRows("ladderSteps").find(({ groupId }) => groupId === group.id);
+  const [first, ...others] = listCandidateSetups(logbook, trip, photo, step);
+  const getSharedId = (field: "gunId" | "ammoId"): string | null | undefined =>
+    others.every((setup) => setup[field] === first?.[field]) ? first?.[field] : null;
+  return { gunId: getSharedId("gunId"), ammoId: getSharedId("ammoId"), chargeGr: step?.chargeGr };
+};
+
+const listTripGroups = (logbook: LogbookReader, trip: Row<"trips">): TripGroup[] =>
   [
-    ...listTripPhotos(logbook, tripId).flatMap((photo) => listPhotoGroups(logbook, photo.id)),
-    ...listTripStrings(logbook, tripId).flatMap((shotString) => getLoggedGroup(logbook, shotString.id) ?? []),
-  ].map((group, index) => ({ ...group, tripId, groupNumber: index + 1 }));
+    ...listTripPhotos(logbook, trip.id).flatMap((photo) => listPhotoGroups(logbook, photo.id)),
+    ...listTripStrings(logbook, trip.id).flatMap((shotString) => getLoggedGroup(logbook, shotString.id) ?? []),
+  ].map((group, index) => {
+    const { gunId, ammoId, chargeGr } = getGroupSetup(logbook, trip, group);
+    return { ...group, gunId, ammoId, chargeGr, tripId: trip.id, groupNumber: index + 1 };
+  });
 
-const createSetupColumns = (context: SheetContext): CsvColumn<TripGroup>[] => [
-  ...["tripId", "groupNumber", "stringId", "distanceYd"].flatMap((field) => createFieldColumns(context, field)),
-  ...createStringColumns(context, ["gunId", "ammoId", "chargeGr"]),
-];
+const createSetupColumns = (context: SheetContext): CsvColumn<TripGroup>[] =>
+  ["tripId", "groupNumber", "stringId", "distanceYd", "gunId", "ammoId", "chargeGr"].flatMap((field) =>
+    createFieldColumns(context, field),
+  );
 
 const ID_COLUMNS: readonly CsvColumn<TripGroup>[] = [
   { header: "Group ID", getCell: (group) => group.id },

@@ -20,22 +20,24 @@ const getLoadId = ({ ammoId, chargeGr, powderId, primerId, brassId, bulletId }: 
   [ammoId, chargeGr?.toFixed(2), powderId, primerId, brassId, bulletId].join();
 
 /** Returns the setups that may have fired a group with no string: its ladder step's, else those of its trip. */
-const listCandidateSetups = (
+export const listCandidateSetups = (
   logbook: LogbookReader,
   trip: Row<"trips">,
+  photo: Row<"targetPhotos">,
   step?: Row<"ladderSteps">,
 ): readonly LoadSetup[] => {
+  const gear = { gunId: photo.gunId ?? trip.gunId, ammoId: photo.ammoId ?? trip.ammoId };
   const stepString = logbook.getRow("shotStrings", step?.stringId);
   if (stepString) return [stepString];
   const ladderTest = logbook.getRow("ladderTests", step?.ladderTestId);
   if (step && ladderTest) {
     const ammoId = getRecipeAmmoId(logbook, ladderTest.recipeId);
     return [
-      { ...getRecipeSnapshot(logbook, ammoId), gunId: ladderTest.gunId ?? trip.gunId, ammoId, chargeGr: step.chargeGr },
+      { ...getRecipeSnapshot(logbook, ammoId), gunId: ladderTest.gunId ?? gear.gunId, ammoId, chargeGr: step.chargeGr },
     ];
   }
   const shotStrings = logbook.listChildRows("shotStrings", trip.id);
-  return shotStrings.length > 0 ? shotStrings : [{ ...getRecipeSnapshot(logbook, trip.ammoId), ...trip }];
+  return shotStrings.length > 0 ? shotStrings : [{ ...getRecipeSnapshot(logbook, gear.ammoId), ...gear }];
 };
 
 /** Names the ammo and charge, and each component in which the setups of that ammo differ. */
@@ -54,9 +56,10 @@ const getLoadName = (
     ammo?.name ?? "Unknown ammo",
     ammo?.lot && `lot ${ammo.lot}`,
     setup.chargeGr != null && units.formatQuantity("weight", setup.chargeGr),
-    ...differingKinds.map(
-      (kind) => logbook.getRow("components", setup[`${kind}Id`])?.name ?? `${STOCK_KIND_TEXTS[kind].label} not set`,
-    ),
+    ...differingKinds.flatMap((kind) => {
+      const { name, lot } = logbook.getRow("components", setup[`${kind}Id`]) ?? {};
+      return [name ?? `${STOCK_KIND_TEXTS[kind].label} not set`, lot && `lot ${lot}`];
+    }),
   ]
     .filter(Boolean)
     .join(", ");
@@ -88,8 +91,7 @@ export const listFiredLoads = (
     const photo = logbook.getRow("targetPhotos", group.photoId);
     const trip = logbook.getRow("trips", photo?.tripId);
     if (!photo || !trip) continue;
-    const photoSetup = { ...trip, gunId: photo.gunId ?? trip.gunId, ammoId: photo.ammoId ?? trip.ammoId };
-    const candidates = listCandidateSetups(logbook, photoSetup, stepsByGroupId.get(group.id));
+    const candidates = listCandidateSetups(logbook, trip, photo, stepsByGroupId.get(group.id));
     const setup = candidates.find((candidate) => candidate.gunId === gunId && candidate.ammoId);
     if (!setup || !isInBarrel(getTimestampOnDate(trip.date, photo.takenAt))) continue;
     if (candidates.every((candidate) => candidate.gunId === gunId && getLoadId(candidate) === getLoadId(setup)))

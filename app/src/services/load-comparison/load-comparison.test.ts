@@ -66,6 +66,17 @@ test("SD is pooled about each string's average, and other charges and components
   ]);
 });
 
+test("two lots of one powder have different load names", () => {
+  const { addRow, addTrip, getLoads } = createFixture();
+  for (const lot of ["A1", "B2"])
+    addTrip({ date }, [{ powderId: addRow("components", { kind: "powder", name: "N140", unit: "kg", lot }).id }]);
+  expect(
+    getLoads()
+      .loads.map(({ name }) => name)
+      .sort(),
+  ).toEqual(["Match, N140, lot A1", "Match, N140, lot B2"]);
+});
+
 test("each barrel has its own strings", () => {
   const { store, gun, addRow, addTrip, getLoads } = createFixture();
   const { shotStrings } = addTrip({ date }, [{ velocitiesFps: [2600, 2610] }, { velocitiesFps: [2700, 2710] }]);
