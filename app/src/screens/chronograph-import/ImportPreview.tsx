@@ -66,7 +66,9 @@ export const ImportPreview = ({ trip, editor, importSources, onPaste }: Props): 
     if (navigation.isFocused()) navigation.goBack();
     offerUndo(`Imported ${countText}`, commit);
     const stringIds = candidates.map(({ id }) => id);
-    showStockWarnings(getStockWarnings(store, stringIds), units);
+    showStockWarnings(getStockWarnings(store, stringIds), units, (message) =>
+      offerUndo(`Imported ${countText}. ${message}`, commit),
+    );
   };
 
   return (

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { AppText, Button, ButtonRow, Checkbox, EmptyMessage, Screen, VirtualList } from "../../../components";
 import {
+  offerUndo,
   showToast,
   useAccountValue,
   useChildRows,
@@ -39,17 +40,21 @@ export const UnassignedShotsScreen = ({ navigation }: ScreenProps<"UnassignedSho
   const assignToString = (stringId: string | null): void => {
     setIsChoosing(false);
     // Undoing a new string would delete it with the shots that it has received since.
-    const shotString = commit(
+    const assignment = commit(
       "Assign readings",
       (transaction) => assignShots(transaction, store, selectedShots, stringId),
       {
         undoMessage: stringId === null ? undefined : `Assigned ${countText}`,
       },
-    )?.result;
-    if (!shotString) return;
+    );
+    if (!assignment) return;
+    const shotString = assignment.result;
     if (stringId === null) showToast(`Assigned ${countText} to a new string`);
     const isEnded = shotString.state === "ended";
-    if (isEnded) showStockWarnings(getStockWarnings(store, [shotString.id]), units);
+    if (isEnded)
+      showStockWarnings(getStockWarnings(store, [shotString.id]), units, (message) =>
+        offerUndo(`Assigned ${countText}. ${message}`, assignment),
+      );
     if (selectedShots.length < shots.length) return;
     // Opening a string makes it the active one, which must not redirect the next shot of a string in progress.
     const hasActiveString = store.getRow("shotStrings", activeStringId)?.state === "recording";

@@ -8,8 +8,12 @@ export const STOCK_STATUS_TAGS: Partial<Record<StockStatus, string>> = { low: "L
 export const formatStockLevel = (item: StockItem, quantity: number | undefined, units: UnitFormatter): string =>
   quantity === undefined ? "Not tracked" : formatStockQuantity(item, quantity, units);
 
-/** A shortfall is a dialog, and low stock only a toast. */
-export const showStockWarnings = ({ shortfalls, lowItems }: StockWarnings, units: UnitFormatter): void => {
+/** A shortfall is a dialog. Low stock is a toast, so a caller whose own toast must stay passes `showLowStock`. */
+export const showStockWarnings = (
+  { shortfalls, lowItems }: StockWarnings,
+  units: UnitFormatter,
+  showLowStock: (message: string) => void = showToast,
+): void => {
   if (shortfalls.length > 0) {
     const lines = shortfalls.map(
       ({ item, quantity }) => `${item.name}: ${formatStockQuantity(item, quantity, units)} short`,
@@ -19,7 +23,7 @@ export const showStockWarnings = ({ shortfalls, lowItems }: StockWarnings, units
       `${lines.join("\n")}\n\nYour rounds are saved, and the stock stays at 0. Add a purchase or a recount under Reloading › Inventory.`,
     );
   } else if (lowItems.length > 0) {
-    showToast(
+    showLowStock(
       `Low stock: ${lowItems.map((item) => `${item.name} (${formatStockLevel(item, item.quantity, units)})`).join(", ")}`,
     );
   }
