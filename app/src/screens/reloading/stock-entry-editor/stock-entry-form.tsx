@@ -1,6 +1,6 @@
 import { STOCK_UNITS } from "@cloverleaf/core/inventory";
 import { componentSchema, stockEntrySchema, type RowFields } from "@cloverleaf/core/schema";
-import { formatCalendarDate, getCalendarDate } from "@cloverleaf/core/units";
+import { formatCalendarDate, formatDate, getCalendarDate } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
@@ -16,7 +16,7 @@ import {
   TextField,
   type RecordForm,
 } from "../../../components";
-import { useUnits, type Editor } from "../../../hooks";
+import { useSession, useUnits, type Editor } from "../../../hooks";
 import { getEntryTimestamp, getSameDayOrder, getStockItem, getUsageCutoff } from "../../../services/inventory";
 import { nonFutureDateSchema } from "../../../validation/date-schemas";
 import { PriceField } from "../forms/PriceField";
@@ -46,13 +46,16 @@ const entryFormSchema = stockEntrySchema
 type EntryValues = z.infer<typeof entryFormSchema>;
 
 const EntryFields = ({ editor, editor: { control, form } }: { editor: Editor<EntryValues> }): ReactNode => {
+  const { store } = useSession();
   const units = useUnits();
   const [itemId, kind, unitName, date] = useWatch({ control, name: ["itemId", "kind", "unit", "date"] });
   const { item, ledger } = useStockLedger(itemId);
   const unit = STOCK_UNITS[unitName];
   const lastCount = ledger?.lines.filter(({ event }) => event.kind === "count").at(-1);
-  const lastCountDate = lastCount ? getCalendarDate(lastCount.event.recordedAt) : "";
-  const isSuperseded = date !== form.formState.defaultValues?.date && date <= lastCountDate;
+  const isSuperseded =
+    lastCount &&
+    date !== form.formState.defaultValues?.date &&
+    getEntryTimestamp(store, itemId, date) <= lastCount.event.recordedAt;
 
   return (
     <>
@@ -69,7 +72,7 @@ const EntryFields = ({ editor, editor: { control, form } }: { editor: Editor<Ent
             <DateField control={control} name="date" label="Date" />
             {isSuperseded && (
               <Banner
-                message={`Your count of ${formatCalendarDate(lastCountDate)} already includes this purchase, so it adds nothing to today's stock.`}
+                message={`Your count of ${formatDate(lastCount.event.recordedAt)} already includes this purchase, so it adds nothing to today's stock.`}
               />
             )}
           </>
