@@ -18,6 +18,7 @@ export const StringChooser = ({ onChoose, onClose }: Props): ReactNode => {
           items={shotStrings}
           describeItem={(shotString) => describeDatedString(store, shotString, units)}
           onPressItem={({ id }) => onChoose(id)}
+          searchLabel="Search strings"
           empty={{ title: "No strings yet", message: "A new string joins that day's trip, or starts one." }}
           addAction={{ label: "New string", onPress: () => onChoose(null) }}
         />

@@ -48,6 +48,7 @@ export const LadderSheetScreen = ({ route, navigation }: ScreenProps<"LadderShee
           };
         }}
         onPressItem={({ id }) => setPhotoId(id)}
+        searchLabel="Search sheets"
         empty={{
           title: "No measured targets",
           message: "Add a photo of the sheet to its trip and mark the groups, then come back.",

@@ -47,6 +47,7 @@ export const BarrelLogScreen = ({ route, navigation }: ScreenProps<"BarrelLog">)
             )}
           </UpkeepHeader>
         }
+        searchLabel="Search barrels"
         empty={{ title: "No barrels", message: "Record a new barrel when you fit one." }}
         addAction={{ label: "New barrel", onPress: () => navigation.navigate("BarrelEditor", { gunId }) }}
       />

@@ -32,6 +32,7 @@ export const CleaningLogScreen = ({ route, navigation }: ScreenProps<"CleaningLo
             limitLabel="Clean every"
           />
         }
+        searchLabel="Search cleanings"
         empty={{ title: "No cleanings yet", message: "Every round counts until you log the first one." }}
         addAction={{ label: "Log cleaning", onPress: () => navigation.navigate("CleaningEditor", { gunId }) }}
       />
