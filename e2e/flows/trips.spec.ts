@@ -173,12 +173,13 @@ test("a double tap does not press the next screen's button", async ({ page, acco
   await expect(page.getByRole("heading", { level: 1, name: "String", exact: true })).toBeVisible();
 });
 
-test("Start string and Log rounds reuse a string that was left empty", async ({ page, account }) => {
+test("Start string, Next string and Log rounds reuse a string that was left empty", async ({ page, account }) => {
   await signIn(page, account);
   await startTripAndString(page);
   for (const name of ["Back", "Start string"]) await pressButton(page, name);
   await enterVelocities(page, [2700]);
-  for (const name of ["Back", "Start string", "Back"]) await pressButton(page, name);
+  for (const name of ["Back", "Start string", "Back", /^Next string/, "Start string", "Back"])
+    await pressButton(page, name);
   await expect(getButton(page, /^String \d/)).toHaveText([/1 round/, /0 rounds/]);
 
   await pressButton(page, "Log rounds");

@@ -7,8 +7,9 @@ import {
   findUnusedString,
   getEndedFields,
   getNewStringFields,
-  insertPhotoStrings,
+  linkUncountedPhotos,
   listTripStrings,
+  savePhotoRounds,
 } from "../../services/trips";
 import { showStockWarnings } from "../reloading/stock/stock-text";
 
@@ -75,10 +76,13 @@ export const useStringActions = (): StringActions => {
       commitEnding("Log rounds", (transaction) => {
         writeRelatedRows(transaction);
         const unusedId = findUnusedString(store, fields, activeStringId)?.id;
-        return [transaction.insertRow("shotStrings", { ...fields, ...getEndedFields(store, fields) }, unusedId)];
+        const endedFields = { ...fields, ...getEndedFields(store, fields) };
+        const shotString = transaction.insertRow("shotStrings", endedFields, unusedId);
+        linkUncountedPhotos(transaction, store, shotString);
+        return [shotString];
       }),
     logPhotoRounds: (trip) =>
-      void commitEnding("Log rounds", (transaction) => insertPhotoStrings(transaction, store, trip)),
+      void commitEnding("Log rounds", (transaction) => savePhotoRounds(transaction, store, trip)),
     closeTrip: (trip) =>
       void commitEnding("Close trip", (transaction) => {
         transaction.updateRow("trips", trip, { isClosed: true });

@@ -2,7 +2,7 @@ import { estimateBulletDiameterIn } from "@cloverleaf/core/calibers";
 import type { Row } from "@cloverleaf/core/schema";
 import { countStringRounds } from "../round-counts";
 import type { LogbookReader } from "../store";
-import { canCoverAnotherPhoto, listTripStrings } from "../trips";
+import { listCandidateStrings, listLinkedStrings } from "../trips";
 
 type OptionalId = string | null | undefined;
 type StringLink = Pick<Row<"groups">, "stringId">;
@@ -37,11 +37,6 @@ export const getClickSize = (
   return { clickValue: source?.clickValue ?? null, clickUnit: source?.clickUnit ?? null };
 };
 
-const listLinkedStrings = (logbook: LogbookReader, groups: readonly StringLink[]): Row<"shotStrings">[] =>
-  [...new Set(groups.map((group) => group.stringId))].flatMap(
-    (stringId) => logbook.getRow("shotStrings", stringId) ?? [],
-  );
-
 /** Returns the photo's own distance, else that of the first string linked by `groups`, else the trip's. */
 export const getPhotoDistanceYd = (
   logbook: LogbookReader,
@@ -52,19 +47,6 @@ export const getPhotoDistanceYd = (
   listLinkedStrings(logbook, groups).find((shotString) => shotString.distanceYd != null)?.distanceYd ??
   logbook.getRow("trips", photo.tripId)?.distanceYd ??
   null;
-
-/** Returns the trip's strings that have no group on another photo, in firing order. A sole string may cover several. */
-const listCandidateStrings = (logbook: LogbookReader, photo: PhotoIds): Row<"shotStrings">[] => {
-  const shotStrings = listTripStrings(logbook, photo.tripId);
-  const linkedIds = logbook
-    .listChildRows("targetPhotos", photo.tripId)
-    .flatMap(({ id }) => (id === photo.id ? [] : logbook.listChildRows("groups", id).map((group) => group.stringId)));
-  return shotStrings.filter(
-    (shotString) =>
-      !linkedIds.includes(shotString.id) ||
-      (shotStrings.length === 1 && canCoverAnotherPhoto(logbook, shotString, photo)),
-  );
-};
 
 /** Returns the likely string of each proposed group, given their `holeCounts`, or null where there is no good guess. */
 export const proposeStringIds = (

@@ -4,11 +4,9 @@ import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { parseISO } from "date-fns/parseISO";
 import type { LogbookReader, Transaction } from "../store";
+import { listPhotoStrings, listStringPhotos, SETUP_FIELDS, type SetupField } from "./photo-strings";
 import { findMountedSuppressorId, getRecipeSnapshot } from "./shot-strings";
 
-export const SETUP_FIELDS = ["gunId", "ammoId", "distanceYd"] as const;
-
-type SetupField = (typeof SETUP_FIELDS)[number];
 type Trip = Row<"trips">;
 export type PhotoUpdate = { photo: Row<"targetPhotos">; fields: Partial<RowFields<"targetPhotos">> };
 export type StringUpdate = { shotString: Row<"shotStrings">; fields: Partial<RowFields<"shotStrings">> };
@@ -63,9 +61,7 @@ export const preservePhotoSetups = (
   previousTrip: Trip,
 ): void => {
   for (const photo of logbook.listChildRows("targetPhotos", trip.id)) {
-    const hasStringDistance = logbook
-      .listChildRows("groups", photo.id)
-      .some(({ stringId }) => logbook.getRow("shotStrings", stringId)?.distanceYd != null);
+    const hasStringDistance = listPhotoStrings(logbook, photo).some(({ distanceYd }) => distanceYd != null);
     for (const field of listChangedSetupFields(trip, previousTrip)) {
       // A photo's own distance would override its strings' distances.
       if (photo[field] != null || (field === "distanceYd" && hasStringDistance)) continue;
@@ -100,13 +96,8 @@ export const deleteString = (
   shotString: Row<"shotStrings">,
 ): void => {
   const trip = logbook.getRow("trips", shotString.tripId);
-  for (const photo of logbook.listChildRows("targetPhotos", shotString.tripId)) {
-    const linkedIds = new Set(
-      logbook
-        .listChildRows("groups", photo.id)
-        .flatMap(({ stringId }) => logbook.getRow("shotStrings", stringId)?.id ?? []),
-    );
-    if (linkedIds.size !== 1 || !linkedIds.has(shotString.id)) continue;
+  for (const photo of listStringPhotos(logbook, shotString)) {
+    if (listPhotoStrings(logbook, photo).length > 1) continue;
     const setup = { ...shotString, distanceYd: photo.distanceYd ?? shotString.distanceYd };
     for (const field of SETUP_FIELDS) {
       if (setup[field] != null && setup[field] !== (photo[field] ?? trip?.[field]))

@@ -13,10 +13,9 @@ const hasMarkedHoles = (logbook: LogbookReader, { id, tripId }: ShotString): boo
     .flatMap((photo) => logbook.listChildRows("impacts", photo.id))
     .some(({ groupId }) => logbook.getRow("groups", groupId)?.stringId === id);
 
-const hasLinkedRows = (logbook: LogbookReader, shotString: ShotString): boolean =>
-  logbook.listChildRows("shots", shotString.id).length > 0 ||
-  logbook.listRows("ladderSteps").some(({ stringId }) => stringId === shotString.id) ||
-  hasMarkedHoles(logbook, shotString);
+const hasLinkedRows = (logbook: LogbookReader, { id }: ShotString): boolean =>
+  logbook.listChildRows("shots", id).length > 0 ||
+  logbook.listRows("ladderSteps").some(({ stringId }) => stringId === id);
 
 /**
  * Returns the trip's last string when it is empty and recording, and has the setup of `fields`. Only `activeStringId`
@@ -29,6 +28,8 @@ export const findUnusedString = (
 ): ShotString | undefined => {
   const lastString = listTripStrings(logbook, fields.tripId).at(-1);
   if (lastString?.id !== activeStringId || hasLinkedRows(logbook, lastString)) return undefined;
+  // Marked holes are rounds that a count in `fields` completes, and that a new recording must not join.
+  if (!fields.unmeasuredRoundCount && hasMarkedHoles(logbook, lastString)) return undefined;
   const expectedFields = { ...fields, ...EMPTY_FIELDS, startedAt: lastString.startedAt };
   return Object.keys(pickChangedValues(expectedFields, lastString)).length === 0 ? lastString : undefined;
 };

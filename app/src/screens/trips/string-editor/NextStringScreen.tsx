@@ -2,8 +2,8 @@ import { tripSchema } from "@cloverleaf/core/schema";
 import type { ReactNode } from "react";
 import type { z } from "zod";
 import { FormScreen, HelpText, MissingRecordScreen, NumberField, Section } from "../../../components";
-import { useCommit, useEditor, useRow, useSession, type ScreenProps } from "../../../hooks";
-import { changeTripSetup, getNewStringFields } from "../../../services/trips";
+import { useAccountValue, useCommit, useEditor, useRow, useSession, type ScreenProps } from "../../../hooks";
+import { ACTIVE_STRING_ID, changeTripSetup, findUnusedString, getNewStringFields } from "../../../services/trips";
 import { GunAmmoFields } from "../../gear/forms";
 
 const setupSchema = tripSchema.pick({ gunId: true, ammoId: true, distanceYd: true });
@@ -14,6 +14,7 @@ type SetupValues = z.infer<typeof setupSchema>;
 export const NextStringScreen = ({ route, navigation }: ScreenProps<"NextString">): ReactNode => {
   const { store } = useSession();
   const commit = useCommit();
+  const [activeStringId] = useAccountValue(ACTIVE_STRING_ID);
   const trip = useRow("trips", route.params.tripId);
   const editor = useEditor<SetupValues>(setupSchema, trip ?? {});
   if (!trip) return <MissingRecordScreen noun="trip" />;
@@ -21,8 +22,8 @@ export const NextStringScreen = ({ route, navigation }: ScreenProps<"NextString"
   const startString = (values: SetupValues, allowLeaving: () => void): void => {
     const stringId = commit("Start string", (transaction) => {
       editor.writeStagedRecords(transaction);
-      const updatedTrip = changeTripSetup(transaction, store, trip, values);
-      return transaction.insertRow("shotStrings", getNewStringFields(store, updatedTrip));
+      const fields = getNewStringFields(store, changeTripSetup(transaction, store, trip, values));
+      return findUnusedString(store, fields, activeStringId) ?? transaction.insertRow("shotStrings", fields);
     })?.result.id;
     if (!stringId) return;
     allowLeaving();
