@@ -7,6 +7,7 @@ import {
   deleteHole,
   duplicateHole,
   getAnalyzedFields,
+  linkGroupString,
   listPhotoGroups,
   loadDraft,
   measureDraft,
@@ -107,6 +108,37 @@ test.each([
   expect(groups.map((group) => group.holeCount)).toEqual(holeCounts);
   expect(groups[0].id).toBe(id);
   expect(applyLasso(readDraft(), createLasso(-3, -1))).toBeNull();
+});
+
+test("a string replaces the distance that an unmeasured photo kept from its trip, but not a typed one", () => {
+  const sample = createSampleTarget({ distanceYd: 300 });
+  const { store, addString, updateRow, readDraft, commitDraft } = sample;
+  const photo = updateRow("targetPhotos", sample.photo, { distanceYd: 200 }).result;
+  const { id: stringId } = addString({ distanceYd: 100 });
+  const markedDraft = addHole(photo, readDraft(), createImagePoint(0, 0));
+  const draft = applyProposedGroups(store, photo, markedDraft, createTargetMapping(photo).mapping);
+  const linkString = (previous, id) =>
+    linkGroupString(store, photo, previous, { id: draft.groups[0].id, stringId: id });
+  const getDistanceYd = (linkedDraft) => measureDraft(store, photo, linkedDraft)[0].distanceYd;
+  expect(getDistanceYd(linkString(draft, stringId))).toBe(100);
+  expect(getDistanceYd(linkString(linkString(draft, stringId), null))).toBe(200);
+  expect(getDistanceYd(linkString({ ...draft, distanceYd: 50 }, stringId))).toBe(50);
+  commitDraft(draft);
+  expect(getDistanceYd(linkString(readDraft(), stringId))).toBe(200);
+});
+
+test("a lassoed group takes the photo's sole string", () => {
+  const { store, photo, addGroup, addString, readDraft } = createSampleTarget();
+  const { id, stringId } = addGroup(createRow(1, 2), { stringId: addString({ distanceYd: 50 }).id });
+  const { draft } = applyLasso(ungroupHoles(readDraft(), id), createLasso(0, 3));
+  expect(measureDraft(store, photo, draft)).toMatchObject([{ stringId, distanceYd: 50 }]);
+});
+
+test("an emptied group gives the draft no distance that saving would remove", () => {
+  const { store, photo, addGroup, addString, readDraft } = createSampleTarget();
+  const { id } = addGroup(createRow(1, 2), { stringId: addString({ distanceYd: 50 }).id });
+  addGroup(createRow(5, 6));
+  expect(measureDraft(store, photo, ungroupHoles(readDraft(), id))).toMatchObject([{ distanceYd: 100 }]);
 });
 
 test("saving deletes an emptied group, and keeps its holes and a group that was already empty", () => {

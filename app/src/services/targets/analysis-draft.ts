@@ -65,8 +65,17 @@ export const getAnalyzedFields = (draft: AnalysisDraft): AnalyzedFields => {
 export const listGroupHoles = (draft: AnalysisDraft, groupId: string): DraftHole[] =>
   draft.holes.filter((hole) => hole.groupId === groupId);
 
+/** Returns the groups that `saveDraft` keeps: those with holes, and those that were saved without any. */
+export const listRetainedGroups = (logbook: LogbookReader, photo: Photo, draft: AnalysisDraft): DraftGroup[] =>
+  draft.groups.filter(
+    ({ id }) =>
+      draft.holes.some(({ groupId }) => groupId === id) ||
+      (logbook.getRow("groups", id) &&
+        !logbook.listChildRows("impacts", photo.id).some(({ groupId }) => groupId === id)),
+  );
+
 export const measureDraft = (logbook: LogbookReader, photo: Photo, draft: AnalysisDraft): LoggedGroup[] => {
-  const groups = draft.groups.map((group, index) => ({ ...group, index }));
+  const groups = listRetainedGroups(logbook, photo, draft).map((group, index) => ({ ...group, index }));
   return measureTarget(logbook, { ...photo, ...getAnalyzedFields(draft) }, groups, draft.holes);
 };
 

@@ -1,7 +1,7 @@
 import { formatCount } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { AppText, Button, ButtonRow, SelectInput } from "../../../components";
-import { useLogbookQuery, useUnits } from "../../../hooks";
+import { useLogbookQuery, useSession, useUnits } from "../../../hooks";
 import { linkGroupString, ungroupHoles } from "../../../services/targets";
 import { listTripStrings } from "../../../services/trips";
 import { describeString } from "../../trips/trip-text";
@@ -11,6 +11,7 @@ import type { AnalysisEditor } from "./useAnalysisEditor";
 type Props = { editor: AnalysisEditor };
 
 export const GroupsPanel = ({ editor }: Props): ReactNode => {
+  const { store } = useSession();
   const units = useUnits();
   const { photo, draft, groups, selectedGroup, isLassoActive, editDraft } = editor;
   const stringOptions = useLogbookQuery(
@@ -33,7 +34,9 @@ export const GroupsPanel = ({ editor }: Props): ReactNode => {
           value={selectedGroup.stringId}
           onChange={(stringId) => {
             if (stringId !== selectedGroup.stringId)
-              editDraft((latestDraft) => linkGroupString(latestDraft, selectedGroup.id, stringId));
+              editDraft((latestDraft) =>
+                linkGroupString(store, photo, latestDraft, { id: selectedGroup.id, stringId }),
+              );
           }}
         />
       )}
