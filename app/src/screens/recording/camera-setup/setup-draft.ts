@@ -4,6 +4,7 @@ import type { CameraFrame, FrameRegion } from "../../../services/camera";
 import { getAimPoint, listRegionCorners, type SheetSetup, type ShotString } from "../../../services/recording";
 import type { LogbookReader } from "../../../services/store";
 import { getPhotoBulletDiameterIn } from "../../../services/targets";
+import { isSetupCompatible, listPhotoStrings } from "../../../services/trips";
 
 /** Smaller holes are indistinguishable from JPEG noise. */
 const MIN_HOLE_DIAMETER_PX = 3;
@@ -19,19 +20,21 @@ export type MarkId = "scaleStart" | "scaleEnd" | "aimPoint" | "regionStart" | "r
 export type SetupDraft = Record<MarkId, ImagePoint> & {
   lengthIn: number | null;
   bulletDiameterIn: number | null;
-  /** The marks come from the previous sheet of the same trip. */
+  /** The marks come from the trip's previous sheet, which hung at the same distance and so has the same scale. */
   isInherited: boolean;
 };
 
 export const createSetupDraft = (
   logbook: LogbookReader,
-  { id: stringId, tripId }: ShotString,
+  { id: stringId, tripId, distanceYd }: ShotString,
   previousSheet: { photoId: string; region: FrameRegion } | null,
 ): SetupDraft => {
   const photo = logbook.listChildRows("targetPhotos", tripId).find(({ id }) => id === previousSheet?.photoId);
   const [topLeft, bottomRight] = listRegionCorners((photo && previousSheet?.region) ?? DEFAULT_REGION);
   return {
-    isInherited: photo?.scale != null,
+    isInherited:
+      photo?.scale != null &&
+      listPhotoStrings(logbook, photo).every((previous) => isSetupCompatible(previous, { distanceYd })),
     scaleStart: photo?.scale?.start ?? DEFAULT_SCALE_START,
     scaleEnd: photo?.scale?.end ?? DEFAULT_SCALE_END,
     lengthIn: photo?.scale?.lengthIn ?? null,

@@ -8,12 +8,14 @@ import { formatClickCorrection, formatGroupAngle, formatGroupOffset } from "../.
 import { HitActions } from "./HitActions";
 import { LiveTargetCanvas } from "./LiveTargetCanvas";
 
-const getInstruction = ({ state }: ShotString, { hits }: LiveTarget): string => {
+const getInstruction = ({ state, unmeasuredRoundCount }: ShotString, { hits }: LiveTarget): string => {
   if (hits.some((hit) => !hit.shotId || hit.isPairingUncertain))
     return "The order of the ? hits is unknown. Tap one to set its pairing.";
   if (state === "recording") return "Tap to mark a hit. Tap a hit to drag, pair or delete it.";
-  return hits.length > 0
-    ? "Tap a hit to drag, pair or delete it."
+  if (hits.length > 0) return "Tap a hit to drag, pair or delete it.";
+  // A marked hit would be a further round, on top of `unmeasuredRoundCount`.
+  return unmeasuredRoundCount
+    ? "Logged rounds are measured on the trip's photos."
     : "No hits were marked. Reopen the string to mark them.";
 };
 
