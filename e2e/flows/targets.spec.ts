@@ -1,6 +1,7 @@
 import sharp from "sharp";
 import { drawSampleTarget } from "../../server/src/demo/sample-target-image";
 import {
+  chooseOption,
   expect,
   expectValue,
   fillFields,
@@ -129,6 +130,40 @@ test("acceptance 7: a group 1 in low at 100 yd on 0.25 MOA clicks needs Up 4", a
   await dispatchTouches("touchEnd", []);
   await selectTab(page, "Result");
   await expectValue(page, "Clicks to the aim point", "Up 38");
+});
+
+test("typed rounds stay with their photo, whose clicks follow a corrected gun", async ({ page, account }) => {
+  const optic = await account.insertRow("optics", { name: "Mil scope", clickValue: 0.1, clickUnit: "MIL" });
+  await account.insertRow("guns", { name: "Carbine", type: "rifle", opticId: optic.id });
+  const hole = { x: AIM_POINT.x, y: AIM_POINT.y + 2 };
+  const measureHole = async () => {
+    await tracePointerPath(page, [hole]);
+    await pressButton(page, "Next: Groups");
+    await tracePointerPath(page, [AIM_POINT]);
+    for (const name of ["Next: Result", "Save analysis"]) await pressButton(page, name);
+  };
+  await openScaledTarget(page, account, [hole]);
+  await measureHole();
+  await pressButton(page, "Log rounds");
+  await fillFields(page, { "Rounds fired": "2" });
+  for (const name of ["Save rounds", "Edit trip"]) await pressButton(page, name);
+  await fillFields(page, { Distance: "200" });
+  for (const name of ["Save trip", /^Dismiss/]) await pressButton(page, name);
+  await addTargetPhoto(page, await drawSampleTarget([AIM_POINT], [hole], 0.308));
+  await setLetterScale(page);
+  await pressButton(page, "Next: Holes");
+  await measureHole();
+  await expect(getButton(page, /^Target \d/)).toHaveText([/Up 8$/, /Up 4$/]);
+  await pressButton(page, "Log 1 round");
+  await expectValue(page, "Rounds fired", "3");
+
+  await pressButton(page, /^String 1/);
+  await selectTab(page, /^Target/);
+  await expect(getText(page, "Logged rounds are measured on the trip's photos.")).toBeVisible();
+  await pressButton(page, "Edit string");
+  await chooseOption(page, "Gun", "Carbine");
+  for (const name of ["Save string", "Done"]) await pressButton(page, name);
+  await expect(getButton(page, /^Target \d/)).toHaveText([/Up 6$/, /Up 4$/]);
 });
 
 test("a mark is drawn on its hole when zoomed in", async ({ page, account }) => {

@@ -1,5 +1,6 @@
 import { formatCount } from "@cloverleaf/core/units";
-import { showToast } from "../../hooks";
+import { showToast, useSession } from "../../hooks";
+import { applyPhotoUpdate, applyStringUpdate } from "../../services/targets";
 import type { PhotoUpdate, StringUpdate } from "../../services/trips";
 import { useStringEditCommit } from "../reloading/stock/useStringEditCommit";
 
@@ -10,6 +11,7 @@ type SetupUpdateOffer = (listStringUpdates: () => StringUpdate[], listPhotoUpdat
  * the next string, and only the user knows which. The updates are listed again on acceptance.
  */
 export const useSetupUpdateOffer = (): SetupUpdateOffer => {
+  const { store } = useSession();
   const commit = useStringEditCommit();
   return (listStringUpdates, listPhotoUpdates = () => []) => {
     const applyUpdates = (): void => {
@@ -17,8 +19,8 @@ export const useSetupUpdateOffer = (): SetupUpdateOffer => {
       commit(
         "Edit strings",
         (transaction) => {
-          for (const { shotString, fields } of updates) transaction.updateRow("shotStrings", shotString, fields);
-          for (const { photo, fields } of listPhotoUpdates()) transaction.updateRow("targetPhotos", photo, fields);
+          for (const update of updates) applyStringUpdate(transaction, store, update);
+          for (const update of listPhotoUpdates()) applyPhotoUpdate(transaction, store, update);
         },
         {
           stringIds: updates.map(({ shotString }) => shotString.id),

@@ -6,5 +6,6 @@ export * from "./hole-edits";
 export * from "./logged-groups";
 export * from "./range-report";
 export * from "./scale-edits";
+export * from "./setup-corrections";
 export * from "./target-setup";
 export * from "./zero-advice";

@@ -21,6 +21,7 @@ import {
   getStringName,
 } from "../../../services/trips";
 import { pickChangedValues } from "../../../services/changed-values";
+import { applyStringUpdate } from "../../../services/targets";
 import { GunAmmoFields, suppressorForm } from "../../gear/forms";
 import { useStringEditCommit } from "../../reloading/stock/useStringEditCommit";
 import { useStringActions } from "../useStringActions";
@@ -73,7 +74,7 @@ const StringForm = ({ trip, shotString }: Props): ReactNode => {
           chargeGr: values.chargeGr,
         };
         editor.writeStagedRecords(transaction);
-        transaction.updateRow("shotStrings", row, { ...snapshot, ...changedValues });
+        applyStringUpdate(transaction, store, { shotString: row, fields: { ...snapshot, ...changedValues } });
       },
       { stringIds: [row.id] },
     );
