@@ -54,6 +54,15 @@ test("imports the strings of the trip's date once, with their own times, failed 
   expect(await importSources(store, addTrip(store), sources)).toEqual([]);
 });
 
+test("strings from a clock that is ahead end before the import, in firing order", async () => {
+  const store = createTestStore();
+  const text = "String,Date,Time,Velocity (fps)\nA,2099-05-01,10:00:00,2700\nB,2099-05-01,10:30:00,2750";
+  const [first, second] = await importSources(store, addTrip(store), [createSource(text, "a.csv")]);
+  expect(first.startedAt).toBe(new Date(2099, 4, 1, 10).getTime());
+  expect(first.endedAt).toBeLessThan(second.endedAt);
+  expect(second.endedAt).toBeLessThan(Date.now());
+});
+
 test("a session exported again with another shot is selected only by the user's choice", async () => {
   const store = createTestStore();
   const trip = addTrip(store);

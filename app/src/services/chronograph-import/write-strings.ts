@@ -51,10 +51,18 @@ export function* writeImportedStrings(
   const { trip, candidates, setup } = stringImport;
   // `insertRow` merges with the tombstone of a deleted import, so the optional fields are reset.
   const commonFields = getNewStringFields(logbook, trip, { ...setup, unmeasuredRoundCount: null, notes: null });
+  const importedAt = Date.now();
   const shotStrings: ShotString[] = [];
   for (const { id, name, shots, source, startedAt, endedAt } of candidates) {
     const defaultTime = commonFields.startedAt + shotStrings.length;
-    const fields = { ...commonFields, name, startedAt: startedAt ?? defaultTime, endedAt: endedAt ?? defaultTime };
+    // A chronograph's clock can be ahead, which would put the string after the next count or cleaning.
+    const latestTime = importedAt - candidates.length + shotStrings.length;
+    const fields = {
+      ...commonFields,
+      name,
+      startedAt: startedAt ?? defaultTime,
+      endedAt: endedAt === null ? defaultTime : Math.min(endedAt, latestTime),
+    };
     shotStrings.push(transaction.insertRow("shotStrings", { ...fields, state: "ended" }, id));
     for (const [index, { velocityFps, firedAt }] of shots.entries()) {
       transaction.insertRow(
