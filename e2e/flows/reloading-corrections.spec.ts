@@ -60,6 +60,24 @@ test("correcting a fired ladder's charges and distance moves its results and str
     ]);
 });
 
+test("a ladder that is continued on another day starts its next charge in a new trip", async ({ page, account }) => {
+  const { recipe, addString } = await seedLogbook(account);
+  const { id: ladderTestId } = await account.insertRow("ladderTests", { name: "May", recipeId: recipe.id });
+  const { id: stringId } = await addString({ chargeGr: 41, velocitiesFps: [2700] });
+  await account.insertRow("ladderSteps", { ladderTestId, chargeGr: 41, stringId });
+  await account.insertRow("ladderSteps", { ladderTestId, chargeGr: 42 });
+  await signIn(page, account);
+  await page.clock.setSystemTime(Date.now() + 2 * 86_400_000);
+  await selectTab(page, "Reloading");
+  await selectTab(page, "Ladders");
+  await pressButton(page, /^May/);
+  await pressButton(page, "41.0 gr, 1 shot");
+  await pressButton(page, /^Next charge/);
+  await expect(getText(page, "String 1 • Tikka • 100 yd • 42 gr")).toBeVisible();
+  await pressButton(page, "Open ladder: 42.0 gr, 2 of 2");
+  await expect(getButton(page, /^Trip: /)).toHaveCount(2);
+});
+
 test("a component added after firing reaches the stock, and a replaced one offers to clear the velocity", async ({
   page,
   account,

@@ -34,7 +34,12 @@ export const startLadderString = (
   const trip =
     logbook.getRow("trips", tripId) ??
     findOpenTrip(logbook, ladderStrings) ??
-    transaction.insertRow("trips", { ...getNewTripFields(logbook), gunId, ammoId, distanceYd });
+    transaction.insertRow("trips", {
+      ...getNewTripFields(logbook),
+      ammoId,
+      gunId: gunId ?? ladderStrings[0]?.gunId,
+      distanceYd: distanceYd ?? ladderStrings[0]?.distanceYd,
+    });
 
   const [previous] = ladderStrings
     .filter((shotString) => shotString.tripId === trip.id)

@@ -1,3 +1,4 @@
+import { isToday } from "date-fns/isToday";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { AppText, Button, IconButton } from "../../../components";
@@ -15,7 +16,8 @@ export const LadderSwitcher = ({ stringId }: Props): ReactNode => {
   const units = useUnits();
   const openStep = useLadderStepOpener();
   const [activeStringId, setActiveStringId] = useAccountValue(ACTIVE_STRING_ID);
-  const trip = useRow("trips", useRow("shotStrings", stringId)?.tripId);
+  const currentString = useRow("shotStrings", stringId);
+  const trip = useRow("trips", currentString?.tripId);
   const summaries = useLogbookQuery(
     (logbook) => {
       const step = findStringStep(logbook, stringId);
@@ -33,7 +35,9 @@ export const LadderSwitcher = ({ stringId }: Props): ReactNode => {
   const switchCharge = ({ step, shotString }: StepSummary): void => {
     // A reading fired at an ended string must not join the charge that was just left.
     if (shotString?.state === "ended" && activeStringId === stringId) setActiveStringId(shotString.id);
-    openStep(step, trip?.isClosed ? undefined : trip?.id);
+    // A ladder that is continued on another day belongs in that day's trip, unless its old trip is being logged today.
+    const isTripInUse = currentString && isToday(currentString.updatedAt) && !trip?.isClosed;
+    openStep(step, isTripInUse ? trip?.id : undefined);
   };
 
   return (
