@@ -254,6 +254,9 @@ test("a photo measured and printed offline reaches a second device", async ({
   await expect(getButton(page, /^String: String 1/)).toBeVisible();
   await tracePointerPath(page, [AIM_POINT]);
   await pressButton(page, "Next: Result");
+  await fillFields(page, { "Target distance": "50.." });
+  await pressButton(page, "Save analysis");
+  await expect(getText(page, "Correct or clear the target distance first.")).toBeVisible();
   await fillFields(page, { "Target distance": "50" });
   await expect(getText(page, "Irons <b> has no optic, so there are no clicks.")).toBeVisible();
   await pressButton(page, "Save analysis");

@@ -1,6 +1,6 @@
 import { targetPhotoSchema } from "@cloverleaf/core/schema";
 import type { Quantity } from "@cloverleaf/core/units";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { NumberInput } from "../../../components";
 import { useUnits } from "../../../hooks";
 import type { AnalysisEditor } from "./useAnalysisEditor";
@@ -14,9 +14,10 @@ type OverrideProps = Props & {
   help?: string;
   /** The value in use, shown while the input is blank. */
   resolvedValue: number | null | undefined;
+  onValidityChange?(isValid: boolean): void;
 };
 
-const OverrideInput = ({ editor, name, resolvedValue, ...inputProps }: OverrideProps): ReactNode => {
+const OverrideInput = ({ editor, name, resolvedValue, onValidityChange, ...inputProps }: OverrideProps): ReactNode => {
   const placeholder = useUnits().formatValue(inputProps.unit, resolvedValue);
   return (
     <NumberInput
@@ -24,12 +25,18 @@ const OverrideInput = ({ editor, name, resolvedValue, ...inputProps }: OverrideP
       schema={targetPhotoSchema.shape[name].unwrap().unwrap()}
       value={editor.draft[name]}
       placeholder={resolvedValue ? placeholder : undefined}
-      onChange={(value) => editor.setFields({ [name]: value })}
+      onChange={(value, isValid) => {
+        editor.setFields({ [name]: value });
+        onValidityChange?.(isValid);
+      }}
     />
   );
 };
 
 export const TargetDistanceInput = ({ editor }: Props): ReactNode => {
+  const { setIsDistanceValid } = editor;
+  // Invalid text is discarded with the input.
+  useEffect(() => () => setIsDistanceValid(true), [setIsDistanceValid]);
   const distanceYd = editor.selectedGroup?.distanceYd;
   const help = distanceYd ? "For every group on this photo." : "Needed for the angle and the clicks.";
   return (
@@ -40,6 +47,7 @@ export const TargetDistanceInput = ({ editor }: Props): ReactNode => {
       unit="distance"
       help={help}
       resolvedValue={distanceYd}
+      onValidityChange={setIsDistanceValid}
     />
   );
 };

@@ -3,6 +3,7 @@ import type { Row } from "@cloverleaf/core/schema";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 import {
+  showToast,
   useAccountValue,
   useAppNavigation,
   useCommit,
@@ -42,6 +43,7 @@ export type AnalysisEditor = Omit<DraftHistory, "base" | "setStep"> & {
   /** Selects a hole or a group. */
   setSelectedId(id: string | null): void;
   setIsLassoActive(isActive: boolean): void;
+  setIsDistanceValid(isValid: boolean): void;
   setFields(fields: Partial<AnalysisDraft>): void;
   openStep(step: AnalysisStep): void;
   saveAnalysis(): void;
@@ -61,6 +63,7 @@ export const useAnalysisEditor = (photo: Row<"targetPhotos">): AnalysisEditor =>
   const releaseGuard = useDiscardGuard(history.canUndo);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [isLassoActive, setIsLassoActive] = useState(false);
+  const [isDistanceValid, setIsDistanceValid] = useState(true);
   const [isScaleErrorShown, setIsScaleErrorShown] = useState(false);
 
   const { mapping, failure } = createTargetMapping({ ...photo, ...getAnalyzedFields(draft) });
@@ -93,6 +96,7 @@ export const useAnalysisEditor = (photo: Row<"targetPhotos">): AnalysisEditor =>
   };
 
   const saveAnalysis = (): void => {
+    if (!isDistanceValid && draft.distanceYd === null) return showToast("Correct or clear the target distance first.");
     if (!commit("Save target analysis", (transaction) => saveDraft(transaction, store, photo, history.base, draft)))
       return;
     const { lengthIn, sheetWidthIn, sheetHeightIn } = draft;
@@ -114,6 +118,7 @@ export const useAnalysisEditor = (photo: Row<"targetPhotos">): AnalysisEditor =>
     detection,
     setSelectedId,
     setIsLassoActive,
+    setIsDistanceValid,
     setFields: (fields) => editDraft((latestDraft) => ({ ...latestDraft, ...fields }), Object.keys(fields).join()),
     undoEdit: () => {
       detection.cancelDetection();
