@@ -205,6 +205,9 @@ test("choosing a gun replaces ammo of another caliber", async ({ page, account }
   await fillFields(page, { Name: "Bergara", Caliber: ".308 Winchester" });
   await pressButton(page, "Save gun");
   await expect(getButton(page, "Ammo or recipe: Choose")).toBeVisible();
+  await chooseOption(page, "Gun", "Tikka");
+  await expect(getButton(page, "Ammo or recipe: Tikka load")).toBeVisible();
+  await chooseOption(page, "Gun", "Bergara");
   await chooseOption(page, "Ammo or recipe", "CZ load");
   await pressButton(page, "Save trip");
   await expectValue(page, "Ammo", "CZ load");

@@ -1,6 +1,6 @@
 import { findCaliber } from "@cloverleaf/core/calibers";
 import type { Row, RowFields } from "@cloverleaf/core/schema";
-import { useEffect, useRef, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { useController, useWatch, type Control } from "react-hook-form";
 import { RecordField } from "../../../components";
 import { useFormRow, useSession, useUnits } from "../../../hooks";
@@ -28,6 +28,7 @@ export const GunAmmoFields = <Values extends GunAndAmmo>(props: Props<Values>): 
   const { store } = useSession();
   const ammoField = useController({ control, name: "ammoId" }).field;
   const selectedAmmo = useFormRow("ammo", ammoField.value);
+  const [initialLoad] = useState({ gunId: gun?.id, ammoId: selectedAmmo?.id });
   const chosenGunId = useRef<string | null>(null);
 
   const handleGunChange = (gunId: string | null): void => {
@@ -38,8 +39,9 @@ export const GunAmmoFields = <Values extends GunAndAmmo>(props: Props<Values>): 
   useEffect(() => {
     if (gun?.id !== chosenGunId.current) return;
     chosenGunId.current = null;
-    if (!selectedAmmo || isAmmoCompatible(gun, selectedAmmo)) return;
-    const ammoId = findLatestLoad(store, gun.id)?.ammoId ?? null;
+    const initialAmmoId = gun.id === initialLoad.gunId ? initialLoad.ammoId : undefined;
+    if (selectedAmmo ? isAmmoCompatible(gun, selectedAmmo) : !initialAmmoId) return;
+    const ammoId = initialAmmoId ?? findLatestLoad(store, gun.id)?.ammoId ?? null;
     ammoField.onChange(ammoId);
     props.onAmmoChange?.(ammoId);
   });
