@@ -50,7 +50,7 @@ const createLogbook = (ammoFields = {}) => {
   });
   const loadIds = { gunId: gun.id, ammoId: ammo.id };
   const saveProfile = (fields) =>
-    store.commit("Save", (transaction) => saveLoadProfile(transaction, loadIds, fields)).result;
+    store.commit("Save", (transaction) => saveLoadProfile(transaction, store, loadIds, fields)).result;
   return { store, insertRow, gun, loadIds, saveProfile, getLoad: () => resolveSetup(store, loadIds, null).load };
 };
 
@@ -124,6 +124,13 @@ test("a string's average replaces a trued velocity, and is outdated by a later b
   expect(getMuzzleVelocity(store, loadIds)).toEqual({ velocityFps: 2710, source: "measured", isOutdated: false });
   insertRow("barrelChanges", { gunId: loadIds.gunId, installedAt: 600 });
   expect(getMuzzleVelocity(store, loadIds).isOutdated).toBe(true);
+});
+
+test("an undone first save does not return with the next save", () => {
+  const { store, loadIds, saveProfile, getLoad } = createLogbook();
+  store.commit("True", (transaction) => saveLoadProfile(transaction, store, loadIds, { trueVelocityFps: 2300 })).undo();
+  saveProfile({ zeroYd: 200 });
+  expect(getLoad().inputs).toMatchObject({ muzzleVelocityFps: 2700, zeroYd: 200 });
 });
 
 test("the profile form writes only what changed, with signs and dates", () => {

@@ -1,5 +1,5 @@
 import { selectMuzzleVelocity, type VelocitySource } from "@cloverleaf/core/ballistics";
-import { deriveId, type Row, type RowFields } from "@cloverleaf/core/schema";
+import { deriveId, loadProfileSchema, type Row, type RowFields } from "@cloverleaf/core/schema";
 import type { UnitFormatter } from "@cloverleaf/core/units";
 import type { LogbookReader, Transaction } from "../store";
 
@@ -18,12 +18,20 @@ export const getLoadVelocitySource = (source: VelocitySource, ammo: Row<"ammo"> 
 export const getLoadProfile = (logbook: LogbookReader, { gunId, ammoId }: LoadIds): Row<"loadProfiles"> | undefined =>
   logbook.getRow("loadProfiles", deriveId(gunId, ammoId));
 
+const BLANK_PROFILE_FIELDS = Object.fromEntries(Object.keys(loadProfileSchema.shape).map((field) => [field, null]));
+
 /** Creates the profile, or merges `fields` into it. */
 export const saveLoadProfile = (
   transaction: Transaction,
+  logbook: LogbookReader,
   { gunId, ammoId }: LoadIds,
   fields: LoadProfileFields,
-): Row<"loadProfiles"> => transaction.insertRow("loadProfiles", { ...fields, gunId, ammoId }, deriveId(gunId, ammoId));
+): Row<"loadProfiles"> => {
+  const rowId = deriveId(gunId, ammoId);
+  // Undoing the first save leaves a tombstone with the undone values, which `insertRow` would restore.
+  const baseFields = logbook.isDeleted("loadProfiles", rowId) ? BLANK_PROFILE_FIELDS : {};
+  return transaction.insertRow("loadProfiles", { ...baseFields, ...fields, gunId, ammoId }, rowId);
+};
 
 export const isVelocityOutdated = (
   logbook: LogbookReader,

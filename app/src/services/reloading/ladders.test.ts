@@ -128,7 +128,9 @@ test("an adopted charge replaces the velocities of the previous one in every gun
   const guns = [gun, insertRow("guns", { name: "Carbine", type: "rifle" })];
   const loads = guns.map(({ id }) => ({ gunId: id, ammoId: ammo.id }));
   const listVelocities = () => loads.map((loadIds) => getMuzzleVelocity(store, loadIds));
-  write((transaction) => loads.forEach((loadIds) => saveLoadProfile(transaction, loadIds, { trueVelocityFps: 2600 })));
+  write((transaction) =>
+    loads.forEach((loadIds) => saveLoadProfile(transaction, store, loadIds, { trueVelocityFps: 2600 })),
+  );
   const shotString = startStep(1);
   for (const velocityFps of [2700, 2720])
     write((transaction) => appendManualShot(transaction, store, shotString.id, velocityFps));

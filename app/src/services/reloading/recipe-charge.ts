@@ -30,7 +30,7 @@ export const adoptLadderCharge = (
   clearRecipeVelocities(transaction, logbook, recipe.id);
   if (shotString?.gunId && velocityFps !== null) {
     const loadIds = { gunId: shotString.gunId, ammoId: getRecipeAmmoId(logbook, recipe.id) };
-    saveLoadProfile(transaction, loadIds, getMeasuredVelocityFields(shotString, velocityFps));
+    saveLoadProfile(transaction, logbook, loadIds, getMeasuredVelocityFields(shotString, velocityFps));
   }
   return updatedRecipe;
 };

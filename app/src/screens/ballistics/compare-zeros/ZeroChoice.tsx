@@ -1,13 +1,14 @@
 import { convertFromUnit, convertToUnit } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { RadioInput } from "../../../components";
-import { useCommit, useUnits } from "../../../hooks";
+import { useCommit, useSession, useUnits } from "../../../hooks";
 import { formatExactDistance, saveLoadProfile, type SolvableLoad } from "../../../services/ballistics";
 
 type Props = { load: SolvableLoad; typedZerosYd: readonly number[]; pointBlankZeroYd: number | undefined };
 
 /** Saves one of the compared zeros to the load profile. */
 export const ZeroChoice = ({ load: { gun, inputs, loadIds }, typedZerosYd, pointBlankZeroYd }: Props): ReactNode => {
+  const { store } = useSession();
   const units = useUnits();
   const commit = useCommit();
   const unit = units.getUnit("distance");
@@ -27,7 +28,7 @@ export const ZeroChoice = ({ load: { gun, inputs, loadIds }, typedZerosYd, point
       zeroWeather: null,
     };
     const offsetNote = inputs.zeroOffsetXIn || inputs.zeroOffsetYIn ? " The zero offsets were cleared." : "";
-    commit("Set zero", (transaction) => saveLoadProfile(transaction, loadIds, fields), {
+    commit("Set zero", (transaction) => saveLoadProfile(transaction, store, loadIds, fields), {
       undoMessage: `Holds now use a ${formatZero(zeroYd)} zero.${offsetNote}`,
     });
   };

@@ -52,7 +52,7 @@ export const LoadProfileEditorScreen = ({ route, navigation }: ScreenProps<"Load
     const hasChanges = Object.keys(fields).length > 0;
     if (
       hasChanges &&
-      !commit(`Edit load profile: ${gun.name}`, (transaction) => saveLoadProfile(transaction, loadIds, fields))
+      !commit(`Edit load profile: ${gun.name}`, (transaction) => saveLoadProfile(transaction, store, loadIds, fields))
     )
       return;
     allowLeaving();

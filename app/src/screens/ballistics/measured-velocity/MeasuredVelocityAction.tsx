@@ -2,7 +2,7 @@ import type { Row } from "@cloverleaf/core/schema";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button, HelpText } from "../../../components";
-import { useCommit, useLogbookQuery, useUnits } from "../../../hooks";
+import { useCommit, useLogbookQuery, useSession, useUnits } from "../../../hooks";
 import {
   formatMuzzleVelocity,
   getMeasuredVelocityFields,
@@ -15,6 +15,7 @@ type Props = { shotString: Row<"shotStrings"> };
 
 /** Makes a string's average the measured velocity. Renders only for an ended string with a gun, ammo and a velocity. */
 export const MeasuredVelocityAction = ({ shotString }: Props): ReactNode => {
+  const { store } = useSession();
   const units = useUnits();
   const commit = useCommit();
   const candidate = useLogbookQuery(
@@ -34,7 +35,7 @@ export const MeasuredVelocityAction = ({ shotString }: Props): ReactNode => {
   const saveAverage = (): void => {
     const fields = getMeasuredVelocityFields(shotString, averageFps);
     const truingNote = velocity?.source === "trued" ? " The trued velocity was cleared." : "";
-    commit("Set measured velocity", (transaction) => saveLoadProfile(transaction, loadIds, fields), {
+    commit("Set measured velocity", (transaction) => saveLoadProfile(transaction, store, loadIds, fields), {
       undoMessage: `Ballistics now uses ${units.formatQuantity("velocity", averageFps)}.${truingNote}`,
     });
   };

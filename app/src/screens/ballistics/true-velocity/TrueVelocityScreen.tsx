@@ -3,7 +3,7 @@ import { angularUnitSchema, createRangeSchema, distanceYdSchema } from "@cloverl
 import { convertToUnit, createUnit } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
 import { Banner, Button, NumberInput, RadioInput, Screen, Section, ValueRow } from "../../../components";
-import { useAccountValue, useAppNavigation, useCommit, useUnits } from "../../../hooks";
+import { useAccountValue, useAppNavigation, useCommit, useSession, useUnits } from "../../../hooks";
 import {
   describeFailure,
   formatConditions,
@@ -23,6 +23,7 @@ const observedDropSchema = createRangeSchema(-1_000, 20_000);
 const TrueVelocityView = ({ load }: { load: SolvableLoad }): ReactNode => {
   const { inputs, optic, loadIds } = load;
   const navigation = useAppNavigation();
+  const { store } = useSession();
   const units = useUnits();
   const commit = useCommit();
   const [distanceYd, setDistanceYd] = useState(useAccountValue(HOLD_DISTANCE_YD)[0]);
@@ -51,13 +52,17 @@ const TrueVelocityView = ({ load }: { load: SolvableLoad }): ReactNode => {
     if (!truing?.value) return;
     const fields = { trueVelocityFps: truing.value.velocityFps, truedAt: Date.now() };
     const undoMessage = `Ballistics now uses ${units.formatQuantity("velocity", fields.trueVelocityFps)}.`;
-    if (commit("Save trued velocity", (transaction) => saveLoadProfile(transaction, loadIds, fields), { undoMessage }))
+    if (
+      commit("Save trued velocity", (transaction) => saveLoadProfile(transaction, store, loadIds, fields), {
+        undoMessage,
+      })
+    )
       navigation.goBack();
   };
   const resetVelocity = (): void =>
     void commit(
       "Reset trued velocity",
-      (transaction) => saveLoadProfile(transaction, loadIds, { trueVelocityFps: null, truedAt: null }),
+      (transaction) => saveLoadProfile(transaction, store, loadIds, { trueVelocityFps: null, truedAt: null }),
       {
         undoMessage: "Trued velocity reset.",
       },
