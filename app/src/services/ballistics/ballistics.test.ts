@@ -8,6 +8,7 @@ import {
   formatMuzzleVelocity,
   formatRangeRow,
   getChangedProfileFields,
+  getEnteredConditions,
   getLoadProfileValues,
   getMeasuredVelocityFields,
   getMuzzleVelocity,
@@ -192,12 +193,23 @@ test("each pocket card carries the conditions, and names stay text", () => {
   expect(markup).not.toContain("<b>");
 });
 
-test("detects a trip whose weather is newer than the entered conditions", () => {
+test("only entered fields replace the trip's weather, and each is reported once the trip has a newer reading", () => {
   const { store, insertRow } = createLogbook();
-  const isTripNewer = (enteredDate) =>
-    hasNewerTripWeather(resolveSetup(store, null, { enteredAt: Date.parse(enteredDate) }));
-  insertRow("trips", { date: "2026-06-01", weather: { tempF: 90 } });
-  expect(["2026-05-01", "2026-07-01"].map(isTripNewer)).toEqual([true, false]);
-  insertRow("trips", { date: "2026-06-02", weather: { source: "manual" } });
-  expect(isTripNewer("2026-05-01")).toBe(false);
+  let enteredConditions = null;
+  const getSetup = () => resolveSetup(store, null, enteredConditions);
+  const enterWeather = (fields) => {
+    const weather = { ...getSetup().conditions.weather, ...fields };
+    enteredConditions = getEnteredConditions(getSetup(), { weather }, 1);
+  };
+  insertRow("trips", { date: "2026-06-01", weather: { tempF: 80, pressureInHg: 30, humidityPct: 50 } });
+  enterWeather({ tempF: 90, humidityPct: null });
+  expect(getSetup().load.inputs).toMatchObject({ tempF: 90, pressureInHg: 30, humidityPct: 0 });
+  expect(hasNewerTripWeather(getSetup())).toBe(false);
+
+  insertRow("trips", { date: "2026-11-01", weather: { tempF: 20, pressureInHg: 22 } });
+  enterWeather({ windMph: 5 });
+  expect(getSetup().load.inputs).toMatchObject({ tempF: 90, pressureInHg: 22, windMph: 5 });
+  expect(hasNewerTripWeather(getSetup())).toBe(true);
+  enterWeather({ tempF: 25 });
+  expect(hasNewerTripWeather(getSetup())).toBe(false);
 });

@@ -1,4 +1,5 @@
 export * from "./assumptions";
+export * from "./conditions";
 export * from "./dope-card";
 export * from "./load-profile-form";
 export * from "./load-profiles";

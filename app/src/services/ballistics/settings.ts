@@ -25,7 +25,12 @@ export const conditionsSchema = z.object({ weather: weatherSchema.nullish(), inc
 export const targetDiameterInSchema = createRangeSchema(MIN_TARGET_DIAMETER_IN, MAX_TARGET_DIAMETER_IN);
 
 const loadChoiceSchema = z.object({ gunId: idSchema.nullable(), ammoId: idSchema.nullable() });
-const enteredConditionsSchema = conditionsSchema.extend({ enteredAt: timestampSchema });
+/** `weather` holds only the fields that replace the latest trip's. */
+const enteredConditionsSchema = conditionsSchema.extend({
+  enteredAt: timestampSchema,
+  /** For each field of `weather`, the trip's value at the time of its entry. */
+  replacedWeather: weatherSchema.optional(),
+});
 const tableOptionsSchema = z.object({
   step: z.literal(TABLE_STEPS),
   maxRange: z.literal(MAX_RANGES),

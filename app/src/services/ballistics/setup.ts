@@ -1,7 +1,6 @@
 import { resolveTrajectoryInputs, type MissingField, type ResolvedInputs } from "@cloverleaf/core/ballistics";
 import { findCaliber } from "@cloverleaf/core/calibers";
 import type { Row } from "@cloverleaf/core/schema";
-import { getCalendarDate } from "@cloverleaf/core/units";
 import type { LogbookReader } from "../store";
 import { listTripsNewestFirst } from "../trips";
 import {
@@ -11,7 +10,7 @@ import {
   type LoadIds,
   type MuzzleVelocity,
 } from "./load-profiles";
-import type { Conditions, EnteredConditions, LoadChoice } from "./settings";
+import type { EnteredConditions, LoadChoice } from "./settings";
 import { findLatestLoad } from "./used-loads";
 
 /** A gun and ammo that have every required input, in the current conditions. */
@@ -28,8 +27,8 @@ export type BallisticsSetup = {
   latestTrip: Row<"trips"> | undefined;
   gun: Row<"guns"> | undefined;
   ammo: Row<"ammo"> | undefined;
-  /** `enteredAt` is absent while the conditions follow the latest trip. */
-  conditions: Conditions & { enteredAt?: number };
+  /** `weather` is the latest trip's, with the entered fields over it. `enteredAt` is absent until an entry. */
+  conditions: Partial<EnteredConditions>;
   missingFields: MissingField[];
   load: SolvableLoad | null;
 };
@@ -75,7 +74,7 @@ export const resolveSetup = (
   const ammo = findLiveRow("ammo", ammoId ?? (gun && findLatestLoad(logbook, gun.id)?.ammoId), (row) =>
     isAmmoCompatible(gun, row),
   );
-  const conditions = enteredConditions ?? { weather: latestTrip?.weather };
+  const conditions = { ...enteredConditions, weather: { ...latestTrip?.weather, ...enteredConditions?.weather } };
   const setup: BallisticsSetup = { latestTrip, gun, ammo, conditions, missingFields: [], load: null };
   if (!gun || !ammo) return setup;
 
@@ -91,12 +90,4 @@ export const resolveSetup = (
   };
   const optic = logbook.getRow("optics", gun.opticId);
   return { ...setup, load: { ...resolution, loadIds, gun, ammo, optic, profile, velocity } };
-};
-
-/** Returns whether the latest trip has weather and is more recent than the conditions that the user entered. */
-export const hasNewerTripWeather = ({ latestTrip, conditions: { enteredAt } }: BallisticsSetup): boolean => {
-  if (enteredAt === undefined || !latestTrip) return false;
-  if (!Object.values(latestTrip.weather ?? {}).some((value) => typeof value === "number")) return false;
-  const enteredDate = getCalendarDate(enteredAt);
-  return latestTrip.date === enteredDate ? (latestTrip.createdAt ?? 0) > enteredAt : latestTrip.date > enteredDate;
 };

@@ -21,10 +21,11 @@ import type { ConditionsEditor } from "./useConditionsEditor";
 type Props = ConditionsEditor & { setup: BallisticsSetup };
 
 const describeSource = ({ conditions, latestTrip }: BallisticsSetup, units: UnitFormatter): string => {
-  if (conditions.enteredAt !== undefined) return `Edited ${formatDateTime(conditions.enteredAt)}`;
-  if (!latestTrip) return "None entered";
+  const editText = conditions.enteredAt === undefined ? null : `Edited ${formatDateTime(conditions.enteredAt)}`;
+  if (!latestTrip) return editText ?? "None entered";
   const date = formatCalendarDate(latestTrip.date);
-  return formatWeather(latestTrip.weather, units) ? `From the trip of ${date}` : `The trip of ${date} has no weather`;
+  if (!formatWeather(latestTrip.weather, units)) return editText ?? `The trip of ${date} has no weather`;
+  return `${editText ? `${editText}, from` : "From"} the trip of ${date}`;
 };
 
 export const ConditionsSection = ({ setup, editor, isValid, followLatestTrip }: Props): ReactNode => {

@@ -1,9 +1,10 @@
 import type { Weather } from "@cloverleaf/core/schema";
-import { useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { useAccountValue, useEditor, type Editor } from "../../../hooks";
 import {
   conditionsSchema,
   ENTERED_CONDITIONS,
+  getEnteredConditions,
   type BallisticsSetup,
   type Conditions,
 } from "../../../services/ballistics";
@@ -24,6 +25,9 @@ const copyConditions = ({ weather, inclineDeg = null }: Conditions): Conditions 
   inclineDeg,
 });
 
+const haveSameValues = (first: Conditions, second: Conditions): boolean =>
+  Object.keys(pickChangedValues(first, second)).length === 0;
+
 /** One form for the quick hold and the Conditions section. Each valid edit is stored at once. */
 export const useConditionsEditor = ({ conditions, latestTrip }: BallisticsSetup): ConditionsEditor => {
   const [, setEnteredConditions] = useAccountValue(ENTERED_CONDITIONS);
@@ -33,33 +37,33 @@ export const useConditionsEditor = ({ conditions, latestTrip }: BallisticsSetup)
   // The form mutates its values in place, and also notifies when nothing changed.
   const previousValues = useRef(copyConditions(conditions));
 
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: () => {
-          const values = copyConditions(form.getValues());
-          if (Object.keys(pickChangedValues(values, previousValues.current)).length === 0) return;
-          previousValues.current = values;
-          const { success, data } = conditionsSchema.safeParse(values);
-          if (success) setEnteredConditions({ ...data, enteredAt: Date.now() });
-          setIsValid(success);
-        },
-      }),
-    [form, setEnteredConditions],
-  );
+  const storeValues = useEffectEvent(() => {
+    const values = copyConditions(form.getValues());
+    if (haveSameValues(values, previousValues.current)) return;
+    previousValues.current = values;
+    const { success, data } = conditionsSchema.safeParse(values);
+    if (success) setEnteredConditions(getEnteredConditions({ conditions, latestTrip }, data, Date.now()));
+    setIsValid(success);
+  });
+  useEffect(() => form.subscribe({ formState: { values: true }, callback: () => storeValues() }), [form]);
 
+  const showConditions = useCallback(
+    (nextConditions: Conditions) => {
+      const values = copyConditions(nextConditions);
+      if (haveSameValues(values, previousValues.current)) return;
+      previousValues.current = values;
+      form.reset(values);
+      setIsValid(true);
+    },
+    [form],
+  );
   const tripWeather = latestTrip?.weather;
+  const showCurrentConditions = useEffectEvent(() => showConditions(conditions));
+  useEffect(() => showCurrentConditions(), [tripWeather]);
   const followLatestTrip = useCallback(() => {
-    previousValues.current = copyConditions({ weather: tripWeather });
-    form.reset(previousValues.current);
+    showConditions({ weather: tripWeather });
     setEnteredConditions(null);
-    setIsValid(true);
-  }, [form, setEnteredConditions, tripWeather]);
-  const isFollowingTrip = conditions.enteredAt === undefined;
-  useEffect(() => {
-    if (isFollowingTrip) followLatestTrip();
-  }, [followLatestTrip, isFollowingTrip]);
+  }, [setEnteredConditions, showConditions, tripWeather]);
 
   return useMemo(() => ({ editor, isValid, followLatestTrip }), [editor, isValid, followLatestTrip]);
 };
