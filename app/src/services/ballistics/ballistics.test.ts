@@ -5,6 +5,7 @@ import {
   buildDopeCard,
   CARD_OPTIONS,
   compareZeros,
+  convertCardOptions,
   formatMuzzleVelocity,
   formatRangeRow,
   getChangedProfileFields,
@@ -182,6 +183,18 @@ test("metric tables, cards and zeros are in round metres", () => {
 test.each([IMPERIAL, METRIC])("an unreachable zero leaves the other paths (units %#)", (units) => {
   const { inputs } = createLogbook({ bc: 0.07, bcModel: "G1", velocityFps: 1500 }).getLoad();
   expect(compareZeros(inputs, [50, 4000], units).paths.map(Boolean)).toEqual([true, false]);
+});
+
+test("a card's typed lists are converted to new units, and its default winds stay round", () => {
+  const options = { ...convertCardOptions(CARD_OPTIONS.defaultValue, IMPERIAL), distancesText: "100, 1,000" };
+  expect(convertCardOptions(options, IMPERIAL)).toEqual(options);
+  const metricOptions = convertCardOptions(options, METRIC);
+  expect(metricOptions).toMatchObject({ distancesText: "91,4 914,4", windSpeedsText: null });
+  expect(convertCardOptions({ ...metricOptions, windSpeedsText: "4" }, IMPERIAL)).toMatchObject({
+    distancesText: "100 1000",
+    windSpeedsText: "8.9",
+  });
+  expect(convertCardOptions({ ...options, distancesText: "100 far" }, METRIC).distancesText).toBe("100 far");
 });
 
 test("each pocket card carries the conditions, and names stay text", () => {

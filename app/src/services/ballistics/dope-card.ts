@@ -1,7 +1,7 @@
 import { solveDope, type DopeOptions } from "@cloverleaf/core/ballistics";
 import { formatDopeTable, type DopeCard } from "@cloverleaf/core/reports";
 import { distanceYdSchema } from "@cloverleaf/core/schema";
-import { convertFromUnit, type UnitFormatter } from "@cloverleaf/core/units";
+import { convertFromUnit, convertToUnit, createUnitFormatter, type UnitFormatter } from "@cloverleaf/core/units";
 import { listAssumptions } from "./assumptions";
 import { describeEarlyEnd, formatAirAndIncline, formatLoadName, formatLoadSummary, markAssumedAir } from "./load-text";
 import { parseNumberList, type ParsedList } from "./number-list";
@@ -39,6 +39,24 @@ export const parseCardRangesYd = (
     maxCount: MAX_CARD_ROW_COUNT,
     decimalSeparator: units.decimalSeparator,
   });
+};
+
+/** Returns `options` with its texts in the units of `units`. Invalid text stays as typed. */
+export const convertCardOptions = (options: CardOptions, units: UnitFormatter): CardOptions => {
+  const { distance, wind } = units.preferences;
+  const textUnits = createUnitFormatter({ ...units.preferences, ...options.textUnits }, units.decimalSeparator);
+  const convertList = (quantity: "distance" | "wind", parseList: typeof parseCardRangesYd): string | undefined =>
+    textUnits.preferences[quantity] === units.preferences[quantity]
+      ? undefined
+      : parseList({ ...options, rowMode: "custom" }, textUnits)
+          .values?.map((value) => units.formatTrimmedNumber(convertToUnit(value, units.getUnit(quantity)), 1))
+          .join(" ");
+  return {
+    ...options,
+    distancesText: convertList("distance", parseCardRangesYd) ?? options.distancesText,
+    windSpeedsText: options.windSpeedsText && (convertList("wind", parseCrosswindsMph) ?? options.windSpeedsText),
+    textUnits: { distance, wind },
+  };
 };
 
 /** Returns the card's text, which the screen and the printed page share. Throws `BallisticsError`. */

@@ -12,18 +12,26 @@ const GROUPED_THOUSANDS_PATTERN = /(^|\D)([1-4])[,.\u0020\u00a0\u202f](\d{3})(?!
 
 /**
  * Parses numbers separated by spaces, commas or semicolons. Where the comma is the decimal separator, a lone comma
- * before one last digit is a decimal comma.
+ * before one last digit is a decimal comma, as is one before two in a list with other separators.
  */
 export const parseNumberList = (text: string, rules: ListRules): ParsedList => {
   if (text.length > MAX_LIST_TEXT_LENGTH)
     return { values: null, message: `Use at most ${MAX_LIST_TEXT_LENGTH} characters.` };
-  const tokens = text
+  // The decimal of "91.4 183" must not be read as the thousands of "4 183".
+  const decimalEndPattern = new RegExp(`\\d[.${rules.decimalSeparator}]\\d\\s|\\d\\.\\d,`, "g");
+  const segments = text
     .toLowerCase()
     .split(rules.unit.symbol.toLowerCase())
     .join(";")
+    .replace(decimalEndPattern, "$&;")
     .replace(GROUPED_THOUSANDS_PATTERN, "$1$2$3")
     .split(/,?[\s;]+/)
-    .flatMap((token) => (rules.decimalSeparator === "," && /^\d+,\d$/.test(token) ? token : token.split(",")))
+    .filter((segment) => segment !== "");
+  const decimalCommaPattern = segments.length > 1 ? /^\d+,\d\d?$/ : /^\d+,\d$/;
+  const tokens = segments
+    .flatMap((segment) =>
+      rules.decimalSeparator === "," && decimalCommaPattern.test(segment) ? segment : segment.split(","),
+    )
     .filter((token) => token !== "");
 
   const values = new Set<number>();

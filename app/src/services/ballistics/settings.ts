@@ -43,6 +43,8 @@ const cardOptionsSchema = z.object({
   distancesText: z.string(),
   /** Null until edited; the wind unit decides until then. */
   windSpeedsText: z.string().nullable(),
+  /** The units of the two texts. When absent, they are in the user's units. */
+  textUnits: z.object({ distance: z.enum(["yd", "m"]), wind: z.enum(["mph", "m/s", "km/h"]) }).optional(),
   size: z.enum(DOPE_CARD_SIZES),
 });
 

@@ -8,6 +8,7 @@ import { useAccountValue, useAppNavigation, useUnits } from "../../../hooks";
 import {
   buildDopeCard,
   CARD_OPTIONS,
+  convertCardOptions,
   describeFailure,
   formatAirAndIncline,
   parseCardRangesYd,
@@ -24,7 +25,8 @@ const DopeCardView = ({ load }: { load: SolvableLoad }): ReactNode => {
   const navigation = useAppNavigation();
   const units = useUnits();
   const [unit] = useAngleUnit(load);
-  const [options, setOptions] = useAccountValue(CARD_OPTIONS);
+  const [storedOptions, setOptions] = useAccountValue(CARD_OPTIONS);
+  const options = convertCardOptions(storedOptions, units);
   const { values: rangesYd, message: distancesError } = parseCardRangesYd(options, units);
   const { values: crosswindsMph, message: windSpeedsError } = parseCrosswindsMph(options, units);
   const result =
