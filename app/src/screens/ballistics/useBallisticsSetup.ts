@@ -1,8 +1,9 @@
 import type { AngularUnit } from "@cloverleaf/core/schema";
 import { useAccountValue, useLogbookQuery, useUnits } from "../../hooks";
 import {
-  ANGLE_UNITS_BY_GUN,
+  ANGLE_UNITS_BY_SIGHT,
   ENTERED_CONDITIONS,
+  getSightId,
   LOAD_CHOICE,
   resolveSetup,
   type BallisticsSetup,
@@ -21,9 +22,9 @@ export const useBallisticsSetup = (): BallisticsSetup => {
 
 export const useAngleUnit = (load: SolvableLoad | null): [AngularUnit, (unit: AngularUnit) => void] => {
   const { preferences } = useUnits();
-  const [unitsByGun, setUnitsByGun] = useAccountValue(ANGLE_UNITS_BY_GUN);
+  const [unitsBySight, setUnitsBySight] = useAccountValue(ANGLE_UNITS_BY_SIGHT);
   return [
-    (load && unitsByGun[load.gun.id]) ?? load?.optic?.clickUnit ?? preferences.angle,
-    (unit) => load && setUnitsByGun({ ...unitsByGun, [load.gun.id]: unit }),
+    (load && unitsBySight[getSightId(load)]) ?? load?.optic?.clickUnit ?? preferences.angle,
+    (unit) => load && setUnitsBySight({ ...unitsBySight, [getSightId(load)]: unit }),
   ];
 };

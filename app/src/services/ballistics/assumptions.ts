@@ -63,7 +63,7 @@ export const listAssumptions = (load: SolvableLoad, units: UnitFormatter): Assum
         text: `This twist may not stabilise the bullet: the stability factor is ${units.formatNumber(stabilityFactor, 2)}.`,
       },
     !load.optic && {
-      text: "No clicks, because the gun has no optic.",
+      text: `No clicks, because ${load.gun.opticId ? "the gun's optic was deleted" : "the gun has no optic"}.`,
       gearFields: [{ table: "guns", field: "opticId" }],
     },
     { text: "Coriolis effect, aerodynamic jump and cant are left out." },

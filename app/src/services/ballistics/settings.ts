@@ -59,14 +59,14 @@ export const LOAD_CHOICE = defineStoredValue("ballistics/load", loadChoiceSchema
 /** Null follows the latest trip. */
 export const ENTERED_CONDITIONS = defineStoredValue("ballistics/conditions", enteredConditionsSchema.nullable(), null);
 export const HOLD_DISTANCE_YD = defineStoredValue("ballistics/holdDistanceYd", distanceYdSchema.nullable(), null);
-/** By gun id. A gun without an entry takes its optic's unit. */
-export const ANGLE_UNITS_BY_GUN = defineStoredValue(
+/** By `getSightId`. A sight without an entry takes the optic's unit. */
+export const ANGLE_UNITS_BY_SIGHT = defineStoredValue(
   "ballistics/angleUnits",
   z.record(z.string(), angularUnitSchema),
   {},
 );
-/** By gun id. A gun without an entry takes the pattern that its optic names. */
-export const RETICLE_PATTERNS_BY_GUN = defineStoredValue(
+/** By `getSightId`. A sight without an entry takes the pattern that the optic names. */
+export const RETICLE_PATTERNS_BY_SIGHT = defineStoredValue(
   "ballistics/reticlePatterns",
   z.record(z.string(), z.enum(RETICLE_PATTERNS)),
   {},

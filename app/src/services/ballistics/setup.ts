@@ -33,6 +33,9 @@ export type BallisticsSetup = {
   load: SolvableLoad | null;
 };
 
+/** Returns the id of the optic, or of the gun when it has none. */
+export const getSightId = ({ gun, optic }: SolvableLoad): string => (optic ?? gun).id;
+
 /** Returns false only when the gun and the ammo name known cartridges with different bullet diameters. */
 export const isAmmoCompatible = (gun: Row<"guns"> | undefined, ammo: Row<"ammo">): boolean => {
   const [gunCaliber, ammoCaliber] = [gun, ammo].map((row) => findCaliber(row?.caliber ?? ""));
@@ -60,7 +63,7 @@ export const resolveSetup = (
   enteredConditions: EnteredConditions | null,
 ): BallisticsSetup => {
   const [latestTrip] = listTripsNewestFirst(logbook);
-  const findLiveRow = <Table extends "guns" | "ammo">(
+  const findLiveRow = <Table extends "guns" | "ammo" | "optics">(
     table: Table,
     rowId: string | null | undefined,
     isCandidate: (row: Row<Table>) => boolean = () => true,
@@ -88,6 +91,6 @@ export const resolveSetup = (
     source: getLoadVelocitySource(resolution.velocitySource, ammo),
     isOutdated: isVelocityOutdated(logbook, profile, resolution.velocitySource),
   };
-  const optic = logbook.getRow("optics", gun.opticId);
+  const optic = gun.opticId ? findLiveRow("optics", gun.opticId) : undefined;
   return { ...setup, load: { ...resolution, loadIds, gun, ammo, optic, profile, velocity } };
 };

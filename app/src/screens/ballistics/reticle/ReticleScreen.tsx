@@ -30,8 +30,9 @@ import {
   formatAirAndIncline,
   formatExactDistance,
   formatWind,
+  getSightId,
   isSecondFocalPlane,
-  RETICLE_PATTERNS_BY_GUN,
+  RETICLE_PATTERNS_BY_SIGHT,
   type SolvableLoad,
 } from "../../../services/ballistics";
 import { HoldReadout, LoadGuard, LoadHeading } from "../parts";
@@ -49,10 +50,10 @@ const PATTERN_OPTIONS = [
 
 const ReticleView = ({ load, route, navigation }: ScreenProps<"Reticle"> & { load: SolvableLoad }): ReactNode => {
   const { rangesYd, rowIndex } = route.params;
-  const { gun, optic } = load;
+  const { optic } = load;
   const units = useUnits();
   const [cardUnit] = useAngleUnit(load);
-  const [patternsByGun, setPatternsByGun] = useAccountValue(RETICLE_PATTERNS_BY_GUN);
+  const [patternsBySight, setPatternsBySight] = useAccountValue(RETICLE_PATTERNS_BY_SIGHT);
   const [chosenUnit, setChosenUnit] = useState<AngularUnit | null>(null);
   // Undefined until edited; the calibration power applies until then.
   const [typedMagnification, setTypedMagnification] = useState<number | null>();
@@ -60,7 +61,7 @@ const ReticleView = ({ load, route, navigation }: ScreenProps<"Reticle"> & { loa
   const [windDirDeg, setWindDirDeg] = useState(load.inputs.windDirDeg);
 
   const reticle = createReticle(
-    patternsByGun[gun.id] ?? inferReticlePattern(optic?.reticle),
+    patternsBySight[getSightId(load)] ?? inferReticlePattern(optic?.reticle),
     chosenUnit ?? optic?.reticleUnit ?? optic?.clickUnit ?? cardUnit,
   );
   const needsZoom = isSecondFocalPlane(optic);
@@ -105,7 +106,7 @@ const ReticleView = ({ load, route, navigation }: ScreenProps<"Reticle"> & { loa
           label="Pattern"
           options={PATTERN_OPTIONS}
           value={reticle.pattern}
-          onChange={(pattern) => setPatternsByGun({ ...patternsByGun, [gun.id]: pattern })}
+          onChange={(pattern) => setPatternsBySight({ ...patternsBySight, [getSightId(load)]: pattern })}
         />
         <ReticleDrawing reticle={reticle} point={point} />
         {point?.isOffReticle ? (

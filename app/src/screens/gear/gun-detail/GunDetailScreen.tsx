@@ -28,6 +28,7 @@ export const GunDetailScreen = ({ route, navigation }: ScreenProps<"GunDetail">)
   const optic = useRow("optics", gun?.opticId);
   const roundCount = useLogbookQuery((logbook) => (gun ? countTotalRounds(logbook, "gunId", gun) : 0), [gun]);
   const isDeleted = useIsDeleted("guns", route.params.gunId);
+  const isOpticDeleted = useIsDeleted("optics", optic?.id ?? "");
   const isDue = useLogbookQuery((logbook) => gun !== undefined && listDueLabels(logbook, gun).length > 0, [gun]);
   if (!gun) return <MissingRecordScreen noun="gun" />;
 
@@ -56,7 +57,7 @@ export const GunDetailScreen = ({ route, navigation }: ScreenProps<"GunDetail">)
           <>
             <LinkRow
               label="Optic"
-              value={optic.name}
+              value={isOpticDeleted ? `${optic.name} (deleted)` : optic.name}
               onPress={() => navigation.navigate("GearEditor", { table: "optics", rowId: optic.id })}
             />
             <ValueRow label="Click value" value={formatClickValue(optic, units)} />
