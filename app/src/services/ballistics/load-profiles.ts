@@ -18,6 +18,9 @@ export const getLoadVelocitySource = (source: VelocitySource, ammo: Row<"ammo"> 
 export const getLoadProfile = (logbook: LogbookReader, { gunId, ammoId }: LoadIds): Row<"loadProfiles"> | undefined =>
   logbook.getRow("loadProfiles", deriveId(gunId, ammoId));
 
+/** The offsets and the weather describe one zero. A null `zeroYd` follows the gun's. */
+export const BLANK_ZERO_FIELDS = { zeroYd: null, zeroOffsetXIn: null, zeroOffsetYIn: null, zeroWeather: null };
+export const BLANK_TRUING_FIELDS = { trueVelocityFps: null, truedAt: null };
 const BLANK_PROFILE_FIELDS = Object.fromEntries(Object.keys(loadProfileSchema.shape).map((field) => [field, null]));
 
 /** Creates the profile, or merges `fields` into it. */
@@ -70,8 +73,7 @@ export const formatMuzzleVelocity = (
 export const getMeasuredVelocityFields = (shotString: Row<"shotStrings">, averageFps: number): LoadProfileFields => ({
   measuredVelocityFps: averageFps,
   measuredAt: shotString.endedAt ?? shotString.startedAt,
-  trueVelocityFps: null,
-  truedAt: null,
+  ...BLANK_TRUING_FIELDS,
 });
 
 /** Returns whether the string was fired with another charge than its recipe's, as in a ladder test. */

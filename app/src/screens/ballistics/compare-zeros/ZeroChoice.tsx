@@ -2,7 +2,12 @@ import { convertFromUnit, convertToUnit } from "@cloverleaf/core/units";
 import type { ReactNode } from "react";
 import { RadioInput } from "../../../components";
 import { useCommit, useSession, useUnits } from "../../../hooks";
-import { formatExactDistance, saveLoadProfile, type SolvableLoad } from "../../../services/ballistics";
+import {
+  BLANK_ZERO_FIELDS,
+  formatExactDistance,
+  saveLoadProfile,
+  type SolvableLoad,
+} from "../../../services/ballistics";
 
 type Props = { load: SolvableLoad; typedZerosYd: readonly number[]; pointBlankZeroYd: number | undefined };
 
@@ -20,13 +25,7 @@ export const ZeroChoice = ({ load: { gun, inputs, loadIds }, typedZerosYd, point
 
   const saveZero = (zeroYd: number): void => {
     if (zeroYd === inputs.zeroYd) return;
-    // The offsets and the weather describe the previous zero. A null `zeroYd` follows later edits of the gun's.
-    const fields = {
-      zeroYd: zeroYd === gun.zeroYd ? null : zeroYd,
-      zeroOffsetXIn: null,
-      zeroOffsetYIn: null,
-      zeroWeather: null,
-    };
+    const fields = { ...BLANK_ZERO_FIELDS, zeroYd: zeroYd === gun.zeroYd ? null : zeroYd };
     const offsetNote = inputs.zeroOffsetXIn || inputs.zeroOffsetYIn ? " The zero offsets were cleared." : "";
     commit("Set zero", (transaction) => saveLoadProfile(transaction, store, loadIds, fields), {
       undoMessage: `Holds now use a ${formatZero(zeroYd)} zero.${offsetNote}`,

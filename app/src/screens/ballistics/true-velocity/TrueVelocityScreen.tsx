@@ -5,6 +5,7 @@ import { useState, type ReactNode } from "react";
 import { Banner, Button, NumberInput, RadioInput, Screen, Section, ValueRow } from "../../../components";
 import { useAccountValue, useAppNavigation, useCommit, useSession, useUnits } from "../../../hooks";
 import {
+  BLANK_TRUING_FIELDS,
   describeFailure,
   formatConditions,
   getInchesPerDropUnit,
@@ -62,7 +63,7 @@ const TrueVelocityView = ({ load }: { load: SolvableLoad }): ReactNode => {
   const resetVelocity = (): void =>
     void commit(
       "Reset trued velocity",
-      (transaction) => saveLoadProfile(transaction, store, loadIds, { trueVelocityFps: null, truedAt: null }),
+      (transaction) => saveLoadProfile(transaction, store, loadIds, BLANK_TRUING_FIELDS),
       {
         undoMessage: "Trued velocity reset.",
       },

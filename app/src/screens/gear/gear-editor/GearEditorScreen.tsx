@@ -4,6 +4,7 @@ import { NumberField, RecordEditor, Section, type RecordForm } from "../../../co
 import { useRow, type ScreenProps } from "../../../hooks";
 import { StoredRecipeEditor } from "../../reloading/recipe-editor/StoredRecipeEditor";
 import { ammoForm, gunForm, magazineForm, noteForm, opticForm, rangeForm, ROUND_UNIT, suppressorForm } from "../forms";
+import { useProfileReview } from "./useProfileReview";
 
 const stockedAmmoForm: typeof ammoForm = {
   ...ammoForm,
@@ -35,9 +36,10 @@ const GEAR_FORMS = {
 
 export type GearTable = keyof typeof GEAR_FORMS;
 
-export const GearEditorScreen = ({ route }: ScreenProps<"GearEditor">): ReactNode => {
+export const GearEditorScreen = ({ route, navigation }: ScreenProps<"GearEditor">): ReactNode => {
   const { table, rowId, focusedField } = route.params;
   const recipeId = useRow("ammo", rowId)?.recipeId;
+  const reviewProfiles = useProfileReview(rowId);
   // A recipe's ammo row is a copy, so it is edited through the recipe.
   if (recipeId) return <StoredRecipeEditor recipeId={recipeId} focusedField={focusedField} />;
 
@@ -48,6 +50,10 @@ export const GearEditorScreen = ({ route }: ScreenProps<"GearEditor">): ReactNod
       rowId={rowId}
       focusedField={focusedField}
       canDelete={!hasDetailScreen}
+      onSaved={() => {
+        navigation.goBack();
+        void reviewProfiles();
+      }}
     />
   );
 };
