@@ -39,7 +39,10 @@ test("a metric shooter logs trips offline on two devices, which then agree", asy
     });
     await pressButton(page, "Optic: Choose");
     await expect(getField(page, "Click value")).toHaveValue("0,1");
-    await fillFields(page, { Name: "Zeiss V4" });
+    await expect(getText(page, "1/4 MOA is 0,25.")).toBeVisible();
+    await fillFields(page, { "Click value": "10" });
+    await expect(page.getByRole("alert")).toHaveText("Enter a value from 0,01 to 5 MIL.");
+    await fillFields(page, { Name: "Zeiss V4", "Click value": "0,1" });
     await pressButton(page, "Save optic");
     await pressButton(page, "Save gun");
     await pressButton(page, "Ammo or recipe: Choose");

@@ -51,7 +51,7 @@ export const parseCharges = (text: string, units: UnitFormatter): ChargeListResu
     const parts = splitToken(token);
     if (!parts) return createFailure(`The commas in "${token}" can be read two ways. Put a space between charges.`);
     for (const part of parts) {
-      const result = parseNumber(part, { ...CHARGE_LIMITS, unit });
+      const result = parseNumber(part, { ...CHARGE_LIMITS, unit, decimalSeparator: units.decimalSeparator });
       if (!result.isValid) return createFailure(`Check "${part}". ${result.message}`);
       if (result.value !== null) chargesGr.push(result.value);
     }

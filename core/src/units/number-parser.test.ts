@@ -51,6 +51,10 @@ describe("parseNumber", () => {
     );
   });
 
+  test("states the limits with the user's decimal separator", () => {
+    expect(parseNumber("500", { ...CHARGE, decimalSeparator: "," }).message).toBe("Enter a value from 0,1 to 400 gr.");
+  });
+
   test("spells out inches", () => {
     expect(parseNumber("x", LENGTH).message).toBe("Enter a number in inches.");
   });

@@ -7,6 +7,8 @@ export type NumberRules = {
   minimum?: number;
   maximum?: number;
   isInteger?: boolean;
+  /** Used in messages only. The text may have either separator. */
+  decimalSeparator?: string;
 };
 
 /** `value` is null for blank text. `message` is user-facing text. */
@@ -32,12 +34,12 @@ export const listNumberReadings = (text: string): number[] => {
 };
 
 /** Rounds the limits inward, so that both values in the message are accepted. */
-const describeRange = (minimum: number, maximum: number, unit: Unit): string => {
-  const formatLimit = (limit: number, round: (value: number) => number): number => {
+const describeRange = (minimum: number, maximum: number, unit: Unit, decimalSeparator: string): string => {
+  const formatLimit = (limit: number, round: (value: number) => number): string => {
     const displayedLimit = convertToUnit(limit, unit);
-    // "9.144" would read as 9144 where the comma is the decimal separator.
+    // A limit with three decimals, such as "9.144", can be read as 9144.
     const scale = Math.abs(displayedLimit) < 1 ? 1000 : Math.abs(displayedLimit) < 10 ? 100 : 1;
-    return round(Number((displayedLimit * scale).toFixed(6))) / scale;
+    return String(round(Number((displayedLimit * scale).toFixed(6))) / scale).replace(".", decimalSeparator);
   };
   return `Enter a value from ${formatLimit(minimum, Math.ceil)} to ${`${formatLimit(maximum, Math.floor)} ${unit.symbol}`.trim()}.`;
 };
@@ -56,7 +58,7 @@ export const findTypedUnit = (text: string, fieldUnit: Unit): Unit | undefined =
 
 /** Parses typed `text` with either decimal separator, optional digit grouping and an optional unit symbol. */
 export const parseNumber = (text: string, rules: NumberRules = {}): NumberParseResult => {
-  const { unit = UNITLESS, minimum = -1e12, maximum = 1e12, isInteger = false } = rules;
+  const { unit = UNITLESS, minimum = -1e12, maximum = 1e12, isInteger = false, decimalSeparator = "." } = rules;
   const trimmedText = text.trim();
   if (trimmedText === "") return { isValid: true, value: null };
 
@@ -75,7 +77,7 @@ export const parseNumber = (text: string, rules: NumberRules = {}): NumberParseR
     .filter((value) => value >= minimum - tolerance && value <= maximum + tolerance);
 
   const [value] = values;
-  if (value === undefined) return { isValid: false, message: describeRange(minimum, maximum, unit) };
+  if (value === undefined) return { isValid: false, message: describeRange(minimum, maximum, unit, decimalSeparator) };
   if (values.length > 1) {
     return { isValid: false, message: `"${numberText}" can be read two ways. Type ${readings[1]} or ${numberText}0.` };
   }

@@ -63,7 +63,7 @@ export const NumberInput = ({
 
   const changeText = (text: string): void => {
     const typedUnit = unit && findTypedUnit(text, unit);
-    const result = parseNumber(text, { ...rules, unit: typedUnit ?? unit });
+    const result = parseNumber(text, { ...rules, unit: typedUnit ?? unit, decimalSeparator: units.decimalSeparator });
     const nextDraft: Draft = {
       text,
       symbol: unit?.symbol,

@@ -11,7 +11,7 @@ import {
   TextField,
   type RecordForm,
 } from "../../../components";
-import type { Editor } from "../../../hooks";
+import { useUnits, type Editor } from "../../../hooks";
 
 const USUAL_CLICK_VALUES = { MOA: 0.25, MIL: 0.1 };
 const FOCAL_PLANE_OPTIONS = [
@@ -20,6 +20,7 @@ const FOCAL_PLANE_OPTIONS = [
 ];
 
 const OpticFields = ({ editor: { control, form } }: { editor: Editor<RowFields<"optics">> }): ReactNode => {
+  const { formatNumber } = useUnits();
   const clickUnit = useWatch({ control, name: "clickUnit" });
   const applyUsualClickValue = (nextUnit: typeof clickUnit): void => {
     if (form.getValues("clickValue") === USUAL_CLICK_VALUES[clickUnit])
@@ -41,7 +42,7 @@ const OpticFields = ({ editor: { control, form } }: { editor: Editor<RowFields<"
           name="clickValue"
           label="Click value"
           unit={createUnit(clickUnit, 2)}
-          help="1/4 MOA is 0.25. One centimetre at 100 m is 0.1 MIL."
+          help={`1/4 MOA is ${formatNumber(0.25, 2)}. One centimetre at 100 m is ${formatNumber(0.1, 1)} MIL.`}
         />
       </Section>
       <CollapsibleSection

@@ -66,7 +66,8 @@ type Props = {
 };
 
 export const VelocityKeypad = memo(({ stringId, onAddShot, onDraftChange }: Props): ReactNode => {
-  const unit = useUnits().getUnit("velocity");
+  const { decimalSeparator, getUnit } = useUnits();
+  const unit = getUnit("velocity");
   const placeholder = useLogbookQuery(
     (logbook) => {
       const shots = logbook.listChildRows("shots", stringId);
@@ -91,11 +92,11 @@ export const VelocityKeypad = memo(({ stringId, onAddShot, onDraftChange }: Prop
   }, [hasDraft, onDraftChange]);
 
   const submitText = useCallback((): void => {
-    const result = parseNumber(textRef.current, { ...VELOCITY_RULES, unit });
+    const result = parseNumber(textRef.current, { ...VELOCITY_RULES, unit, decimalSeparator });
     if (!result.isValid || result.value === null)
       setEntry({ text: textRef.current, error: result.isValid ? "Type a velocity first." : result.message });
     else if (onAddShot(result.value)) editText(() => "");
-  }, [editText, onAddShot, unit]);
+  }, [decimalSeparator, editText, onAddShot, unit]);
 
   return (
     <View className="gap-1">
