@@ -190,9 +190,11 @@ test("a card's typed lists are converted to new units, and its default winds sta
   expect(convertCardOptions(options, IMPERIAL)).toEqual(options);
   const metricOptions = convertCardOptions(options, METRIC);
   expect(metricOptions).toMatchObject({ distancesText: "91,4 914,4", windSpeedsText: null });
-  expect(convertCardOptions({ ...metricOptions, windSpeedsText: "4" }, IMPERIAL)).toMatchObject({
+  expect(
+    convertCardOptions({ ...metricOptions, windSpeedsText: "4" }, createUnitFormatter(IMPERIAL_UNITS, ",")),
+  ).toMatchObject({
     distancesText: "100 1000",
-    windSpeedsText: "8.9",
+    windSpeedsText: "8,9",
   });
   expect(convertCardOptions({ ...options, distancesText: "100 far" }, METRIC).distancesText).toBe("100 far");
 });
