@@ -1,5 +1,5 @@
 import { computeHold, solveAtRange, type TrajectoryInputs } from "@cloverleaf/core/ballistics";
-import { deriveId } from "@cloverleaf/core/schema";
+import { deriveId, type RowFields } from "@cloverleaf/core/schema";
 import type { Page } from "@playwright/test";
 import {
   expect,
@@ -13,6 +13,7 @@ import {
   selectRadio,
   selectTab,
   test,
+  type TestAccount,
 } from "../support";
 import { openBallistics, seedLoad } from "../support/ballistics";
 
@@ -39,6 +40,11 @@ const expectElevation = async (page: Page, changedInputs: Partial<TrajectoryInpu
   await expectValue(page, "Elevation", `Up ${clicksUp} clicks, Up ${elevation.toFixed(2)} MIL`);
 };
 
+const seedProfile = async (account: TestAccount, fields: Partial<RowFields<"loadProfiles">>) => {
+  const { gunId, ammoId } = await seedLoad(account);
+  await account.insertRow("loadProfiles", { gunId, ammoId, ...fields }, deriveId(gunId, ammoId));
+};
+
 const editGear = async (page: Page, noun: "gun" | "ammo", textsByLabel: Record<string, string>) => {
   await selectTab(page, "Gear");
   await selectTab(page, noun === "gun" ? "Guns" : "Ammo");
@@ -61,6 +67,15 @@ test("an undone truing stays undone when the load profile is saved again", async
   await selectRadio(page, "Zero for this load", "200 yd");
   await pressButton(page, "Back");
   await expectElevation(page, { zeroYd: 200 });
+});
+
+test("a second truing corrects a mistaken one without a warning", async ({ page, account }) => {
+  await seedProfile(account, { trueVelocityFps: 2000 });
+  await openBallistics(page, account);
+  await pressButton(page, "True velocity");
+  await fillFields(page, { Distance: "1000", "Observed drop": "11.5" });
+  await expect(getText(page, "40 fps faster than 2600 fps published.")).toBeVisible();
+  await expect(page.getByRole("alert")).toHaveCount(0);
 });
 
 test("typing a wind leaves the air to the trip, and keeps the notice about older typed air", async ({
@@ -146,9 +161,7 @@ test("editing the gear offers to clear the zero and the truing that depend on it
   page,
   account,
 }) => {
-  const loadIds = await seedLoad(account);
-  const profileFields = { measuredVelocityFps: 2650, trueVelocityFps: 2500, zeroYd: 224, zeroOffsetYIn: 1.5 };
-  await account.insertRow("loadProfiles", { ...loadIds, ...profileFields }, deriveId(loadIds.gunId, loadIds.ammoId));
+  await seedProfile(account, { measuredVelocityFps: 2650, trueVelocityFps: 2500, zeroYd: 224, zeroOffsetYIn: 1.5 });
   await openBallistics(page, account);
 
   await editGear(page, "gun", { "Zero distance": "200", "Sight height": "2" });

@@ -48,9 +48,12 @@ export const isVelocityOutdated = (
     .some((change) => change.gunId === profile.gunId && change.installedAt > recordedAt);
 };
 
-/** Returns the velocity that the solver uses for a gun and ammo, or null without any. */
-export const getMuzzleVelocity = (logbook: LogbookReader, loadIds: LoadIds): MuzzleVelocity | null => {
-  const profile = getLoadProfile(logbook, loadIds);
+/** Returns the velocity that the solver uses for a gun and ammo with `profile`, or null without any. */
+export const getMuzzleVelocity = (
+  logbook: LogbookReader,
+  loadIds: LoadIds,
+  profile = getLoadProfile(logbook, loadIds),
+): MuzzleVelocity | null => {
   const ammo = logbook.getRow("ammo", loadIds.ammoId);
   const velocity = selectMuzzleVelocity(ammo ?? {}, profile);
   return (

@@ -9,6 +9,7 @@ import {
   describeFailure,
   formatConditions,
   getInchesPerDropUnit,
+  getMuzzleVelocity,
   HOLD_DISTANCE_YD,
   saveLoadProfile,
   type DropMeasure,
@@ -22,7 +23,7 @@ const TITLE = "True velocity";
 const observedDropSchema = createRangeSchema(-1_000, 20_000);
 
 const TrueVelocityView = ({ load }: { load: SolvableLoad }): ReactNode => {
-  const { inputs, optic, loadIds } = load;
+  const { inputs, optic, loadIds, profile } = load;
   const navigation = useAppNavigation();
   const { store } = useSession();
   const units = useUnits();
@@ -38,10 +39,14 @@ const TrueVelocityView = ({ load }: { load: SolvableLoad }): ReactNode => {
   const predictedRow = distanceYd ? catchBallisticsFailure(() => solveAtRange(inputs, distanceYd)).value : null;
   const predictedDrop =
     predictedRow && inchesPerUnit ? convertToUnit(-predictedRow.dropIn / inchesPerUnit, dropUnit) : null;
+  // An earlier truing may be a mistake, so the limit and the warning refer to the velocity that it replaced.
+  const baseVelocity =
+    getMuzzleVelocity(store, loadIds, profile && { ...profile, ...BLANK_TRUING_FIELDS }) ?? load.velocity;
+  const baseInputs = { ...inputs, muzzleVelocityFps: baseVelocity.velocityFps };
   const truing =
     distanceYd && inchesPerUnit && observedDrop !== null
       ? catchBallisticsFailure(() =>
-          solveTrueVelocity(inputs, { distanceYd, dropIn: -observedDrop * inchesPerUnit }, optic),
+          solveTrueVelocity(baseInputs, { distanceYd, dropIn: -observedDrop * inchesPerUnit }, optic),
         )
       : null;
 
@@ -119,7 +124,12 @@ const TrueVelocityView = ({ load }: { load: SolvableLoad }): ReactNode => {
         />
         {truing?.failure && <Banner isWarning message={describeFailure(truing.failure, units)} />}
         {truing?.value && (
-          <TruingSummary load={load} result={truing.value} isSubsonic={predictedRow?.isSubsonic ?? false} />
+          <TruingSummary
+            velocity={baseVelocity}
+            optic={optic}
+            result={truing.value}
+            isSubsonic={predictedRow?.isSubsonic ?? false}
+          />
         )}
       </Section>
       {load.velocity.source === "trued" && (

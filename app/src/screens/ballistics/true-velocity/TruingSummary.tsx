@@ -9,9 +9,9 @@ import { formatClickValue } from "../../gear/gear-text";
 /** A chronograph or a barrel's length rarely explains more. */
 const LARGE_CORRECTION_FRACTION = 0.05;
 
-type Props = { load: SolvableLoad; result: TruingResult; isSubsonic: boolean };
+type Props = Pick<SolvableLoad, "velocity" | "optic"> & { result: TruingResult; isSubsonic: boolean };
 
-export const TruingSummary = ({ load: { velocity, optic }, result, isSubsonic }: Props): ReactNode => {
+export const TruingSummary = ({ velocity, optic, result, isSubsonic }: Props): ReactNode => {
   const units = useUnits();
   const { velocityFps, correctionFps, fpsPerClick } = result;
   const errorSize = optic ? `One click (${formatClickValue(optic, units)})` : units.formatAngle(0.1, "MIL", 1);
