@@ -157,7 +157,7 @@ test("a deleted optic gives no clicks, and its replacement brings its own unit a
   await expect(page.getByRole("img", { name: "MOA hash reticle" })).toBeVisible();
 });
 
-test("editing the gear offers to clear the zero and the truing that depend on its old values", async ({
+test("editing the gear offers to clear the zero and the velocities that depend on its old values", async ({
   page,
   account,
 }) => {
@@ -175,4 +175,9 @@ test("editing the gear offers to clear the zero and the truing that depend on it
   await pressDialogButton(page, "Reset");
   await pressButton(page, "Back");
   await expectElevation(page, { zeroYd: 200, sightHeightIn: 2, muzzleVelocityFps: 2650, bc: 0.22 });
+
+  await editGear(page, "ammo", { "Bullet weight": "150", Velocity: "2820" });
+  await pressDialogButton(page, "Clear");
+  await pressButton(page, "Back");
+  await expectElevation(page, { zeroYd: 200, sightHeightIn: 2, muzzleVelocityFps: 2820, bc: 0.22 });
 });

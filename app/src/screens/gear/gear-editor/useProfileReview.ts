@@ -3,7 +3,8 @@ import { useState } from "react";
 import { showDialog, useCommit, useSession, type DialogOptions } from "../../../hooks";
 import { BLANK_TRUING_FIELDS, BLANK_ZERO_FIELDS, type LoadProfileFields } from "../../../services/ballistics";
 
-type SolverFields = Pick<Row<"guns">, "zeroYd" | "sightHeightIn"> & Pick<Row<"ammo">, "bc" | "bcModel">;
+type SolverFields = Pick<Row<"guns">, "zeroYd" | "sightHeightIn"> &
+  Pick<Row<"ammo">, "bc" | "bcModel" | "bulletGr" | "factoryLoadId">;
 
 /**
  * Returns a function to call after the gun or ammo `rowId` is saved. It offers to clear the load profile fields that
@@ -36,23 +37,35 @@ export const useProfileReview = (rowId: string | undefined): (() => Promise<void
   return async () => {
     const savedFields = getSolverFields();
     const isChanged = (field: keyof SolverFields): boolean =>
-      savedFields[field] != null && savedFields[field] !== originalFields[field];
-    const profiles = store
-      .listRows("loadProfiles")
-      .filter(({ gunId, ammoId }) => gunId === rowId || ammoId === rowId)
-      .filter(({ gunId, ammoId }) => !store.isDeleted("guns", gunId) && !store.isDeleted("ammo", ammoId));
+      originalFields[field] != null && savedFields[field] != null && savedFields[field] !== originalFields[field];
+    const listProfiles = (): Row<"loadProfiles">[] =>
+      store
+        .listRows("loadProfiles")
+        .filter(({ gunId, ammoId }) => gunId === rowId || ammoId === rowId)
+        .filter(({ gunId, ammoId }) => !store.isDeleted("guns", gunId) && !store.isDeleted("ammo", ammoId));
 
     if (isChanged("zeroYd")) {
       const hasOwnZero = ({ zeroYd, zeroOffsetXIn, zeroOffsetYIn, zeroWeather }: Row<"loadProfiles">): boolean =>
         zeroYd !== savedFields.zeroYd && Boolean(zeroYd || zeroOffsetXIn || zeroOffsetYIn || zeroWeather);
-      await offerUpdate(profiles.filter(hasOwnZero), BLANK_ZERO_FIELDS, {
+      await offerUpdate(listProfiles().filter(hasOwnZero), BLANK_ZERO_FIELDS, {
         title: "Use this zero for every load?",
         message: "Ballistics still has a zero distance, offset or zero weather saved for:",
         confirmLabel: "Use the new zero",
       });
     }
+    if (isChanged("bulletGr") || isChanged("factoryLoadId")) {
+      const velocityProfiles = listProfiles().filter(
+        (profile) => profile.trueVelocityFps ?? profile.measuredVelocityFps,
+      );
+      const fields = { measuredVelocityFps: null, measuredAt: null, ...BLANK_TRUING_FIELDS };
+      await offerUpdate(velocityProfiles, fields, {
+        title: "Clear the old velocity?",
+        message: "Ballistics still uses a velocity from before this change for:",
+        confirmLabel: "Clear",
+      });
+    }
     if (isChanged("sightHeightIn") || isChanged("bc") || isChanged("bcModel")) {
-      const truedProfiles = profiles.filter((profile) => profile.trueVelocityFps != null);
+      const truedProfiles = listProfiles().filter((profile) => profile.trueVelocityFps != null);
       await offerUpdate(truedProfiles, BLANK_TRUING_FIELDS, {
         title: "Reset the trued velocity?",
         message: `It was worked out with the old ${isChanged("sightHeightIn") ? "sight height" : "BC"} for:`,
