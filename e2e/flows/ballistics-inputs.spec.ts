@@ -125,6 +125,18 @@ test("a card's distances and winds keep their meaning in other units", async ({ 
   await expect(getButton(page, /^Range 914\.4\*? m, Elev\. Up 119 clicks .*, 4\.5 m\/s \d+ clicks/)).toBeVisible();
 });
 
+test("text that was out of range is accepted once its unit is chosen", async ({ page, account }) => {
+  await seedLoad(account);
+  await openBallistics(page, account);
+  await pressButton(page, /^Conditions/);
+  await fillFields(page, { Pressure: "965" });
+  await selectTab(page, "Settings");
+  await selectRadio(page, "Unit preset", "Metric");
+  await selectTab(page, "Ballistics");
+  await pressButton(page, "Dope card");
+  await expect(getText(page, "15 °C • 965 hPa")).toBeVisible();
+});
+
 test("a deleted optic gives no clicks, and its replacement brings its own unit and reticle", async ({
   page,
   account,

@@ -1,5 +1,5 @@
 import { findTypedUnit, parseNumber, type Quantity, type Unit } from "@cloverleaf/core/units";
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { Platform, type TextInputProps } from "react-native";
 import type { z } from "zod";
 import { useUnits } from "../../hooks";
@@ -74,6 +74,10 @@ export const NumberInput = ({
     setLatestDraft(nextDraft);
     onChange(nextDraft.value, result.isValid);
   };
+  const parseInvalidText = useEffectEvent(() => {
+    if (draft?.message) changeText(draft.text);
+  });
+  useEffect(() => parseInvalidText(), [unit?.symbol]);
 
   const valueText = storedValue === null ? "" : units.formatInputValue(storedValue, unit);
   const helpText = draft?.isConverted && storedValue !== null ? `That is ${valueText} ${draft.symbol}.` : help;
