@@ -214,17 +214,23 @@ test("only entered fields replace the trip's weather, and each is reported once 
   const getSetup = () => resolveSetup(store, null, enteredConditions);
   const enterWeather = (fields) => {
     const weather = { ...getSetup().conditions.weather, ...fields };
-    enteredConditions = getEnteredConditions(getSetup(), { weather }, 1);
+    enteredConditions = getEnteredConditions(getSetup(), { weather }, Date.parse("2026-12-01"));
   };
   insertRow("trips", { date: "2026-06-01", weather: { tempF: 80, pressureInHg: 30, humidityPct: 50 } });
   enterWeather({ tempF: 90, humidityPct: null });
   expect(getSetup().load.inputs).toMatchObject({ tempF: 90, pressureInHg: 30, humidityPct: 0 });
   expect(hasNewerTripWeather(getSetup())).toBe(false);
 
-  insertRow("trips", { date: "2026-11-01", weather: { tempF: 20, pressureInHg: 22 } });
+  insertRow("trips", { date: "2026-11-01", weather: { tempF: 20, pressureInHg: 22, windDirDeg: 270 } });
   enterWeather({ windMph: 5 });
   expect(getSetup().load.inputs).toMatchObject({ tempF: 90, pressureInHg: 22, windMph: 5 });
   expect(hasNewerTripWeather(getSetup())).toBe(true);
   enterWeather({ tempF: 25 });
+  expect(hasNewerTripWeather(getSetup())).toBe(false);
+
+  insertRow("trips", { date: "2026-12-10", weather: { pressureInHg: 25 } });
+  expect(getSetup().load.inputs).toMatchObject({ pressureInHg: 25, windMph: 5, windDirDeg: 270 });
+  expect(hasNewerTripWeather(getSetup())).toBe(true);
+  insertRow("trips", { date: "2026-12-11", weather: { source: "manual" } });
   expect(hasNewerTripWeather(getSetup())).toBe(false);
 });

@@ -1,5 +1,6 @@
 import { DEFAULT_WEATHER, type WeatherField } from "@cloverleaf/core/ballistics";
 import type { Weather } from "@cloverleaf/core/schema";
+import { getCalendarDate } from "@cloverleaf/core/units";
 import { pickChangedValues } from "../changed-values";
 import type { Conditions, EnteredConditions } from "./settings";
 import type { BallisticsSetup } from "./setup";
@@ -16,16 +17,23 @@ export const getEnteredConditions = (
 ): EnteredConditions => {
   const tripWeather = latestTrip?.weather ?? {};
   const editedWeather = pickChangedValues(values.weather ?? {}, conditions.weather ?? {});
+  const weather = pickChangedValues(values.weather ?? {}, tripWeather);
   const replacedWeather: Weather = { ...conditions.replacedWeather };
+  // An entered speed keeps the direction shown beside it, which another trip could otherwise reverse.
+  if (weather.windMph && values.weather?.windDirDeg != null) weather.windDirDeg = values.weather.windDirDeg;
   for (const field of WEATHER_FIELDS) if (field in editedWeather) replacedWeather[field] = tripWeather[field];
-  return { ...values, weather: pickChangedValues(values.weather ?? {}, tripWeather), replacedWeather, enteredAt };
+  return { ...values, weather, replacedWeather, enteredAt };
 };
 
-/** Returns whether an entered field hides a reading that the latest trip did not have at the time of its entry. */
-export const hasNewerTripWeather = ({ latestTrip, conditions }: ConditionSources): boolean =>
-  WEATHER_FIELDS.some((field) => {
-    const reading = latestTrip?.weather?.[field];
-    return (
-      reading != null && reading !== conditions.weather?.[field] && reading !== conditions.replacedWeather?.[field]
-    );
+/** Returns whether the latest trip has a reading from after the last entry, or from after the entry that replaces it. */
+export const hasNewerTripWeather = ({ latestTrip, conditions }: ConditionSources): boolean => {
+  const { enteredAt, weather, replacedWeather } = conditions;
+  if (enteredAt === undefined || !latestTrip) return false;
+  const enteredDate = getCalendarDate(enteredAt);
+  const isTripNewer =
+    latestTrip.date === enteredDate ? (latestTrip.createdAt ?? 0) > enteredAt : latestTrip.date > enteredDate;
+  return WEATHER_FIELDS.some((field) => {
+    const reading = latestTrip.weather?.[field];
+    return reading != null && (isTripNewer || (reading !== weather?.[field] && reading !== replacedWeather?.[field]));
   });
+};
