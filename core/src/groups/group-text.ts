@@ -1,4 +1,4 @@
-import { ANGLE_FRACTION_DIGITS, computeHold, formatCorrection } from "../ballistics";
+import { ANGLE_FRACTION_DIGITS, computeHold, formatCorrection, getHoldDirection } from "../ballistics";
 import { MISSING_VALUE_TEXT, type UnitFormatter } from "../units";
 import type { GroupInputs, GroupMeasurement } from "./measure-group";
 
@@ -46,8 +46,10 @@ export const formatAngleCorrection = (
   if (offsetXIn === null || offsetYIn === null || !distanceYd) return null;
   const impact = { rangeYd: distanceYd, dropIn: offsetYIn, totalDriftIn: offsetXIn };
   const hold = computeHold(impact, clickUnit ?? units.preferences.angle);
-  const axes = ["elevation", "windage"] as const;
-  return `${axes.map((axis) => formatCorrection(hold[axis], axis, ANGLE_FRACTION_DIGITS, units)).join(", ")} ${hold.unit}`;
+  const parts = (["elevation", "windage"] as const)
+    .filter((axis) => getHoldDirection(hold[axis], axis, ANGLE_FRACTION_DIGITS))
+    .map((axis) => formatCorrection(hold[axis], axis, ANGLE_FRACTION_DIGITS, units));
+  return `${parts.join(", ") || units.formatNumber(0, ANGLE_FRACTION_DIGITS)} ${hold.unit}`;
 };
 
 /** Returns the correction to dial, "Up 3, Left 2" or "No change", or null when the clicks are unknown. */
