@@ -164,6 +164,15 @@ test("typed rounds stay with their photo, whose clicks follow a corrected gun", 
   await chooseOption(page, "Gun", "Carbine");
   for (const name of ["Save string", "Done"]) await pressButton(page, name);
   await expect(getButton(page, /^Target \d/)).toHaveText([/Up 6$/, /Up 4$/]);
+
+  await pressButton(page, /^Target 2/);
+  await fillFields(page, { "Target distance": "50" });
+  await expectValue(page, "Clicks to the aim point", "Up 15");
+  await selectTab(page, "Groups");
+  await expect(getText(page, "This photo is set to 50 yd, but the string to 200 yd.")).toBeInViewport();
+  await pressButton(page, "Use 200 yd");
+  await selectTab(page, "Result");
+  await expectValue(page, "Clicks to the aim point", "Up 4");
 });
 
 test("a mark is drawn on its hole when zoomed in", async ({ page, account }) => {

@@ -57,6 +57,8 @@ export const groupSchema = baseRowSchema.extend({
   index: createRangeSchema(0, 10_000).int(),
   aimPoint: imagePointSchema.nullish(),
   stringId: idSchema.nullish(),
+  /** Set when the string is deleted from a sheet that it shares with other strings. */
+  distanceYd: distanceYdSchema.nullish(),
   /** Snapshot of the optic's adjustment. */
   clickValue: clickValueSchema.nullish(),
   clickUnit: angularUnitSchema.nullish(),

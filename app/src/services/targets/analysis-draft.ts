@@ -10,7 +10,10 @@ type AnalyzedFields = Pick<RowFields<"targetPhotos">, "scale" | "sheet" | "dista
 
 export type SheetCorners = NonNullable<Photo["sheet"]>["corners"];
 export type DraftHole = ImagePoint & Pick<Row<"impacts">, "id" | "source"> & { groupId: string | null };
-export type DraftGroup = Pick<Row<"groups">, "id" | "aimPoint" | "stringId" | "clickValue" | "clickUnit">;
+export type DraftGroup = Pick<
+  Row<"groups">,
+  "id" | "aimPoint" | "stringId" | "distanceYd" | "clickValue" | "clickUnit"
+>;
 export type ScaleLengths = { lengthIn: number | null; sheetWidthIn: number | null; sheetHeightIn: number | null };
 
 /** Two marks on an upright photo, two marks along a level line of the target, or the sheet's four corners. */
@@ -46,7 +49,14 @@ export const loadDraft = (logbook: LogbookReader, photo: Photo, defaultLengths: 
       .flatMap(({ id, x, y, source, groupId = null }) => (x == null || y == null ? [] : { id, x, y, source, groupId })),
     groups: [...logbook.listChildRows("groups", photo.id)]
       .sort((first, second) => first.index - second.index)
-      .map(({ id, aimPoint, stringId, clickValue, clickUnit }) => ({ id, aimPoint, stringId, clickValue, clickUnit })),
+      .map(({ id, aimPoint, stringId, distanceYd, clickValue, clickUnit }) => ({
+        id,
+        aimPoint,
+        stringId,
+        distanceYd,
+        clickValue,
+        clickUnit,
+      })),
   };
 };
 

@@ -42,7 +42,11 @@ export const linkGroupString = (
   draft: AnalysisDraft,
   { id, stringId }: Pick<DraftGroup, "id" | "stringId">,
 ): AnalysisDraft =>
-  resolvePreservedDistance(logbook, photo, updateGroup(draft, id, { stringId, clickValue: null, clickUnit: null }));
+  resolvePreservedDistance(
+    logbook,
+    photo,
+    updateGroup(draft, id, { stringId, distanceYd: null, clickValue: null, clickUnit: null }),
+  );
 
 /** Leaves the group's holes on the photo, outside every group. */
 export const ungroupHoles = (draft: AnalysisDraft, groupId: string): AnalysisDraft =>

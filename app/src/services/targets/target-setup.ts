@@ -37,14 +37,14 @@ export const getClickSize = (
   return { clickValue: source?.clickValue ?? null, clickUnit: source?.clickUnit ?? null };
 };
 
-/** Returns the photo's own distance, else that of the first string linked by `groups`, else the trip's. */
+/** Returns the photo's own distance, else the first that one of `groups` or its string has, else the trip's. */
 export const getPhotoDistanceYd = (
   logbook: LogbookReader,
   photo: Pick<Row<"targetPhotos">, "tripId" | "distanceYd">,
-  groups: readonly StringLink[],
+  groups: readonly Pick<Row<"groups">, "stringId" | "distanceYd">[],
 ): number | null =>
   photo.distanceYd ??
-  listLinkedStrings(logbook, groups).find((shotString) => shotString.distanceYd != null)?.distanceYd ??
+  groups.map((group) => group.distanceYd ?? logbook.getRow("shotStrings", group.stringId)?.distanceYd).find(Boolean) ??
   logbook.getRow("trips", photo.tripId)?.distanceYd ??
   null;
 

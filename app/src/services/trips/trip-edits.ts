@@ -89,7 +89,7 @@ export const changeTripSetup = (
   return updatedTrip;
 };
 
-/** Deletes `shotString`. A photo that only this string was linked to keeps its setup, and so its measurements. */
+/** Deletes `shotString`. Its setup is stored on its photos, or on its groups of a shared sheet, to keep their results. */
 export const deleteString = (
   transaction: Transaction,
   logbook: LogbookReader,
@@ -97,7 +97,12 @@ export const deleteString = (
 ): void => {
   const trip = logbook.getRow("trips", shotString.tripId);
   for (const photo of listStringPhotos(logbook, shotString)) {
-    if (listPhotoStrings(logbook, photo).length > 1) continue;
+    const groups = logbook.listChildRows("groups", photo.id);
+    if (listPhotoStrings(logbook, photo).length > 1 || groups.some((group) => group.distanceYd != null)) {
+      for (const group of groups.filter(({ stringId }) => stringId === shotString.id))
+        transaction.updateRow("groups", group, { distanceYd: group.distanceYd ?? shotString.distanceYd });
+      continue;
+    }
     const setup = { ...shotString, distanceYd: photo.distanceYd ?? shotString.distanceYd };
     for (const field of SETUP_FIELDS) {
       if (setup[field] != null && setup[field] !== (photo[field] ?? trip?.[field]))

@@ -118,6 +118,21 @@ test("a photo keeps its distance when its string is deleted", () => {
   expect(getPhotoDistanceYd(store, store.getRow("targetPhotos", photo.id), [group])).toBe(25);
 });
 
+test("each group of a sheet shot from two distances keeps its own as the strings are deleted", () => {
+  const { store, write, insertRow, trip, startString } = createLogbook();
+  const shotStrings = [25, 100].map((distanceYd) => startString({ distanceYd }));
+  const photo = insertRow("targetPhotos", { tripId: trip.id, fileRef: trip.id, widthPx: 9, heightPx: 9, takenAt: 1 });
+  const groupIds = shotStrings.map(
+    ({ id }, index) => insertRow("groups", { photoId: photo.id, stringId: id, index }).id,
+  );
+  for (const shotString of shotStrings) {
+    write((transaction) => deleteString(transaction, store, shotString));
+    const groups = groupIds.map((id) => store.getRow("groups", id));
+    const savedPhoto = store.getRow("targetPhotos", photo.id);
+    expect(groups.map((group) => getPhotoDistanceYd(store, savedPhoto, [group, ...groups]))).toEqual([25, 100]);
+  }
+});
+
 describe("findUnusedString", () => {
   test("returns the last string only when it is active and has the trip's setup", () => {
     const { store, trip, startString } = createLogbook();

@@ -5,6 +5,7 @@ import { useLogbookQuery, useSession, useUnits } from "../../../hooks";
 import { linkGroupString, ungroupHoles } from "../../../services/targets";
 import { listTripStrings } from "../../../services/trips";
 import { describeString } from "../../trips/trip-text";
+import { DistanceMismatchBanner } from "./DistanceMismatchBanner";
 import { GroupStepper } from "./GroupStepper";
 import type { AnalysisEditor } from "./useAnalysisEditor";
 
@@ -40,6 +41,7 @@ export const GroupsPanel = ({ editor }: Props): ReactNode => {
           }}
         />
       )}
+      {selectedGroup && <DistanceMismatchBanner editor={editor} group={selectedGroup} />}
       <ButtonRow>
         <Button
           label={isLassoActive ? "Cancel lasso" : "Lasso a group"}

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from "react";
 import { Deferred } from "../../../components";
+import { DistanceMismatchBanner } from "./DistanceMismatchBanner";
 import { GroupResult } from "./GroupResult";
 import { GroupStepper } from "./GroupStepper";
 import { OverlayResult } from "./OverlayResult";
@@ -22,6 +23,7 @@ export const ResultPanel = ({ editor }: Props): ReactNode => {
       <Deferred>
         {!isOverlayFirst && <OverlayResult groups={groups} />}
         {selectedGroup && !isDistanceFirst && <TargetDistanceInput editor={editor} />}
+        {selectedGroup && <DistanceMismatchBanner editor={editor} group={selectedGroup} />}
       </Deferred>
     </>
   );
