@@ -3,6 +3,7 @@ import { useAccountValue, useLogbookQuery, useUnits } from "../../hooks";
 import {
   ANGLE_UNITS_BY_SIGHT,
   ENTERED_CONDITIONS,
+  findSightChoice,
   getSightId,
   LOAD_CHOICE,
   resolveSetup,
@@ -24,7 +25,7 @@ export const useAngleUnit = (load: SolvableLoad | null): [AngularUnit, (unit: An
   const { preferences } = useUnits();
   const [unitsBySight, setUnitsBySight] = useAccountValue(ANGLE_UNITS_BY_SIGHT);
   return [
-    (load && unitsBySight[getSightId(load)]) ?? load?.optic?.clickUnit ?? preferences.angle,
+    (load && findSightChoice(unitsBySight, load)) ?? load?.optic?.clickUnit ?? preferences.angle,
     (unit) => load && setUnitsBySight({ ...unitsBySight, [getSightId(load)]: unit }),
   ];
 };

@@ -10,5 +10,6 @@ export * from "./range-table";
 export * from "./reticle-text";
 export * from "./settings";
 export * from "./setup";
+export * from "./sight-choices";
 export * from "./used-loads";
 export * from "./zero-comparison";

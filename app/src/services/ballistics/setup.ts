@@ -33,9 +33,6 @@ export type BallisticsSetup = {
   load: SolvableLoad | null;
 };
 
-/** Returns the id of the optic, or of the gun when it has none. */
-export const getSightId = ({ gun, optic }: SolvableLoad): string => (optic ?? gun).id;
-
 /** Returns false only when the gun and the ammo name known cartridges with different bullet diameters. */
 export const isAmmoCompatible = (gun: Row<"guns"> | undefined, ammo: Row<"ammo">): boolean => {
   const [gunCaliber, ammoCaliber] = [gun, ammo].map((row) => findCaliber(row?.caliber ?? ""));

@@ -27,6 +27,7 @@ import {
   describeFailure,
   describeReticlePoint,
   describeZoom,
+  findSightChoice,
   formatAirAndIncline,
   formatExactDistance,
   formatWind,
@@ -61,7 +62,7 @@ const ReticleView = ({ load, route, navigation }: ScreenProps<"Reticle"> & { loa
   const [windDirDeg, setWindDirDeg] = useState(load.inputs.windDirDeg);
 
   const reticle = createReticle(
-    patternsBySight[getSightId(load)] ?? inferReticlePattern(optic?.reticle),
+    findSightChoice(patternsBySight, load) ?? inferReticlePattern(optic?.reticle),
     chosenUnit ?? optic?.reticleUnit ?? optic?.clickUnit ?? cardUnit,
   );
   const needsZoom = isSecondFocalPlane(optic);
