@@ -1,3 +1,4 @@
+import { clampValue } from "@cloverleaf/core/math";
 import type { Row, RowFields } from "@cloverleaf/core/schema";
 import { getCalendarDate } from "@cloverleaf/core/units";
 import { addDays } from "date-fns/addDays";
@@ -5,7 +6,7 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { parseISO } from "date-fns/parseISO";
 import type { LogbookReader, Transaction } from "../store";
 import { listPhotoStrings, listStringPhotos, SETUP_FIELDS, type SetupField } from "./photo-strings";
-import { findMountedSuppressorId, getRecipeSnapshot } from "./shot-strings";
+import { findMountedSuppressorId, getRecipeSnapshot, listTripStrings } from "./shot-strings";
 
 type Trip = Row<"trips">;
 export type PhotoUpdate = { photo: Row<"targetPhotos">; fields: Partial<RowFields<"targetPhotos">> };
@@ -20,10 +21,14 @@ export const moveStringsToTripDate = (
 ): void => {
   const dayCount = differenceInCalendarDays(parseISO(trip.date), parseISO(previousDate));
   if (dayCount === 0) return;
-  const shiftTimestamp = (timestamp: number): number => Math.max(addDays(timestamp, dayCount).getTime(), 0);
-  for (const shotString of logbook.listChildRows("shotStrings", trip.id)) {
+  const shotStrings = listTripStrings(logbook, trip.id);
+  // A time later today would put the string after the next count or cleaning.
+  const timeLimit = trip.date === getCalendarDate(Date.now()) ? Date.now() - shotStrings.length : Infinity;
+  for (const [index, shotString] of shotStrings.entries()) {
     const { startedAt, endedAt } = shotString;
     if (getCalendarDate(startedAt) !== previousDate) continue;
+    const shiftTimestamp = (timestamp: number): number =>
+      clampValue(addDays(timestamp, dayCount).getTime(), 0, timeLimit + index);
     transaction.updateRow("shotStrings", shotString, {
       startedAt: shiftTimestamp(startedAt),
       endedAt: endedAt == null ? null : shiftTimestamp(endedAt),

@@ -88,6 +88,19 @@ test("correcting a trip's date moves the strings of that date", () => {
   expect(store.getRow("shotStrings", imported.id)).toEqual(imported);
 });
 
+test("strings moved to today keep their order and end no later than now", () => {
+  const { store, write, trip, startString } = createLogbook();
+  const stringIds = [14, 15].map((hour) => {
+    const startedAt = new Date(2020, 4, 1, hour).getTime();
+    return startString({ startedAt, endedAt: startedAt + 60_000 }).id;
+  });
+  const now = new Date(2020, 4, 2, 8).getTime();
+  const clock = jest.spyOn(Date, "now").mockReturnValue(now);
+  write((transaction) => moveStringsToTripDate(transaction, store, { ...trip, date: "2020-05-02" }, trip.date));
+  clock.mockRestore();
+  expect(stringIds.map((id) => store.getRow("shotStrings", id).endedAt)).toEqual([now - 2, now - 1]);
+});
+
 test("a trip's changed setup applies only to the fields that strings took from it", () => {
   const { store, insertRow, trip, startString } = createLogbook();
   const gunId = insertRow("guns", { name: "Pistol", type: "pistol" }).id;
