@@ -46,6 +46,15 @@ test("each group on a sheet uses its own string's distance", () => {
   expect(listPhotoGroups(store, photo.id).map(formatClickCorrection)).toEqual(["Up 15", "Up 4", "Up 15"]);
 });
 
+test("a group follows the distance of its string in another trip", () => {
+  const { store, photo, addGroup, addString, insertRow, updateRow } = createSampleTarget();
+  const shotString = addString({ tripId: insertRow("trips", { date: "2026-01-01" }).id, distanceYd: 100 });
+  addGroup([[0, -1]], { stringId: shotString.id });
+  expect(listPhotoGroups(store, photo.id).map(formatClickCorrection)).toEqual(["Up 4"]);
+  updateRow("shotStrings", shotString, { distanceYd: 25 });
+  expect(listPhotoGroups(store, photo.id).map(formatClickCorrection)).toEqual(["Up 15"]);
+});
+
 test("measurements are cached until an input changes, and a click snapshot outlives the optic", () => {
   const { store, photo, optic, addGroup, insertRow, updateRow } = createSampleTarget();
   addGroup([[0, -1]]);

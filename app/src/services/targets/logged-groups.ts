@@ -63,7 +63,7 @@ export const listPhotoGroups = (logbook: LogbookReader, photoId: string): readon
   const impacts = logbook.listChildRows("impacts", photoId);
   const setupRows = [
     logbook.getRow("trips", photo.tripId),
-    logbook.listChildRows("shotStrings", photo.tripId),
+    ...groups.map(({ stringId }) => logbook.getRow("shotStrings", stringId)),
     logbook.listRows("guns"),
     logbook.listRows("optics"),
   ];
