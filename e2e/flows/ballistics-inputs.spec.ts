@@ -1,5 +1,5 @@
 import { computeHold, solveAtRange, type TrajectoryInputs } from "@cloverleaf/core/ballistics";
-import { deriveId, type RowFields } from "@cloverleaf/core/schema";
+import { deriveId, deriveRecipeAmmoId, type RowFields } from "@cloverleaf/core/schema";
 import type { Page } from "@playwright/test";
 import {
   expect,
@@ -76,6 +76,25 @@ test("a second truing corrects a mistaken one without a warning", async ({ page,
   await fillFields(page, { Distance: "1000", "Observed drop": "11.5" });
   await expect(getText(page, "40 fps faster than 2600 fps published.")).toBeVisible();
   await expect(page.getByRole("alert")).toHaveCount(0);
+});
+
+test("a recipe's new BC offers to reset the velocity trued with the old one", async ({ page, account }) => {
+  const gun = await account.insertRow("guns", { name: "Tikka", type: "rifle" });
+  const fields = { name: "Match load", type: "rifle", bc: 0.243, bcModel: "G7" } as const;
+  const recipe = await account.insertRow("recipes", fields);
+  const ammo = await account.insertRow("ammo", { ...fields, recipeId: recipe.id }, deriveRecipeAmmoId(recipe.id));
+  await account.insertRow(
+    "loadProfiles",
+    { gunId: gun.id, ammoId: ammo.id, trueVelocityFps: 2650 },
+    deriveId(gun.id, ammo.id),
+  );
+  await openBallistics(page, account);
+  await selectTab(page, "Reloading");
+  for (const name of [/^Match load/, "Edit recipe", /^Ballistics/]) await pressButton(page, name);
+  await fillFields(page, { BC: "0.26" });
+  await pressButton(page, "Save recipe");
+  await pressDialogButton(page, "Reset");
+  await expect.poll(() => account.listRows("loadProfiles")).toMatchObject([{ trueVelocityFps: null }]);
 });
 
 test("typing a wind leaves the air to the trip, and keeps the notice about older typed air", async ({

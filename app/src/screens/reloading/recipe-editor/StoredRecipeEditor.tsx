@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from "react";
 import { RecordEditor } from "../../../components";
 import { useAppNavigation, useSession } from "../../../hooks";
-import { listRecipeUpdates } from "../../../services/reloading";
+import { getRecipeAmmoId, listRecipeUpdates } from "../../../services/reloading";
+import { useProfileReview } from "../../gear/gear-editor/useProfileReview";
 import { useSetupUpdateOffer } from "../../trips/useSetupUpdateOffer";
 import { recipeForm } from "../forms/recipe-form";
 import { useVelocityReview } from "./useVelocityReview";
@@ -12,11 +13,14 @@ export const StoredRecipeEditor = ({ recipeId, focusedField }: Props): ReactNode
   const { store } = useSession();
   const navigation = useAppNavigation();
   const reviewVelocities = useVelocityReview();
+  const reviewProfiles = useProfileReview(getRecipeAmmoId(store, recipeId));
   const offerSetupUpdates = useSetupUpdateOffer();
   const [original] = useState(() => store.getRow("recipes", recipeId));
   const leaveEditor = async (): Promise<void> => {
     navigation.goBack();
     const isNewLoad = await reviewVelocities(recipeId, original);
+    // For another bullet, `reviewVelocities` has asked already.
+    if (store.getRow("recipes", recipeId)?.bulletId === original?.bulletId) await reviewProfiles();
     if (original && !isNewLoad) offerSetupUpdates(() => listRecipeUpdates(store, original));
   };
 
