@@ -55,3 +55,22 @@ test("statistics give rounds and cost by month, gun and ammo in the chosen curre
   await pressButton(page, "Show all time");
   await expectValue(page, "Trips", "3");
 });
+
+test("a long ranking can be searched beyond its first page", async ({ page, account }) => {
+  const trip = await account.insertRow("trips", { date: "2025-01-01" });
+  for (let roundCount = 1; roundCount <= 14; roundCount++) {
+    const ammo = await account.insertRow("ammo", {
+      name: roundCount > 1 ? `Match ${roundCount}` : "Subsonic",
+      type: "rifle",
+    });
+    await insertEndedString(account, trip, { ammoId: ammo.id, unmeasuredRoundCount: roundCount });
+  }
+  await signIn(page, account);
+  await pressButton(page, "Statistics");
+  await selectTab(page, "By ammo");
+  await expectValue(page, "Match 14", "14 rounds");
+  await expect(getText(page, "Subsonic")).toHaveCount(0);
+  await getField(page, "Search").fill("subs");
+  await expectValue(page, "Subsonic", "1 round");
+  await expect(getText(page, "Match 14")).toHaveCount(0);
+});

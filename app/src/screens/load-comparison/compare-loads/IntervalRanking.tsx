@@ -53,5 +53,5 @@ export const IntervalRanking = <Result extends RankedLoad>({
       </View>
     );
   };
-  return <ExpandableList items={results} renderItem={renderResult} />;
+  return <ExpandableList items={results} renderItem={renderResult} getSearchText={({ load }) => load.name} />;
 };

@@ -77,7 +77,7 @@ const TotalsList = ({ totals, dimension, metric }: ListProps): ReactNode => {
     );
   };
 
-  return <ExpandableList items={rows} renderItem={renderRow} />;
+  return <ExpandableList items={rows} renderItem={renderRow} getSearchText={({ name }) => name} />;
 };
 
 /** `children` sit under the tabs. */
