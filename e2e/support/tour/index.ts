@@ -1,3 +1,4 @@
+export * from "./empty-steps";
 export * from "./screen-checks";
 export * from "./state-steps";
 export * from "./tour-logbook";

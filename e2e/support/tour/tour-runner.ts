@@ -75,3 +75,11 @@ export const listStepNames = (steps: readonly TourStep[]): string[] =>
 
 export const createSubTabSteps = (parentName: string, tabs: string[]): TourStep[] =>
   tabs.map((tab) => ({ name: `${parentName} ${tab}`, open: [{ tab }] }));
+
+export const createTabStep = (tab: string, children: TourStep[]): TourStep => ({
+  name: `Home ${tab}`,
+  title: tab,
+  open: [{ tab }],
+  close: [],
+  children,
+});

@@ -1,15 +1,7 @@
 import { GEAR_STEPS, RELOADING_STEPS } from "./equipment-steps";
 import { BALLISTICS_STEPS, RECORDING_STEPS, TRIP_STEPS } from "./range-steps";
 import { BALLISTICS_STATE_STEPS, RELOADING_STATE_STEPS } from "./state-steps";
-import { createSubTabSteps, type TourStep } from "./tour-runner";
-
-const createTabStep = (tab: string, children: TourStep[]): TourStep => ({
-  name: `Home ${tab}`,
-  title: tab,
-  open: [{ tab }],
-  close: [],
-  children,
-});
+import { createTabStep, type TourStep } from "./tour-runner";
 
 const SETTINGS_STEPS: TourStep[] = [
   { name: "Units", title: "Units", open: [/^Each unit/] },
@@ -38,27 +30,3 @@ export const TOUR_SECTIONS: Record<string, TourStep[]> = {
     createTabStep("Reloading", RELOADING_STATE_STEPS),
   ],
 };
-
-/** The tabs of an empty logbook, and then the screens of its first gun and trip. */
-export const EMPTY_TOUR: TourStep[] = [
-  createTabStep("Trips", []),
-  createTabStep("Ballistics", []),
-  createTabStep("Reloading", createSubTabSteps("Reloading", ["Ladders", "Inventory"])),
-  createTabStep("Gear", createSubTabSteps("Gear", ["Ammo", "Guns"])),
-  {
-    name: "GunDetail",
-    title: "Gun",
-    open: ["Add gun", { fields: { Name: "Rifle" } }, "Save gun", /^Rifle, 0 rounds/],
-    children: [
-      { name: "CompareLoads", title: "Compare loads", open: ["Compare loads"] },
-      { name: "CleaningLog", title: "Cleaning", open: ["Cleaning"] },
-    ],
-  },
-  {
-    name: "TripDetail",
-    title: "Trip",
-    open: [{ tab: "Trips" }, "New Trip", "Save trip"],
-    children: [{ name: "LiveString", title: "Live string", open: ["Start string"] }],
-  },
-  { name: "Statistics", title: "Statistics", open: ["Statistics"], close: ["Open trips"] },
-];
