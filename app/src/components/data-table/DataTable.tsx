@@ -18,21 +18,33 @@ export type TableRowContent = TableRowText & {
   onPress?(): void;
 };
 
-const getAlignment = (columnIndex: number): string => (columnIndex === 0 ? "text-left" : "pl-1 text-right");
+const getTextClasses = (columnIndex: number, columnCount: number): string =>
+  `${columnIndex === 0 ? "text-left" : "pl-0.5 text-right"} ${columnIndex < columnCount - 1 ? "pr-0.5" : ""}`;
+
+/** The column rules take the width of the row's padding. */
+const getRowClasses = (hasColumnRules = false): string => (hasColumnRules ? "" : "px-1");
+
+const getCellClasses = (columnIndex: number, hasColumnRules = false): string =>
+  `border-outline ${hasColumnRules && columnIndex > 0 ? "border-l" : ""}`;
 
 /** Returns the props of `TableHeader` and `TableRow` at which `rows` fit a table that is `widthPx` wide. */
 export const useTableLayout = (layout: TableLayout, rows: readonly TableRowText[], widthPx: number): TableLayout =>
   fitTableLayout(layout, rows, widthPx - ROW_PADDING_PX, { help: useGlyphWidth("help"), body: useGlyphWidth("body") });
 
-export const TableHeader = ({ columns }: TableLayout): ReactNode => (
-  <View role="row" className="flex-row border-b-2 border-foreground bg-background px-1 py-1">
+export const TableHeader = ({ columns, hasColumnRules }: TableLayout): ReactNode => (
+  <View role="row" className={`flex-row border-b-2 border-foreground bg-background ${getRowClasses(hasColumnRules)}`}>
     {columns.map(({ title, unit, weight = 1 }, columnIndex) => (
-      <View key={columnIndex} role="columnheader" className="justify-end" style={{ flex: weight }}>
-        <AppText size="help" className={`uppercase ${getAlignment(columnIndex)}`}>
+      <View
+        key={columnIndex}
+        role="columnheader"
+        className={`justify-end py-1 ${getCellClasses(columnIndex, hasColumnRules)}`}
+        style={{ flex: weight }}
+      >
+        <AppText size="help" className={`uppercase ${getTextClasses(columnIndex, columns.length)}`}>
           {title}
         </AppText>
         {unit ? (
-          <AppText size="help" tone="secondary" className={getAlignment(columnIndex)}>
+          <AppText size="help" tone="secondary" className={getTextClasses(columnIndex, columns.length)}>
             {unit}
           </AppText>
         ) : null}
@@ -44,6 +56,7 @@ export const TableHeader = ({ columns }: TableLayout): ReactNode => (
 export const TableRow = ({
   columns,
   textSize = "body",
+  hasColumnRules,
   cells,
   details,
   note,
@@ -51,21 +64,30 @@ export const TableRow = ({
   isSelected = false,
   onPress,
 }: TableLayout & TableRowContent): ReactNode => {
-  const className = `justify-center border-b border-surface px-1 py-1.5 ${isSelected ? "bg-foreground" : ""}`;
+  const className = `border-b border-surface ${getRowClasses(hasColumnRules)} ${isSelected ? "bg-foreground" : ""}`;
   const [role, cellRole] = accessibleName
     ? ([onPress ? "button" : "group", undefined] as const)
     : (["row", "cell"] as const);
   const secondaryTone = isSelected ? "inverse" : "secondary";
   const content = (
     <>
-      <View className="flex-row">
+      <View className="grow flex-row">
         {cells.map((cell, columnIndex) => (
-          <View key={columnIndex} role={cellRole} style={{ flex: columns[columnIndex]?.weight ?? 1 }}>
-            <AppText size={textSize} tone={isSelected ? "inverse" : "primary"} className={getAlignment(columnIndex)}>
+          <View
+            key={columnIndex}
+            role={cellRole}
+            className={`py-1.5 ${onPress && !details?.some(Boolean) ? "justify-center" : ""} ${getCellClasses(columnIndex, hasColumnRules)}`}
+            style={{ flex: columns[columnIndex]?.weight ?? 1 }}
+          >
+            <AppText
+              size={textSize}
+              tone={isSelected ? "inverse" : "primary"}
+              className={getTextClasses(columnIndex, columns.length)}
+            >
               {cell}
             </AppText>
             {details?.[columnIndex] ? (
-              <AppText size="help" tone={secondaryTone} className={getAlignment(columnIndex)}>
+              <AppText size="help" tone={secondaryTone} className={getTextClasses(columnIndex, columns.length)}>
                 {details[columnIndex]}
               </AppText>
             ) : null}
@@ -73,7 +95,7 @@ export const TableRow = ({
         ))}
       </View>
       {note ? (
-        <AppText role={cellRole} size="help" tone={secondaryTone} className="text-right">
+        <AppText role={cellRole} size="help" tone={secondaryTone} className="-mt-1.5 pb-1.5 text-right">
           {note}
         </AppText>
       ) : null}

@@ -4,7 +4,12 @@ import { clampValue } from "@cloverleaf/core/math";
 export type TableColumn = { title: string; unit?: string; weight?: number };
 
 export type TableTextSize = "help" | "body";
-export type TableLayout = { columns: readonly TableColumn[]; textSize?: TableTextSize };
+export type TableLayout = {
+  columns: readonly TableColumn[];
+  textSize?: TableTextSize;
+  /** True when the columns are too close to tell their gaps from a space between words. */
+  hasColumnRules?: boolean;
+};
 
 export type TableRowText = {
   cells: readonly string[];
@@ -12,7 +17,8 @@ export type TableRowText = {
   details?: readonly string[];
 };
 
-const COLUMN_GAP_PX = 6;
+/** Reserved on each side of a cell that faces another column, for its padding and half of a rule. */
+const CELL_INSET_PX = 3;
 
 const sumValues = (values: readonly number[]): number => values.reduce((sum, value) => sum + value, 0);
 const measureText = (text = ""): number => text.length;
@@ -25,7 +31,11 @@ export const fitTableLayout = (
   widthPx: number,
   glyphWidths: Record<TableTextSize, number>,
 ): TableLayout => {
-  const measureColumns = (size: TableTextSize, measureCell: typeof measureText): number[] =>
+  const measureColumns = (
+    size: TableTextSize,
+    measureCell: typeof measureText,
+    measureTitle = measureLongestWord,
+  ): number[] =>
     columns.map(({ title, unit }, index) => {
       const contentPx = rows.reduce(
         (widestPx, { cells, details }) =>
@@ -34,13 +44,16 @@ export const fitTableLayout = (
             measureCell(cells[index]) * glyphWidths[size],
             measureCell(details?.[index]) * glyphWidths.help,
           ),
-        Math.max(measureLongestWord(title), measureLongestWord(unit)) * glyphWidths.help,
+        Math.max(measureTitle(title), measureLongestWord(unit)) * glyphWidths.help,
       );
-      return contentPx + (index === 0 ? 1 : COLUMN_GAP_PX);
+      return contentPx + (index === 0 || index === columns.length - 1 ? 1 : 2) * CELL_INSET_PX;
     });
+  const hasNarrowGaps = (size: TableTextSize): boolean =>
+    (widthPx - sumValues(measureColumns(size, measureText, measureText))) / columns.length < glyphWidths[size] / 2;
   const createLayout = (size: TableTextSize, weights: readonly number[]): TableLayout => ({
     textSize: size,
     columns: columns.map((column, index) => ({ ...column, weight: weights[index] })),
+    hasColumnRules: hasNarrowGaps(size),
   });
 
   const weights = columns.map((column) => column.weight ?? 1);
