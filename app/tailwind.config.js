@@ -28,6 +28,7 @@ module.exports = {
       foreground: "var(--foreground)",
       secondary: "var(--secondary)",
       surface: "var(--surface)",
+      outline: "var(--outline)",
       placeholder: "var(--placeholder)",
       // Tailwind's base styles colour a browser's input placeholders with this shade.
       gray: { 400: "var(--placeholder)" },

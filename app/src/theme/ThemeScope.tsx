@@ -13,6 +13,7 @@ export const ThemeScope = ({ children }: PropsWithChildren): ReactNode => {
         "--foreground": colors.foreground,
         "--secondary": colors.textSecondary,
         "--surface": colors.surface,
+        "--outline": colors.outline,
         "--placeholder": colors.textPlaceholder,
       }),
     [colors],

@@ -5,7 +5,10 @@ export const GLYPH_WIDTH_RATIO = 0.4;
 export const THEME_NAMES = ["phosphor", "daylight"] as const;
 export type ThemeName = (typeof THEME_NAMES)[number];
 
-export type Palette = Record<"background" | "foreground" | "textSecondary" | "surface" | "textPlaceholder", string>;
+export type Palette = Record<
+  "background" | "foreground" | "textSecondary" | "surface" | "outline" | "textPlaceholder",
+  string
+>;
 
 const PALETTES: Record<ThemeName, Palette> = {
   phosphor: {
@@ -13,6 +16,7 @@ const PALETTES: Record<ThemeName, Palette> = {
     foreground: "#00ff00",
     textSecondary: "#00aa00",
     surface: "#003300",
+    outline: "#007400",
     textPlaceholder: "#8a8a8a",
   },
   daylight: {
@@ -20,6 +24,7 @@ const PALETTES: Record<ThemeName, Palette> = {
     foreground: "#0a0a0a",
     textSecondary: "#3d4a3d",
     surface: "#d5dacb",
+    outline: "#838c7e",
     textPlaceholder: "#666666",
   },
 };

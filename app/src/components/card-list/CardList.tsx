@@ -110,7 +110,7 @@ export const CardList = <Item extends { id: string }>(props: Props<Item>): React
       )}
       <CardResults {...props} matches={matches} query={query} />
       {addAction && (items.length > 0 || empty.action) && (
-        <View className="flex-row flex-wrap justify-end gap-2 border-t-2 border-surface px-4 py-2">
+        <View className="flex-row flex-wrap justify-end gap-2 border-t-2 border-outline px-4 py-2">
           {secondaryAction && <Button {...secondaryAction} />}
           <Button variant="primary" icon="plus" {...addAction} />
         </View>

@@ -14,7 +14,7 @@ export const PromptButton = ({ label, text, placeholder = "Choose", onPress }: P
       Keyboard.dismiss();
       onPress();
     }}
-    className="min-h-[50px] shrink grow flex-row items-center gap-2 border-b-2 border-surface py-1 active:bg-surface"
+    className="min-h-[50px] shrink grow flex-row items-center gap-2 border-b-2 border-outline py-1 active:bg-surface"
   >
     <AppText size="input">{">"}</AppText>
     <AppText size="input" tone={text === undefined ? "placeholder" : "primary"} numberOfLines={2} className="flex-1">

@@ -12,7 +12,7 @@ export const PromptInput = ({ label, suffix, multiline, ...inputProps }: Props):
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
-      className={`flex-row gap-2 border-b-2 ${multiline ? "items-start" : "items-center"} ${isFocused ? "border-foreground" : "border-surface"}`}
+      className={`flex-row gap-2 border-b-2 ${multiline ? "items-start" : "items-center"} ${isFocused ? "border-foreground" : "border-outline"}`}
     >
       <AppText aria-hidden size="input" className={multiline ? "pt-2" : ""}>
         {">"}

@@ -12,6 +12,8 @@ export type RadioInputProps<Value extends RadioValue> = FieldFrameProps & {
   onChange(value: NoInfer<Value>): void;
   /** Keeps `label` as the accessible name only, for a filter or a chart toggle. */
   isLabelHidden?: boolean;
+  /** Aligns stacked groups. The options then never wrap, so their labels must be short. */
+  hasEqualWidths?: boolean;
 };
 
 export const RadioInput = <Value extends RadioValue>({
@@ -19,6 +21,7 @@ export const RadioInput = <Value extends RadioValue>({
   value,
   onChange,
   isLabelHidden = false,
+  hasEqualWidths = false,
   ...frameProps
 }: RadioInputProps<Value>): ReactNode => {
   const radioGroup = (
@@ -33,7 +36,7 @@ export const RadioInput = <Value extends RadioValue>({
             aria-label={option.label}
             aria-checked={isChecked}
             onPress={() => onChange(option.value)}
-            className={`min-h-12 min-w-12 max-w-full grow items-center justify-center border-2 p-1 active:opacity-60 ${isChecked ? "border-foreground" : "border-surface"}`}
+            className={`min-h-12 min-w-12 max-w-full items-center justify-center border-2 p-1 active:opacity-60 ${hasEqualWidths ? "flex-1" : "grow"} ${isChecked ? "border-foreground" : "border-outline"}`}
           >
             <AppText
               tone={isChecked ? "inverse" : "primary"}

@@ -40,7 +40,7 @@ export const CandidateCard = ({ candidate, isSelected, onChange, children }: Pro
 
   if (existingString) {
     return (
-      <View role="group" aria-label={name} className="gap-1 border-2 border-surface p-3">
+      <View role="group" aria-label={name} className="gap-1 border-2 border-outline p-3">
         <Tag label="Already imported" />
         <AppText tone="secondary">{name}</AppText>
         <HelpText>
@@ -56,7 +56,7 @@ export const CandidateCard = ({ candidate, isSelected, onChange, children }: Pro
     <View
       role="group"
       aria-label={name}
-      className={`gap-1 border-2 p-3 ${isSelected ? "border-foreground" : "border-surface"}`}
+      className={`gap-1 border-2 p-3 ${isSelected ? "border-foreground" : "border-outline"}`}
     >
       <Checkbox label={name} help={metadata} isChecked={isSelected} onChange={onChange} />
       {candidate.isProbableDuplicate && (

@@ -12,6 +12,7 @@ export const UnitPresetInput = (): ReactNode => {
   const [, setPreferences] = useDeviceValue(UNITS_PREFERENCE);
   return (
     <RadioInput
+      hasEqualWidths
       isLabelHidden
       label="Unit preset"
       options={PRESET_NAMES}

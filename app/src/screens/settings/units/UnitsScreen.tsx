@@ -17,6 +17,7 @@ export const UnitsScreen = (): ReactNode => {
         {UNITS_BY_QUANTITY.map(([quantity, units]) => (
           <RadioInput
             key={quantity}
+            hasEqualWidths
             label={quantity}
             options={Object.keys(units)}
             value={preferences[quantity as keyof UnitPreferences]}
