@@ -15,6 +15,10 @@ const SETTINGS_STEPS: TourStep[] = [
   { name: "DeleteAccount", title: "Delete account", open: ["Delete account"] },
   { name: "Connect", title: "Cloverleaf", open: ["Sign out"], close: [] },
   { name: "Connect error", open: [/^Signed-out accounts/, "Sign in"] },
+  { name: "Guest home", title: "Trips", open: ["Try as guest"], close: [] },
+  { name: "Sync guest", title: "Sync", open: ["Sync: guest"] },
+  { name: "ArchiveImport guest", title: /^Import/, open: [{ tab: "Settings" }, "Import archive"], close: [] },
+  { name: "Connect after guest", title: "Cloverleaf", open: ["Leave and sign in"], close: [] },
 ];
 
 /** Every route, tab and main modal, on the logbook of `seedTourLogbook`. Each section starts on any home tab. */

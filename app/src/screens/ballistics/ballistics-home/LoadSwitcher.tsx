@@ -15,7 +15,7 @@ import { LoadName } from "../parts";
 const TITLE = "Switch load";
 const OTHER_LOAD_HINT = "For another gun or ammo, go back and open Load profile.";
 
-const LoadChoices = ({ loadIds, onChosen }: { loadIds: LoadIds; onChosen(): void }): ReactNode => {
+const LoadChoices = ({ loadIds, onClose }: { loadIds: LoadIds; onClose(): void }): ReactNode => {
   const { store } = useSession();
   const units = useUnits();
   const [, setLoadChoice] = useAccountValue(LOAD_CHOICE);
@@ -35,10 +35,14 @@ const LoadChoices = ({ loadIds, onChosen }: { loadIds: LoadIds; onChosen(): void
         }}
         onPressItem={({ gunId, ammoId }) => {
           setLoadChoice({ gunId, ammoId });
-          onChosen();
+          onClose();
         }}
         searchLabel="Search"
-        empty={{ title: "No loads fired yet", message: `Those of your trips appear here. ${OTHER_LOAD_HINT}` }}
+        empty={{
+          title: "No loads fired yet",
+          message: `Those of your trips appear here. ${OTHER_LOAD_HINT}`,
+          action: { label: "Go back", onPress: onClose },
+        }}
       />
     </Screen>
   );
@@ -64,7 +68,7 @@ export const LoadSwitcher = ({ load }: { load: SolvableLoad }): ReactNode => {
       </Pressable>
       {isOpen && (
         <ScreenModal label={TITLE} onClose={closeChoices}>
-          <LoadChoices loadIds={load.loadIds} onChosen={closeChoices} />
+          <LoadChoices loadIds={load.loadIds} onClose={closeChoices} />
         </ScreenModal>
       )}
     </>

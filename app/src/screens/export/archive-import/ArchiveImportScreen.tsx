@@ -2,7 +2,7 @@ import { MAX_ARCHIVE_GIGABYTES } from "@cloverleaf/core/archive";
 import { formatCount } from "@cloverleaf/core/units";
 import { useState, type ReactNode } from "react";
 import { Artwork, Banner, Button, ButtonRow, Checkbox, EmptyMessage, Screen } from "../../../components";
-import { useAppNavigation, useSession } from "../../../hooks";
+import { useAppNavigation, useRuntime, useSession } from "../../../hooks";
 import { TransferProgress } from "../TransferProgress";
 import { ArchiveSummary } from "./ArchiveSummary";
 import { useArchiveImport } from "./useArchiveImport";
@@ -11,6 +11,7 @@ const TITLE = "Import archive";
 
 export const ArchiveImportScreen = (): ReactNode => {
   const navigation = useAppNavigation();
+  const { sessionManager } = useRuntime();
   const { user } = useSession().account;
   const { state, progress, errorMessage, cancelTask, chooseArchive, startImport } = useArchiveImport();
   const [restoresDeletedRows, setRestoresDeletedRows] = useState(false);
@@ -21,6 +22,7 @@ export const ArchiveImportScreen = (): ReactNode => {
         <EmptyMessage
           title="Sign in to import"
           message="A guest's logbook is not saved. Sign in to your own server first."
+          action={{ label: "Leave and sign in", onPress: () => void sessionManager.signOut() }}
         />
       </Screen>
     );

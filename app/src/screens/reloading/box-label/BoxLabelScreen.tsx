@@ -5,8 +5,10 @@ import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
 import {
+  AppText,
   DateField,
   FieldRow,
+  LinkRow,
   MissingRecordScreen,
   NumberField,
   PrintButtons,
@@ -24,7 +26,7 @@ const labelSchema = z.object({
   copyCount: createRangeSchema(1, 40).int().nullish(),
 });
 
-export const BoxLabelScreen = ({ route }: ScreenProps<"BoxLabel">): ReactNode => {
+export const BoxLabelScreen = ({ route, navigation }: ScreenProps<"BoxLabel">): ReactNode => {
   const { store } = useSession();
   const units = useUnits();
   const recipe = useRow("recipes", route.params.recipeId);
@@ -35,6 +37,7 @@ export const BoxLabelScreen = ({ route }: ScreenProps<"BoxLabel">): ReactNode =>
   if (!recipe) return <MissingRecordScreen noun="recipe" />;
 
   const load = { recipe, components: getHandloadComponents(store, recipe) };
+  const facts = listBoxLabelFacts(load, units).flatMap(([label, value]) => (value ? { label, value } : []));
   const footer = (
     <PrintButtons
       isPrimary
@@ -59,8 +62,14 @@ export const BoxLabelScreen = ({ route }: ScreenProps<"BoxLabel">): ReactNode =>
         </Section>
       </EditorContext>
       <Section title="On the label" isCompact>
-        {listBoxLabelFacts(load, units).map(([label, value]) =>
-          value ? <ValueRow key={label} label={label} value={value} /> : null,
+        {facts.map((fact) => (
+          <ValueRow key={fact.label} {...fact} />
+        ))}
+        {facts.length === 0 && (
+          <>
+            <AppText tone="secondary">The recipe has no components or charge to print yet.</AppText>
+            <LinkRow label="Edit recipe" onPress={() => navigation.navigate("RecipeEditor", { recipeId: recipe.id })} />
+          </>
         )}
       </Section>
     </Screen>

@@ -1,7 +1,7 @@
 import type { Row } from "@cloverleaf/core/schema";
 import type { ReactNode } from "react";
 import { CardList, Screen } from "../../../components";
-import { showDialog, useLogbookQuery, useSession, useUnits } from "../../../hooks";
+import { showDialog, useAppNavigation, useLogbookQuery, useSession, useUnits } from "../../../hooks";
 import { linkLadderString, listLinkableStrings } from "../../../services/reloading";
 import { describeDatedString } from "../../trips/trip-text";
 import type { StepSummary } from "../reloading-text";
@@ -10,6 +10,7 @@ import { useStringEditCommit } from "../stock/useStringEditCommit";
 type Props = { summary: StepSummary; summaries: readonly StepSummary[]; ammoId: string; onLinked(): void };
 
 export const StringChoices = ({ summary: { step, chargeText }, summaries, ammoId, onLinked }: Props): ReactNode => {
+  const navigation = useAppNavigation();
   const { store } = useSession();
   const units = useUnits();
   const commit = useStringEditCommit();
@@ -43,7 +44,11 @@ export const StringChoices = ({ summary: { step, chargeText }, summaries, ammoId
         })}
         onPressItem={linkString}
         searchLabel="Search strings"
-        empty={{ title: "No strings yet", message: "Record or import strings in a trip, then link them here." }}
+        empty={{
+          title: "No strings yet",
+          message: "Record or import strings in a trip, then link them here.",
+          action: { label: "Open trips", onPress: () => navigation.popTo("Home", { screen: "Trips" }) },
+        }}
       />
     </Screen>
   );
