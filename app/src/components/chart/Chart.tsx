@@ -16,6 +16,8 @@ import { SeriesPath } from "./SeriesPath";
 /** Lets a marker on the edge of the plot show whole. */
 const CLIP_MARGIN = 5;
 const MIN_LABELLED_POINT_COUNT = 20;
+const MIN_DEFAULT_HEIGHT = 220;
+const MAX_DEFAULT_ASPECT_RATIO = 2.2;
 
 type Props = {
   /** Accessible description. */
@@ -37,7 +39,7 @@ export const Chart = ({
   series,
   xAxis,
   yAxis,
-  height = 220,
+  height: fixedHeight,
   referenceValues = [],
   cursorX,
   onTouchX,
@@ -46,6 +48,7 @@ export const Chart = ({
   const units = useUnits();
   const clipId = `clip${useId().replace(/\W/g, "")}`;
   const [width, measureWidth] = useMeasuredWidth();
+  const height = fixedHeight ?? Math.max(MIN_DEFAULT_HEIGHT, Math.round(width / MAX_DEFAULT_ASPECT_RATIO));
   const glyphWidth = useGlyphWidth("help");
   const fontSize = glyphWidth / GLYPH_WIDTH_RATIO;
   const font = { fontFamily: textStyles.help.fontFamily, fontSize };

@@ -21,7 +21,7 @@ export const ChartLegend = ({ series }: { series: readonly ChartSeries[] }): Rea
               <SeriesPath
                 series={{
                   kind: entry.kind,
-                  points: (entry.kind === "line" ? [0, 1] : [0.5]).map((x) => ({ x, y: 0.5 })),
+                  points: (entry.kind === "line" ? [0, 1] : [0.85]).map((x) => ({ x, y: 0.5 })),
                 }}
                 lineIndex={lines.indexOf(entry)}
                 scaleX={(x) => x * SAMPLE_WIDTH}

@@ -33,10 +33,10 @@ export const PointBlankSummary = ({ zero, inputs }: Props): ReactNode => {
       <AppText role="heading" aria-level={2} tone="secondary" className="uppercase">
         Point-blank zero
       </AppText>
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <KeyNumber size="title" label="Near zero" value={formatDistance(zero.nearZeroYd)} />
-        <KeyNumber size="title" label="Far zero" value={formatDistance(zero.farZeroYd)} />
-        <KeyNumber size="title" label="Max range" value={formatDistance(zero.maxRangeYd)} />
+      <View className="flex-row flex-wrap gap-x-6 gap-y-2">
+        <KeyNumber className="grow" size="title" label="Near zero" value={formatDistance(zero.nearZeroYd)} />
+        <KeyNumber className="grow" size="title" label="Far zero" value={formatDistance(zero.farZeroYd)} />
+        <KeyNumber className="grow" size="title" label="Max range" value={formatDistance(zero.maxRangeYd)} />
       </View>
       <AppText>{sentences.filter(Boolean).join(" ")}</AppText>
     </View>

@@ -51,7 +51,9 @@ export const CompositePlots = ({ results }: { results: readonly DispersionResult
           />
         </Svg>
       </View>
-      <AppText size="help">{load.name}</AppText>
+      <AppText size="help" className="pr-3">
+        {load.name}
+      </AppText>
     </View>
   );
 

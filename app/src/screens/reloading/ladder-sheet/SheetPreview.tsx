@@ -1,10 +1,10 @@
 import type { Row } from "@cloverleaf/core/schema";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { AppText, StoredPhoto } from "../../../components";
 import { useChildRows } from "../../../hooks";
 
-const MAX_HEIGHT_PX = 360;
+const MAX_WINDOW_HEIGHT_RATIO = 0.5;
 
 type Props = { photo: Row<"targetPhotos">; captions: readonly { groupId: string; text: string }[] };
 
@@ -12,10 +12,11 @@ type Props = { photo: Row<"targetPhotos">; captions: readonly { groupId: string;
 export const SheetPreview = ({ photo, captions }: Props): ReactNode => {
   const impacts = useChildRows("impacts", photo.id);
   const aspectRatio = photo.widthPx / photo.heightPx;
+  const maxHeightPx = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO;
   return (
     <View
       className="w-full self-center border-2 border-foreground"
-      style={{ aspectRatio, maxWidth: MAX_HEIGHT_PX * aspectRatio }}
+      style={{ aspectRatio, maxWidth: maxHeightPx * aspectRatio }}
     >
       <StoredPhoto fileRef={photo.fileRef} label="Target sheet" />
       {captions.map(({ groupId, text }) => {

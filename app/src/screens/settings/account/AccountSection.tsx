@@ -27,7 +27,7 @@ export const AccountSection = (): ReactNode => {
       <LinkRow label="Pending changes and notices" onPress={() => navigation.navigate("Sync")} />
       {!user.isGuest && <LinkRow label="Change password" onPress={() => navigation.navigate("ChangePassword")} />}
       {!user.isGuest && <LinkRow label="Delete account" onPress={() => navigation.navigate("DeleteAccount")} />}
-      <Button label="Sign out" onPress={signOut} />
+      <Button className="mt-3" label="Sign out" onPress={signOut} />
     </Section>
   );
 };

@@ -41,7 +41,12 @@ export const SignedOutAccounts = (): ReactNode => {
         <View key={account.serverUrl + account.user.id} className="gap-1">
           <AppText>{account.user.email}</AppText>
           <HelpText>{account.serverUrl}</HelpText>
-          <Button variant="destructive" label="Remove from this phone" onPress={() => removeData(account)} />
+          <Button
+            className="mt-2"
+            variant="destructive"
+            label="Remove from this phone"
+            onPress={() => removeData(account)}
+          />
         </View>
       ))}
     </CollapsibleSection>
