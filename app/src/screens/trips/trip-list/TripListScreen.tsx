@@ -38,7 +38,7 @@ export const TripListScreen = (): ReactNode => {
   );
 
   const header = (
-    <View className="gap-2 px-4">
+    <View className="gap-2 px-4 pt-1">
       {pullProgress && (
         <ProgressBar
           label="Loading your logbook"
