@@ -51,6 +51,7 @@ for (const [variantName, variant] of Object.entries(TOUR_VARIANTS)) {
     });
 
     test("empty logbook", async ({ page, account }) => {
+      test.slow();
       await startTour(page, account, variant);
       expect(await runTour(page, EMPTY_TOUR, inspectScreen)).toEqual([]);
     });

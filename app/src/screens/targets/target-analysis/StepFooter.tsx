@@ -45,7 +45,7 @@ export const StepFooter = ({ editor }: Props): ReactNode => {
         </ScrollView>
         {scaleError !== null && <ErrorText aria-live="assertive">{scaleError}</ErrorText>}
       </View>
-      <View className="flex-row gap-2">
+      <View className="-mx-4 -mt-2 flex-row gap-2 border-t-2 border-outline px-4 pt-2">
         <IconButton hasBorder icon="undo" label="Undo edit" isDisabled={!editor.canUndo} onPress={editor.undoEdit} />
         <Button
           variant="primary"
