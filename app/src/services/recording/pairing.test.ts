@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { correctPairing, deleteHit, deleteRound, moveAimPoint } from ".";
+import { assignShots, correctPairing, deleteHit, deleteRound, moveAimPoint } from ".";
 import { listStringGroups, loadDraft, saveDraft } from "../targets";
 import { advanceTime, createWatchedFixture } from "./test-support/recorder-fixture";
 
@@ -105,6 +105,77 @@ test("a reading without a time counts once and stays unpaired", async () => {
   await advanceTime(15_000);
   expect(listRounds(shotString).flat()).toEqual([2700, null, 2710, null]);
   expect(listHits().map(({ shotId }) => shotId)).toEqual([null, null]);
+});
+
+test.each(["athlon-rangecraft", "blipr"])(
+  "a reading recovered from %s keeps the exclusion and the hit of the typed shot",
+  async (model) => {
+    const { store, write, bluetooth, fireShot, typeVelocity, listRounds, shotString } =
+      await createWatchedFixture(model);
+    bluetooth.dropLink();
+    await fireShot(2700, 0.1);
+    typeVelocity(shotString, 2701);
+    await fireShot(2400, 0.2);
+    const typedShot = typeVelocity(shotString, 2401);
+    write((transaction) => transaction.updateRow("shots", typedShot, { isExcluded: true }));
+    bluetooth.restoreLink();
+    await advanceTime(15_000);
+    expect(listRounds(shotString).flat()).toEqual([2700, 0.1, 2400, 0.2]);
+    expect(store.getShotSummary(shotString.id).avgFps).toBeCloseTo(2700, 0);
+  },
+);
+
+test("a reading without a time drops the hit of its typed shot when an earlier round was not typed", async () => {
+  const { bluetooth, fireShot, typeVelocity, listRounds, shotString } = await createWatchedFixture("blipr");
+  bluetooth.dropLink();
+  await fireShot(2700, 0.1);
+  await fireShot(2720, 0.2);
+  typeVelocity(shotString, 2720);
+  bluetooth.restoreLink();
+  await advanceTime(15_000);
+  expect(listRounds(shotString).flat()).toEqual([2700, null, 2720, null]);
+});
+
+test("recovered readings take their own hits back from velocities typed one round early", async () => {
+  const { bluetooth, fireShot, typeVelocity, listRounds, shotString } = await createWatchedFixture();
+  bluetooth.dropLink();
+  for (const [index, x] of [0.1, 0.2, 0.3].entries()) {
+    await fireShot(2700 + 10 * index, x);
+    if (index > 0) typeVelocity(shotString, 2700 + 10 * index);
+  }
+  bluetooth.restoreLink();
+  await advanceTime(15_000);
+  expect(listRounds(shotString).flat()).toEqual([2700, 0.1, 2710, 0.2, 2720, 0.3]);
+});
+
+test("an uncertain pairing stays marked when a recovered reading replaces its typed shot", async () => {
+  const { bluetooth, range, fireShot, typeVelocity, listHits, shotString } = await createWatchedFixture();
+  range.isCameraLinkUp = false;
+  await fireShot(2700, 0.1);
+  bluetooth.dropLink();
+  await fireShot(2710, 0.2);
+  typeVelocity(shotString, 2710);
+  range.isCameraLinkUp = true;
+  await advanceTime(3000);
+  bluetooth.restoreLink();
+  await advanceTime(15_000);
+  expect(listHits().map(({ isPairingUncertain }) => isPairingUncertain)).toEqual([true, true]);
+});
+
+test("an assigned reading without a time counts once with a hole found after later readings", async () => {
+  const { store, write, bluetooth, range, fireShot, startString, listRounds } = await createWatchedFixture("blipr");
+  range.isCameraLinkUp = false;
+  bluetooth.dropLink();
+  await advanceTime(3000);
+  const shotString = startString();
+  await fireShot(2700, 0.1);
+  bluetooth.restoreLink();
+  await advanceTime(15_000);
+  await fireShot(2710, 0.2);
+  range.isCameraLinkUp = true;
+  await advanceTime(3000);
+  write((transaction) => assignShots(transaction, store, store.listChildRows("shots", null), shotString.id));
+  expect(listRounds(shotString).flat()).toEqual([2700, null, 2710, 0.2]);
 });
 
 test("pairings are merged, swapped and split, and deletions keep the count right", async () => {

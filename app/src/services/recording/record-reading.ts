@@ -2,6 +2,7 @@ import { pairHitsWithShots, PAIRING_WINDOW_MS } from "@cloverleaf/core/chronogra
 import { computeDistancePx } from "@cloverleaf/core/groups";
 import type { LogbookReader, Transaction } from "../store";
 import { getFlightTimeMs } from "./flight-time";
+import { MAX_FRAME_INTERVAL_MS } from "./record-camera-hits";
 import { createRoundEditor, type RoundEditor } from "./round-editor";
 import { getImagePoint, predictImpactPoint } from "./sheet-groups";
 import { getHitStringId, type Hit, type Shot, type ShotString } from "./trip-rounds";
@@ -35,6 +36,14 @@ const findTypedDuplicate = (editor: RoundEditor, shot: Shot): Shot | undefined =
   return typedShots.find(hasSameVelocity) ?? typedShots.find(({ velocityFps }) => velocityFps === null);
 };
 
+/** A typed velocity may have filled the wrong hit, so a hit that its frame dates still waits for its reading. */
+const isWaitingForReading = (editor: RoundEditor, hit: Hit): boolean => {
+  if (!(hit.shotId ?? hit.countedShotId)) return true;
+  const shot = editor.getShot(hit);
+  const isDatedByFrame = hit.detectedAt - (hit.previousFrameAt ?? -Infinity) <= MAX_FRAME_INTERVAL_MS;
+  return shot?.isHitOnly === true || (shot?.source === "manual" && isDatedByFrame);
+};
+
 /**
  * Pairs `shot` with a hit that has no reading, and returns false when none qualifies. `acceptsLateHits` admits hits that
  * were marked by hand or found after a dropped link.
@@ -46,7 +55,7 @@ const pairWithWaitingHit = (
   acceptsLateHits: boolean,
 ): boolean => {
   const { logbook } = editor;
-  const waitingHits = editor.listHits((hit) => !(hit.shotId ?? hit.countedShotId) || editor.getShot(hit)?.isHitOnly);
+  const waitingHits = editor.listHits((hit) => isWaitingForReading(editor, hit));
   if (waitingHits.length === 0) return false;
   const flightTimeMs = getFlightTimeMs(logbook, shotString);
 
@@ -82,13 +91,34 @@ const reassignTypedHit = (editor: RoundEditor, shotString: ShotString, shot: Sho
     .listShots((other) => other.stringId === shot.stringId && other.source === "chrono" && other.firedAt < shot.firedAt)
     .filter((other) => !editor.getHit(other))
     .at(-1);
-  if (!pairWithWaitingHit(editor, shotString, shot, earlierShot !== undefined)) editor.pairHit(typedHit, shot);
+  if (!pairWithWaitingHit(editor, shotString, shot, earlierShot !== undefined))
+    editor.pairHit(typedHit, shot, { isUncertain: typedHit.isPairingUncertain === true });
   else if (earlierShot && editor.getShot(typedHit)) editor.pairHit(typedHit, earlierShot, { isUncertain: true });
+};
+
+/** Counts `shot`, whose time is estimated, as one round with a hit. It pairs only with the hit of its typed velocity. */
+const matchUntimedShot = (editor: RoundEditor, shot: Shot, typedHit: Hit | undefined): void => {
+  // A counted hit shows that a round was not typed, so a velocity typed after it may have filled the wrong hit.
+  const countedHits = editor.listHits((hit) => hit.countedShotId && editor.getShot(hit)?.stringId === shot.stringId);
+  if (typedHit && countedHits.length === 0)
+    return void editor.pairHit(typedHit, shot, {
+      isConfirmed: true,
+      isUncertain: typedHit.isPairingUncertain === true,
+    });
+  const hitOnlyShot = listOutageShots(editor, shot)
+    .filter(({ isHitOnly }) => isHitOnly)
+    .at(-1);
+  const wasFoundLater = (hit: Hit): boolean =>
+    (hit.previousFrameAt ?? Infinity) <= shot.firedAt && hit.detectedAt >= shot.firedAt;
+  const hit = hitOnlyShot
+    ? editor.getHit(hitOnlyShot)
+    : editor.listHits((other) => editor.getShot(other)?.isHitOnly).find(wasFoundLater);
+  if (hit) editor.pairHit(hit, shot);
 };
 
 /**
  * Adds `readings` to `shotString`. Each replaces the hit-only shot of its round. With `isDelayed`, for recovered and
- * unassigned readings, it also replaces a shot that was typed for that round.
+ * unassigned readings, it also replaces a shot that was typed for that round, and keeps its exclusion and hit.
  */
 export const recordReadings = (
   transaction: Transaction,
@@ -105,16 +135,13 @@ export const recordReadings = (
     const wasFiredInString = shot.firedAt >= shotString.startedAt - PAIRING_WINDOW_MS;
     const typedShot = isDelayed && wasFiredInString ? findTypedDuplicate(editor, shot) : undefined;
     const typedHit = typedShot && editor.getHit(typedShot);
-    const releasedHit = typedHit && editor.addHitOnlyShot(typedHit, shotString.id);
+    const releasedHit =
+      typedHit && editor.addHitOnlyShot(typedHit, shotString.id, { isUncertain: typedHit.isPairingUncertain === true });
     if (typedShot) editor.deleteShot(typedShot);
+    if (typedShot?.isExcluded) editor.saveShot({ ...shot, isExcluded: true }, shot.id);
 
-    if (shot.isTimeEstimated) {
-      const hitOnlyShot = listOutageShots(editor, shot)
-        .filter(({ isHitOnly }) => isHitOnly)
-        .at(-1);
-      const hit = hitOnlyShot && editor.getHit(hitOnlyShot);
-      if (hit) editor.pairHit(hit, shot);
-    } else if (releasedHit) reassignTypedHit(editor, shotString, shot, releasedHit);
+    if (shot.isTimeEstimated) matchUntimedShot(editor, shot, typedShot?.velocityFps ? releasedHit : undefined);
+    else if (releasedHit) reassignTypedHit(editor, shotString, shot, releasedHit);
     else pairWithWaitingHit(editor, shotString, shot, true);
   }
 };
