@@ -13,6 +13,13 @@ export type LiveTarget = {
   group: LoggedGroup | null;
 };
 
+/** Returns the holes that Target analysis added to `groupId`, as unpaired hits dated by their last edit. */
+const listUntimedHits = (logbook: LogbookReader, photoId: string, groupId: string | undefined): Hit[] =>
+  logbook
+    .listChildRows("impacts", photoId)
+    .filter((impact) => impact.detectedAt == null && groupId && impact.groupId === groupId)
+    .map((impact) => ({ ...impact, detectedAt: impact.updatedAt }));
+
 /** Selects the watched sheet for a recording string, else the newest photo with hits of the string, else the grid. */
 export const getLiveTarget = (
   logbook: LogbookReader,
@@ -27,11 +34,14 @@ export const getLiveTarget = (
     photos.find(({ id }) => state === "recording" && id === watchedPhotoId) ??
     photos.find(({ id }) => listStringHits(id).length > 0) ??
     null;
+  const groupId = photo ? findSheetGroup(logbook, photo.id, stringId)?.id : stringId;
   return {
     photo,
     aimPoint: photo && getAimPoint(logbook, photo.id, stringId),
-    hits: listStringHits(photo?.id ?? stringId),
-    group: getLoggedGroup(logbook, photo ? findSheetGroup(logbook, photo.id, stringId)?.id : stringId),
+    hits: photo
+      ? [...listStringHits(photo.id), ...listUntimedHits(logbook, photo.id, groupId)]
+      : listStringHits(stringId),
+    group: getLoggedGroup(logbook, groupId),
   };
 };
 

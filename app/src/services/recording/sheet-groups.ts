@@ -5,18 +5,24 @@ import { getClickSize } from "../targets/target-setup";
 
 type Photo = Row<"targetPhotos">;
 
+const listSheetGroups = (logbook: LogbookReader, photoId: string): Row<"groups">[] =>
+  [...logbook.listChildRows("groups", photoId)].sort((first, second) => first.index - second.index);
+
+/** Returns the first group of `stringId`, since Target analysis may have split others off it. */
 export const findSheetGroup = (
   logbook: LogbookReader,
   photoId: string,
   stringId: string | null,
-): Row<"groups"> | undefined => logbook.listChildRows("groups", photoId).find((group) => group.stringId === stringId);
+): Row<"groups"> | undefined => listSheetGroups(logbook, photoId).find((group) => group.stringId === stringId);
 
-/** A string that has no group on the sheet yet takes the aim point of the newest group. */
+/** A string that has no group on the sheet yet takes the newest aim point. */
 export const getAimPoint = (logbook: LogbookReader, photoId: string, stringId: string | null): ImagePoint | null => {
-  const [newestGroup] = [...logbook.listChildRows("groups", photoId)].sort(
-    (first, second) => second.index - first.index,
-  );
-  return (findSheetGroup(logbook, photoId, stringId) ?? newestGroup)?.aimPoint ?? null;
+  const group =
+    findSheetGroup(logbook, photoId, stringId) ??
+    listSheetGroups(logbook, photoId)
+      .filter(({ aimPoint }) => aimPoint)
+      .at(-1);
+  return group?.aimPoint ?? null;
 };
 
 /** Returns the group of `stringId` on `photo`. The id of a new one is derived, so repeated calls insert one row. */
@@ -25,19 +31,27 @@ export const ensureSheetGroup = (
   logbook: LogbookReader,
   photo: Photo,
   stringId: string,
-): Row<"groups"> =>
-  findSheetGroup(logbook, photo.id, stringId) ??
-  transaction.insertRow(
+): Row<"groups"> => {
+  const group = findSheetGroup(logbook, photo.id, stringId);
+  if (group) return group;
+  let groupId = deriveId("sheet-group", photo.id, stringId);
+  // Target analysis may have linked the row with this id to another string.
+  while (logbook.getRow("groups", groupId)) groupId = deriveId(groupId);
+  const aimPoint = getAimPoint(logbook, photo.id, stringId);
+  const index = logbook.listChildRows("groups", photo.id).length;
+  // A null `aimPoint` is omitted, so that a group deleted with its last hole gets its own aim point back.
+  return transaction.insertRow(
     "groups",
     {
       photoId: photo.id,
       stringId,
-      index: logbook.listChildRows("groups", photo.id).length,
-      aimPoint: getAimPoint(logbook, photo.id, stringId),
+      index,
+      ...(aimPoint && { aimPoint }),
       ...getClickSize(logbook, photo, { stringId }),
     },
-    deriveId("sheet-group", photo.id, stringId),
+    groupId,
   );
+};
 
 export const getImagePoint = ({ x, y }: Row<"impacts">): ImagePoint => ({ x: x ?? 0, y: y ?? 0 });
 
