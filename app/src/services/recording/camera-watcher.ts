@@ -4,12 +4,16 @@ import type { CameraFrame, FrameRegion, TargetCamera } from "../camera";
 import type { Observable, Unsubscribe } from "../observable";
 import type { Session } from "../session";
 import { openStoredValue } from "../stored-value";
+import { listPhotoStrings } from "../trips";
 import type { CameraLink } from "./camera-link";
 import { moveAimPoint } from "./live-target";
 import type { FrameHoles } from "./record-camera-hits";
 import { startSheetDetection, type SheetDetection } from "./sheet-detection";
 import type { ShotString } from "./trip-rounds";
 import { getHoleDiameterPx, getImageFields, WATCHED_SHEET, type SheetSetup } from "./watched-sheet";
+
+/** After this long the sheet has probably been replaced, so a reopened string needs a new setup. */
+const MAX_RESUME_DELAY_MS = 600_000;
 
 export type CameraWatch = {
   tripId: string;
@@ -26,7 +30,7 @@ export type CameraWatcher = {
   startWatching(shotString: ShotString, frame: CameraFrame, setup: SheetSetup): Promise<void>;
   /** Leaves the last frame on the trip. `undo` watches that sheet again, unless another has been set up since. */
   stopWatching(): { undo(): void };
-  /** Resumes the stored sheet whenever a camera is loaded, and follows the ending of strings. */
+  /** Resumes the stored sheet whenever a camera is loaded, and follows the ending and reopening of strings. */
   startTracking(): Unsubscribe;
 };
 
@@ -43,6 +47,8 @@ export const createCameraWatcher = (
   let running: { detection: SheetDetection; releaseConnection: Unsubscribe; recordingCount: number } | null = null;
   /** Incremented to cancel a resumption that is still reading its image. */
   let generation = 0;
+  /** The last stop that an ended string or a deletion caused. */
+  let automaticStop: { photoId: string; stoppedAt: number; undo(): void } | null = null;
 
   const countRecordingStrings = (tripId: string): number =>
     store.listChildRows("shotStrings", tripId).filter(({ state }) => state === "recording").length;
@@ -84,30 +90,41 @@ export const createCameraWatcher = (
     await saving;
   };
 
+  const stopWatching: CameraWatcher["stopWatching"] = () => {
+    const sheet = storedSheet.getState();
+    const finishing = finishSheet().catch(onFailure);
+    const resumeSheet = async (): Promise<void> => {
+      // The last frame becomes the reference, so it must be stored first.
+      await finishing;
+      if (storedSheet.getState()?.photoId !== sheet?.photoId) return;
+      storedSheet.setValue(sheet);
+      await resumeDetection();
+    };
+    return { undo: () => void resumeSheet().catch(onFailure) };
+  };
+
+  /** A new setup would split the group of a string that records again, so its sheet is resumed. */
+  const resumeReopenedSheet = (): void => {
+    if (!automaticStop || Date.now() - automaticStop.stoppedAt > MAX_RESUME_DELAY_MS) return;
+    const photo = store.getRow("targetPhotos", automaticStop.photoId);
+    if (!photo || !listPhotoStrings(store, photo).some(({ state }) => state === "recording")) return;
+    automaticStop.undo();
+    automaticStop = null;
+  };
+
   const handleLogbookChange = (): void => {
     const currentWatch = watch.getState();
-    if (!running || !currentWatch) return;
+    if (!running || !currentWatch) return resumeReopenedSheet();
     const previousCount = running.recordingCount;
     running.recordingCount = countRecordingStrings(currentWatch.tripId);
     if (running.recordingCount === 0 || !store.getRow("targetPhotos", currentWatch.photoId))
-      finishSheet().catch(onFailure);
+      automaticStop = { ...stopWatching(), photoId: currentWatch.photoId, stoppedAt: Date.now() };
     else if (running.recordingCount < previousCount) running.detection.saveLastFrame().catch(onFailure);
   };
 
   return {
     watch,
-    stopWatching: () => {
-      const sheet = storedSheet.getState();
-      const finishing = finishSheet().catch(onFailure);
-      const resumeSheet = async (): Promise<void> => {
-        // The last frame becomes the reference, so it must be stored first.
-        await finishing;
-        if (storedSheet.getState()?.photoId !== sheet?.photoId) return;
-        storedSheet.setValue(sheet);
-        await resumeDetection();
-      };
-      return { undo: () => void resumeSheet().catch(onFailure) };
-    },
+    stopWatching,
     startWatching: async ({ id: stringId, tripId }, frame, { aimPoint, region, ...geometry }) => {
       const imageFields = getImageFields(await media.addImage(frame.bytes), frame);
       const { result: photoId } = store.commit("Start camera", (transaction) => {

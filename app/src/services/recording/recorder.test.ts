@@ -184,3 +184,43 @@ test("undoing a camera stop leaves a newer sheet watched", async () => {
   await advanceTime(1000);
   expect(recorder.cameraWatcher.watch.getState()).toBe(expectedWatch);
 });
+
+test.each([
+  [60_000, [2700, 0.3, 2710, 0.4, 2720, 0.5]],
+  [900_000, [2700, 0.3, 2710, null, 2720, null]],
+])("reopening a string %d ms after its end gives the rounds %j on its sheet", async (delayMs, expectedRounds) => {
+  const { store, write, fireShot, endString, listRounds, shotString } = await createWatchedFixture();
+  await fireShot(2700, 0.3);
+  endString(shotString);
+  await fireShot(2710, 0.4, delayMs);
+  write((transaction) => transaction.updateRow("shotStrings", shotString, { state: "recording" }));
+  await advanceTime(6000);
+  await fireShot(2720, 0.5);
+  write((transaction) => assignShots(transaction, store, store.listChildRows("shots", null), shotString.id));
+  expect(listRounds(shotString).flat()).toEqual(expectedRounds);
+});
+
+test.each(["trips", "shotStrings", "targetPhotos"])("undoing a deletion in %s resumes the sheet", async (table) => {
+  const { store, fireShot, listRounds, shotString } = await createWatchedFixture();
+  await fireShot(2700, 0.3);
+  const { undo } = store.commit("Delete", (transaction) => transaction.deleteRow(table, store.listRows(table)[0]));
+  await advanceTime(3000);
+  undo();
+  await advanceTime(3000);
+  await fireShot(2710, 0.4);
+  expect(listRounds(shotString).flat()).toEqual([2700, 0.3, 2710, 0.4]);
+});
+
+test("a reading that another phone deleted or discarded is not recovered", async () => {
+  const { store, write, deviceStorage, fireShot, startString, restartApp, listRounds } = await createRecorderFixture();
+  const secondPhoneEntries = deviceStorage.getAllKeys().map((key) => [key, deviceStorage.getString(key)]);
+  await fireShot(900);
+  const shotString = startString();
+  await fireShot(1500);
+  await fireShot(2700);
+  for (const stringId of [null, shotString.id])
+    write((transaction) => transaction.deleteRow("shots", store.listChildRows("shots", stringId)[0]));
+  for (const [key, value] of secondPhoneEntries) deviceStorage.set(key, value);
+  await restartApp();
+  expect([listRounds(shotString), listRounds(null)]).toEqual([[[2700, null]], []]);
+});

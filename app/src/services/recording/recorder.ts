@@ -10,7 +10,6 @@ import { createCameraWatcher, type CameraWatcher } from "./camera-watcher";
 import { recordCameraHits, type FrameHoles } from "./record-camera-hits";
 import { recordReadings, type Reading } from "./record-reading";
 import type { ShotString } from "./trip-rounds";
-import { isShotLogged } from "./unassigned-shots";
 
 /** A chronograph's clock counts whole seconds, and is set to the second. */
 const DEVICE_CLOCK_TOLERANCE_MS = 2_000;
@@ -57,8 +56,8 @@ export const createRecorder = (
   const handleReading: ShotListener = (velocityFps, details) => {
     const { shotId: id, firedAt, timeSource } = details;
     const isRecovered = timeSource !== "live";
-    // Another phone may have recorded the shot. Saving it again would take it out of its string.
-    if (isRecovered && isShotLogged(store, id)) return;
+    // Another phone may have recorded the shot. Saving it again would take it out of its string, or undelete it.
+    if (isRecovered && (store.getRow("shots", id) || store.isDeleted("shots", id))) return;
     if (!isRecovered) history.recordConnection();
     const reading: Reading = { id, firedAt, velocityFps, source: "chrono" };
     if (timeSource === "estimated") reading.isTimeEstimated = true;

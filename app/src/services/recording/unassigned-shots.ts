@@ -13,16 +13,6 @@ export const listAssignableStrings = (logbook: LogbookReader): ShotString[] =>
     .slice(0, MAX_TRIP_COUNT)
     .flatMap(({ id }) => listTripStrings(logbook, id).reverse());
 
-/** Searches the unassigned shots and the latest trips, because shots are loaded by string. */
-export const isShotLogged = (logbook: LogbookReader, shotId: string): boolean => {
-  const stringIds = listTripsNewestFirst(logbook)
-    .slice(0, MAX_TRIP_COUNT)
-    .flatMap((trip) => logbook.listChildRows("shotStrings", trip.id).map(({ id }) => id));
-  return [null, ...stringIds].some((stringId) =>
-    logbook.listChildRows("shots", stringId).some(({ id }) => id === shotId),
-  );
-};
-
 const startStringOnDate = (transaction: Transaction, logbook: LogbookReader, date: string): ShotString => {
   const trip =
     listTripsNewestFirst(logbook).find((candidate) => candidate.date === date && !candidate.isClosed) ??
