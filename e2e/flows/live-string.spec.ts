@@ -15,6 +15,7 @@ import {
   signIn,
   startTripAndString,
   test,
+  waitForSync,
 } from "../support";
 import { listAxeViolations } from "../support/tour";
 
@@ -261,6 +262,41 @@ test("a Kestrel fills the weather, and without Bluetooth permission shots are ty
   await pressButton(page, "Save shot");
   await expect(getButton(page, "Shot 1, 2710 fps, manual, 1.00 in low, 1.00 in left")).toBeVisible();
   await expectValue(page, "Rounds", "2");
+});
+
+test("Undo of a hit's deletion, a pairing or an assignment ends with the next shot or hit", async ({
+  page,
+  account,
+}) => {
+  await account.insertRow("shots", { stringId: null, firedAt: 1, velocityFps: 2700, source: "chrono" });
+  await signIn(page, account);
+  await startTripAndString(page);
+  // Undo also times out, so its absence is read once instead of polled.
+  const expectUndoToExpire = async (changeRound: () => Promise<void>) => {
+    await waitForSync(page);
+    await expect(getButton(page, "Undo")).toBeVisible();
+    await changeRound();
+    expect(await getButton(page, "Undo").count()).toBe(0);
+  };
+  const markHit = async () => {
+    await touchCanvas(page, 1, { x: 0.4, y: 0.6 });
+    await expectHitCount(page, 1);
+  };
+
+  await selectTab(page, "Target, Camera: off");
+  await pressButton(page, "1 reading in the tray");
+  await pressButton(page, "Assign 1 reading");
+  await pressButton(page.getByRole("dialog"), /^String 1/);
+  await expectUndoToExpire(markHit);
+  await pressButton(page, "Delete hit");
+  await expectUndoToExpire(markHit);
+  await pressButton(page, "Change pairing");
+  await pressButton(page, "Its own round");
+  await selectTab(page, "Shots, Chrono: not paired");
+  await expectUndoToExpire(async () => {
+    await enterVelocities(page, [2720]);
+    await expectValue(page, "Average", "2710");
+  });
 });
 
 test("readings arrive behind the lock, and the tray and keypad leave the statistics in view", async ({

@@ -4,6 +4,7 @@ import { AppText, Button } from "../../../components";
 import { useChildRows, useCommit, useSession, useUnits } from "../../../hooks";
 import { deleteHit, type Hit, type ShotString } from "../../../services/recording";
 import { formatShotVelocity } from "../recording-text";
+import { expireUndoOnRoundChange } from "../undo-expiry";
 import { PairingChooser } from "./PairingChooser";
 
 type Props = { shotString: ShotString; hit: Hit };
@@ -16,10 +17,12 @@ export const HitActions = ({ shotString, hit }: Props): ReactNode => {
   const shots = useChildRows("shots", shotString.id);
   const shotIndex = shots.findIndex(({ id }) => id === hit.shotId);
   const shot = shots[shotIndex];
-  const removeHit = (): unknown =>
+  const removeHit = (): void => {
     commit("Delete hit", (transaction) => deleteHit(transaction, store, shotString.tripId, hit), {
       undoMessage: "Deleted the hit",
     });
+    expireUndoOnRoundChange(store);
+  };
 
   return (
     <View className="flex-row items-center gap-2">

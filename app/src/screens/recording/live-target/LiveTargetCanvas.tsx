@@ -15,6 +15,7 @@ import {
   type LiveTarget,
   type ShotString,
 } from "../../../services/recording";
+import { expireUndoOnRoundChange } from "../undo-expiry";
 import { useTargetSurface } from "./useTargetSurface";
 
 const AIM_MARKER_ID = "aim";
@@ -89,6 +90,7 @@ export const LiveTargetCanvas = ({ shotString, target, watch, selectedHitId, onS
       commit("Move aim point", (transaction) => moveAimPoint(transaction, store, photo, shotString.id, photoPoint), {
         undoMessage: "Moved the aim point",
       });
+      expireUndoOnRoundChange(store);
     }
   };
 

@@ -3,6 +3,7 @@ import { AppText, CardList, Screen, ScreenModal, type CardContent } from "../../
 import { useChildRows, useCommit, useSession, useUnits } from "../../../hooks";
 import { correctPairing, type Hit, type Shot, type ShotString } from "../../../services/recording";
 import { formatHitOffset, formatShotVelocity } from "../recording-text";
+import { expireUndoOnRoundChange } from "../undo-expiry";
 import { useHitsByShotId } from "../useHitsByShotId";
 
 type Props = { shotString: ShotString; hit: Hit; onClose(): void };
@@ -28,6 +29,7 @@ export const PairingChooser = ({ shotString, hit, onClose }: Props): ReactNode =
     commit("Change pairing", (transaction) => correctPairing(transaction, store, shotString, hit, shot), {
       undoMessage: shot ? "Pairing saved" : "Added a round without a reading",
     });
+    expireUndoOnRoundChange(store);
   };
 
   return (

@@ -17,6 +17,7 @@ import { assignShots } from "../../../services/recording";
 import { ACTIVE_STRING_ID } from "../../../services/trips";
 import { showStockWarnings } from "../../reloading/stock/stock-text";
 import { formatShotVelocity } from "../recording-text";
+import { expireUndoOnRoundChange } from "../undo-expiry";
 import { StringChooser } from "./StringChooser";
 
 export const UnassignedShotsScreen = ({ navigation }: ScreenProps<"UnassignedShots">): ReactNode => {
@@ -55,6 +56,7 @@ export const UnassignedShotsScreen = ({ navigation }: ScreenProps<"UnassignedSho
       showStockWarnings(getStockWarnings(store, [shotString.id]), units, (message) =>
         offerUndo(`Assigned ${countText}. ${message}`, assignment),
       );
+    expireUndoOnRoundChange(store);
     if (selectedShots.length < shots.length) return;
     // Opening a string makes it the active one, which must not redirect the next shot of a string in progress.
     const hasActiveString = store.getRow("shotStrings", activeStringId)?.state === "recording";
