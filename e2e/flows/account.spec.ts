@@ -1,5 +1,6 @@
 import {
   expect,
+  expectValue,
   fillFields,
   getButton,
   getField,
@@ -34,6 +35,30 @@ test("acceptance 10: a guest's gun is gone after signing in again", async ({ pag
   await expect(getButton(page, /^Borrowed rifle/)).toHaveCount(0);
 });
 
+test("a guest neither uses nor replaces a member's chronograph and camera", async ({ page, account }) => {
+  const openDevices = async () => {
+    await selectTab(page, "Settings");
+    await pressButton(page, /^Chronograph, camera/);
+  };
+  const addDevicesAndSignOut = async (chronographName: RegExp, token: string) => {
+    await openDevices();
+    for (const name of ["Scan for chronographs", chronographName, "Add camera"]) await pressButton(page, name);
+    await fillFields(page, { "Camera address": `${account.serverUrl}/snapshot?token=${token}` });
+    await pressButton(page, "Save camera");
+    await expect(getText(page, `token=${token}`)).toBeVisible();
+    await expectValue(page, "Status", "connected");
+    for (const name of ["Back", "Sign out"]) await pressButton(page, name);
+  };
+  await signIn(page, account);
+  await addDevicesAndSignOut(/^Athlon/, "member");
+  await pressButton(page, "Try as guest");
+  await addDevicesAndSignOut(/^BLIPR/, "guest");
+  await submitLogin(page, account);
+  await openDevices();
+  await expect(getText(page, "token=member")).toBeVisible();
+  await expect(getText(page, /^Athlon Rangecraft \d/)).toBeVisible();
+});
+
 test("changing the password signs out other devices, and deleting the account ends it", async ({
   page,
   account,
@@ -62,6 +87,7 @@ test("changing the password signs out other devices, and deleting the account en
   await pressDialogButton(secondPage, "Remove");
   await expect(getText(secondPage, "Removed from this phone")).toBeVisible();
   await expect(getButton(secondPage, /^Signed-out accounts/)).toHaveCount(0);
+  await expect(getField(secondPage, "Email")).toHaveValue("");
 
   await waitForSync(page);
   await pressButton(page, "Delete account");

@@ -14,7 +14,7 @@ import {
   useErrorScroll,
 } from "../../components";
 import { EditorContext, useEditor, useRuntime } from "../../hooks";
-import type { ActionResult } from "../../services/session";
+import type { Account, ActionResult } from "../../services/session";
 import { SignedOutAccounts } from "../settings/account/SignedOutAccounts";
 
 const requiredTextSchema = z.string().trim().min(1);
@@ -42,6 +42,10 @@ export const ConnectScreen = (): ReactNode => {
     scrollToFirstError();
   };
   const signIn = form.handleSubmit((credentials) => runRequest(sessionManager.signIn(credentials)), scrollToFirstError);
+
+  const clearEmail = ({ user }: Account): void => {
+    if (form.getValues("email") === user.email) form.setValue("email", "");
+  };
 
   const footer = (
     <ButtonRow>
@@ -95,7 +99,7 @@ export const ConnectScreen = (): ReactNode => {
           />
         </Section>
       </EditorContext>
-      <SignedOutAccounts />
+      <SignedOutAccounts onRemoved={clearEmail} />
     </>
   );
 

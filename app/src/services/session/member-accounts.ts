@@ -1,3 +1,4 @@
+import { deleteCameraSource } from "../camera/saved-camera";
 import { createAccountData, deleteAccountData, openAccountData } from "./account-data";
 import { createAccountRegistry, type RegisteredAccount } from "./account-registry";
 import type { Login } from "./authentication";
@@ -24,6 +25,9 @@ export const openMemberAccounts = async (dependencies: RuntimeDependencies): Pro
   const { services } = dependencies;
   const { secretStore } = services;
   const registry = createAccountRegistry(await services.keyValueDatabase.openStorage(REGISTRY_STORAGE_ID));
+
+  /** The device has one saved camera, whose address and password belong to the member who last signed in. */
+  const isCameraOwner = (accountId: string): boolean => registry.getLastAccount()?.accountId === accountId;
 
   const openRuntime = async (accountId: string, login: Login): Promise<SessionRuntime> => {
     const existingData = await openAccountData(services, accountId);
@@ -58,6 +62,7 @@ export const openMemberAccounts = async (dependencies: RuntimeDependencies): Pro
     openSession: async (login, requestedUrl) => {
       const accountId = registry.resolveAccountId(login.account, requestedUrl);
       const runtime = await openRuntime(accountId, login);
+      if (!isCameraOwner(accountId)) await deleteCameraSource(secretStore);
       // In this order a crash cannot pair the token with another account's server.
       registry.markSignedOut();
       await secretStore.setSecret(TOKEN_SECRET_NAME, login.token);
@@ -79,6 +84,7 @@ export const openMemberAccounts = async (dependencies: RuntimeDependencies): Pro
     removeAccount: async (account) => {
       const entry = registry.findAccount(account);
       if (!entry) return;
+      if (isCameraOwner(entry.accountId)) await deleteCameraSource(secretStore);
       await deleteAccountData(services, entry.accountId);
       // Last, so that an interrupted removal stays listed and can be repeated.
       registry.removeAccount(entry.accountId);

@@ -1,4 +1,5 @@
 import axios from "axios";
+import { loadCameraSource, saveCameraSource } from "../camera/saved-camera";
 import {
   addNote,
   addPhoto,
@@ -44,6 +45,29 @@ describe("a member's session", () => {
     const encryptionKeys = [...client.device.storages.values()].flatMap(({ encryptionKey }) => encryptionKey ?? []);
     expect([...new Set(encryptionKeys)].map((key) => key.length)).toEqual([32, 32]);
     expect([...client.device.secrets.values()]).toEqual(expect.arrayContaining(encryptionKeys));
+  });
+
+  it("keeps its saved camera until another member signs in or its data is removed", async () => {
+    const { server, credentials } = await startTestServer();
+    const client = await createSignedInClient(credentials);
+    const { secretStore } = client.device.services;
+    const source = { url: "http://127.0.0.1/snapshot", credentials: { username: "ann", password: "secret" } };
+    await saveCameraSource(secretStore, source);
+    await client.manager.signOut();
+    await client.manager.signIn(credentials);
+    expect(await loadCameraSource(secretStore)).toEqual(source);
+
+    await server.createUser("bob@example.org", credentials.password);
+    await client.manager.signIn({ ...credentials, email: "bob@example.org" });
+    expect(await loadCameraSource(secretStore)).toBeNull();
+
+    const { account } = client.session;
+    await saveCameraSource(secretStore, source);
+    await client.manager.removeAccountData((await client.manager.listSignedOutAccounts())[0]);
+    expect(await loadCameraSource(secretStore)).toEqual(source);
+    await client.manager.signOut();
+    await client.manager.removeAccountData(account);
+    expect(await loadCameraSource(secretStore)).toBeNull();
   });
 
   it("ends on a 401 and keeps its queue for the next sign-in", async () => {

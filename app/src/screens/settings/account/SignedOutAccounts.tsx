@@ -10,8 +10,10 @@ const describeRemoval = ({ pendingChangeCount }: SignedOutAccount): string => {
   return `${pendingChangeCount === null ? "Any unsent changes" : formatCount(pendingChangeCount, "unsent change")} will be lost. Sign in first to send everything.`;
 };
 
+type Props = { onRemoved?(account: SignedOutAccount): void };
+
 /** Lists the signed-out accounts whose data is on this device, and removes it on request. */
-export const SignedOutAccounts = (): ReactNode => {
+export const SignedOutAccounts = ({ onRemoved }: Props): ReactNode => {
   const { sessionManager } = useRuntime();
   const [accounts, setAccounts] = useState<readonly SignedOutAccount[]>([]);
   useEffect(() => void sessionManager.listSignedOutAccounts().then(setAccounts), [sessionManager]);
@@ -29,6 +31,7 @@ export const SignedOutAccounts = (): ReactNode => {
       return;
     const result = await sessionManager.removeAccountData(account);
     showToast(result.isSuccess ? "Removed from this phone." : result.message);
+    if (result.isSuccess) onRemoved?.(account);
     setAccounts(await sessionManager.listSignedOutAccounts());
   };
 
