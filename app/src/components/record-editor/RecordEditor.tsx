@@ -17,8 +17,8 @@ type Props<Table extends ListedTableName, Values extends FieldValues> = {
   rowId?: string;
   /** Overrides the form's values for a new record. */
   initialValues?: Partial<NoInfer<Values>>;
-  /** Defaults to going back. */
-  onSaved?(rowId: string): void;
+  /** Defaults to going back. `previousRow` is the version that the save replaced, with any edit synced meanwhile. */
+  onSaved?(rowId: string, previousRow: Row<Table> | undefined): void;
   /** False for a record whose detail screen has the Delete button. */
   canDelete?: boolean;
   focusedField?: string;
@@ -73,7 +73,7 @@ export const RecordEditor = <Table extends ListedTableName, Values extends Field
       if (!commit(description, writeAll)) return;
     }
     allowLeaving();
-    if (onSaved) onSaved(rowId);
+    if (onSaved) onSaved(rowId, latestRow);
     else navigation.goBack();
   };
 

@@ -1,3 +1,4 @@
+import type { Row } from "@cloverleaf/core/schema";
 import { formatCharges } from "@cloverleaf/core/ladder";
 import { formatDate, type UnitFormatter } from "@cloverleaf/core/units";
 import { useMemo, useState, type ReactNode } from "react";
@@ -50,13 +51,13 @@ export const LadderEditorScreen = ({ route, navigation }: ScreenProps<"LadderEdi
   const { store } = useSession();
   const offerSetupUpdates = useSetupUpdateOffer();
   const offerChargeCorrections = useChargeCorrectionOffer();
-  const [previousLadder] = useState(() => store.getRow("ladderTests", ladderTestId));
   const [previousSteps] = useState(() => (ladderTestId ? listLadderSteps(store, ladderTestId) : []));
 
-  const leaveEditor = async (rowId: string): Promise<void> => {
-    if (!previousLadder) return navigation.replace("LadderDetail", { ladderTestId: rowId });
-    const ladderTest = store.getRow("ladderTests", rowId) ?? previousLadder;
+  const leaveEditor = async (rowId: string, previousLadder: Row<"ladderTests"> | undefined): Promise<void> => {
+    if (!ladderTestId) return navigation.replace("LadderDetail", { ladderTestId: rowId });
     navigation.goBack();
+    const ladderTest = store.getRow("ladderTests", rowId);
+    if (!ladderTest || !previousLadder) return;
     await offerChargeCorrections(rowId, previousSteps);
     offerSetupUpdates(
       () => listLadderSetupUpdates(store, ladderTest, previousLadder),

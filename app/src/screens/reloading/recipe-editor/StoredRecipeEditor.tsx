@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from "react";
+import type { Row } from "@cloverleaf/core/schema";
+import type { ReactNode } from "react";
 import { RecordEditor } from "../../../components";
 import { useAppNavigation, useSession } from "../../../hooks";
 import { getRecipeAmmoId, listRecipeUpdates } from "../../../services/reloading";
@@ -15,8 +16,7 @@ export const StoredRecipeEditor = ({ recipeId, focusedField }: Props): ReactNode
   const reviewVelocities = useVelocityReview();
   const reviewProfiles = useProfileReview(getRecipeAmmoId(store, recipeId));
   const offerSetupUpdates = useSetupUpdateOffer();
-  const [original] = useState(() => store.getRow("recipes", recipeId));
-  const leaveEditor = async (): Promise<void> => {
+  const leaveEditor = async (_rowId: string, original: Row<"recipes"> | undefined): Promise<void> => {
     navigation.goBack();
     const isNewLoad = await reviewVelocities(recipeId, original);
     // For another bullet, `reviewVelocities` has asked already.

@@ -1,5 +1,5 @@
-import { tripSchema, type RowFields } from "@cloverleaf/core/schema";
-import { useState, type ReactNode } from "react";
+import { tripSchema, type Row, type RowFields } from "@cloverleaf/core/schema";
+import type { ReactNode } from "react";
 import {
   DateField,
   NumberField,
@@ -53,16 +53,16 @@ const tripForm: RecordForm<"trips", RowFields<"trips">> = {
 export const TripEditorScreen = ({ route, navigation }: ScreenProps<"TripEditor">): ReactNode => {
   const { store } = useSession();
   const offerSetupUpdates = useSetupUpdateOffer();
-  const [previousTrip] = useState(() => store.getRow("trips", route.params.tripId));
 
-  const leaveEditor = (tripId: string): void => {
-    if (!previousTrip) return navigation.replace("TripDetail", { tripId });
-    const trip = store.getRow("trips", tripId) ?? previousTrip;
+  const leaveEditor = (tripId: string, previousTrip: Row<"trips"> | undefined): void => {
+    if (!route.params.tripId) return navigation.replace("TripDetail", { tripId });
+    navigation.goBack();
+    const trip = store.getRow("trips", tripId);
+    if (!trip || !previousTrip) return;
     offerSetupUpdates(
       () => listSetupUpdates(store, trip, previousTrip),
       () => listPhotoSetupUpdates(store, trip, previousTrip),
     );
-    navigation.goBack();
   };
 
   return <RecordEditor form={tripForm} rowId={route.params.tripId} canDelete={false} onSaved={leaveEditor} />;
