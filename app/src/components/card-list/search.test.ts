@@ -23,3 +23,24 @@ test("a query during the advance build completes it, and no text is built twice"
   expect(task.next().done).toBe(true);
   expect(getText).toHaveBeenCalledTimes(3);
 });
+
+test.each([
+  ["schiessstand", "Schießstand"],
+  ["LOVENSKIOLD", "Løvenskiold"],
+  ["lodz", "Łódź"],
+  ["bob's", "Bob’s quarry"],
+  ["bob’s", "Bob's quarry"],
+  [".308", "308 Win"],
+])("query %p matches %p", (query, text) => {
+  expect(createSearch([text, "Other"], (item) => item).findMatches(query)).toEqual([text]);
+});
+
+test.each([
+  ["2 dec", ["2026-12-02 2 December 2026"]],
+  ["dec 12", ["2026-12-12 12 December 2026"]],
+  ["22", [".22 LR"]],
+  ["22 rem", [".223 Rem"]],
+])("query %p prefers its exact numbers, and matches %p", (query, expectedItems) => {
+  const items = ["2026-12-02 2 December 2026", "2026-12-12 12 December 2026", ".22 LR", ".223 Rem"];
+  expect(createSearch(items, (item) => item).findMatches(query)).toEqual(expectedItems);
+});

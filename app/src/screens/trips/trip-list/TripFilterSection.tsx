@@ -21,6 +21,7 @@ export const TripFilterSection = ({ filters, onChange }: Props): ReactNode => {
         options: [...sortByName(logbook.listRows(table)), ...logbook.listArchivedRows(table)].map((row) => ({
           id: row.id,
           title: row.name,
+          metadata: ["lot" in row && row.lot && `Lot ${row.lot}`, logbook.isDeleted(table, row.id) && "Deleted"],
         })),
       })),
     [],

@@ -18,12 +18,20 @@ import { describeTrip } from "../trip-text";
 import { filterTrips, getTripSearchText, type TripFilters } from "./trip-filters";
 import { TripFilterSection } from "./TripFilterSection";
 
+const LOADING_MESSAGE = { title: "Loading...", message: "Asking your server for your trips." };
+const NOT_LOADED_MESSAGE = {
+  title: "Not loaded yet",
+  message: "Your trips appear once the app can sync. You can log a new one meanwhile.",
+};
+
 export const TripListScreen = (): ReactNode => {
   const navigation = useAppNavigation();
   const units = useUnits();
   const { syncEngine } = useSession();
   const pullProgress = useStore(syncEngine.status, (status) => status.pullProgress);
-  const isFirstSync = useStore(syncEngine.status, (status) => status.lastSyncedAt === null && status.failure === null);
+  const firstSyncMessage = useStore(syncEngine.status, ({ lastSyncedAt, failure }) =>
+    lastSyncedAt !== null ? null : failure ? NOT_LOADED_MESSAGE : LOADING_MESSAGE,
+  );
   const [activeStringId] = useAccountValue(ACTIVE_STRING_ID);
   const activeString = useRow("shotStrings", activeStringId);
   const [filters, setFilters] = useState<TripFilters>({});
@@ -32,7 +40,7 @@ export const TripListScreen = (): ReactNode => {
     (logbook) => ({
       items: filterTrips(logbook, listTripsNewestFirst(logbook), filters),
       describeItem: (trip: Row<"trips">) => describeTrip(logbook, trip, units),
-      getSearchText: (trip: Row<"trips">) => getTripSearchText(logbook, trip),
+      getSearchText: (trip: Row<"trips">) => getTripSearchText(logbook, trip, units),
     }),
     [filters, units],
   );
@@ -65,13 +73,11 @@ export const TripListScreen = (): ReactNode => {
     message: "No trip matches these filters.",
     action: { label: "Clear filters", onPress: () => setFilters({}) },
   };
-  const noTrips = isFirstSync
-    ? { title: "Loading...", message: "Asking your server for your trips." }
-    : {
-        title: "No trips yet",
-        message: "Log a day at the range. You can add your gun and ammo as you go.",
-        artwork: <Artwork name="range" size="large" />,
-      };
+  const noTrips = firstSyncMessage ?? {
+    title: "No trips yet",
+    message: "Log a day at the range. You can add your gun and ammo as you go.",
+    artwork: <Artwork name="range" size="large" />,
+  };
 
   return (
     <Screen title="Trips" isScrollable={false}>

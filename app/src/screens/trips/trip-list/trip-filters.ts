@@ -1,43 +1,53 @@
 import type { Row } from "@cloverleaf/core/schema";
-import { formatCalendarDate } from "@cloverleaf/core/units";
+import type { UnitFormatter } from "@cloverleaf/core/units";
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import type { LogbookReader } from "../../../services/store";
 
 type Trip = Row<"trips">;
 
 export type TripFilters = Partial<Record<"rangeId" | "gunId" | "ammoId", string | null>>;
 
-/** Returns the `trips` that match every filter. A gun or ammo matches as the trip's own or as one of its strings'. */
-export const filterTrips = (
-  logbook: LogbookReader,
-  trips: readonly Trip[],
-  { rangeId, gunId, ammoId }: TripFilters,
-): readonly Trip[] => {
-  if (!rangeId && !gunId && !ammoId) return trips;
-  const matchesGear = (setup: Pick<Trip, "gunId" | "ammoId">): boolean =>
-    (!gunId || setup.gunId === gunId) && (!ammoId || setup.ammoId === ammoId);
-  const tripIds = new Set(
-    logbook
-      .listRows("shotStrings")
-      .filter(matchesGear)
-      .map((shotString) => shotString.tripId),
+/** These record what was fired. The trip's own setup is a default, for their blank fields or for a trip without them. */
+const SETUP_TABLES = ["shotStrings", "targetPhotos"] as const;
+
+/** Returns the `trips` that match every filter. The gun and the ammo must match in the same string or photo. */
+export const filterTrips = (logbook: LogbookReader, trips: readonly Trip[], filters: TripFilters): readonly Trip[] => {
+  const gearFields = (["gunId", "ammoId"] as const).filter((field) => filters[field]);
+  const rangeTrips = filters.rangeId ? trips.filter((trip) => trip.rangeId === filters.rangeId) : trips;
+  if (gearFields.length === 0) return rangeTrips;
+  const isMatchByTripId = new Map<string, boolean>();
+  for (const table of SETUP_TABLES) {
+    for (const row of logbook.listRows(table)) {
+      if (isMatchByTripId.get(row.tripId)) continue;
+      isMatchByTripId.set(
+        row.tripId,
+        gearFields.every((field) => (row[field] ?? logbook.getRow("trips", row.tripId)?.[field]) === filters[field]),
+      );
+    }
+  }
+  return rangeTrips.filter(
+    (trip) => isMatchByTripId.get(trip.id) ?? gearFields.every((field) => trip[field] === filters[field]),
   );
-  return trips.filter((trip) => (!rangeId || trip.rangeId === rangeId) && (matchesGear(trip) || tripIds.has(trip.id)));
 };
 
-export const getTripSearchText = (logbook: LogbookReader, trip: Trip): string => {
+export const getTripSearchText = (logbook: LogbookReader, trip: Trip, units: UnitFormatter): string => {
   const shotStrings = logbook.listChildRows("shotStrings", trip.id);
-  const gear = new Set(
-    [trip, ...shotStrings].flatMap((setup) => [
-      logbook.getRow("guns", setup.gunId),
-      logbook.getRow("ammo", setup.ammoId),
-    ]),
-  );
+  const setups = [...shotStrings, ...logbook.listChildRows("targetPhotos", trip.id)];
+  const listValues = <Field extends "gunId" | "ammoId" | "distanceYd">(field: Field): Trip[Field][] =>
+    setups.length > 0
+      ? [...new Set(setups.map((setup) => (setup[field] as Trip[Field]) ?? trip[field]))]
+      : [trip[field]];
+  const guns = listValues("gunId").map((gunId) => logbook.getRow("guns", gunId));
+  const ammo = listValues("ammoId").map((ammoId) => logbook.getRow("ammo", ammoId));
   return [
     trip.date,
-    formatCalendarDate(trip.date),
+    format(parseISO(trip.date), "d MMMM yyyy"),
     trip.notes,
     logbook.getRow("ranges", trip.rangeId)?.name,
-    ...[...gear].flatMap((row) => [row?.name, row?.caliber]),
+    ...[...guns, ...ammo].flatMap((row) => [row?.name, row?.caliber]),
+    ...ammo.map((row) => row?.lot && `lot ${row.lot}`),
+    ...listValues("distanceYd").map((distanceYd) => distanceYd && units.formatQuantity("distance", distanceYd)),
     ...shotStrings.flatMap((shotString) => [shotString.name, shotString.notes]),
   ].join(" ");
 };
