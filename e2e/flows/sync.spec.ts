@@ -18,6 +18,7 @@ import {
   waitForSync,
   type TestAccount,
 } from "../support";
+import { insertEndedString } from "../support/seed-rows";
 
 const postgresTest = test.extend<{ postgresAccount: TestAccount }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
@@ -89,6 +90,67 @@ test("a conflict raises a notice that restores the losing edit", async ({ page, 
   await expect(page.getByRole("group", { name: "Note: Torque" })).toContainText("Other: Earlier edit");
   await pressButton(page, "Restore");
   await expect.poll(() => account.listRows("notes")).toMatchObject([{ body: "Earlier edit" }]);
+  await pressButton(page, "Undo");
+  await expect.poll(() => account.listRows("notes")).toMatchObject([{ body: "Later edit" }]);
+});
+
+test("a notice of a losing deletion asks before it deletes, and can be undone", async ({
+  page,
+  context,
+  account,
+  openSecondDevice,
+}) => {
+  await account.insertRow("trips", { date: "2026-06-01" });
+  await signIn(page, account);
+  await context.setOffline(true);
+  const secondPage = await openSecondDevice();
+  await signIn(secondPage, account);
+  for (const name of [/^1 Jun/, "Delete trip"]) await pressButton(secondPage, name);
+  await pressDialogButton(secondPage, "Delete");
+  await expect.poll(() => account.listRows("trips")).toEqual([]);
+
+  for (const name of [/^1 Jun/, "Start string"]) await pressButton(page, name);
+  await enterVelocities(page, [2800]);
+  for (const name of ["End string", "Done", "Close trip"]) await pressButton(page, name);
+  await context.setOffline(false);
+  await pressButton(page, "Review");
+  await expect(getText(page, "What was deleted with it stays deleted.")).toBeVisible();
+  await expect(getButton(page, "Restore")).toHaveCount(0);
+  await pressButton(page, "Delete");
+  await pressDialogButton(page, "Delete");
+  await expect.poll(() => account.listRows("shots")).toEqual([]);
+  await pressButton(page, "Undo");
+  await expect.poll(() => account.listRows("shots")).toMatchObject([{ velocityFps: 2800 }]);
+  await pressButton(page, "Back");
+  await expectValue(page, "Rounds fired", "1");
+});
+
+test("an open form does not take another device's change for the user's own", async ({ page, context, account }) => {
+  const trip = await account.insertRow("trips", { date: "2026-06-01", distanceYd: 100 });
+  await insertEndedString(account, trip, { velocitiesFps: [2700] });
+  await signIn(page, account);
+  await context.setOffline(true);
+  for (const name of [/^1 Jun/, "Edit trip"]) await pressButton(page, name);
+  await account.insertRow("trips", { ...trip, distanceYd: 300 }, trip.id);
+  await Promise.all([
+    page.waitForEvent("requestfinished", (request) => request.url().includes("/sync")),
+    context.setOffline(false),
+  ]);
+  await fillFields(page, { Notes: "Mirage" });
+  await pressButton(page, "Save trip");
+  await expectValue(page, "Distance", "300 yd");
+  // An assertion that retries would outlast the toast.
+  expect(await getText(page, "Change 1 earlier string too?").count()).toBe(0);
+});
+
+test("a failed first sync is not shown as an empty logbook", async ({ page, account }) => {
+  await account.insertRow("trips", { date: "2026-06-01" });
+  await page.route("**/sync*", (route) => route.abort());
+  await page.goto("/");
+  await submitLogin(page, account);
+  await expect(getText(page, "Not loaded yet")).toBeVisible();
+  await page.unroute("**/sync*");
+  await expect(getButton(page, /^1 Jun/)).toBeVisible();
 });
 
 test("pending changes survive a server error, a sign-out and a 401", async ({ page, server, account }) => {

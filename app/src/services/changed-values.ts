@@ -3,7 +3,7 @@ type Values = Record<string, unknown>;
 const isObject = (value: unknown): value is Values => typeof value === "object" && value !== null;
 
 /** Null, undefined and an object of only those are all the same blank value. */
-const isSameValue = (first: unknown, second: unknown): boolean => {
+export const isSameValue = (first: unknown, second: unknown): boolean => {
   if (!isObject(first) && !isObject(second)) return Object.is(first ?? null, second ?? null);
   const [firstObject, secondObject] = [Object(first), Object(second)] as [Values, Values];
   return Object.keys({ ...firstObject, ...secondObject }).every((key) =>

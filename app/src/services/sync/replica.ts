@@ -7,7 +7,7 @@ import { openRecordStorage } from "../store/record-storage";
 import { listReferencedFileRefs } from "./file-references";
 import { loadNoticeList } from "./notice-list";
 import { createSyncCycle } from "./sync-cycle";
-import type { Replica, ReplicaOptions, SyncStatus } from "./sync-engine";
+import type { Replica, ReplicaOptions, SyncEngine, SyncStatus } from "./sync-engine";
 import { createSyncScheduler, type SyncOutcome } from "./sync-scheduler";
 import { loadSyncState } from "./sync-state";
 
@@ -90,10 +90,10 @@ export const createReplica = (options: ReplicaOptions): Replica => {
     publishStatus();
   };
 
-  const restoreNotice = (noticeId: string): void => {
+  const restoreNotice: SyncEngine["restoreNotice"] = (noticeId) => {
     const notice = notices.listNotices().find(({ id }) => id === noticeId);
-    if (!notice) return;
-    database.commit("Restore record", (transaction) =>
+    if (!notice) return null;
+    const commit = database.commit("Restore record", (transaction) =>
       notice.kind === "orphan"
         ? transaction.restoreAncestors(notice.change)
         : transaction.restoreVersion(notice.change),
@@ -101,6 +101,7 @@ export const createReplica = (options: ReplicaOptions): Replica => {
     // An orphan's notice must be able to return, because the server may reject the restored parent.
     if (notice.kind === "orphan") notices.withdrawNotices([noticeId]);
     dismissNotice(noticeId);
+    return commit;
   };
 
   return {

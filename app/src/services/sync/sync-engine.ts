@@ -3,7 +3,7 @@ import type { ApiFailure, SyncApi } from "../api/api-result";
 import type { Observable } from "../observable";
 import type { AppLifecycle, NetworkMonitor } from "../platform/lifecycle";
 import type { KeyValueStorage } from "../platform/storage";
-import type { LogbookStore } from "../store/logbook-store";
+import type { Commit, LogbookStore } from "../store/logbook-store";
 
 export type SyncNotice = {
   id: string;
@@ -39,7 +39,7 @@ export type SyncEngine = {
   syncNow(): Promise<void>;
   listPendingEntries(): readonly PendingEntrySummary[];
   /** Commits the notice's version, or restores an orphan's deleted parents, and dismisses the notice. */
-  restoreNotice(noticeId: string): void;
+  restoreNotice(noticeId: string): Commit<void> | null;
   dismissNotice(noticeId: string): void;
 };
 

@@ -58,8 +58,15 @@ const FIELD_LABELS: Record<string, string> = {
   isExcluded: "excluded",
   lat: "latitude",
   lon: "longitude",
+  measuredAt: "measured on",
+  trueVelocityFps: "trued velocity",
+  truedAt: "trued on",
   twistDir: "twist direction",
   twistInPerTurn: "twist",
+  unmeasuredRoundCount: "extra rounds",
+  zeroOffsetXIn: "side offset, to the right",
+  zeroOffsetYIn: "height offset",
+  zeroYd: "zero distance",
 };
 const SUFFIX_PATTERN = /(Fps|Yd|In|Gr|Id|At)$/;
 

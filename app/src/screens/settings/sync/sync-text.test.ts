@@ -1,9 +1,13 @@
+import { createId } from "@cloverleaf/core/schema";
 import { createUnitFormatter, METRIC_UNITS } from "@cloverleaf/core/units";
 import { createTestStore } from "../../../services/store/test-support";
 import { describeNotice } from "./sync-text";
 
 const units = createUnitFormatter(METRIC_UNITS);
-const createNotice = (kind, table, payload) => ({ kind, change: { table, rowId: payload.id, op: "update", payload } });
+const createNotice = (kind, table, payload, op = "update") => ({
+  kind,
+  change: { table, rowId: payload.id, op, payload },
+});
 
 test("a conflict names the record and lists the differing fields in the user's units", () => {
   const store = createTestStore();
@@ -57,4 +61,42 @@ test("a conflict uses the forms' labels, and shows a difference in the zero weat
   expect(listDifferences("loadProfiles", { ...profile, zeroWeather: { tempF: 50 } })).toEqual([
     { label: "zero weather", currentText: "0 °C", otherText: "10 °C" },
   ]);
+});
+
+test("a load profile is named by its gun and ammo, and its fields as in its form", () => {
+  const store = createTestStore();
+  const profile = store.commit("Test", ({ insertRow }) =>
+    insertRow("loadProfiles", {
+      gunId: insertRow("guns", { name: "Tikka", type: "rifle" }).id,
+      ammoId: insertRow("ammo", { name: "Match", type: "rifle" }).id,
+    }),
+  ).result;
+  const notice = createNotice("conflict", "loadProfiles", { ...profile, zeroYd: 200, zeroOffsetYIn: 1 });
+  expect(describeNotice(notice, store, units)).toMatchObject({
+    title: "Load profile: Tikka • Match",
+    differences: [{ label: "zero distance" }, { label: "height offset" }],
+  });
+});
+
+test("differing values with the same text are listed, unless they are numbers", () => {
+  const store = createTestStore();
+  const group = store.commit("Test", ({ insertRow }) =>
+    insertRow("groups", { photoId: createId(), index: 0, aimPoint: { x: 0.5, y: 0.5 }, distanceYd: 100 }),
+  ).result;
+  const payload = { ...group, aimPoint: { x: 0.2, y: 0.5 }, distanceYd: 100.001, stringId: null };
+  expect(describeNotice(createNotice("conflict", "groups", payload), store, units).differences).toEqual([
+    { label: "aim point", currentText: "set", otherText: "a different one" },
+  ]);
+});
+
+test("a losing deletion offers to delete only a row that still exists", () => {
+  const store = createTestStore();
+  const note = store.commit("Test", ({ insertRow }) => insertRow("notes", { title: "Torque" })).result;
+  const notice = createNotice("conflict", "notes", note, "delete");
+  expect(describeNotice(notice, store, units).action).toBe("delete");
+  store.commit("Test", ({ deleteRow }) => deleteRow("notes", note));
+  expect(describeNotice(notice, store, units)).toMatchObject({
+    explanation: "It was deleted on two devices.",
+    action: null,
+  });
 });

@@ -1,6 +1,8 @@
 import { isTableName, type Change, type Row, type TableName } from "@cloverleaf/core/schema";
-import type { UnitFormatter } from "@cloverleaf/core/units";
+import { joinMetadata, type UnitFormatter } from "@cloverleaf/core/units";
+import { isSameValue } from "../../../services/changed-values";
 import type { LogbookReader } from "../../../services/store";
+import { getChildTables } from "../../../services/store/row-relations";
 import type { SyncNotice, SyncStatus } from "../../../services/sync";
 import { formatField, formatFieldLabel, getRowName, type Fields } from "./field-text";
 
@@ -39,36 +41,50 @@ const findCurrentRow = ({ table, rowId, payload }: Change, logbook: LogbookReade
 const explainNotice = ({ kind, change, message }: SyncNotice, isCurrentlyDeleted: boolean): string => {
   if (kind === "orphan")
     return "It is hidden, because the record it belongs to was deleted. Restore brings that record back.";
-  if (kind === "rejected") return `The server refused this change. Restore sends it again. ${message ?? ""}`.trim();
-  if (change.op === "delete")
-    return "It was deleted on one device and edited later on another, so it was kept. Restore deletes it.";
+  const isDeletion = change.op === "delete";
+  if (kind === "rejected")
+    return `The server refused this change. ${isDeletion ? "Delete" : "Restore"} sends it again. ${message ?? ""}`.trim();
+  if (isDeletion && isCurrentlyDeleted) return "It was deleted on two devices.";
+  if (isDeletion) {
+    const childrenText = getChildTables(change.table).length > 0 ? " What was deleted with it stays deleted." : "";
+    return `It was deleted on one device and edited later on another, so it was kept.${childrenText}`;
+  }
   if (isCurrentlyDeleted)
     return "It was edited on one device and deleted later on another. Restore brings back the edit.";
-  return "It was edited on two devices, and the later edit was kept. Restore brings back the other.";
+  return "It was edited on two devices, and the later version was kept. Restore replaces every kept value with the other.";
 };
 
 export type NoticeText = {
   title: string;
   explanation: string;
   differences: { label: string; currentText: string; otherText: string }[];
+  /** The effect of `restoreNotice`; null when it has none. */
+  action: "restore" | "delete" | null;
 };
 
 export const describeNotice = (notice: SyncNotice, logbook: LogbookReader, units: UnitFormatter): NoticeText => {
-  const { table, payload } = notice.change;
+  const { table, op, payload } = notice.change;
   const currentRow = findCurrentRow(notice.change, logbook);
   const { id, updatedAt, ...comparedFields } = currentRow ? { ...currentRow, ...payload } : ({} as Fields);
+  const rowName = joinMetadata([
+    getRowName(currentRow ?? payload, logbook, units),
+    table === "loadProfiles" && formatField("ammoId", payload.ammoId, logbook, units),
+  ]);
+  const compareField = (field: string): NoticeText["differences"] => {
+    const [currentValue, otherValue] = [currentRow?.[field], payload[field]];
+    const label = formatFieldLabel(field);
+    const currentText = formatField(field, currentValue, logbook, units);
+    const otherText = formatField(field, otherValue, logbook, units);
+    if (currentText !== otherText) return [{ label, currentText, otherText }];
+    // Two aim points, or two records of one name, have the same text. Numbers with the same text are close enough.
+    const isSame = typeof otherValue === "number" || isSameValue(currentValue, otherValue);
+    return isSame ? [] : [{ label, currentText, otherText: "a different one" }];
+  };
   return {
-    title: [isTableName(table) ? TABLE_NOUNS[table] : "Record", getRowName(currentRow ?? payload, logbook, units)]
-      .filter(Boolean)
-      .join(": "),
+    title: [isTableName(table) ? TABLE_NOUNS[table] : "Record", rowName].filter(Boolean).join(": "),
     explanation: explainNotice(notice, !currentRow),
-    differences: Object.keys(comparedFields)
-      .map((field) => ({
-        label: formatFieldLabel(field),
-        currentText: formatField(field, currentRow?.[field], logbook, units),
-        otherText: formatField(field, payload[field], logbook, units),
-      }))
-      .filter(({ currentText, otherText }) => currentText !== otherText),
+    differences: Object.keys(comparedFields).flatMap(compareField),
+    action: op !== "delete" ? "restore" : currentRow ? "delete" : null,
   };
 };
 
