@@ -8,6 +8,7 @@ import {
   getButton,
   getText,
   pressButton,
+  pressDialogButton,
   selectTab,
   signIn,
   test,
@@ -85,6 +86,29 @@ test("an archive imported into an empty account on another server gives the same
   await expectValue(page, "Already here", String(rowCount));
   await pressButton(page, "Import");
   await expect(getText(page, "No record needed adding or changing.")).toBeVisible();
+});
+
+test("the preview offers to bring back what another device has just deleted", async ({
+  page,
+  account,
+  openSecondDevice,
+}) => {
+  await account.insertRow("trips", { date: "2026-06-01" });
+  await signIn(page, account);
+  await selectTab(page, "Settings");
+  await pressButton(page, /^Export/);
+  const archive = await receiveSharedFile(page, "Export archive");
+  const secondPage = await openSecondDevice();
+  await signIn(secondPage, account);
+  for (const name of [/^1 Jun/, "Delete trip"]) await pressButton(secondPage, name);
+  await pressDialogButton(secondPage, "Delete");
+  await expect.poll(() => account.listRows("trips")).toEqual([]);
+
+  for (const name of ["Back", "Import archive"]) await pressButton(page, name);
+  await chooseFiles(page, "Choose archive", { "logbook.zip": archive });
+  await page.getByRole("checkbox", { name: "Bring back 1 deleted record" }).click();
+  await pressButton(page, "Import");
+  await expect.poll(() => account.listRows("trips")).toHaveLength(1);
 });
 
 test("exports shots as CSV with names and units, and formulas as text", async ({ page, account }) => {

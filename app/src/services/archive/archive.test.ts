@@ -191,3 +191,13 @@ test("imports every row and photo of an archive of format 1", async () => {
       expect(rows[row.id].row).toEqual({ ...row, updatedAt: 0 });
   }
 });
+
+test("a group keeps its own distance through an archive", async () => {
+  const [source, target] = [createFilledAccount(), createAccount()];
+  const [photo] = source.store.listRows("targetPhotos");
+  const { result: group } = source.store.commit("Add", ({ insertRow }) =>
+    insertRow("groups", { photoId: photo.id, index: 0, distanceYd: 300 }),
+  );
+  await importBytes(target, await exportBytes(source));
+  expect(target.store.listRows("groups")).toEqual([{ ...group, distanceYd: 300 }]);
+});

@@ -19,12 +19,14 @@ type ArchiveImport = Omit<Transfer, "runTask"> & {
   startImport(restoresDeletedRows: boolean): Promise<void>;
 };
 
-/** Only a current replica can tell which version of a row is newer. */
-const requireSync = async (syncEngine: SyncEngine, signal: AbortSignal): Promise<void> => {
+const SYNC_REQUIRED_MESSAGE =
+  "Your logbook must sync first, so that no newer record is replaced. Try again when online.";
+
+/** Returns whether the sync succeeded. Only a current replica can tell which rows are newer or deleted. */
+const attemptSync = async (syncEngine: SyncEngine, signal: AbortSignal): Promise<boolean> => {
   await Promise.race([syncEngine.syncNow(), new Promise((resolve) => signal.addEventListener("abort", resolve))]);
   if (signal.aborted) throw new CancellationError("signal aborted before the sync completed");
-  if (syncEngine.status.getState().failure)
-    throw new ArchiveError("Your logbook must sync first, so that no newer record is replaced. Try again when online.");
+  return syncEngine.status.getState().failure === null;
 };
 
 export const useArchiveImport = (): ArchiveImport => {
@@ -53,13 +55,14 @@ export const useArchiveImport = (): ArchiveImport => {
         const [file] = await files.pickFiles();
         if (!file) return;
         setState({ phase: "empty" });
+        await attemptSync(session.syncEngine, options.signal);
         const preview = await previewArchive(session.store, file, options);
         setState({ phase: "verified", fileName: file.name, preview });
       }),
     startImport: (restoresDeletedRows) =>
       runTask("Importing", async (options) => {
         if (!("preview" in state)) return;
-        await requireSync(session.syncEngine, options.signal);
+        if (!(await attemptSync(session.syncEngine, options.signal))) throw new ArchiveError(SYNC_REQUIRED_MESSAGE);
         setState({ ...state, phase: "started" });
         const rowCount = await importArchive(session, state.preview.archive, { ...options, restoresDeletedRows });
         setState({ phase: "finished", rowCount });
