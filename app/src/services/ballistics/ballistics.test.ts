@@ -234,3 +234,15 @@ test("only entered fields replace the trip's weather, and each is reported once 
   insertRow("trips", { date: "2026-12-11", weather: { source: "manual" } });
   expect(hasNewerTripWeather(getSetup())).toBe(false);
 });
+
+test("conditions stored by release 1.1 keep their values, and the trip that they replaced is not reported", () => {
+  const { store, insertRow } = createLogbook();
+  insertRow("trips", { date: "2026-06-01", weather: { tempF: 80, pressureInHg: 30 } });
+  const weather = { tempF: 90, pressureInHg: 30, humidityPct: null, windMph: null, windDirDeg: null };
+  const enteredAt = Date.parse("2026-12-01");
+  const setup = resolveSetup(store, null, { weather, inclineDeg: 10, enteredAt });
+  expect(setup.load.inputs).toMatchObject({ tempF: 90, pressureInHg: 30, inclineDeg: 10 });
+  expect(hasNewerTripWeather(setup)).toBe(false);
+  const editedConditions = getEnteredConditions(setup, { weather: { ...weather, windMph: 5 } }, enteredAt);
+  expect(hasNewerTripWeather(resolveSetup(store, null, editedConditions))).toBe(false);
+});

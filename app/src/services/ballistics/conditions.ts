@@ -18,7 +18,7 @@ export const getEnteredConditions = (
   const tripWeather = latestTrip?.weather ?? {};
   const editedWeather = pickChangedValues(values.weather ?? {}, conditions.weather ?? {});
   const weather = pickChangedValues(values.weather ?? {}, tripWeather);
-  const replacedWeather: Weather = { ...conditions.replacedWeather };
+  const replacedWeather: Weather = { ...(conditions.replacedWeather ?? tripWeather) };
   // An entered speed keeps the direction shown beside it, which another trip could otherwise reverse.
   if (weather.windMph && values.weather?.windDirDeg != null) weather.windDirDeg = values.weather.windDirDeg;
   for (const field of WEATHER_FIELDS) if (field in editedWeather) replacedWeather[field] = tripWeather[field];
@@ -27,7 +27,8 @@ export const getEnteredConditions = (
 
 /** Returns whether the latest trip has a reading from after the last entry, or from after the entry that replaces it. */
 export const hasNewerTripWeather = ({ latestTrip, conditions }: ConditionSources): boolean => {
-  const { enteredAt, weather, replacedWeather } = conditions;
+  // Releases before 1.2 stored no `replacedWeather`.
+  const { enteredAt, weather, replacedWeather = latestTrip?.weather } = conditions;
   if (enteredAt === undefined || !latestTrip) return false;
   const enteredDate = getCalendarDate(enteredAt);
   const isTripNewer =
