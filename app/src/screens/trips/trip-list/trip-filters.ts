@@ -12,23 +12,22 @@ export type TripFilters = Partial<Record<"rangeId" | "gunId" | "ammoId", string 
 const SETUP_TABLES = ["shotStrings", "targetPhotos"] as const;
 
 /** Returns the `trips` that match every filter. The gun and the ammo must match in the same string or photo. */
-export const filterTrips = (logbook: LogbookReader, trips: readonly Trip[], filters: TripFilters): readonly Trip[] => {
-  const gearFields = (["gunId", "ammoId"] as const).filter((field) => filters[field]);
-  const rangeTrips = filters.rangeId ? trips.filter((trip) => trip.rangeId === filters.rangeId) : trips;
-  if (gearFields.length === 0) return rangeTrips;
+export const filterTrips = (
+  logbook: LogbookReader,
+  trips: readonly Trip[],
+  { rangeId, gunId, ammoId }: TripFilters,
+): readonly Trip[] => {
+  const rangeTrips = rangeId ? trips.filter((trip) => trip.rangeId === rangeId) : trips;
+  if (!gunId && !ammoId) return rangeTrips;
+  const matchesGear = (setup: Pick<Trip, "gunId" | "ammoId">, tripId?: string): boolean =>
+    (!gunId || gunId === (setup.gunId ?? logbook.getRow("trips", tripId)?.gunId)) &&
+    (!ammoId || ammoId === (setup.ammoId ?? logbook.getRow("trips", tripId)?.ammoId));
   const isMatchByTripId = new Map<string, boolean>();
   for (const table of SETUP_TABLES) {
-    for (const row of logbook.listRows(table)) {
-      if (isMatchByTripId.get(row.tripId)) continue;
-      isMatchByTripId.set(
-        row.tripId,
-        gearFields.every((field) => (row[field] ?? logbook.getRow("trips", row.tripId)?.[field]) === filters[field]),
-      );
-    }
+    for (const row of logbook.listRows(table))
+      if (!isMatchByTripId.get(row.tripId)) isMatchByTripId.set(row.tripId, matchesGear(row, row.tripId));
   }
-  return rangeTrips.filter(
-    (trip) => isMatchByTripId.get(trip.id) ?? gearFields.every((field) => trip[field] === filters[field]),
-  );
+  return rangeTrips.filter((trip) => isMatchByTripId.get(trip.id) ?? matchesGear(trip));
 };
 
 export const getTripSearchText = (logbook: LogbookReader, trip: Trip, units: UnitFormatter): string => {
