@@ -131,6 +131,26 @@ test("acceptance 5: a chronograph reading appears within 2 seconds with source c
   });
 });
 
+test("a string whose shots are still on the chronograph is not reused", async ({ page, account }) => {
+  await page.clock.install();
+  await signIn(page, account);
+  await pairDevice(page, "Scan for chronographs", /^Athlon Rangecraft/);
+  await returnToTrips(page);
+  await startTripAndString(page);
+  await expectTab(page, "Shots, Chrono: connected");
+  await page.evaluate(() => window.cloverleafDev.bluetooth.dropLink());
+  await page.clock.fastForward(60_000);
+  await fireShot(page, 2500);
+  await pressButton(page, "Back");
+  await page.clock.fastForward(60_000);
+  await pressButton(page, "Start string");
+  await page.evaluate(() => window.cloverleafDev.bluetooth.restoreLink());
+  await expectTab(page, "Shots, Chrono: connected");
+  await fireShot(page, 2700);
+  await pressButton(page, "Back");
+  for (const name of [/^String 1.*2500 fps/, /^String 2.*2700 fps/]) await expect(getButton(page, name)).toBeVisible();
+});
+
 test("five shots pair with five hits from the HTTP camera across a dropped link", async ({ page, account }) => {
   const camera = await startFakeHttpCamera({ port: 0, credentials: { username: "range", password: "secret" } });
   page.on("close", () => void camera.close());

@@ -12,6 +12,7 @@ import {
   savePhotoRounds,
 } from "../../services/trips";
 import { showStockWarnings } from "../reloading/stock/stock-text";
+import { useStringStarter } from "./useStringStarter";
 
 type ShotString = Row<"shotStrings">;
 
@@ -34,6 +35,7 @@ export const useStringActions = (): StringActions => {
   const navigation = useAppNavigation();
   const commit = useCommit();
   const units = useUnits();
+  const ensureString = useStringStarter();
   const [activeStringId, setActiveStringId] = useAccountValue(ACTIVE_STRING_ID);
 
   const recordString: StringActions["recordString"] = (description, write) => {
@@ -59,7 +61,7 @@ export const useStringActions = (): StringActions => {
     startString: (trip) =>
       recordString("Start string", (transaction) => {
         const fields = getNewStringFields(store, trip);
-        return findUnusedString(store, fields, activeStringId) ?? transaction.insertRow("shotStrings", fields);
+        return ensureString(transaction, fields);
       }),
     reopenString: (shotString) =>
       recordString("Reopen string", (transaction) => {

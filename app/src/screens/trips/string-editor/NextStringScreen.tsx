@@ -2,9 +2,10 @@ import { tripSchema } from "@cloverleaf/core/schema";
 import type { ReactNode } from "react";
 import type { z } from "zod";
 import { FormScreen, HelpText, MissingRecordScreen, NumberField, Section } from "../../../components";
-import { useAccountValue, useCommit, useEditor, useRow, useSession, type ScreenProps } from "../../../hooks";
-import { ACTIVE_STRING_ID, changeTripSetup, findUnusedString, getNewStringFields } from "../../../services/trips";
+import { useCommit, useEditor, useRow, useSession, type ScreenProps } from "../../../hooks";
+import { changeTripSetup, getNewStringFields } from "../../../services/trips";
 import { GunAmmoFields } from "../../gear/forms";
+import { useStringStarter } from "../useStringStarter";
 
 const setupSchema = tripSchema.pick({ gunId: true, ammoId: true, distanceYd: true });
 
@@ -14,7 +15,7 @@ type SetupValues = z.infer<typeof setupSchema>;
 export const NextStringScreen = ({ route, navigation }: ScreenProps<"NextString">): ReactNode => {
   const { store } = useSession();
   const commit = useCommit();
-  const [activeStringId] = useAccountValue(ACTIVE_STRING_ID);
+  const ensureString = useStringStarter();
   const trip = useRow("trips", route.params.tripId);
   const editor = useEditor<SetupValues>(setupSchema, trip ?? {});
   if (!trip) return <MissingRecordScreen noun="trip" />;
@@ -23,7 +24,7 @@ export const NextStringScreen = ({ route, navigation }: ScreenProps<"NextString"
     const stringId = commit("Start string", (transaction) => {
       editor.writeStagedRecords(transaction);
       const fields = getNewStringFields(store, changeTripSetup(transaction, store, trip, values));
-      return findUnusedString(store, fields, activeStringId) ?? transaction.insertRow("shotStrings", fields);
+      return ensureString(transaction, fields);
     })?.result.id;
     if (!stringId) return;
     allowLeaving();
