@@ -5,5 +5,10 @@
 [style*="display: none"]:is([aria-hidden="true"], [style*="z-index: -1"]) {
   display: flex !important;
   visibility: hidden;
-  content-visibility: hidden;
+  contain: strict;
+
+  /* Focusing an input is slow while skipped content holds a form. */
+  &:not(:has([inputmode="decimal"])) {
+    content-visibility: hidden;
+  }
 }
