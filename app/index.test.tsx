@@ -13,6 +13,7 @@ jest.mock("expo-secure-store", () => {
   return {
     getItemAsync: jest.fn(async (key) => secrets.get(key) ?? null),
     setItemAsync: jest.fn(async (key, value) => void secrets.set(key, value)),
+    deleteItemAsync: async (key) => void secrets.delete(key),
   };
 });
 jest.mock("expo-splash-screen");
