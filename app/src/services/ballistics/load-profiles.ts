@@ -21,7 +21,11 @@ export const getLoadProfile = (logbook: LogbookReader, { gunId, ammoId }: LoadId
 /** The offsets and the weather describe one zero. A null `zeroYd` follows the gun's. */
 export const BLANK_ZERO_FIELDS = { zeroYd: null, zeroOffsetXIn: null, zeroOffsetYIn: null, zeroWeather: null };
 export const BLANK_TRUING_FIELDS = { trueVelocityFps: null, truedAt: null };
+export const BLANK_VELOCITY_FIELDS = { measuredVelocityFps: null, measuredAt: null, ...BLANK_TRUING_FIELDS };
 const BLANK_PROFILE_FIELDS = Object.fromEntries(Object.keys(loadProfileSchema.shape).map((field) => [field, null]));
+
+export const hasProfileVelocity = ({ trueVelocityFps, measuredVelocityFps }: Row<"loadProfiles">): boolean =>
+  (trueVelocityFps ?? measuredVelocityFps) != null;
 
 /** Creates the profile, or merges `fields` into it. */
 export const saveLoadProfile = (

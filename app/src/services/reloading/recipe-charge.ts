@@ -1,19 +1,17 @@
 import type { Row } from "@cloverleaf/core/schema";
-import { getMeasuredVelocityFields, saveLoadProfile } from "../ballistics";
+import { BLANK_VELOCITY_FIELDS, getMeasuredVelocityFields, hasProfileVelocity, saveLoadProfile } from "../ballistics";
 import type { LogbookReader, Transaction } from "../store";
 import { getRecipeAmmoId, writeRecipeAmmo } from "./recipe-ammo";
 
 /** Returns the load profiles that hold a measured or trued velocity of the recipe. */
 export const listVelocityProfiles = (logbook: LogbookReader, recipeId: string): Row<"loadProfiles">[] => {
   const ammoId = getRecipeAmmoId(logbook, recipeId);
-  return logbook
-    .listRows("loadProfiles")
-    .filter((profile) => profile.ammoId === ammoId && (profile.trueVelocityFps ?? profile.measuredVelocityFps) != null);
+  return logbook.listRows("loadProfiles").filter((profile) => profile.ammoId === ammoId && hasProfileVelocity(profile));
 };
 
 export const clearRecipeVelocities = (transaction: Transaction, logbook: LogbookReader, recipeId: string): void => {
-  const fields = { measuredVelocityFps: null, measuredAt: null, trueVelocityFps: null, truedAt: null };
-  for (const profile of listVelocityProfiles(logbook, recipeId)) transaction.updateRow("loadProfiles", profile, fields);
+  for (const profile of listVelocityProfiles(logbook, recipeId))
+    transaction.updateRow("loadProfiles", profile, BLANK_VELOCITY_FIELDS);
 };
 
 /** Gives `recipe` the charge of `step`, whose average replaces every velocity of the previous charge. */

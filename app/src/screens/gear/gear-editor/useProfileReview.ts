@@ -1,7 +1,13 @@
 import type { Row } from "@cloverleaf/core/schema";
 import { useState } from "react";
 import { showDialog, useCommit, useSession, type DialogOptions } from "../../../hooks";
-import { BLANK_TRUING_FIELDS, BLANK_ZERO_FIELDS, type LoadProfileFields } from "../../../services/ballistics";
+import {
+  BLANK_TRUING_FIELDS,
+  BLANK_VELOCITY_FIELDS,
+  BLANK_ZERO_FIELDS,
+  hasProfileVelocity,
+  type LoadProfileFields,
+} from "../../../services/ballistics";
 
 type SolverFields = Pick<Row<"guns">, "zeroYd" | "sightHeightIn"> &
   Pick<Row<"ammo">, "bc" | "bcModel" | "bulletGr" | "factoryLoadId">;
@@ -54,11 +60,7 @@ export const useProfileReview = (rowId: string | undefined): (() => Promise<void
       });
     }
     if (isChanged("bulletGr") || isChanged("factoryLoadId")) {
-      const velocityProfiles = listProfiles().filter(
-        (profile) => profile.trueVelocityFps ?? profile.measuredVelocityFps,
-      );
-      const fields = { measuredVelocityFps: null, measuredAt: null, ...BLANK_TRUING_FIELDS };
-      await offerUpdate(velocityProfiles, fields, {
+      await offerUpdate(listProfiles().filter(hasProfileVelocity), BLANK_VELOCITY_FIELDS, {
         title: "Clear the old velocity?",
         message: "Ballistics still uses a velocity from before this change for:",
         confirmLabel: "Clear",
