@@ -4,7 +4,7 @@ import { getTimestampOnDate, type UnitFormatter } from "@cloverleaf/core/units";
 import { getRecipeAmmoId } from "../reloading";
 import type { LogbookReader } from "../store";
 import { getOrInsert } from "../store/maps";
-import { getRecipeSnapshot } from "../trips";
+import { getPhotoSetup, getRecipeSnapshot } from "../trips";
 import { listGearStrings } from "../round-counts";
 import { createFiringTimeResolver, type UpkeepSpan } from "../upkeep";
 
@@ -26,7 +26,7 @@ export const listCandidateSetups = (
   photo: Row<"targetPhotos">,
   step?: Row<"ladderSteps">,
 ): readonly LoadSetup[] => {
-  const gear = { gunId: photo.gunId ?? trip.gunId, ammoId: photo.ammoId ?? trip.ammoId };
+  const gear = getPhotoSetup(logbook, photo);
   const stepString = logbook.getRow("shotStrings", step?.stringId);
   if (stepString) return [stepString];
   const ladderTest = logbook.getRow("ladderTests", step?.ladderTestId);
