@@ -19,7 +19,7 @@ export const useTargetSurface = (
   const units = useUnits();
   const isFocused = useIsFocused();
   const { frame } = useCameraState(isFocused ? watch?.camera : undefined, (state) => state);
-  const uri = usePhotoUri(photo?.fileRef);
+  const uri = usePhotoUri(frame ? undefined : photo?.fileRef);
 
   if (!photo) {
     const { cellSizeIn, cellCount } = computeGridSize(shotString.distanceYd, units.preferences.length !== "in", hits);
