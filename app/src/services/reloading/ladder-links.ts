@@ -1,8 +1,8 @@
 import type { Row } from "@cloverleaf/core/schema";
 import type { LogbookReader, Transaction } from "../store";
 import { listPhotoGroups } from "../targets";
-import { getRecipeSnapshot } from "../trips";
-import { findStringStep, getStepGroup, listLadderSteps, listLadderStrings } from "./ladder-steps";
+import { findStringStep, getRecipeSnapshot } from "../trips";
+import { getStepGroup, listLadderSteps, listLadderStrings } from "./ladder-steps";
 
 /** Returns the strings in no other ladder: those of `ammoId` first, and then newest first. */
 export const listLinkableStrings = (

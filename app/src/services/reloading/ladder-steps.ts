@@ -14,9 +14,6 @@ export const listLadderSteps = (logbook: LogbookReader, ladderTestId: string): L
 export const listLadderStrings = (logbook: LogbookReader, ladderTestId: string): Row<"shotStrings">[] =>
   listLadderSteps(logbook, ladderTestId).flatMap((step) => logbook.getRow("shotStrings", step.stringId) ?? []);
 
-export const findStringStep = (logbook: LogbookReader, stringId: string): LadderStep | undefined =>
-  logbook.listRows("ladderSteps").find((step) => step.stringId === stringId);
-
 /**
  * Returns the step's linked group unless it now belongs to another string, else its string's group with most holes.
  * The group of a deleted string stays only until the step's new string has one.

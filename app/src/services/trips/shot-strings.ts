@@ -18,6 +18,9 @@ export const listTripStrings = (logbook: LogbookReader, tripId: string): ShotStr
 export const getStringName = (logbook: LogbookReader, { id, name, tripId }: ShotString): string =>
   name || `String ${listTripStrings(logbook, tripId).findIndex((shotString) => shotString.id === id) + 1}`;
 
+export const findStringStep = (logbook: LogbookReader, stringId: string): Row<"ladderSteps"> | undefined =>
+  logbook.listRows("ladderSteps").find((step) => step.stringId === stringId);
+
 /** Returns the charge and component ids of the recipe behind `ammoId`; all null for factory ammo. */
 export const getRecipeSnapshot = (logbook: LogbookReader, ammoId: string | null | undefined): Partial<StringFields> => {
   const recipe = logbook.getRow("recipes", logbook.getRow("ammo", ammoId)?.recipeId);

@@ -6,7 +6,7 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { parseISO } from "date-fns/parseISO";
 import type { LogbookReader, Transaction } from "../store";
 import { listPhotoStrings, listStringPhotos, SETUP_FIELDS, type SetupField } from "./photo-strings";
-import { findMountedSuppressorId, getRecipeSnapshot, listTripStrings } from "./shot-strings";
+import { findMountedSuppressorId, findStringStep, getRecipeSnapshot, listTripStrings } from "./shot-strings";
 
 type Trip = Row<"trips">;
 export type PhotoUpdate = { photo: Row<"targetPhotos">; fields: Partial<RowFields<"targetPhotos">> };
@@ -46,7 +46,7 @@ export const listSetupUpdates = (logbook: LogbookReader, trip: Trip, previousTri
       const value = shotString[field] ?? null;
       return value === (previousTrip[field] ?? null) && value !== (trip[field] ?? null);
     };
-    const isInLadder = logbook.listRows("ladderSteps").some((step) => step.stringId === shotString.id);
+    const isInLadder = findStringStep(logbook, shotString.id) !== undefined;
     const fields = {
       ...(isOutdated("gunId") && { gunId: trip.gunId, suppressorId: findMountedSuppressorId(logbook, trip.gunId) }),
       ...(isOutdated("ammoId") && !isInLadder && { ammoId: trip.ammoId, ...getRecipeSnapshot(logbook, trip.ammoId) }),

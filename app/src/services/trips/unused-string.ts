@@ -1,7 +1,7 @@
 import type { Row, RowFields } from "@cloverleaf/core/schema";
 import { pickChangedValues } from "../changed-values";
 import type { LogbookReader } from "../store";
-import { listTripStrings } from "./shot-strings";
+import { findStringStep, listTripStrings } from "./shot-strings";
 
 type ShotString = Row<"shotStrings">;
 
@@ -14,8 +14,7 @@ const hasMarkedHoles = (logbook: LogbookReader, { id, tripId }: ShotString): boo
     .some(({ groupId }) => logbook.getRow("groups", groupId)?.stringId === id);
 
 const hasLinkedRows = (logbook: LogbookReader, { id }: ShotString): boolean =>
-  logbook.listChildRows("shots", id).length > 0 ||
-  logbook.listRows("ladderSteps").some(({ stringId }) => stringId === id);
+  logbook.listChildRows("shots", id).length > 0 || findStringStep(logbook, id) !== undefined;
 
 /**
  * Returns the trip's last string when it is empty and recording, and has the setup of `fields`. Only `activeStringId`

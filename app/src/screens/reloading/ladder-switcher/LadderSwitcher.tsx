@@ -3,8 +3,7 @@ import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { AppText, Button, IconButton } from "../../../components";
 import { useAccountValue, useAppNavigation, useLogbookQuery, useRow, useUnits } from "../../../hooks";
-import { findStringStep } from "../../../services/reloading";
-import { ACTIVE_STRING_ID } from "../../../services/trips";
+import { ACTIVE_STRING_ID, findStringStep } from "../../../services/trips";
 import { listStepSummaries, type StepSummary } from "../reloading-text";
 import { useLadderStepOpener } from "../useLadderStepOpener";
 
